@@ -1,0 +1,75 @@
+import { z } from "zod";
+import { cornersSchema, rotationSchema, sizeSchema } from "./geometry";
+import { MAX_TITLE_LENGTH } from "./limits";
+import { ocrBlockSchema } from "./ocr";
+
+export const captureModeSchema = z.enum(["document", "card", "invoice", "table", "book", "whiteboard"]);
+export type CaptureMode = z.infer<typeof captureModeSchema>;
+
+const scanModeSchema = z.enum([...captureModeSchema.options, "import"]);
+export type ScanMode = z.infer<typeof scanModeSchema>;
+
+export const pageFilterSchema = z.enum(["original", "enhance", "gray", "bw"]);
+export type PageFilter = z.infer<typeof pageFilterSchema>;
+
+/** A source photo and the edits that turn it into a page image. Edits never change the photo. */
+export const captureSchema = z.object({
+	id: z.uuid(),
+	photoPath: z.string(),
+	/** In pixels. */
+	photoSize: sizeSchema,
+	/** Normalized to the range 0 to 1 of the photo. */
+	corners: cornersSchema,
+	filter: pageFilterSchema,
+	/** Applied after cropping. */
+	rotation: rotationSchema,
+});
+export type Capture = z.infer<typeof captureSchema>;
+
+export const pageSchema = z.object({
+	id: z.uuid(),
+	documentId: z.uuid(),
+	index: z.int().nonnegative(),
+	/** The page as displayed, after /CropBox and /Rotate, in PDF points. */
+	size: sizeSchema,
+	/** Null when the page is rendered from the PDF on demand. */
+	imagePath: z.string().nullable(),
+	thumbnailPath: z.string().nullable(),
+	/** One for a scanned page, two for a card with both sides, none for a page of an imported PDF. */
+	captures: z.array(captureSchema),
+	/** Unicode NFC, in reading order. */
+	ocrText: z.string(),
+	/** Boxes use the coordinate space of size. */
+	ocrBlocks: z.array(ocrBlockSchema),
+});
+export type Page = z.infer<typeof pageSchema>;
+
+/** A document's metadata. Paths are relative to the storage root. Recognized text is stored in separate files. */
+export const documentSchema = z.object({
+	id: z.uuid(),
+	/** Increases with each commit and appears in the metadata file's name. */
+	revision: z.int().positive(),
+	title: z.string(),
+	createdAt: z.iso.datetime(),
+	updatedAt: z.iso.datetime(),
+	scanMode: scanModeSchema,
+	pageCount: z.int().positive(),
+	sizeBytes: z.int().nonnegative(),
+	searchable: z.boolean(),
+	passwordProtected: z.boolean(),
+	sourceDocumentIds: z.array(z.uuid()),
+	pdfPath: z.string(),
+	pagesPath: z.string(),
+	/** The folded text of all pages, separated by form feeds. */
+	searchTextPath: z.string(),
+	thumbnailPath: z.string().nullable(),
+});
+export type DocumentRecord = z.infer<typeof documentSchema>;
+
+export const PAGE_SEPARATOR = "\f";
+
+/** Returns title in NFC, on one line, limited to MAX_TITLE_LENGTH code points. */
+export function normalizeTitle(title: string): string {
+	const singleLineTitle = title.normalize("NFC").replace(/\s+/g, " ").trim();
+	return [...singleLineTitle].slice(0, MAX_TITLE_LENGTH).join("");
+}

@@ -1,0 +1,16 @@
+import { z } from "zod";
+import { UI_LANGUAGES } from "@/i18n/languages";
+import { captureModeSchema } from "./document";
+
+export const themeSettingSchema = z.enum(["system", "light", "dark", "amoled"]);
+export type ThemeSetting = z.infer<typeof themeSettingSchema>;
+
+export const settingsSchema = z.object({
+	/** Null follows the device's language. */
+	uiLang: z.enum(UI_LANGUAGES).nullable().catch(null),
+	theme: themeSettingSchema.catch("system"),
+	dynamicColor: z.boolean().catch(false),
+	defaultMode: captureModeSchema.catch("document"),
+	autoCapture: z.boolean().catch(false),
+});
+export type Settings = z.infer<typeof settingsSchema>;

@@ -1,0 +1,80 @@
+import type { SkCanvas, SkImage } from "@shopify/react-native-skia";
+// The package root loads the native module, which Node lacks. This module holds only the enums.
+import {
+	AlphaType,
+	ColorType,
+	FilterMode,
+	ImageFormat,
+	MipmapMode,
+} from "@shopify/react-native-skia/lib/commonjs/skia/types";
+import { fitSize, type Size } from "@/domain/geometry";
+import type { RgbaImage } from "@/domain/RgbaImage";
+import type { SkiaApi } from "./SkiaApi";
+
+/** Passes resource to operation and then frees its native memory, which the garbage collector does not count. */
+export function runAndDispose<Resource extends { dispose(): void }, Result>(
+	resource: Resource,
+	operation: (resource: Resource) => Result,
+): Result {
+	try {
+		return operation(resource);
+	} finally {
+		resource.dispose();
+	}
+}
+
+export function getImageSize(image: SkImage): Size {
+	return { width: image.width(), height: image.height() };
+}
+
+export function decodeImage(skia: SkiaApi, bytes: Uint8Array): SkImage {
+	// Data.fromBytes ignores a view's offset and length, so it receives a copy.
+	const image = runAndDispose(skia.Data.fromBytes(new Uint8Array(bytes)), (data) =>
+		skia.Image.MakeImageFromEncoded(data),
+	);
+	if (!image) throw new Error(`bytes of length ${bytes.length} are not a decodable image`);
+	return image;
+}
+
+/** Returns a raster image of what drawContent draws. size is in pixels, at most 4096 a side. */
+export function renderImage(skia: SkiaApi, size: Size, drawContent: (canvas: SkCanvas) => void): SkImage {
+	const surface = skia.Surface.MakeOffscreen(size.width, size.height) ?? skia.Surface.Make(size.width, size.height);
+	if (!surface) throw new Error(`Cannot create a surface of width ${size.width} and height ${size.height}`);
+	return runAndDispose(surface, () => {
+		drawContent(surface.getCanvas());
+		surface.flush();
+		const image = runAndDispose(surface.makeImageSnapshot(), (snapshot) => snapshot.makeNonTextureImage());
+		if (!image) throw new Error(`Cannot read back a surface of width ${size.width} and height ${size.height}`);
+		return image;
+	});
+}
+
+/** Returns a copy of image whose longer side is at most maxSidePixels. */
+export function downscaleImage(skia: SkiaApi, image: SkImage, maxSidePixels: number): SkImage {
+	const sidePixels = Math.min(maxSidePixels, Math.max(image.width(), image.height()));
+	const fittedSize = fitSize(getImageSize(image), { width: sidePixels, height: sidePixels });
+	const width = Math.max(1, Math.round(fittedSize.width));
+	const height = Math.max(1, Math.round(fittedSize.height));
+	const sourceRect = skia.XYWHRect(0, 0, image.width(), image.height());
+	return renderImage(skia, { width, height }, (canvas) =>
+		canvas.drawImageRectOptions(
+			image,
+			sourceRect,
+			skia.XYWHRect(0, 0, width, height),
+			FilterMode.Linear,
+			MipmapMode.Nearest,
+		),
+	);
+}
+
+export function readRgbaImage(image: SkImage): RgbaImage {
+	const size = getImageSize(image);
+	const pixels = image.readPixels(0, 0, { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul });
+	if (!pixels) throw new Error(`Cannot read the pixels of an image of width ${size.width} and height ${size.height}`);
+	return { ...size, pixels: pixels as Uint8Array };
+}
+
+/** quality is in the range 0 to 100. */
+export function encodeJpegImage(image: SkImage, quality: number): Uint8Array {
+	return image.encodeToBytes(ImageFormat.JPEG, quality);
+}

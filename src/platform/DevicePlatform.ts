@@ -1,0 +1,28 @@
+import type { SkiaApi } from "@/imaging/SkiaApi";
+import type { Camera } from "./Camera";
+import type { FilePicker } from "./FilePicker";
+import type { FileStorage } from "./FileStorage";
+import type { FileTransfer } from "./FileTransfer";
+import type { KeyValueStores } from "./KeyValueStore";
+import type { OcrEngine } from "./OcrEngine";
+import type { ShareService } from "./ShareService";
+import type { AppInfo, BundledAssets, Clipboard, Haptics, Lifecycle, SystemAppearance, WorkerRuntime } from "./system";
+
+/** Every device capability that the app uses. The entry point supplies the implementations. */
+export interface DevicePlatform {
+	appearance: SystemAppearance;
+	appInfo: AppInfo;
+	assets: BundledAssets;
+	camera: Camera;
+	clipboard: Clipboard;
+	filePicker: FilePicker;
+	files: FileStorage;
+	fileTransfer: FileTransfer;
+	haptics: Haptics;
+	keyValueStores: KeyValueStores;
+	lifecycle: Lifecycle;
+	ocr: OcrEngine;
+	share: ShareService;
+	skia: SkiaApi;
+	worker: WorkerRuntime;
+}
