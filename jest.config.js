@@ -1,0 +1,34 @@
+const UNTRANSPILED_PACKAGES =
+	"react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom|@legendapp|lucide-react-native|@noble|qr/";
+const BABEL_TRANSFORM = ["babel-jest", { presets: ["babel-preset-expo"] }];
+
+const sharedConfig = {
+	roots: ["<rootDir>/src", "<rootDir>/test"],
+	moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" },
+	transformIgnorePatterns: [
+		`/node_modules/(?!(${UNTRANSPILED_PACKAGES}))`,
+		"/node_modules/react-native-reanimated/plugin/",
+		"/node_modules/@react-native/babel-preset/",
+	],
+};
+
+module.exports = {
+	testTimeout: 120_000,
+	projects: [
+		{
+			...sharedConfig,
+			displayName: "logic",
+			testMatch: ["**/*.test.ts"],
+			transform: { "\\.(tsx?|m?js)$": BABEL_TRANSFORM },
+		},
+		{
+			...sharedConfig,
+			displayName: "native",
+			testMatch: ["**/*.test.tsx"],
+			preset: "jest-expo",
+			resolver: "react-native-reanimated/jest/resolver",
+			setupFiles: ["<rootDir>/test/setupNative.js"],
+			transform: { "\\.mjs$": BABEL_TRANSFORM },
+		},
+	],
+};

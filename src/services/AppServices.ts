@@ -1,0 +1,20 @@
+import type { DevicePlatform } from "@/platform/DevicePlatform";
+import { DocumentRepository } from "./documents/DocumentRepository";
+import { createDocumentIndex } from "./documents/documentIndex";
+import { JobRunner } from "./jobs/JobRunner";
+
+/** The stateful objects of one App instance. A use case is a function that takes this object first. */
+export type AppServices = {
+	documents: DocumentRepository;
+	jobs: JobRunner;
+	platform: DevicePlatform;
+};
+
+export function createServices(platform: DevicePlatform): AppServices {
+	const documentIndex = createDocumentIndex(platform.keyValueStores, platform.appInfo.version);
+	return {
+		documents: new DocumentRepository(platform.files, documentIndex),
+		jobs: new JobRunner(platform),
+		platform,
+	};
+}

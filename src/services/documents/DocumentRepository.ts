@@ -1,0 +1,180 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { AppError } from "@/domain/AppError";
+import { type DocumentRecord, normalizeTitle, type Page } from "@/domain/document";
+import { assertPageCount } from "@/domain/limits";
+import { createId } from "@/lib/createId";
+import { createSerialQueue, type SerialQueue } from "@/lib/createSerialQueue";
+import type { FileStorage } from "@/platform/FileStorage";
+import { deleteCommittedDirectory } from "@/services/storage/metadataFiles";
+import { getTemporaryDirectory } from "@/services/storage/temporaryFiles";
+import {
+	commitDocumentRecord,
+	createDocumentFilePath,
+	deleteUnreferencedFiles,
+	getDocumentDirectory,
+	readPagesFile,
+	writePageFiles,
+} from "./documentFiles";
+import type { DocumentIndex } from "./documentIndex";
+import { scanDocumentDirectories } from "./scanDocumentDirectories";
+
+export type PageContent = Omit<Page, "id" | "documentId" | "index">;
+
+/** Every path must come from createDocumentFilePath and name a completely written file. */
+export type DocumentContent = Pick<DocumentRecord, "pdfPath" | "searchable" | "passwordProtected"> & {
+	pages: PageContent[];
+};
+
+/** Writes the PDF and images into the directory of documentId. */
+export type ContentWriter = (documentId: string) => Promise<DocumentContent>;
+
+export type NewDocument = Pick<DocumentRecord, "title" | "scanMode"> &
+	Partial<Pick<DocumentRecord, "id" | "sourceDocumentIds">>;
+
+export type DocumentChanges = Partial<Pick<DocumentRecord, "title">>;
+
+export type RepositoryState = {
+	documents: readonly DocumentRecord[];
+	unreadableIds: readonly string[];
+	/** False while documents comes from the index alone. */
+	isReconciled: boolean;
+};
+
+type ContentField = Exclude<keyof DocumentContent, "pages">;
+type DerivedField = "updatedAt" | "pageCount" | "sizeBytes" | "pagesPath" | "searchTextPath" | "thumbnailPath";
+
+/** Stores each document in its own directory. Moving the metadata file into that directory is the commit. */
+export class DocumentRepository {
+	readonly store: StoreApi<RepositoryState>;
+	private readonly enqueueTask: SerialQueue = createSerialQueue();
+	/** Documents whose content is being written; their directories have no metadata yet. */
+	private readonly pendingIds = new Set<string>();
+
+	constructor(
+		private readonly files: FileStorage,
+		private readonly index: DocumentIndex,
+	) {
+		this.store = createStore<RepositoryState>(() => ({
+			documents: index.readDocuments(),
+			unreadableIds: [],
+			isReconciled: false,
+		}));
+	}
+
+	findDocument(documentId: string): DocumentRecord | undefined {
+		return this.store.getState().documents.find((document) => document.id === documentId);
+	}
+
+	getDocument(documentId: string): DocumentRecord {
+		const document = this.findDocument(documentId);
+		if (!document) throw new AppError("documentMissing", `No document has documentId ${documentId}`);
+		return document;
+	}
+
+	async readPages(documentId: string): Promise<Page[]> {
+		return readPagesFile(this.files, this.getDocument(documentId).pagesPath);
+	}
+
+	/** Replaces the cached records with the committed ones and deletes directories that have no metadata. */
+	reconcileIndex(): Promise<void> {
+		return this.enqueueTask(async () => {
+			const scan = await scanDocumentDirectories(this.files, this.store.getState().documents);
+			for (const documentId of scan.uncommittedIds) {
+				if (!this.pendingIds.has(documentId)) await this.files.deletePath(getDocumentDirectory(documentId));
+			}
+			this.publishDocuments(scan.documents);
+			this.store.setState({ unreadableIds: scan.unreadableIds, isReconciled: true });
+		});
+	}
+
+	/** Creates a document, or leaves no file behind if writeContent or the commit fails. */
+	async createDocument(newDocument: NewDocument, writeContent: ContentWriter): Promise<DocumentRecord> {
+		const { id = createId(), title, scanMode, sourceDocumentIds = [] } = newDocument;
+		await this.enqueueTask(async () => {
+			if (this.findDocument(id) || this.pendingIds.has(id)) throw new Error(`documentId ${id} already exists`);
+			this.pendingIds.add(id);
+		});
+		try {
+			const content = await writeContent(id);
+			const createdAt = new Date().toISOString();
+			const fields = { id, revision: 1, title: normalizeTitle(title), createdAt, scanMode, sourceDocumentIds };
+			return await this.enqueueTask(() => this.commitContent(fields, content));
+		} catch (error) {
+			await this.files.deletePath(getDocumentDirectory(id));
+			throw error;
+		} finally {
+			this.pendingIds.delete(id);
+		}
+	}
+
+	/** Replaces the PDF and pages. writeContent may reuse current paths. A failure keeps the current revision. */
+	async replaceContent(documentId: string, writeContent: ContentWriter): Promise<DocumentRecord> {
+		try {
+			const content = await writeContent(documentId);
+			return await this.enqueueTask(() => {
+				const current = this.getDocument(documentId);
+				return this.commitContent({ ...current, revision: current.revision + 1 }, content);
+			});
+		} finally {
+			await this.enqueueTask(async () =>
+				deleteUnreferencedFiles(this.files, this.getDocument(documentId), await this.readPages(documentId)),
+			);
+		}
+	}
+
+	updateDocument(documentId: string, changes: DocumentChanges): Promise<DocumentRecord> {
+		return this.enqueueTask(() => {
+			const current = this.getDocument(documentId);
+			const title = normalizeTitle(changes.title ?? current.title);
+			const updatedAt = title === current.title ? current.updatedAt : new Date().toISOString();
+			return this.commitRecord({ ...current, ...changes, title, updatedAt, revision: current.revision + 1 });
+		});
+	}
+
+	/** Deletes the document's files without needing free space. Screens call deleteDocument, which first cancels its jobs. */
+	removeDocument(documentId: string): Promise<void> {
+		return this.enqueueTask(async () => {
+			await deleteCommittedDirectory(this.files, getDocumentDirectory(documentId));
+			this.index.eraseIndex();
+			this.publishDocuments(this.listOtherDocuments(documentId));
+			await this.files.deletePath(getTemporaryDirectory(documentId));
+		});
+	}
+
+	private async commitContent(
+		fields: Omit<DocumentRecord, ContentField | DerivedField>,
+		{ pages: pageContents, ...contentFields }: DocumentContent,
+	): Promise<DocumentRecord> {
+		assertPageCount(pageContents.length);
+		const sizeBytes = await this.files.getFileSize(contentFields.pdfPath);
+		if (sizeBytes === null) throw new Error(`pdfPath ${contentFields.pdfPath} does not exist`);
+		const pages = pageContents.map((page, index) => ({ ...page, id: createId(), documentId: fields.id, index }));
+		const document: DocumentRecord = {
+			...fields,
+			...contentFields,
+			updatedAt: new Date().toISOString(),
+			pageCount: pages.length,
+			sizeBytes,
+			pagesPath: createDocumentFilePath(fields.id, "json"),
+			searchTextPath: createDocumentFilePath(fields.id, "txt"),
+			thumbnailPath: pages[0].thumbnailPath,
+		};
+		await writePageFiles(this.files, document, pages);
+		return this.commitRecord(document);
+	}
+
+	private async commitRecord(document: DocumentRecord): Promise<DocumentRecord> {
+		await commitDocumentRecord(this.files, document);
+		this.publishDocuments([document, ...this.listOtherDocuments(document.id)]);
+		return document;
+	}
+
+	private listOtherDocuments(documentId: string): DocumentRecord[] {
+		return this.store.getState().documents.filter((document) => document.id !== documentId);
+	}
+
+	private publishDocuments(documents: readonly DocumentRecord[]): void {
+		this.store.setState({ documents });
+		this.index.writeDocuments(documents);
+	}
+}

@@ -1,0 +1,80 @@
+import { z } from "zod";
+import { type DocumentRecord, documentSchema, PAGE_SEPARATOR, type Page, pageSchema } from "@/domain/document";
+import { foldText } from "@/domain/text/foldText";
+import { createId } from "@/lib/createId";
+import type { FileStorage } from "@/platform/FileStorage";
+import { commitMetadata, getMetadataPath } from "@/services/storage/metadataFiles";
+
+export const DOCUMENTS_DIRECTORY = "documents";
+const FORMAT_VERSION = 1;
+
+const metadataFileSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), document: documentSchema });
+const pagesFileSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), pages: z.array(pageSchema) });
+
+export function getDocumentDirectory(documentId: string): string {
+	return `${DOCUMENTS_DIRECTORY}/${documentId}`;
+}
+
+/** Returns an unused path in the document's directory. Content that changes gets a new path. */
+export function createDocumentFilePath(documentId: string, extension: string): string {
+	return `${getDocumentDirectory(documentId)}/${createId()}.${extension}`;
+}
+
+export async function readDocumentRecord(
+	files: FileStorage,
+	documentId: string,
+	revision: number,
+): Promise<DocumentRecord> {
+	const json = await files.readText(getMetadataPath(getDocumentDirectory(documentId), revision));
+	return metadataFileSchema.parse(JSON.parse(json)).document;
+}
+
+export function commitDocumentRecord(files: FileStorage, document: DocumentRecord): Promise<void> {
+	const metadata: z.infer<typeof metadataFileSchema> = { formatVersion: FORMAT_VERSION, document };
+	return commitMetadata(
+		files,
+		getDocumentDirectory(document.id),
+		document.revision,
+		metadataFileSchema.parse(metadata),
+	);
+}
+
+export async function readPagesFile(files: FileStorage, pagesPath: string): Promise<Page[]> {
+	return pagesFileSchema.parse(JSON.parse(await files.readText(pagesPath))).pages;
+}
+
+/** Writes pages and their folded text to the paths that document names. */
+export async function writePageFiles(files: FileStorage, document: DocumentRecord, pages: Page[]): Promise<void> {
+	await files.writeText(document.pagesPath, JSON.stringify({ formatVersion: FORMAT_VERSION, pages }));
+	const searchText = pages.map((page) => foldText(page.ocrText).replace(/\s/g, " ")).join(PAGE_SEPARATOR);
+	await files.writeText(document.searchTextPath, searchText);
+}
+
+/** Returns every path that the document's metadata and pages reference, the metadata file excluded. */
+export function listContentPaths(document: DocumentRecord, pages: readonly Page[]): string[] {
+	const paths = [
+		document.pdfPath,
+		document.pagesPath,
+		document.searchTextPath,
+		...pages.flatMap((page) => [page.imagePath, page.thumbnailPath]),
+		...pages.flatMap((page) => page.captures.map((capture) => capture.photoPath)),
+	];
+	return [...new Set(paths.filter((path) => path !== null))];
+}
+
+/** Deletes the files in the document's directory that its current revision does not reference. */
+export async function deleteUnreferencedFiles(
+	files: FileStorage,
+	document: DocumentRecord,
+	pages: readonly Page[],
+): Promise<void> {
+	const directory = getDocumentDirectory(document.id);
+	const referencedPaths = new Set([
+		getMetadataPath(directory, document.revision),
+		...listContentPaths(document, pages),
+	]);
+	for (const entry of await files.listDirectory(directory)) {
+		const path = `${directory}/${entry.name}`;
+		if (!entry.isDirectory && !referencedPaths.has(path)) await files.deletePath(path);
+	}
+}

@@ -1,0 +1,10 @@
+import type { AppServices } from "./AppServices";
+import { TEMPORARY_DIRECTORY } from "./storage/temporaryFiles";
+
+/** Recovers from an interrupted previous run. Screens render from the cached index meanwhile. */
+export async function startServices(services: AppServices): Promise<void> {
+	const { files, fileTransfer } = services.platform;
+	// A file that cannot be deleted now is retried at the next launch and must not block the library.
+	await Promise.allSettled([files.deletePath(TEMPORARY_DIRECTORY), fileTransfer.clearSystemCache()]);
+	await services.documents.reconcileIndex();
+}

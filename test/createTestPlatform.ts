@@ -1,0 +1,43 @@
+import { readFile } from "node:fs/promises";
+import type { DevicePlatform } from "@/platform/DevicePlatform";
+import type { ExternalFile } from "@/platform/FilePicker";
+import type { OutgoingFile } from "@/platform/ShareService";
+import { createFakeCamera } from "./fakes/FakeCamera";
+import { FakeFileTransfer } from "./fakes/FakeFileTransfer";
+import { FakeLifecycle } from "./fakes/FakeLifecycle";
+import { FakeOcrEngine } from "./fakes/FakeOcrEngine";
+import { MemoryFileStorage } from "./fakes/MemoryFileStorage";
+import { MemoryKeyValueStores } from "./fakes/MemoryKeyValueStores";
+import { loadSkia } from "./loadSkia";
+
+const PDF_FONT_PATH = require.resolve("@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf");
+
+export type TestPlatform = Awaited<ReturnType<typeof createTestPlatform>>;
+
+/** Returns in-memory fakes. pickedFiles is the next picker result; sharedFiles and copiedTexts record output. */
+export async function createTestPlatform() {
+	const skia = await loadSkia();
+	const files = new MemoryFileStorage();
+	const fileTransfer = new FakeFileTransfer(files, skia);
+	const pickedFiles: ExternalFile[] = [];
+	const sharedFiles: OutgoingFile[] = [];
+	const copiedTexts: string[] = [];
+	const platform = {
+		appearance: { getAccentColors: () => null, applyTheme: () => {} },
+		appInfo: { version: "1.0.0", getLanguageCodes: () => ["en"] },
+		assets: { readPdfFont: async () => new Uint8Array(await readFile(PDF_FONT_PATH)) },
+		camera: createFakeCamera(fileTransfer),
+		clipboard: { copyText: async (text) => void copiedTexts.push(text) },
+		filePicker: { pickPhotos: async () => pickedFiles.splice(0), pickFiles: async () => pickedFiles.splice(0) },
+		files,
+		fileTransfer,
+		haptics: { playEffect: () => {} },
+		keyValueStores: new MemoryKeyValueStores(),
+		lifecycle: new FakeLifecycle(),
+		ocr: new FakeOcrEngine(files),
+		share: { shareFile: async (file) => void sharedFiles.push(file) },
+		skia,
+		worker: { runWorklet: async (worklet, ...workletArguments) => worklet(...workletArguments) },
+	} satisfies DevicePlatform;
+	return { ...platform, pickedFiles, sharedFiles, copiedTexts };
+}
