@@ -1,0 +1,50 @@
+import { PortalProvider } from "@gorhom/portal";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { useFonts } from "expo-font";
+import { type ReactNode, useEffect } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { logUnexpectedError } from "@/components/errors/useShowError";
+import { ToastProvider } from "@/components/ui/ToastProvider";
+import { PlatformContext } from "@/platform/PlatformContext";
+import { startServices } from "@/services/startServices";
+import { ServicesContext } from "@/stores/ServicesContext";
+import { SettingsStoreContext } from "@/stores/settingsStore";
+import { FONT_ASSETS } from "@/theme/typography";
+import type { AppInstance } from "./appInstance";
+import { PreferencesProvider } from "./PreferencesProvider";
+import { StackNavigator } from "./StackNavigator";
+import { ThemedNavigationContainer } from "./ThemedNavigationContainer";
+
+export function AppView({ instance }: { instance: AppInstance }): ReactNode {
+	const { services, settingsStore, queryClient } = instance;
+	const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+	useEffect(() => {
+		startServices(services).catch(logUnexpectedError);
+	}, [services]);
+
+	if (!areFontsLoaded && !fontError) return null;
+	return (
+		<PlatformContext value={services.platform}>
+			<ServicesContext value={services}>
+				<SettingsStoreContext value={settingsStore}>
+					<QueryClientProvider client={queryClient}>
+						<GestureHandlerRootView>
+							<KeyboardProvider>
+								<PreferencesProvider>
+									<ThemedNavigationContainer>
+										<ToastProvider>
+											<PortalProvider>
+												<StackNavigator />
+											</PortalProvider>
+										</ToastProvider>
+									</ThemedNavigationContainer>
+								</PreferencesProvider>
+							</KeyboardProvider>
+						</GestureHandlerRootView>
+					</QueryClientProvider>
+				</SettingsStoreContext>
+			</ServicesContext>
+		</PlatformContext>
+	);
+}

@@ -1,0 +1,22 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+import type { StackParams } from "@/components/navigation/routes";
+import { ScreenErrorBoundary } from "@/components/ui/ScreenErrorBoundary";
+import { PrivacyNoticeScreen } from "@/features/settings/PrivacyNoticeScreen";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+// Screens use the default card presentation: an iOS modal presentation would cover the sheets and toasts at the root.
+export function StackNavigator(): ReactNode {
+	return (
+		<Stack.Navigator
+			initialRouteName="Tabs"
+			screenOptions={{ headerShown: false }}
+			screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+		>
+			<Stack.Screen name="Privacy" component={PrivacyNoticeScreen} />
+			<Stack.Screen name="Tabs" component={TabNavigator} />
+		</Stack.Navigator>
+	);
+}

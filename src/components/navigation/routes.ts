@@ -1,0 +1,24 @@
+import { type NavigatorScreenParams, useNavigation } from "@react-navigation/native";
+import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabParams = {
+	Library: undefined;
+	Scan: undefined;
+	Tools: undefined;
+	Vault: undefined;
+	Settings: undefined;
+};
+
+/** Features open each other's screens through these routes only. */
+export type StackParams = {
+	Document: { documentId: string; pageIndex?: number };
+	Privacy: undefined;
+	Review: { draftId: string };
+	Tabs: NavigatorScreenParams<TabParams> | undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export function useAppNavigation(): NativeStackNavigationProp<StackParams> {
+	return useNavigation<NativeStackNavigationProp<StackParams>>();
+}

@@ -1,0 +1,68 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import { createContext, type ReactNode, useEffect, useState } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useRequiredContext } from "@/lib/useRequiredContext";
+import { FADE_IN, FADE_OUT } from "@/theme/animations";
+import { RADIUS, SPACING } from "@/theme/metrics";
+import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
+import { ThemedIcon } from "./ThemedIcon";
+import { Typography } from "./Typography";
+
+type ToastTone = "success" | "error";
+type ShowToast = (message: string, tone?: ToastTone) => void;
+
+const DURATIONS_MS: Record<ToastTone, number> = { success: 2200, error: 6000 };
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+export function useShowToast(): ShowToast {
+	return useRequiredContext(ToastContext, "ToastContext");
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+	const styles = useThemedStyles(themedStyles);
+	const insets = useSafeAreaInsets();
+	const [toast, setToast] = useState<{ message: string; tone: ToastTone } | null>(null);
+	useEffect(() => {
+		if (!toast) return;
+		AccessibilityInfo.announceForAccessibility(toast.message);
+		const timer = setTimeout(() => setToast(null), DURATIONS_MS[toast.tone]);
+		return () => clearTimeout(timer);
+	}, [toast]);
+	return (
+		<ToastContext value={(message, tone = "success") => setToast({ message, tone })}>
+			{children}
+			<View style={[styles.container, { top: insets.top + SPACING.sm }]}>
+				{toast && (
+					<Animated.View role="alert" entering={FADE_IN} exiting={FADE_OUT} style={styles.toast}>
+						<ThemedIcon icon={toast.tone === "error" ? CircleAlert : CircleCheck} color={toast.tone} />
+						<Typography variant="label" style={styles.message}>
+							{toast.message}
+						</Typography>
+					</Animated.View>
+				)}
+			</View>
+		</ToastContext>
+	);
+}
+
+const themedStyles = defineStyles(({ colors, shadows }) => ({
+	container: { position: "absolute", left: SPACING.xl, right: SPACING.xl, alignItems: "center", pointerEvents: "none" },
+	toast: {
+		maxWidth: "100%",
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACING.sm,
+		paddingHorizontal: SPACING.lg,
+		paddingVertical: SPACING.md,
+		borderRadius: RADIUS.bar,
+		borderWidth: 1,
+		borderColor: colors.outline,
+		backgroundColor: colors.cardBackground,
+		boxShadow: shadows.low,
+	},
+	message: { flexShrink: 1 },
+}));

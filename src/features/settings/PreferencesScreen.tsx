@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Screen, ScreenContent } from "@/components/ui/Screen";
+import { TabTitleBar } from "@/components/ui/TopBar";
+import { AboutSection } from "./components/AboutSection";
+import { AppearanceSection } from "./components/AppearanceSection";
+import { ScanSection } from "./components/ScanSection";
+
+export function PreferencesScreen(): ReactNode {
+	const { t } = useTranslation();
+	return (
+		<Screen>
+			<TabTitleBar title={t("common.tabs.Settings")} />
+			<ScreenContent>
+				<AppearanceSection />
+				<ScanSection />
+				<AboutSection />
+			</ScreenContent>
+		</Screen>
+	);
+}

@@ -1,0 +1,70 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Touchable } from "@/components/ui/Touchable";
+import { Typography } from "@/components/ui/Typography";
+import { type ThemeSetting, themeSettingSchema } from "@/domain/settings";
+import { useSetting } from "@/stores/settingsStore";
+import { THEME_COLORS, type ThemeName } from "@/theme/colors";
+import { RADIUS, SPACING } from "@/theme/metrics";
+import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
+
+/** Draws a miniature screen. The system setting shows the light and dark themes side by side. */
+function ThemePreview({ setting, isSelected }: { setting: ThemeSetting; isSelected: boolean }): ReactNode {
+	const styles = useThemedStyles(themedStyles);
+	const themeNames: ThemeName[] = setting === "system" ? ["light", "dark"] : [setting];
+	return (
+		<View style={[styles.frame, isSelected && styles.selectedFrame]}>
+			<View style={styles.preview}>
+				{themeNames.map((themeName) => (
+					<View key={themeName} style={[styles.previewScreen, { backgroundColor: THEME_COLORS[themeName].background }]}>
+						<View style={[styles.previewLine, { width: "55%", backgroundColor: THEME_COLORS[themeName].primary }]} />
+						<View style={[styles.previewLine, { backgroundColor: THEME_COLORS[themeName].disabled }]} />
+						<View style={[styles.previewLine, { width: "80%", backgroundColor: THEME_COLORS[themeName].disabled }]} />
+					</View>
+				))}
+			</View>
+		</View>
+	);
+}
+
+export function ThemeSelector(): ReactNode {
+	const { t } = useTranslation();
+	const styles = useThemedStyles(themedStyles);
+	const [selectedSetting, setTheme] = useSetting("theme");
+	return (
+		<View role="radiogroup" style={styles.options}>
+			{themeSettingSchema.options.map((setting) => (
+				<Touchable
+					key={setting}
+					role="radio"
+					aria-checked={setting === selectedSetting}
+					onPress={() => setTheme(setting)}
+					style={styles.option}
+				>
+					<ThemePreview setting={setting} isSelected={setting === selectedSetting} />
+					<Typography variant="iconLabel" color={setting === selectedSetting ? "primary" : "textSecondary"} isCentered>
+						{t(`settings.themes.${setting}`)}
+					</Typography>
+				</Touchable>
+			))}
+		</View>
+	);
+}
+
+const themedStyles = defineStyles(({ colors }) => ({
+	options: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs, padding: SPACING.md },
+	option: { flexGrow: 1, minWidth: "22%", gap: SPACING.xs },
+	frame: { padding: 2, borderRadius: RADIUS.control, borderWidth: 2, borderColor: "transparent" },
+	selectedFrame: { borderColor: colors.primary },
+	preview: {
+		height: 60,
+		flexDirection: "row",
+		overflow: "hidden",
+		borderRadius: RADIUS.small,
+		borderWidth: 1,
+		borderColor: colors.outline,
+	},
+	previewScreen: { flex: 1, justifyContent: "center", gap: SPACING.xs, padding: SPACING.sm },
+	previewLine: { height: 5, borderRadius: RADIUS.full },
+}));
