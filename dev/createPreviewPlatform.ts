@@ -1,0 +1,49 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Asset } from "expo-asset";
+import { yieldToEventLoop } from "@/lib/cancellation";
+import type { DevicePlatform } from "@/platform/DevicePlatform";
+import { version } from "../package.json";
+import { BrowserFileStorage } from "./standIns/BrowserFileStorage";
+import { browserFilePicker } from "./standIns/browserFilePicker";
+import { createBrowserFileTransfer } from "./standIns/createBrowserFileTransfer";
+import { createDownloadShareService } from "./standIns/createDownloadShareService";
+import { createTesseractEngine } from "./standIns/createTesseractEngine";
+import { localStorageStores } from "./standIns/localStorageStores";
+import { previewLifecycle } from "./standIns/previewLifecycle";
+import { rasterSkia } from "./standIns/rasterSkia";
+import { sampleCamera } from "./standIns/sampleCamera";
+
+/** The Material You palette of a green wallpaper. */
+const SAMPLE_ACCENT_COLORS = {
+	light: { primary: "#36693E", primaryContainer: "#B7F1BA", onPrimary: "#FFFFFF" },
+	dark: { primary: "#9CD49F", primaryContainer: "#1D5128", onPrimary: "#013913" },
+};
+
+const TESSERACT_OPTIONS = {
+	workerPath: "/vendor/tesseract/worker.min.js",
+	corePath: "/vendor/tesseract",
+	langPath: "/vendor/tesseract",
+};
+
+export function createPreviewPlatform(): DevicePlatform {
+	const files = new BrowserFileStorage();
+	return {
+		appearance: { getAccentColors: (scheme) => SAMPLE_ACCENT_COLORS[scheme], applyTheme: () => {} },
+		appInfo: { version, getLanguageCodes: () => navigator.languages.map((languageTag) => languageTag.split("-")[0]) },
+		assets: { readPdfFont: async () => (await fetch(Asset.fromModule(Inter_400Regular).uri)).bytes() },
+		camera: sampleCamera,
+		clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
+		filePicker: browserFilePicker,
+		files,
+		fileTransfer: createBrowserFileTransfer(files),
+		haptics: { playEffect: () => {} },
+		keyValueStores: localStorageStores,
+		lifecycle: previewLifecycle,
+		ocr: createTesseractEngine(files, TESSERACT_OPTIONS),
+		share: createDownloadShareService(files),
+		skia: rasterSkia,
+		worker: {
+			runWorklet: (worklet, ...workletArguments) => yieldToEventLoop().then(() => worklet(...workletArguments)),
+		},
+	};
+}

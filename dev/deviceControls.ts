@@ -1,0 +1,36 @@
+import { createStore } from "zustand";
+import { persist } from "zustand/middleware";
+
+/** The simulated phone's state. The dev panel and the end-to-end tests change it; the stand-ins read it. */
+export type DeviceControls = {
+	/** A file name in dev/public/photos, without its extension. */
+	cameraPhoto: string;
+	isCameraDenied: boolean;
+	isDiskFull: boolean;
+	isOffline: boolean;
+	/** File writes wait until this is false, which holds a job in its running state. */
+	isStoragePaused: boolean;
+};
+
+const DEFAULT_CONTROLS: DeviceControls = {
+	cameraPhoto: "invoice",
+	isCameraDenied: false,
+	isDiskFull: false,
+	isOffline: false,
+	isStoragePaused: false,
+};
+
+export const deviceControls = createStore<DeviceControls>()(
+	persist(() => DEFAULT_CONTROLS, { name: "device-controls" }),
+);
+
+export function waitForControls(predicate: (controls: DeviceControls) => boolean): Promise<void> {
+	return new Promise((resolve) => {
+		if (predicate(deviceControls.getState())) return resolve();
+		const unsubscribe = deviceControls.subscribe((controls) => {
+			if (!predicate(controls)) return;
+			unsubscribe();
+			resolve();
+		});
+	});
+}

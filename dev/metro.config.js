@@ -1,0 +1,12 @@
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+const tsx = require("tsx/cjs/api");
+
+const { addPreviewRoutes } = tsx.require("./server/addPreviewRoutes.ts", __filename);
+
+const config = getDefaultConfig(__dirname);
+// Without the repository root in watchFolders, Metro never serves edits to src/.
+config.watchFolders = [path.resolve(__dirname, "..")];
+config.server.enhanceMiddleware = addPreviewRoutes;
+
+module.exports = config;

@@ -1,0 +1,26 @@
+import type { IncomingMessage, ServerResponse } from "node:http";
+import path from "node:path";
+import connect from "connect";
+import serveStatic from "serve-static";
+
+type Middleware = (request: IncomingMessage, response: ServerResponse, next: (error?: unknown) => void) => void;
+
+const NODE_MODULES_DIRECTORY = path.resolve(__dirname, "../../node_modules");
+
+/** These libraries load their WebAssembly and data from a CDN unless they are given a local URL. */
+const PACKAGE_DIRECTORIES = [
+	["/vendor/canvaskit", "canvaskit-wasm/bin/full"],
+	["/vendor/tesseract", "tesseract.js/dist"],
+	["/vendor/tesseract", "tesseract.js-core"],
+	["/vendor/tesseract", "@tesseract.js-data/vie/4.0.0_best_int"],
+	["/vendor/tesseract", "@tesseract.js-data/eng/4.0.0_best_int"],
+];
+
+/** Returns a middleware that serves the stand-ins' routes and passes other requests to metroMiddleware. */
+export function addPreviewRoutes(metroMiddleware: Middleware): Middleware {
+	const server = connect();
+	for (const [route, directory] of PACKAGE_DIRECTORIES) {
+		server.use(route, serveStatic(path.join(NODE_MODULES_DIRECTORY, directory)));
+	}
+	return server.use(metroMiddleware);
+}

@@ -1,0 +1,15 @@
+import { FakeLifecycle } from "@test/fakes/FakeLifecycle";
+import { yieldToEventLoop } from "@/lib/cancellation";
+
+export const previewLifecycle = new FakeLifecycle();
+
+/** Android moves the app to the background while a system screen, such as a picker, is open. */
+export async function runInBackground<Result>(task: () => Promise<Result>): Promise<Result> {
+	previewLifecycle.setState("background");
+	try {
+		return await task();
+	} finally {
+		await yieldToEventLoop();
+		previewLifecycle.setState("active");
+	}
+}
