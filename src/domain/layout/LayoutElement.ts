@@ -1,0 +1,39 @@
+import type { Rect } from "@/domain/geometry";
+import type { OcrLine } from "@/domain/ocr";
+
+export type TextAlignment = "left" | "center" | "right" | "justify";
+
+export interface HorizontalRange {
+	left: number;
+	right: number;
+}
+
+export interface LayoutParagraph {
+	kind: "paragraph";
+	/** The lines joined into flowing text. */
+	text: string;
+	lines: OcrLine[];
+	box: Rect;
+	/** Relative to the text column that holds the paragraph. */
+	alignment: TextAlignment;
+	/** An estimate in the unit of the input boxes. */
+	fontSize: number;
+	isHeading: boolean;
+}
+
+export interface LayoutTable {
+	kind: "table";
+	/** Every row has one string per column. An empty cell is "", and a merged cell is in its first column. */
+	rows: string[][];
+	box: Rect;
+	columns: HorizontalRange[];
+	/** An estimate in the unit of the input boxes. */
+	fontSize: number;
+}
+
+export type LayoutElement = LayoutParagraph | LayoutTable;
+
+export interface LayoutOptions {
+	/** The page is known to hold a table, so text side by side is read as cells and never as text columns. */
+	isTable?: boolean;
+}

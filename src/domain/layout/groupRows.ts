@@ -1,0 +1,17 @@
+import type { OcrBlock, OcrLine } from "@/domain/ocr";
+import { findSegments } from "./findSegments";
+import { convertToOcrLine, groupLines } from "./Line";
+
+/** Everything at one height across the whole page. Words and segments are ordered left to right. */
+export interface TextRow extends OcrLine {
+	/** The row split at gaps wider than about two characters. */
+	segments: OcrLine[];
+}
+
+/** Returns the visual rows of a page, top to bottom, ignoring text columns. Boxes keep the input's coordinates. */
+export function groupRows(blocks: readonly OcrBlock[]): TextRow[] {
+	return groupLines(findSegments(blocks)).map((line) => ({
+		...convertToOcrLine(line),
+		segments: line.segments.map(convertToOcrLine),
+	}));
+}
