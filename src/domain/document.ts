@@ -12,6 +12,10 @@ export type ScanMode = z.infer<typeof scanModeSchema>;
 export const pageFilterSchema = z.enum(["original", "enhance", "gray", "bw"]);
 export type PageFilter = z.infer<typeof pageFilterSchema>;
 
+/** "auto" recovers the proportions from the photo; any other value overrides them and sets the physical size. */
+export const paperFormatSchema = z.enum(["auto", "a4", "a5", "letter", "card"]);
+export type PaperFormat = z.infer<typeof paperFormatSchema>;
+
 /** A source photo and the edits that turn it into a page image. Edits never change the photo. */
 export const captureSchema = z.object({
 	id: z.uuid(),
@@ -20,9 +24,19 @@ export const captureSchema = z.object({
 	photoSize: sizeSchema,
 	/** Normalized to the range 0 to 1 of the photo. */
 	corners: cornersSchema,
+	/** The automatic crop, or null if the detector found no page. */
+	detectedCorners: cornersSchema.nullable(),
 	filter: pageFilterSchema,
 	/** Applied after cropping. */
 	rotation: rotationSchema,
+	/** True after the user rotated the page, which turns automatic orientation off. */
+	isRotationManual: z.boolean(),
+	paperFormat: paperFormatSchema,
+	isBlurred: z.boolean(),
+	/** Book mode: where the rotated crop splits into two pages, as a fraction of its width. Null for a single page. */
+	gutterPosition: z.number().gt(0).lt(1).nullable(),
+	/** Card mode: shares a page with the preceding capture. */
+	isBackSide: z.boolean(),
 });
 export type Capture = z.infer<typeof captureSchema>;
 
@@ -35,7 +49,7 @@ export const pageSchema = z.object({
 	/** Null when the page is rendered from the PDF on demand. */
 	imagePath: z.string().nullable(),
 	thumbnailPath: z.string().nullable(),
-	/** One for a scanned page, two for a card with both sides, none for a page of an imported PDF. */
+	/** One for a scan, two for a card with both sides, none for an import. Both pages of a spread hold the same one. */
 	captures: z.array(captureSchema),
 	/** Unicode NFC, in reading order. */
 	ocrText: z.string(),

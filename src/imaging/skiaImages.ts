@@ -23,6 +23,21 @@ export function runAndDispose<Resource extends { dispose(): void }, Result>(
 	}
 }
 
+export type TrackResource = <Resource extends { dispose(): void }>(resource: Resource) => Resource;
+
+/** Runs operation and then frees every resource that it passed to trackResource. */
+export function runWithResources<Result>(operation: (trackResource: TrackResource) => Result): Result {
+	const resources: { dispose(): void }[] = [];
+	try {
+		return operation((resource) => {
+			resources.push(resource);
+			return resource;
+		});
+	} finally {
+		for (const resource of resources.reverse()) resource.dispose();
+	}
+}
+
 export function getImageSize(image: SkImage): Size {
 	return { width: image.width(), height: image.height() };
 }
@@ -74,7 +89,20 @@ export function readRgbaImage(image: SkImage): RgbaImage {
 	return { ...size, pixels: pixels as Uint8Array };
 }
 
+export function createImageFromRgba(skia: SkiaApi, { width, height, pixels }: RgbaImage): SkImage {
+	const imageInfo = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
+	const image = runAndDispose(skia.Data.fromBytes(new Uint8Array(pixels)), (data) =>
+		skia.Image.MakeImage(imageInfo, data, width * 4),
+	);
+	if (!image) throw new Error(`pixels of length ${pixels.length} do not match width ${width} and height ${height}`);
+	return image;
+}
+
 /** quality is in the range 0 to 100. */
 export function encodeJpegImage(image: SkImage, quality: number): Uint8Array {
 	return image.encodeToBytes(ImageFormat.JPEG, quality);
+}
+
+export function encodeJpegDataUri(image: SkImage, quality: number): string {
+	return `data:image/jpeg;base64,${image.encodeToBase64(ImageFormat.JPEG, quality)}`;
 }

@@ -1,4 +1,5 @@
 import type { AppServices } from "./AppServices";
+import { recoverDrafts } from "./scan/recoverDrafts";
 import { TEMPORARY_DIRECTORY } from "./storage/temporaryFiles";
 
 /** Recovers from an interrupted previous run. Screens render from the cached index meanwhile. */
@@ -7,4 +8,5 @@ export async function startServices(services: AppServices): Promise<void> {
 	// A file that cannot be deleted now is retried at the next launch and must not block the library.
 	await Promise.allSettled([files.deletePath(TEMPORARY_DIRECTORY), fileTransfer.clearSystemCache()]);
 	await services.documents.reconcileIndex();
+	await recoverDrafts(services);
 }

@@ -1,1 +1,2 @@
+export * from "./scanErrors";
 export * from "./storageErrors";

@@ -1,0 +1,37 @@
+import { scaleRect } from "@/domain/geometry";
+import { mapOcrBoxes } from "@/domain/ocr";
+import { listCaptures } from "@/domain/scan/captures";
+import { layOutCardSides } from "@/domain/scan/layOutCardSides";
+import { PAPER_SIZES } from "@/domain/scan/paperSizes";
+import { renderCardPage } from "@/imaging/renderCardPage";
+import { runAndDispose } from "@/imaging/skiaImages";
+import type { DevicePlatform } from "@/platform/DevicePlatform";
+import type { ScannedPage } from "./checkpointFiles";
+import { encodePage, writePageImages } from "./pageImageFiles";
+
+/** Combines the separately scanned sides of a card, and their text, on one A4 page at true size. */
+export async function composeCardPage(
+	{ files, skia }: DevicePlatform,
+	sides: readonly ScannedPage[],
+	outputDirectory: string,
+): Promise<ScannedPage> {
+	const rects = layOutCardSides(sides.map((side) => side.size));
+	const sideImages = await Promise.all(
+		sides.map(async (side, index) => ({ imageBytes: await files.readBytes(side.imagePath), rect: rects[index] })),
+	);
+	const captures = listCaptures(sides);
+	const encoding = captures.every((capture) => capture.filter === "bw") ? "bilevel" : "card";
+	const encodedPage = runAndDispose(renderCardPage(skia, sideImages), (image) => encodePage(skia, image, encoding));
+	const ocrBlocks = sides.flatMap((side, index) =>
+		mapOcrBoxes(side.ocrBlocks, (sideBox) => {
+			const box = scaleRect(sideBox, rects[index].w / side.size.width);
+			return { ...box, x: rects[index].x + box.x, y: rects[index].y + box.y };
+		}),
+	);
+	const ocrText = sides
+		.map((side) => side.ocrText)
+		.join("\n\n")
+		.trim();
+	const paths = await writePageImages(files, outputDirectory, encodedPage);
+	return { ...paths, size: PAPER_SIZES.a4, captures, ocrBlocks, ocrText };
+}

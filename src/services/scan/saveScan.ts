@@ -1,0 +1,50 @@
+import { AppError } from "@/domain/AppError";
+import type { DocumentRecord } from "@/domain/document";
+import type { JobContext } from "@/domain/job";
+import { assertPageCount } from "@/domain/limits";
+import { countPages, listCaptures } from "@/domain/scan/captures";
+import { splitIntoDocuments } from "@/domain/scan/splitIntoDocuments";
+import type { AppServices } from "@/services/AppServices";
+import type { ContentWriter, DocumentRepository } from "@/services/documents/DocumentRepository";
+import type { ScannedPage } from "./checkpointFiles";
+import { createScanWriter } from "./createScanWriter";
+import { prepareDraftPages } from "./prepareDraftPages";
+
+/** A new document takes the ID of its first capture, so a repeated save finds it instead of creating a duplicate. */
+function getDocumentId(documents: DocumentRepository, pages: readonly ScannedPage[]): string {
+	const captureIds = listCaptures(pages).map((capture) => capture.id);
+	return captureIds.find((captureId) => documents.findDocument(captureId)) ?? captureIds[0];
+}
+
+async function upsertDocument(
+	documents: DocumentRepository,
+	fields: Pick<DocumentRecord, "id" | "title" | "scanMode">,
+	writeContent: ContentWriter,
+): Promise<DocumentRecord> {
+	if (!documents.findDocument(fields.id)) return documents.createDocument(fields, writeContent);
+	const record = await documents.replaceContent(fields.id, writeContent);
+	return record.title === fields.title ? record : documents.updateDocument(fields.id, { title: fields.title });
+}
+
+/**
+ * Turns the draft into one document, or one per card, and then deletes it. After a failure or cancellation the draft
+ * is intact, and another call continues at the page that this one reached.
+ */
+export async function saveScan(services: AppServices, draftId: string, context: JobContext): Promise<DocumentRecord[]> {
+	const { documents, drafts, platform } = services;
+	const draft = drafts.getDraft(draftId);
+	if (draft.captures.length === 0) throw new AppError("draftEmpty", `draftId ${draftId} has no captures`);
+	assertPageCount(countPages(draft.captures, draft.mode));
+
+	const allPages = await prepareDraftPages(services, draft, context);
+	const pagesByDocument = draft.editedDocumentId ? [allPages] : splitIntoDocuments(allPages, draft.mode);
+	const records: DocumentRecord[] = [];
+	for (const [index, pages] of pagesByDocument.entries()) {
+		const id = draft.editedDocumentId ?? getDocumentId(documents, pages);
+		const title = pagesByDocument.length > 1 ? `${draft.title} (${index + 1})` : draft.title;
+		const writeContent = createScanWriter(platform, pages, context.signal);
+		records.push(await upsertDocument(documents, { id, title, scanMode: draft.mode }, writeContent));
+	}
+	await drafts.deleteDraft(draftId);
+	return records;
+}
