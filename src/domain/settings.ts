@@ -5,6 +5,9 @@ import { captureModeSchema } from "./document";
 export const themeSettingSchema = z.enum(["system", "light", "dark", "amoled"]);
 export type ThemeSetting = z.infer<typeof themeSettingSchema>;
 
+export const sortOrderSchema = z.enum(["newest", "oldest", "title", "size"]);
+export type SortOrder = z.infer<typeof sortOrderSchema>;
+
 export const settingsSchema = z.object({
 	/** Null follows the device's language. */
 	uiLang: z.enum(UI_LANGUAGES).nullable().catch(null),
@@ -12,5 +15,6 @@ export const settingsSchema = z.object({
 	dynamicColor: z.boolean().catch(false),
 	defaultMode: captureModeSchema.catch("document"),
 	autoCapture: z.boolean().catch(false),
+	sortOrder: sortOrderSchema.catch("newest"),
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -4,6 +4,7 @@ import { createDocumentIndex } from "./documents/documentIndex";
 import { JobRunner } from "./jobs/JobRunner";
 import { DraftRepository } from "./scan/DraftRepository";
 import { LightingCache } from "./scan/LightingCache";
+import { SearchTextCache } from "./search/SearchTextCache";
 
 /** The stateful objects of one App instance. A use case is a function that takes this object first. */
 export type AppServices = {
@@ -12,15 +13,18 @@ export type AppServices = {
 	jobs: JobRunner;
 	lightingCache: LightingCache;
 	platform: DevicePlatform;
+	searchTexts: SearchTextCache;
 };
 
 export function createServices(platform: DevicePlatform): AppServices {
 	const documentIndex = createDocumentIndex(platform.keyValueStores, platform.appInfo.version);
+	const documents = new DocumentRepository(platform.files, documentIndex);
 	return {
-		documents: new DocumentRepository(platform.files, documentIndex),
 		drafts: new DraftRepository(platform.files),
+		documents,
 		jobs: new JobRunner(platform),
 		lightingCache: new LightingCache(),
 		platform,
+		searchTexts: new SearchTextCache(platform.files, documents),
 	};
 }

@@ -1,0 +1,36 @@
+import { parseSearchQuery } from "./searchQuery";
+import { createSnippet, findMatchingPageIndex } from "./snippets";
+
+function getHighlightedTexts(pageText: string, input: string) {
+	const { text, ranges } = createSnippet(pageText, parseSearchQuery(input));
+	return ranges.map(({ start, end }) => text.slice(start, end));
+}
+
+test("a snippet highlights the original spelling across a line break", () => {
+	expect(getHighlightedTexts("Kèm HÓA\nĐƠN đỏ", "hoa don")).toEqual(["HÓA ĐƠN"]);
+});
+
+test("separate terms are highlighted separately", () => {
+	expect(getHighlightedTexts("Hóa đơn giá trị gia tăng", "tang hoa")).toEqual(["Hóa", "tăng"]);
+});
+
+test("an uncomposed diacritic does not shift the highlight", () => {
+	expect(getHighlightedTexts("x\u0301 Hóa đơn đỏ", "don")).toEqual(["đơn"]);
+});
+
+test("a snippet from the middle of a page starts at a word", () => {
+	const pageText = "Bên A đồng ý thuê dịch vụ thiết kế và thanh toán";
+	expect(createSnippet(pageText, parseSearchQuery("toan")).text).toBe("…thiết kế và thanh toán");
+});
+
+test("the page with the phrase is preferred to an earlier page with its terms", () => {
+	expect(findMatchingPageIndex("don vi hoa\fhoa don", parseSearchQuery("hoa don"))).toBe(1);
+});
+
+test("without the phrase, the page with the most terms is chosen", () => {
+	expect(findMatchingPageIndex("hoa\f\fdon vi hoa", parseSearchQuery("hoa don"))).toBe(2);
+});
+
+test("text without any term has no matching page", () => {
+	expect(findMatchingPageIndex("bien ban", parseSearchQuery("hoa don"))).toBeNull();
+});

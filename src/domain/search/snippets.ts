@@ -1,0 +1,32 @@
+import { PAGE_SEPARATOR } from "@/domain/document";
+import type { SearchQuery } from "./searchQuery";
+import { containsTerm, findQueryRanges, type TextRange } from "./textRanges";
+
+const LEADING_CHARACTER_COUNT = 20;
+const TRAILING_CHARACTER_COUNT = 100;
+
+export type Snippet = { text: string; ranges: TextRange[] };
+
+/** Returns the first page with the query's phrase, else the first with the most terms, or null if no page has any. */
+export function findMatchingPageIndex(foldedText: string, query: SearchQuery): number | null {
+	const pageTexts = foldedText.split(PAGE_SEPARATOR);
+	const phrasePageIndex = pageTexts.findIndex((pageText) => containsTerm(pageText, query.phrase));
+	if (phrasePageIndex !== -1) return phrasePageIndex;
+	const termCounts = pageTexts.map((pageText) => query.terms.filter((term) => containsTerm(pageText, term)).length);
+	const maxTermCount = Math.max(...termCounts);
+	return maxTermCount > 0 ? termCounts.indexOf(maxTermCount) : null;
+}
+
+/** Returns one line of pageText, in its original spelling, around the longest match. */
+export function createSnippet(pageText: string, query: SearchQuery): Snippet {
+	const line = pageText.replace(/\s+/g, " ").trim();
+	const match = findQueryRanges(line, query).reduce(
+		(longest, range) => (range.end - range.start > longest.end - longest.start ? range : longest),
+		{ start: 0, end: 0 },
+	);
+	const contextStart = match.start - LEADING_CHARACTER_COUNT;
+	const leadingText =
+		contextStart > 0 ? `…${line.slice(contextStart, match.start).replace(/^\S* /, "")}` : line.slice(0, match.start);
+	const text = leadingText + line.slice(match.start, match.end + TRAILING_CHARACTER_COUNT);
+	return { text, ranges: findQueryRanges(text, query) };
+}
