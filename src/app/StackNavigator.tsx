@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import type { StackParams } from "@/components/navigation/routes";
 import { ScreenErrorBoundary } from "@/components/ui/ScreenErrorBoundary";
+import { DocumentScreen } from "@/features/document/DocumentScreen";
 import { PrivacyNoticeScreen } from "@/features/settings/PrivacyNoticeScreen";
 import { TabNavigator } from "./TabNavigator";
 
@@ -15,6 +16,7 @@ export function StackNavigator(): ReactNode {
 			screenOptions={{ headerShown: false }}
 			screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
 		>
+			<Stack.Screen name="Document" component={DocumentScreen} options={{ fullScreenGestureEnabled: false }} />
 			<Stack.Screen name="Privacy" component={PrivacyNoticeScreen} />
 			<Stack.Screen name="Tabs" component={TabNavigator} />
 		</Stack.Navigator>

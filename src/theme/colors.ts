@@ -72,3 +72,11 @@ export type ThemeName = keyof typeof THEME_COLORS;
 
 /** Paper is white in every theme. */
 export const PAPER_COLOR = "#FFFFFF";
+
+/** Search matches look like highlighter ink in every theme, because they are also drawn on paper. */
+export const HIGHLIGHT_COLORS = {
+	match: "#FFE066",
+	activeMatch: "#FFA53D",
+	activeOutline: "#B85C00",
+	text: LIGHT_COLORS.textPrimary,
+};

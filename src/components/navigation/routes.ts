@@ -1,5 +1,6 @@
 import { type NavigatorScreenParams, useNavigation } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { Rect } from "@/domain/geometry";
 
 export type TabParams = {
 	Library: undefined;
@@ -11,7 +12,14 @@ export type TabParams = {
 
 /** Features open each other's screens through these routes only. */
 export type StackParams = {
-	Document: { documentId: string; pageIndex?: number };
+	Document: {
+		documentId: string;
+		pageIndex?: number;
+		/** Areas to mark on the page at pageIndex, in the coordinate space of its size. */
+		highlightRects?: Rect[];
+		/** Words to mark on the page at pageIndex, in place of highlightRects. */
+		highlightQuery?: string;
+	};
 	Privacy: undefined;
 	Review: { draftId: string };
 	Tabs: NavigatorScreenParams<TabParams> | undefined;

@@ -1,13 +1,27 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { LoadingIndicator } from "@/components/ui/LoadingIndicator";
 import { Screen } from "@/components/ui/Screen";
 import { TabTitleBar } from "@/components/ui/TopBar";
+import { useDocumentStore } from "@/stores/documentHooks";
+import { AddDocumentButton } from "./components/AddDocumentButton";
+import { DocumentBrowser } from "./components/DocumentBrowser";
+import { EmptyLibrary } from "./components/EmptyLibrary";
+import { SortButton } from "./components/SortButton";
 
 export function DocumentListScreen(): ReactNode {
 	const { t } = useTranslation();
+	const documents = useDocumentStore((state) => state.documents);
+	const isReconciled = useDocumentStore((state) => state.isReconciled);
+	const hasDocuments = documents.length > 0;
 	return (
 		<Screen>
-			<TabTitleBar title={t("common.tabs.Library")} />
+			<TabTitleBar title={t("common.tabs.Library")}>
+				{hasDocuments && <SortButton />}
+				<AddDocumentButton />
+			</TabTitleBar>
+			{hasDocuments && <DocumentBrowser documents={documents} />}
+			{!hasDocuments && (isReconciled ? <EmptyLibrary /> : <LoadingIndicator />)}
 		</Screen>
 	);
 }

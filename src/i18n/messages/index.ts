@@ -1,2 +1,4 @@
 export { common } from "./common";
+export { document } from "./document";
+export { library } from "./library";
 export { settings } from "./settings";

@@ -1,0 +1,52 @@
+import { useDeferredValue, useEffect } from "react";
+import { useStore } from "zustand";
+import { logUnexpectedError } from "@/components/errors/useShowError";
+import type { DocumentRecord } from "@/domain/document";
+import { rankDocuments } from "@/domain/search/rankDocuments";
+import { parseSearchQuery, type SearchQuery } from "@/domain/search/searchQuery";
+import { foldText } from "@/domain/text/foldText";
+import { useServices } from "@/stores/ServicesContext";
+
+export type DocumentSearch = {
+	query: SearchQuery;
+	/** Best match first. Incomplete while isLoading. */
+	results: DocumentRecord[];
+	isLoading: boolean;
+	/** The number of documents whose text could not be read. */
+	failedCount: number;
+	getFoldedText: (document: DocumentRecord) => string;
+};
+
+/** A separate hook, so that the titles are folded once per search and not on each keystroke. */
+function useFoldedTitles(documents: readonly DocumentRecord[], isEnabled: boolean): string[] {
+	"use memo";
+	return isEnabled ? documents.map((document) => foldText(document.title)) : [];
+}
+
+/** Searches the titles and text of documents. Returns null for blank input. */
+export function useDocumentSearch(documents: readonly DocumentRecord[], input: string): DocumentSearch | null {
+	const { searchTexts } = useServices();
+	const texts = useStore(searchTexts.store);
+	const query = parseSearchQuery(useDeferredValue(input));
+	const isActive = query.terms.length > 0;
+	const foldedTitles = useFoldedTitles(documents, isActive);
+
+	useEffect(() => {
+		if (isActive && documents.length > 0) searchTexts.loadTexts().catch(logUnexpectedError);
+	}, [isActive, documents, searchTexts]);
+
+	if (!isActive) return null;
+	const getFoldedText = (document: DocumentRecord): string => texts.get(document.searchTextPath) ?? "";
+	const entries = documents.map((document, index) => ({
+		document,
+		foldedTitle: foldedTitles[index],
+		foldedText: getFoldedText(document),
+	}));
+	return {
+		query,
+		results: rankDocuments(entries, query).map((entry) => entry.document),
+		isLoading: documents.some((document) => !texts.has(document.searchTextPath)),
+		failedCount: documents.filter((document) => texts.get(document.searchTextPath) === null).length,
+		getFoldedText,
+	};
+}

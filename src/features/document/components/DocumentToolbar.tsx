@@ -1,0 +1,33 @@
+import Copy from "lucide-react-native/icons/copy";
+import Share from "lucide-react-native/icons/share";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { LoadedDocument } from "@/components/documents/DocumentLoader";
+import { useCopyText } from "@/components/documents/useCopyText";
+import { useShowError } from "@/components/errors/useShowError";
+import { Toolbar, ToolbarButton } from "@/components/ui/Toolbar";
+import { shareDocument } from "@/services/documents/shareDocument";
+import { getDocumentText } from "@/services/search/documentText";
+import { useServices } from "@/stores/ServicesContext";
+
+export function DocumentToolbar({ document, pages }: LoadedDocument): ReactNode {
+	const { t } = useTranslation();
+	const services = useServices();
+	const showError = useShowError();
+	const copyText = useCopyText();
+	return (
+		<Toolbar>
+			<ToolbarButton
+				icon={Share}
+				label={t("common.share")}
+				onPress={() => shareDocument(services, document.id).catch(showError)}
+			/>
+			<ToolbarButton
+				icon={Copy}
+				label={t("document.copyText")}
+				isDisabled={pages.every((page) => page.ocrText === "")}
+				onPress={() => getDocumentText(document, pages).then(copyText, showError)}
+			/>
+		</Toolbar>
+	);
+}

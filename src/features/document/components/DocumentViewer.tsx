@@ -1,0 +1,101 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { LoadedDocument } from "@/components/documents/DocumentLoader";
+import { DocumentTextView } from "@/components/documents/DocumentTextView";
+import { PageCarousel } from "@/components/documents/PageCarousel";
+import { PageReader } from "@/components/documents/PageReader";
+import type { StackParams } from "@/components/navigation/routes";
+import { Screen } from "@/components/ui/Screen";
+import { SPACING } from "@/theme/metrics";
+import { getRouteHighlights } from "../getRouteHighlights";
+import { useFindInText } from "../hooks/useFindInText";
+import { DocumentSummary } from "./DocumentSummary";
+import { DocumentToolbar } from "./DocumentToolbar";
+import { DocumentTopBar, type ViewMode } from "./DocumentTopBar";
+import { FindField } from "./FindField";
+import { FindNavigator } from "./FindNavigator";
+import { MoreButton } from "./MoreButton";
+
+export function DocumentViewer({
+	document,
+	pages,
+	params,
+}: LoadedDocument & { params: StackParams["Document"] }): ReactNode {
+	const insets = useSafeAreaInsets();
+	const [viewMode, setViewMode] = useState<ViewMode>("pages");
+	const [isReaderOpen, setIsReaderOpen] = useState(false);
+	const [requestedPageIndex, setPageIndex] = useState(params.pageIndex ?? 0);
+	// Edit scan can delete the page that was on screen.
+	const pageIndex = Math.min(requestedPageIndex, pages.length - 1);
+	const routeHighlights = getRouteHighlights({ document, pages }, params);
+	const find = useFindInText({ document, pages });
+	const { matches, activeMatch, getPageHighlights } = find.isOpen ? find : routeHighlights;
+	const pageViewProps = { pages, pageIndex, onPageIndexChange: setPageIndex, getHighlights: getPageHighlights };
+
+	const { pageIndex: matchPageIndex, start: matchStart } = activeMatch ?? {};
+	useEffect(() => {
+		if (matchPageIndex !== undefined && matchStart !== undefined) setPageIndex(matchPageIndex);
+	}, [matchPageIndex, matchStart]);
+
+	function openReader(): void {
+		Keyboard.dismiss();
+		setIsReaderOpen(true);
+	}
+
+	function showPage(newPageIndex: number): void {
+		setPageIndex(newPageIndex);
+		setViewMode("pages");
+	}
+
+	return (
+		<>
+			<View aria-hidden={isReaderOpen} style={styles.fill}>
+				<Screen>
+					{find.isOpen ? (
+						<FindField find={find} pageIndex={pageIndex} />
+					) : (
+						<DocumentTopBar
+							viewMode={viewMode}
+							onViewModeChange={setViewMode}
+							onFind={() => find.setQuery(params.highlightQuery ?? "", pageIndex)}
+						>
+							<MoreButton document={document} />
+						</DocumentTopBar>
+					)}
+					<KeyboardAvoidingView
+						behavior="padding"
+						enabled={find.isOpen}
+						keyboardVerticalOffset={-insets.bottom}
+						style={styles.fill}
+					>
+						{viewMode === "pages" ? (
+							<PageCarousel {...pageViewProps} onOpenPage={openReader} />
+						) : (
+							<DocumentTextView
+								document={document}
+								pages={pages}
+								initialPageIndex={pageIndex}
+								matches={matches}
+								activeMatch={activeMatch}
+								onShowPage={showPage}
+							/>
+						)}
+						<View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.sm }]}>
+							{viewMode === "pages" && !find.isOpen && <DocumentSummary document={document} />}
+							{find.isOpen ? (
+								<FindNavigator find={find} viewMode={viewMode} onViewModeChange={setViewMode} />
+							) : (
+								<DocumentToolbar document={document} pages={pages} />
+							)}
+						</View>
+					</KeyboardAvoidingView>
+				</Screen>
+			</View>
+			{isReaderOpen && <PageReader {...pageViewProps} title={document.title} onClose={() => setIsReaderOpen(false)} />}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, footer: { gap: SPACING.lg, paddingHorizontal: SPACING.lg } });

@@ -1,0 +1,63 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import FileImage from "lucide-react-native/icons/file-image";
+import Type from "lucide-react-native/icons/type";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Card } from "@/components/ui/Card";
+import { RoundButton } from "@/components/ui/RoundButton";
+import { Typography } from "@/components/ui/Typography";
+import { RADIUS, SPACING } from "@/theme/metrics";
+import type { FindControls } from "../hooks/useFindInText";
+import type { ViewModeProps } from "./DocumentTopBar";
+
+/** Replaces the toolbar during find-in-text. */
+export function FindNavigator({ find, viewMode, onViewModeChange }: ViewModeProps & { find: FindControls }): ReactNode {
+	const { t } = useTranslation();
+	const otherViewMode = viewMode === "pages" ? "text" : "pages";
+	const matchCount = find.matches.length;
+
+	function getStatusLabel(): string {
+		if (find.input.trim() === "") return t("document.findHint");
+		if (find.isLoading) return t("common.loading");
+		if (matchCount === 0) return t("document.noMatches");
+		return t("document.matchPosition", { matchNumber: find.activeIndex + 1, matchCount });
+	}
+
+	return (
+		<Card style={styles.bar}>
+			<RoundButton
+				icon={otherViewMode === "text" ? Type : FileImage}
+				label={t(`document.views.${otherViewMode}`)}
+				onPress={() => onViewModeChange(otherViewMode)}
+			/>
+			<Typography
+				aria-live="polite"
+				variant="label"
+				color={matchCount > 0 ? "textPrimary" : "textSecondary"}
+				isCentered
+				style={styles.status}
+			>
+				{getStatusLabel()}
+			</Typography>
+			<RoundButton
+				icon={ChevronUp}
+				label={t("document.previousMatch")}
+				isDisabled={matchCount < 2}
+				onPress={() => find.moveActiveMatch(-1)}
+			/>
+			<RoundButton
+				icon={ChevronDown}
+				label={t("document.nextMatch")}
+				isDisabled={matchCount < 2}
+				onPress={() => find.moveActiveMatch(1)}
+			/>
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	bar: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, padding: SPACING.sm, borderRadius: RADIUS.full },
+	status: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+import { LegendList } from "@legendapp/list/react-native";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import type { DocumentSearch } from "@/components/documents/useDocumentSearch";
+import { LabeledSection } from "@/components/ui/LabeledSection";
+import { renderSearchScrollView } from "@/components/ui/renderSearchScrollView";
+import type { DocumentRecord } from "@/domain/document";
+import { SPACING } from "@/theme/metrics";
+import { createListItems, type DocumentSection } from "../listItems";
+import { LibraryNotices } from "./LibraryNotices";
+import { LibraryRow } from "./LibraryRow";
+import { LibraryRowMenu } from "./LibraryRowMenu";
+
+const ESTIMATED_ROW_HEIGHT = 105;
+
+type DocumentListProps = {
+	sections: readonly DocumentSection[];
+	search: DocumentSearch | null;
+	/** Identifies the order and filter. The list returns to the top when it changes. */
+	dataKey: string;
+};
+
+export function DocumentList({ sections, search, dataKey }: DocumentListProps): ReactNode {
+	const [menuDocument, setMenuDocument] = useState<DocumentRecord | null>(null);
+	return (
+		<>
+			<LegendList
+				recycleItems
+				data={createListItems(sections)}
+				dataKey={dataKey}
+				extraData={search}
+				keyExtractor={(item) => item.key}
+				getItemType={(item) => item.type}
+				estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+				renderScrollComponent={renderSearchScrollView}
+				ListHeaderComponent={<LibraryNotices search={search} />}
+				renderItem={({ item }) =>
+					item.type === "heading" ? (
+						<View style={styles.heading}>
+							<LabeledSection label={item.label} />
+						</View>
+					) : (
+						<LibraryRow item={item} search={search} onOpenMenu={setMenuDocument} />
+					)
+				}
+				style={styles.list}
+				contentContainerStyle={styles.content}
+			/>
+			{menuDocument && <LibraryRowMenu document={menuDocument} onClose={() => setMenuDocument(null)} />}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	list: { flex: 1 },
+	content: { paddingBottom: SPACING.xl },
+	heading: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+});

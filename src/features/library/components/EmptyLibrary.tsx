@@ -1,0 +1,39 @@
+import ScanLine from "lucide-react-native/icons/scan-line";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useAppNavigation } from "@/components/navigation/routes";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { StatusMessage } from "@/components/ui/StatusMessage";
+import { useLayoutSize } from "@/components/ui/useLayoutSize";
+import { LibraryNotices } from "./LibraryNotices";
+import { PageStackIllustration } from "./PageStackIllustration";
+
+/** Below this height the illustration shrinks, so that the buttons stay visible. */
+const COMPACT_HEIGHT_DP = 560;
+const COMPACT_SCALE = 0.45;
+
+export function EmptyLibrary(): ReactNode {
+	const { t } = useTranslation();
+	const navigation = useAppNavigation();
+	const [size, handleLayout] = useLayoutSize();
+	const isCompact = size !== null && size.height < COMPACT_HEIGHT_DP;
+	return (
+		<>
+			<LibraryNotices />
+			<View onLayout={handleLayout} style={{ flex: 1 }}>
+				<StatusMessage
+					illustration={<PageStackIllustration scale={isCompact ? COMPACT_SCALE : 1} />}
+					title={t("library.emptyTitle")}
+					description={t("library.emptyDescription")}
+				>
+					<ActionButton
+						icon={ScanLine}
+						label={t("library.scan")}
+						onPress={() => navigation.navigate("Tabs", { screen: "Scan" })}
+					/>
+				</StatusMessage>
+			</View>
+		</>
+	);
+}

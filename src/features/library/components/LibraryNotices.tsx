@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { DocumentSearch } from "@/components/documents/useDocumentSearch";
+import { Banner } from "@/components/ui/Banner";
+import { useDocumentStore } from "@/stores/documentHooks";
+import { SPACING } from "@/theme/metrics";
+
+export function LibraryNotices({ search }: { search?: DocumentSearch | null }): ReactNode {
+	const { t } = useTranslation();
+	const unreadableCount = useDocumentStore((state) => state.unreadableIds.length);
+	return (
+		<View style={styles.notices}>
+			{unreadableCount > 0 && <Banner tone="warning" message={t("library.unreadable", { count: unreadableCount })} />}
+			{search && search.failedCount > 0 && (
+				<Banner tone="warning" message={t("library.unsearched", { count: search.failedCount })} />
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	notices: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+});
