@@ -33,7 +33,7 @@ export function PageStepper({ pages, pageIndex, onPageIndexChange }: PageSelecti
 				style={styles.counter}
 			>
 				<Typography variant="metadata" color="textSecondary">
-					{`${pageNumber} / ${pageCount}`}
+					{[pageNumber, pageCount].join(" / ")}
 				</Typography>
 			</Touchable>
 			<RoundButton

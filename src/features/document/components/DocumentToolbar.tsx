@@ -1,4 +1,5 @@
 import Copy from "lucide-react-native/icons/copy";
+import Crop from "lucide-react-native/icons/crop";
 import Share from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,12 +10,14 @@ import { Toolbar, ToolbarButton } from "@/components/ui/Toolbar";
 import { shareDocument } from "@/services/documents/shareDocument";
 import { getDocumentText } from "@/services/search/documentText";
 import { useServices } from "@/stores/ServicesContext";
+import { useEditScan } from "../hooks/useEditScan";
 
 export function DocumentToolbar({ document, pages }: LoadedDocument): ReactNode {
 	const { t } = useTranslation();
 	const services = useServices();
 	const showError = useShowError();
 	const copyText = useCopyText();
+	const editScan = useEditScan({ document, pages });
 	return (
 		<Toolbar>
 			<ToolbarButton
@@ -28,6 +31,7 @@ export function DocumentToolbar({ document, pages }: LoadedDocument): ReactNode 
 				isDisabled={pages.every((page) => page.ocrText === "")}
 				onPress={() => getDocumentText(document, pages).then(copyText, showError)}
 			/>
+			{editScan && <ToolbarButton icon={Crop} label={t("document.editScan")} onPress={editScan} />}
 		</Toolbar>
 	);
 }

@@ -61,7 +61,7 @@ export function DocumentViewer({
 							onViewModeChange={setViewMode}
 							onFind={() => find.setQuery(params.highlightQuery ?? "", pageIndex)}
 						>
-							<MoreButton document={document} />
+							<MoreButton document={document} pages={pages} />
 						</DocumentTopBar>
 					)}
 					<KeyboardAvoidingView

@@ -1,20 +1,35 @@
+import Crop from "lucide-react-native/icons/crop";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { LoadedDocument } from "@/components/documents/DocumentLoader";
 import { DocumentMenu } from "@/components/documents/DocumentMenu";
 import { useAppNavigation } from "@/components/navigation/routes";
+import { MenuRow } from "@/components/ui/MenuRow";
 import { RoundButton } from "@/components/ui/RoundButton";
-import type { DocumentRecord } from "@/domain/document";
+import { useEditScan } from "../hooks/useEditScan";
 
-export function MoreButton({ document }: { document: DocumentRecord }): ReactNode {
+export function MoreButton({ document, pages }: LoadedDocument): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
+	const editScan = useEditScan({ document, pages });
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
 	return (
 		<>
 			<RoundButton icon={EllipsisVertical} label={t("common.more")} onPress={() => setIsMenuOpen(true)} />
 			{isMenuOpen && (
-				<DocumentMenu document={document} onDelete={navigation.goBack} onClose={() => setIsMenuOpen(false)} />
+				<DocumentMenu document={document} onDelete={navigation.goBack} onClose={() => setIsMenuOpen(false)}>
+					{editScan && (
+						<MenuRow
+							icon={Crop}
+							label={t("document.editScan")}
+							onPress={() => {
+								setIsMenuOpen(false);
+								editScan();
+							}}
+						/>
+					)}
+				</DocumentMenu>
 			)}
 		</>
 	);
