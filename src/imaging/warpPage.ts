@@ -20,16 +20,11 @@ export function createWarpShader(skia: SkiaApi, { image, corners }: ImageRegion,
 	);
 }
 
-export function renderShader(skia: SkiaApi, shader: SkShader, size: Size): SkImage {
-	return runAndDispose(skia.Paint(), (paint) => {
-		paint.setShader(shader);
-		return renderImage(skia, size, (canvas) => canvas.drawPaint(paint));
-	});
-}
-
 /** Returns region without perspective, as an image of size pixels. */
 export function warpPage(skia: SkiaApi, region: ImageRegion, size: Size): SkImage {
-	return runWithResources((trackResource) =>
-		renderShader(skia, trackResource(createWarpShader(skia, region, size)), size),
-	);
+	return runWithResources((trackResource) => {
+		const paint = trackResource(skia.Paint());
+		paint.setShader(trackResource(createWarpShader(skia, region, size)));
+		return renderImage(skia, size, (canvas) => canvas.drawPaint(paint));
+	});
 }

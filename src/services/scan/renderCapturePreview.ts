@@ -30,14 +30,14 @@ export async function renderCapturePreview(
 			photo ??= trackResource(decodeImage(skia, photoBytes));
 			return { image: photo, corners: crop.corners };
 		}
-		const { smallPage, background } = lightingCache.getLighting(JSON.stringify([capture.id, crop, mode]), () =>
+		const lighting = lightingCache.getLighting(JSON.stringify([capture.id, crop, mode]), () =>
 			analyzeLighting(skia, getPhotoRegion(), crop.size),
 		);
 		const region =
 			maxSidePixels > SMALL_PAGE_SIDE_PIXELS
 				? getPhotoRegion()
-				: { image: trackResource(createImageFromRgba(skia, smallPage)), corners: FULL_FRAME_CORNERS };
-		const preview = trackResource(renderPage(skia, region, { size, filter: capture.filter, mode, background }));
+				: { image: trackResource(createImageFromRgba(skia, lighting.smallPage)), corners: FULL_FRAME_CORNERS };
+		const preview = trackResource(renderPage(skia, region, { size, filter: capture.filter, mode, lighting }));
 		return { uri: encodeJpegDataUri(preview, PREVIEW_JPEG_QUALITY), size };
 	});
 }

@@ -21,8 +21,8 @@ function renderEncodedPage(skia: SkiaApi, { photoBytes, capture, region, mode }:
 	const { filter } = capture;
 	const pageImage = runAndDispose(decodeImage(skia, photoBytes), (image) => {
 		const photoRegion = { image, corners: region.corners };
-		const { background } = analyzeLighting(skia, photoRegion, region.size);
-		return renderPage(skia, photoRegion, { size: getPagePixelSize(region, capture), filter, mode, background });
+		const lighting = analyzeLighting(skia, photoRegion, region.size);
+		return renderPage(skia, photoRegion, { size: getPagePixelSize(region, capture), filter, mode, lighting });
 	});
 	const jpegEncoding = mode === "card" ? "card" : "page";
 	return runAndDispose(pageImage, () => encodePage(skia, pageImage, filter === "bw" ? "bilevel" : jpegEncoding));
