@@ -1,0 +1,67 @@
+import { subDays } from "date-fns/subDays";
+import type { DocumentRecord } from "@/domain/document";
+import { createId } from "@/lib/createId";
+import type { AppServices } from "@/services/AppServices";
+import { commitDocumentRecord } from "@/services/documents/documentFiles";
+import { composeCardPage } from "@/services/scan/composeCardPage";
+import { createScanWriter } from "@/services/scan/createScanWriter";
+import { getTemporaryDirectory } from "@/services/storage/temporaryFiles";
+import { importSamplePage } from "./importSamplePage";
+import { SAMPLE_DOCUMENTS, type SampleDocument, type SampleName } from "./sampleDocuments";
+
+const ALL_SAMPLE_NAMES = Object.keys(SAMPLE_DOCUMENTS) as SampleName[];
+
+/** The repository always stores the current time, so this commits a revision directly and reloads the index. */
+async function backdateDocument(
+	{ documents, platform }: AppServices,
+	documentId: string,
+	ageDays: number,
+): Promise<void> {
+	const document = documents.getDocument(documentId);
+	const date = subDays(document.createdAt, ageDays).toISOString();
+	await commitDocumentRecord(platform.files, {
+		...document,
+		revision: document.revision + 1,
+		createdAt: date,
+		updatedAt: date,
+	});
+	await documents.reconcileIndex();
+}
+
+async function createSampleDocument(services: AppServices, sample: SampleDocument): Promise<DocumentRecord> {
+	const { documents, platform } = services;
+	const { title, scanMode, pageNames, ageDays } = sample;
+	const id = createId();
+	const directory = getTemporaryDirectory(id);
+	const isTwoSidedCard = scanMode === "card" && pageNames.length === 2;
+	try {
+		const importedPages = await Promise.all(
+			pageNames.map((pageName, index) =>
+				importSamplePage(platform, { pageName, directory, isBackSide: isTwoSidedCard && index === 1 }),
+			),
+		);
+		const pages = isTwoSidedCard ? [await composeCardPage(platform, importedPages, directory)] : importedPages;
+		await documents.createDocument(
+			{ id, title, scanMode },
+			createScanWriter(platform, pages, new AbortController().signal),
+		);
+	} finally {
+		await platform.files.deletePath(directory);
+	}
+	await backdateDocument(services, id, ageDays);
+	return documents.getDocument(id);
+}
+
+/** Adds the samples as scanned documents without running OCR, and returns them. A title in the library is not added again. */
+export async function loadSampleDocuments(
+	services: AppServices,
+	names: readonly SampleName[] = ALL_SAMPLE_NAMES,
+): Promise<DocumentRecord[]> {
+	const loadedDocuments: DocumentRecord[] = [];
+	for (const name of names) {
+		const sample = SAMPLE_DOCUMENTS[name];
+		const existingDocument = services.documents.store.getState().documents.find(({ title }) => title === sample.title);
+		loadedDocuments.push(existingDocument ?? (await createSampleDocument(services, sample)));
+	}
+	return loadedDocuments;
+}
