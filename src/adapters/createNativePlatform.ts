@@ -1,0 +1,36 @@
+import { Skia } from "@shopify/react-native-skia";
+import type { DevicePlatform } from "@/platform/DevicePlatform";
+import { createMmkvStores } from "./createMmkvStores";
+import { createWorkerRuntime } from "./createWorkerRuntime";
+import { mlKitOcrEngine } from "./mlKitOcrEngine";
+import { nativeAppearance } from "./nativeAppearance";
+import { nativeAppInfo } from "./nativeAppInfo";
+import { nativeAssets } from "./nativeAssets";
+import { nativeCamera } from "./nativeCamera";
+import { nativeClipboard } from "./nativeClipboard";
+import { nativeFilePicker } from "./nativeFilePicker";
+import { nativeFileStorage } from "./nativeFileStorage";
+import { nativeFileTransfer } from "./nativeFileTransfer";
+import { nativeHaptics } from "./nativeHaptics";
+import { nativeLifecycle } from "./nativeLifecycle";
+import { nativeShareService } from "./nativeShareService";
+
+export function createNativePlatform(): DevicePlatform {
+	return {
+		appearance: nativeAppearance,
+		appInfo: nativeAppInfo,
+		assets: nativeAssets,
+		camera: nativeCamera,
+		clipboard: nativeClipboard,
+		filePicker: nativeFilePicker,
+		files: nativeFileStorage,
+		fileTransfer: nativeFileTransfer,
+		haptics: nativeHaptics,
+		keyValueStores: createMmkvStores(),
+		lifecycle: nativeLifecycle,
+		ocr: mlKitOcrEngine,
+		share: nativeShareService,
+		skia: Skia,
+		worker: createWorkerRuntime(),
+	};
+}
