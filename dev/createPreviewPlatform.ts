@@ -8,6 +8,7 @@ import { browserFilePicker } from "./standIns/browserFilePicker";
 import { createBrowserFileTransfer } from "./standIns/createBrowserFileTransfer";
 import { createDownloadShareService } from "./standIns/createDownloadShareService";
 import { createTesseractEngine } from "./standIns/createTesseractEngine";
+import { iframeSandboxHost } from "./standIns/iframeSandboxHost";
 import { localStorageStores } from "./standIns/localStorageStores";
 import { previewLifecycle } from "./standIns/previewLifecycle";
 import { rasterSkia } from "./standIns/rasterSkia";
@@ -40,6 +41,7 @@ export function createPreviewPlatform(): DevicePlatform {
 		keyValueStores: localStorageStores,
 		lifecycle: previewLifecycle,
 		ocr: createTesseractEngine(files, TESSERACT_OPTIONS),
+		sandboxHost: iframeSandboxHost,
 		share: createDownloadShareService(files),
 		skia: rasterSkia,
 		worker: {

@@ -3,6 +3,9 @@ const { getDefaultConfig } = require("expo/metro-config");
 const tsx = require("tsx/cjs/api");
 
 const { addPreviewRoutes } = tsx.require("./server/addPreviewRoutes.ts", __filename);
+const { buildSandbox } = tsx.require("../scripts/buildSandbox.ts", __filename);
+
+buildSandbox();
 
 const config = getDefaultConfig(__dirname);
 // Without the repository root in watchFolders, Metro never serves edits to src/.

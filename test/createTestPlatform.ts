@@ -6,6 +6,7 @@ import { createFakeCamera } from "./fakes/FakeCamera";
 import { FakeFileTransfer } from "./fakes/FakeFileTransfer";
 import { FakeLifecycle } from "./fakes/FakeLifecycle";
 import { FakeOcrEngine } from "./fakes/FakeOcrEngine";
+import { FakeSandboxHost } from "./fakes/FakeSandboxHost";
 import { MemoryFileStorage } from "./fakes/MemoryFileStorage";
 import { MemoryKeyValueStores } from "./fakes/MemoryKeyValueStores";
 import { loadSkia } from "./loadSkia";
@@ -35,6 +36,7 @@ export async function createTestPlatform() {
 		keyValueStores: new MemoryKeyValueStores(),
 		lifecycle: new FakeLifecycle(),
 		ocr: new FakeOcrEngine(files),
+		sandboxHost: new FakeSandboxHost(),
 		share: { shareFile: async (file) => void sharedFiles.push(file) },
 		skia,
 		worker: { runWorklet: async (worklet, ...workletArguments) => worklet(...workletArguments) },

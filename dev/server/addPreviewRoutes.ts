@@ -2,6 +2,7 @@ import type { IncomingMessage, ServerResponse } from "node:http";
 import path from "node:path";
 import connect from "connect";
 import serveStatic from "serve-static";
+import { SANDBOX_OUTPUT_DIRECTORY } from "../../scripts/buildSandbox";
 
 type Middleware = (request: IncomingMessage, response: ServerResponse, next: (error?: unknown) => void) => void;
 
@@ -22,5 +23,6 @@ export function addPreviewRoutes(metroMiddleware: Middleware): Middleware {
 	for (const [route, directory] of PACKAGE_DIRECTORIES) {
 		server.use(route, serveStatic(path.join(NODE_MODULES_DIRECTORY, directory)));
 	}
+	server.use("/sandbox", serveStatic(SANDBOX_OUTPUT_DIRECTORY));
 	return server.use(metroMiddleware);
 }

@@ -30,6 +30,7 @@ export function AppView({ instance }: { instance: AppInstance }): ReactNode {
 				<SettingsStoreContext value={settingsStore}>
 					<QueryClientProvider client={queryClient}>
 						<GestureHandlerRootView>
+							<services.platform.sandboxHost.Container />
 							<KeyboardProvider>
 								<PreferencesProvider>
 									<ThemedNavigationContainer>

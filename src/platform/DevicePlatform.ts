@@ -5,6 +5,7 @@ import type { FileStorage } from "./FileStorage";
 import type { FileTransfer } from "./FileTransfer";
 import type { KeyValueStores } from "./KeyValueStore";
 import type { OcrEngine } from "./OcrEngine";
+import type { SandboxHost } from "./SandboxHost";
 import type { ShareService } from "./ShareService";
 import type { AppInfo, BundledAssets, Clipboard, Haptics, Lifecycle, SystemAppearance, WorkerRuntime } from "./system";
 
@@ -22,6 +23,7 @@ export interface DevicePlatform {
 	keyValueStores: KeyValueStores;
 	lifecycle: Lifecycle;
 	ocr: OcrEngine;
+	sandboxHost: SandboxHost;
 	share: ShareService;
 	skia: SkiaApi;
 	worker: WorkerRuntime;

@@ -1,2 +1,3 @@
+export * from "./sandboxErrors";
 export * from "./scanErrors";
 export * from "./storageErrors";
