@@ -37,5 +37,5 @@ export const iframeSandboxHost: SandboxHost = {
 	idleTimeoutMs: 30_000,
 	readAsset: async (assetName) => (await fetch(`/sandbox/${assetName}`)).bytes(),
 	openPage,
-	Container: () => null,
+	containerElement: null,
 };

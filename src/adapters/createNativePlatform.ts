@@ -1,6 +1,7 @@
 import { Skia } from "@shopify/react-native-skia";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
 import { createMmkvStores } from "./createMmkvStores";
+import { createWebViewSandboxHost } from "./createWebViewSandboxHost";
 import { createWorkerRuntime } from "./createWorkerRuntime";
 import { mlKitOcrEngine } from "./mlKitOcrEngine";
 import { nativeAppearance } from "./nativeAppearance";
@@ -29,6 +30,7 @@ export function createNativePlatform(): DevicePlatform {
 		keyValueStores: createMmkvStores(),
 		lifecycle: nativeLifecycle,
 		ocr: mlKitOcrEngine,
+		sandboxHost: createWebViewSandboxHost(),
 		share: nativeShareService,
 		skia: Skia,
 		worker: createWorkerRuntime(),

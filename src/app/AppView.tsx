@@ -30,7 +30,7 @@ export function AppView({ instance }: { instance: AppInstance }): ReactNode {
 				<SettingsStoreContext value={settingsStore}>
 					<QueryClientProvider client={queryClient}>
 						<GestureHandlerRootView>
-							<services.platform.sandboxHost.Container />
+							{services.platform.sandboxHost.containerElement}
 							<KeyboardProvider>
 								<PreferencesProvider>
 									<ThemedNavigationContainer>

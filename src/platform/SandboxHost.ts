@@ -1,4 +1,4 @@
-import type { ComponentType } from "react";
+import type { ReactNode } from "react";
 import type { Base64Codec } from "@/domain/sandbox/ChunkedChannel";
 import type { EngineName } from "@/domain/sandbox/protocol";
 
@@ -26,5 +26,5 @@ export interface SandboxHost {
 	/** At most one page is open at a time. */
 	openPage(html: string, listeners: SandboxPageListeners): SandboxPage;
 	/** Holds the open page. The app renders it once, at its root. */
-	Container: ComponentType;
+	containerElement: ReactNode;
 }

@@ -13,7 +13,7 @@ export class FakeSandboxHost implements SandboxHost {
 	readonly engineFactories: Record<EngineName, () => Promise<object>> = {
 		pdf: createNodePdfEngine,
 	};
-	readonly Container = (): null => null;
+	readonly containerElement = null;
 	/** Short, because a pending timer delays the exit of the Node process. */
 	idleTimeoutMs = 500;
 	private pageListeners: SandboxPageListeners | null = null;
