@@ -1,21 +1,75 @@
 import type { OcrBlock } from "@/domain/ocr";
+import { createIndexes } from "@/lib/math";
 import { mergeBounds } from "./bounds";
-import { buildParagraphs } from "./buildParagraphs";
+import { buildParagraphs, type TextColumn } from "./buildParagraphs";
 import { buildTable } from "./buildTable";
+import type { ColumnGrid } from "./ColumnGrid";
+import { collectWords } from "./collectWords";
 import { findSegments } from "./findSegments";
-import { findTables } from "./findTables";
-import type { LayoutElement, LayoutOptions } from "./LayoutElement";
-import { estimateFontSize, groupLines } from "./Line";
+import { findSideBySideBlocks } from "./findSideBySideBlocks";
+import { findTableExtent } from "./findTableExtent";
+import type { LayoutElement, LayoutOptions, LayoutTable } from "./LayoutElement";
+import { groupLines, type Line } from "./Line";
+import { estimateFontSize } from "./Segment";
 import { splitTextColumns } from "./splitTextColumns";
+
+const MIN_FILLED_ROW_COUNT = 2;
+const MIN_FILLED_ROW_SHARE = 0.3;
+/** Footnotes can hold more than half of the characters of a full page, and a title a quarter of a short one. */
+const FULL_PAGE_BODY_QUANTILE = 0.75;
+const MIN_FULL_PAGE_WORD_COUNT = 200;
+
+/** A form whose colons are aligned has no cells. */
+function hasEnoughCells({ rows }: LayoutTable): boolean {
+	const filledRowCount = rows.filter(
+		(cells) => cells.filter((cell) => cell !== "" && !cell.startsWith(":")).length > 1,
+	).length;
+	return filledRowCount >= Math.max(MIN_FILLED_ROW_COUNT, MIN_FILLED_ROW_SHARE * rows.length);
+}
+
+/** Returns the elements that lines with shared columns form, or undefined when they are ordinary text. */
+function analyzeGrid(
+	lines: readonly Line[],
+	grid: ColumnGrid,
+	{ bodyFontSize }: TextColumn,
+	options: LayoutOptions,
+): LayoutElement[] | undefined {
+	const blocks = options.isTable ? undefined : findSideBySideBlocks(lines, grid);
+	if (blocks) return blocks.flatMap((block) => buildParagraphs(block, { ...mergeBounds(block), bodyFontSize }));
+	const table = buildTable(lines, grid);
+	return hasEnoughCells(table) ? [table] : undefined;
+}
+
+/** Grows a table from the line with the most segments, then analyzes the lines above and below it in the same way. */
+function analyzeLines(lines: readonly Line[], column: TextColumn, options: LayoutOptions): LayoutElement[] {
+	const seedIndexes = createIndexes(lines.length)
+		.filter((index) => lines[index].segments.length > 1)
+		.sort((first, second) => lines[second].segments.length - lines[first].segments.length || first - second);
+	for (const seedIndex of seedIndexes) {
+		const extent = findTableExtent(lines, seedIndex);
+		const elements =
+			extent && analyzeGrid(lines.slice(extent.startIndex, extent.endIndex), extent.grid, column, options);
+		if (!elements) continue;
+		return [
+			...analyzeLines(lines.slice(0, extent.startIndex), column, options),
+			...elements,
+			...analyzeLines(lines.slice(extent.endIndex), column, options),
+		];
+	}
+	return buildParagraphs(lines, column);
+}
 
 /** Returns the paragraphs and tables of one page in reading order. docs/layout.md describes the stages. */
 export function analyzeLayout(blocks: readonly OcrBlock[], options: LayoutOptions = {}): LayoutElement[] {
-	const segments = findSegments(blocks);
-	const bodyFontSize = estimateFontSize(segments);
-	const regions = options.isTable ? [segments] : splitTextColumns(segments);
-	return regions.flatMap((region) =>
-		findTables(groupLines(region)).flatMap(({ lines, isTable }): LayoutElement[] =>
-			isTable ? [buildTable(lines)] : buildParagraphs(lines, mergeBounds(region), bodyFontSize),
-		),
-	);
+	return collectWords(blocks).flatMap((words) => {
+		const segments = findSegments(words);
+		const bodyFontSize = estimateFontSize(
+			segments,
+			words.length >= MIN_FULL_PAGE_WORD_COUNT ? FULL_PAGE_BODY_QUANTILE : 0.5,
+		);
+		const regions = options.isTable ? [segments] : splitTextColumns(segments);
+		return regions.flatMap((region) =>
+			analyzeLines(groupLines(region), { ...mergeBounds(region), bodyFontSize }, options),
+		);
+	});
 }

@@ -36,3 +36,20 @@ export function mergeBounds(items: readonly Bounds[]): Bounds {
 	}
 	return merged;
 }
+
+/** Returns the vertical distance from one line to the next. */
+export function getPitch(upper: Bounds, lower: Bounds): number {
+	return getCenterY(lower) - getCenterY(upper);
+}
+
+export function containsRange(outer: HorizontalRange, inner: HorizontalRange): boolean {
+	return outer.left <= inner.left && outer.right >= inner.right;
+}
+
+export function sortLeftToRight<Item extends HorizontalRange>(items: readonly Item[]): Item[] {
+	return [...items].sort((first, second) => first.left - second.left);
+}
+
+export function sortTopToBottom<Item extends Bounds>(items: readonly Item[]): Item[] {
+	return [...items].sort((first, second) => getCenterY(first) - getCenterY(second));
+}

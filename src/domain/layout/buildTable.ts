@@ -1,26 +1,64 @@
 import { getBoundingRect } from "@/domain/geometry";
-import { getHorizontalOverlap } from "./bounds";
-import { joinWrappedLines } from "./joinText";
+import { getHorizontalOverlap, mergeBounds } from "./bounds";
+import { type CellLine, createCellLines, groupByColumn } from "./CellLine";
+import type { ColumnGrid } from "./ColumnGrid";
+import { findRowStarts } from "./findRowStarts";
+import { joinCellLines } from "./joinText";
 import type { HorizontalRange, LayoutTable } from "./LayoutElement";
-import { estimateFontSize, type Line } from "./Line";
-import { splitBetween } from "./splitBetween";
+import type { Line } from "./Line";
+import { convertToOcrLine, estimateFontSize } from "./Segment";
+import { splitBetween } from "./sequences";
 
-function findColumnIndex(range: HorizontalRange, columns: readonly HorizontalRange[]): number {
-	const overlaps = columns.map((column) => getHorizontalOverlap(column, range));
-	return overlaps.indexOf(Math.max(...overlaps));
+const MAX_GROUP_HEADER_LINE_INDEX = 3;
+
+function getColumnRanges(lines: readonly Line[], { gutters }: ColumnGrid): HorizontalRange[] {
+	const bounds = mergeBounds(lines);
+	return [bounds.left, ...gutters.map((gutter) => gutter.right)].map((left, index) => ({
+		left,
+		right: gutters[index]?.left ?? bounds.right,
+	}));
 }
 
-export function buildTable(lines: readonly Line[]): LayoutTable {
-	const fullestLine = lines.reduce((fullest, line) =>
-		line.segments.length > fullest.segments.length ? line : fullest,
+/** Returns the headers over several columns. They get their own row, while the headers beside them stay whole. */
+function findGroupHeaders(cellLines: readonly CellLine[]): CellLine[] {
+	const isMerged = (cellLine: CellLine): boolean => cellLine.firstColumn < cellLine.lastColumn;
+	const topCellLines = cellLines.filter((cellLine) => cellLine.lineIndex <= MAX_GROUP_HEADER_LINE_INDEX);
+	const mergedHeaders = topCellLines.filter(
+		(header, index) =>
+			isMerged(header) &&
+			topCellLines.slice(0, index).every((earlier) => isMerged(earlier) || getHorizontalOverlap(earlier, header) <= 0),
 	);
-	const columns = fullestLine.segments.map(({ left, right }) => ({ left, right }));
-	const rows = splitBetween(lines, (_, next) => next.segments.length > 1).map((rowLines) => {
-		const cells = columns.map((): string[] => []);
-		for (const segment of rowLines.flatMap((line) => line.segments))
-			cells[findColumnIndex(segment, columns)].push(segment.text);
-		return cells.map(joinWrappedLines);
-	});
-	const box = getBoundingRect(lines.flatMap((line) => line.words).map((word) => word.box));
-	return { kind: "table", rows, box, columns, fontSize: estimateFontSize(lines) };
+	// A short header over an odd number of columns fits inside the middle one, with an empty column on each side.
+	const isShortHeader = (header: CellLine): boolean =>
+		header.firstColumn > 0 &&
+		header.lineIndex === mergedHeaders[0]?.lineIndex &&
+		!topCellLines.some(
+			(other) =>
+				other.lineIndex === header.lineIndex &&
+				(other.firstColumn === header.lastColumn + 1 || other.lastColumn === header.firstColumn - 1),
+		);
+	return topCellLines.filter((header) => mergedHeaders.includes(header) || isShortHeader(header));
+}
+
+export function buildTable(lines: readonly Line[], grid: ColumnGrid): LayoutTable {
+	const columns = getColumnRanges(lines, grid);
+	const allCellLines = createCellLines(lines, grid);
+	const groupHeaders = findGroupHeaders(allCellLines);
+	const cellLines = allCellLines.filter((cellLine) => !groupHeaders.includes(cellLine));
+	const rowStarts = [...findRowStarts(lines, cellLines, columns)];
+	const rows = splitBetween(
+		cellLines,
+		(previous, next) =>
+			previous.lineIndex < next.lineIndex &&
+			rowStarts.some((index) => index > previous.lineIndex && index <= next.lineIndex),
+	);
+	return {
+		kind: "table",
+		rows: (groupHeaders.length > 0 ? [groupHeaders, ...rows] : rows).map((row) =>
+			groupByColumn(row, columns.length).map(joinCellLines),
+		),
+		box: getBoundingRect(lines.map((line) => convertToOcrLine(line).box)),
+		columns,
+		fontSize: estimateFontSize(lines),
+	};
 }

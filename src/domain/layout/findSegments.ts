@@ -1,46 +1,40 @@
-import type { Rect } from "@/domain/geometry";
-import type { OcrBlock, OcrWord } from "@/domain/ocr";
-import { sumNumbers } from "@/lib/math";
-import { createSegment, estimateEmWidth, type Segment } from "./Segment";
-import { splitBetween } from "./splitBetween";
+import { getCenterX, getHeight } from "./bounds";
+import { createSegment, type Segment } from "./Segment";
+import { getWeightedQuantile, splitBetween } from "./sequences";
+import { hasLetter, isListMarker, isNumeric } from "./textPatterns";
+import { estimateEmWidth, type Word } from "./Word";
 
 /** Words are neighbours when they share this fraction of the shorter word's height. */
-const MIN_VERTICAL_OVERLAP_RATIO = 0.55;
-const MAX_WORD_GAP_EM = 0.9;
-const MIN_SKEW_SAMPLE_WORD_COUNT = 3;
+const MIN_VERTICAL_OVERLAP_RATIO = 0.6;
+const MAX_WORD_GAP_EM = 0.85;
+const MAX_LIST_MARKER_GAP_EM = 3;
+const MIN_SKEW_SAMPLE_WORD_COUNT = 2;
+const LONG_RUN_WORD_COUNT = 5;
 
 interface WordNode {
-	word: OcrWord;
-	previous?: WordNode;
-	next?: WordNode;
-}
-
-/** A line without word boxes counts as one word. */
-function collectWords(blocks: readonly OcrBlock[]): OcrWord[] {
-	return blocks
-		.flatMap((block) => block.lines)
-		.flatMap((line) => (line.words.length > 0 ? line.words : [{ text: line.text, box: line.box }]))
-		.filter((word) => word.text.trim() !== "");
-}
-
-function linkIfNearest(left: WordNode, right: WordNode): void {
-	if (!left.next || right.word.box.x < left.next.word.box.x) left.next = right;
-	if (!right.previous || left.word.box.x > right.previous.word.box.x) right.previous = left;
+	word: Word;
+	height: number;
+	previous: WordNode | undefined;
+	next: WordNode | undefined;
 }
 
 /** Chains words that are each other's nearest horizontal neighbour. A chain follows a skewed or curved line. */
-function chainWords(words: readonly OcrWord[]): OcrWord[][] {
-	const nodes = words.map((word): WordNode => ({ word, previous: undefined, next: undefined }));
-	nodes.sort((first, second) => first.word.box.y - second.word.box.y || first.word.box.x - second.word.box.x);
+function chainWords(words: readonly Word[]): Word[][] {
+	const nodes = words.map(
+		(word): WordNode => ({ word, height: getHeight(word), previous: undefined, next: undefined }),
+	);
+	nodes.sort((first, second) => first.word.top - second.word.top || first.word.left - second.word.left);
 	nodes.forEach((upper, upperIndex) => {
-		const { x, y, h } = upper.word.box;
 		for (let index = upperIndex + 1; index < nodes.length; index++) {
-			const { box } = nodes[index].word;
-			const overlap = y + h - box.y;
+			const lower = nodes[index];
+			const overlap = upper.word.bottom - lower.word.top;
 			if (overlap < 0) break;
-			if (overlap < MIN_VERTICAL_OVERLAP_RATIO * Math.min(box.h, h)) continue;
-			if (x <= box.x) linkIfNearest(upper, nodes[index]);
-			else linkIfNearest(nodes[index], upper);
+			if (overlap < MIN_VERTICAL_OVERLAP_RATIO * upper.height && overlap < MIN_VERTICAL_OVERLAP_RATIO * lower.height)
+				continue;
+			const first = upper.word.left <= lower.word.left ? upper : lower;
+			const second = first === upper ? lower : upper;
+			if (!first.next || second.word.left < first.next.word.left) first.next = second;
+			if (!second.previous || first.word.left > second.previous.word.left) second.previous = first;
 		}
 	});
 	return nodes
@@ -52,35 +46,57 @@ function chainWords(words: readonly OcrWord[]): OcrWord[][] {
 		});
 }
 
-function splitAtWideGaps(chain: readonly OcrWord[]): OcrWord[][] {
-	const maxGap = MAX_WORD_GAP_EM * estimateEmWidth(chain);
-	return splitBetween(chain, (previous, next) => next.box.x - previous.box.x - previous.box.w > maxGap);
+function endsDotLeader(word: Word, previous: Word | undefined): boolean {
+	return word.text === "." ? previous?.text === "." : word.text.endsWith("....");
 }
 
-function measureBaseline(first: Rect, last: Rect): { slope: number; length: number } {
-	const length = last.x + last.w / 2 - first.x - first.w / 2;
-	return { slope: (last.y + last.h - first.y - first.h) / length, length };
+/** A list marker stays with its item, so that a list is not taken for two columns. A dot leader counts as a gap. */
+function splitAtWideGaps(chain: readonly Word[]): Word[][] {
+	const emWidth = estimateEmWidth(chain);
+	const hasGapBefore = (index: number, minGapEm: number): boolean =>
+		index === 0 || chain[index].left - chain[index - 1].right > minGapEm * emWidth;
+	return splitBetween(chain, (previous, next, index) => {
+		if (next.text === ".") return hasGapBefore(index, MAX_LIST_MARKER_GAP_EM);
+		if (!hasGapBefore(index, MAX_WORD_GAP_EM)) return endsDotLeader(previous, chain[index - 2]) && isNumeric(next.text);
+		const followsMarker =
+			hasGapBefore(index - 1, MAX_WORD_GAP_EM) && isListMarker(previous.text) && hasLetter(next.text);
+		return !followsMarker || hasGapBefore(index, MAX_LIST_MARKER_GAP_EM);
+	});
 }
 
 /** Returns dy/dx of the page's baselines: the median slope of wordRuns, weighted by length. */
-function estimateSkew(wordRuns: readonly OcrWord[][]): number {
-	const baselines = wordRuns
-		.filter((words) => words.length >= MIN_SKEW_SAMPLE_WORD_COUNT)
-		.map((words) => measureBaseline(words[0].box, words[words.length - 1].box))
-		.filter(({ length }) => length > 0)
-		.sort((first, second) => first.slope - second.slope);
-	let remainingLength = sumNumbers(baselines.map(({ length }) => length)) / 2;
-	for (const { slope, length } of baselines) {
-		remainingLength -= length;
-		if (remainingLength <= 0) return slope;
-	}
-	return 0;
+function estimateSkew(wordRuns: readonly Word[][]): number {
+	const getLength = (words: Word[]): number => getCenterX(words[words.length - 1]) - getCenterX(words[0]);
+	const samples = wordRuns.filter((words) => words.length >= MIN_SKEW_SAMPLE_WORD_COUNT && getLength(words) > 0);
+	return getWeightedQuantile(
+		samples,
+		0.5,
+		(words) => (words[words.length - 1].bottom - words[0].bottom) / getLength(words),
+		getLength,
+	);
 }
 
-/** Regroups the words of blocks into segments by geometry alone. Every word is in exactly one segment. */
-export function findSegments(blocks: readonly OcrBlock[]): Segment[] {
-	const chains = chainWords(collectWords(blocks));
-	const wordRuns = chains.flatMap(splitAtWideGaps);
-	const skew = estimateSkew([...chains, ...wordRuns]);
-	return wordRuns.map((words) => createSegment(words, skew));
+function removeSkew(word: Word, skew: number): Word {
+	const { left, right, top, bottom, text, widthEm, source } = word;
+	const shiftX = skew * bottom;
+	const shiftY = -skew * getCenterX(word);
+	return {
+		left: left + shiftX,
+		right: right + shiftX,
+		top: top + shiftY,
+		bottom: bottom + shiftY,
+		text,
+		widthEm,
+		source,
+	};
+}
+
+/** Groups words into deskewed segments by geometry alone. Every word is in exactly one segment. */
+export function findSegments(words: readonly Word[]): Segment[] {
+	const runsByChain = chainWords(words).map(splitAtWideGaps);
+	// A chain can join text columns whose baselines are offset, so it is measured whole only when its runs are short.
+	const skew = estimateSkew(
+		runsByChain.flatMap((runs) => (runs.some((run) => run.length >= LONG_RUN_WORD_COUNT) ? runs : [runs.flat()])),
+	);
+	return runsByChain.flat().map((run) => createSegment(run.map((word) => removeSkew(word, skew))));
 }

@@ -1,6 +1,8 @@
 import type { OcrBlock, OcrLine } from "@/domain/ocr";
+import { collectWords } from "./collectWords";
 import { findSegments } from "./findSegments";
-import { convertToOcrLine, groupLines } from "./Line";
+import { groupLines } from "./Line";
+import { convertToOcrLine } from "./Segment";
 
 /** Everything at one height across the whole page. Words and segments are ordered left to right. */
 export interface TextRow extends OcrLine {
@@ -10,8 +12,10 @@ export interface TextRow extends OcrLine {
 
 /** Returns the visual rows of a page, top to bottom, ignoring text columns. Boxes keep the input's coordinates. */
 export function groupRows(blocks: readonly OcrBlock[]): TextRow[] {
-	return groupLines(findSegments(blocks)).map((line) => ({
-		...convertToOcrLine(line),
-		segments: line.segments.map(convertToOcrLine),
-	}));
+	return collectWords(blocks)
+		.flatMap((words) => groupLines(findSegments(words)))
+		.map((line) => ({
+			...convertToOcrLine(line),
+			segments: line.segments.map(convertToOcrLine),
+		}));
 }

@@ -1,49 +1,97 @@
 import { sumNumbers } from "@/lib/math";
-import { getCenterY, getWidth, mergeBounds } from "./bounds";
+import { getHeight, getWidth, mergeBounds, sortLeftToRight, sortTopToBottom } from "./bounds";
+import { groupLines } from "./Line";
 import type { Segment } from "./Segment";
-import { splitBetween } from "./splitBetween";
+import { splitBetween } from "./sequences";
 
-const MIN_PROSE_WIDTH_EM = 10;
-const MIN_PROSE_LINE_COUNT = 3;
-/** A full line of a text column spans at least this fraction of the column's width. */
+const MIN_PROSE_WIDTH_EM = 9;
+const MIN_PROSE_LINE_COUNT = 2;
+/** A full line spans at least this fraction of its column's width. */
 const FULL_LINE_WIDTH_RATIO = 0.75;
-const MIN_FULL_LINE_SHARE = 0.55;
+/** The share of a column's text that is in full lines. Lists and formulas lower it; in table cells it is near 0. */
+const MIN_FULL_LINE_SHARE = 0.25;
+/** A left column narrower than this fraction of the lines on its right holds labels. */
+const MIN_COLUMN_WIDTH_RATIO = 0.45;
+/** A blank strip of this height across all columns separates them from a running head, a footer or a table. */
+const MIN_SECTION_GAP_LINES = 1.2;
+/** Only a wrapped line starts with a lowercase letter; a script without case gives no evidence against it. */
+const MID_SENTENCE_START = /^[\p{Ll}\p{Lo}]/u;
 
 function isProse(segment: Segment): boolean {
-	return getWidth(segment) >= MIN_PROSE_WIDTH_EM * segment.emWidth;
+	return getWidth(segment) >= MIN_PROSE_WIDTH_EM * segment.emWidth && !segment.text.endsWith(":");
 }
 
 /** Returns an x just left of every left edge that several prose lines share. */
 function findGutterCandidates(segments: readonly Segment[]): number[] {
-	const proseLines = segments.filter(isProse).sort((first, second) => first.left - second.left);
+	const proseLines = sortLeftToRight(segments.filter(isProse));
 	return splitBetween(proseLines, (previous, next) => next.left - previous.left > next.emWidth)
-		.filter((group) => group.length >= MIN_PROSE_LINE_COUNT)
+		.filter((group) => group.length >= MIN_PROSE_LINE_COUNT && group[0] !== proseLines[0])
 		.map(([leftmost]) => leftmost.left - leftmost.emWidth / 2);
 }
 
-function isTextColumn(segments: readonly Segment[]): boolean {
-	const minWidth = FULL_LINE_WIDTH_RATIO * getWidth(mergeBounds(segments));
-	const fullLines = segments.filter((segment) => isProse(segment) && getWidth(segment) >= minWidth);
+function hasWrappedProse(segments: readonly Segment[]): boolean {
 	return (
-		fullLines.length >= MIN_PROSE_LINE_COUNT &&
-		sumNumbers(fullLines.map(getWidth)) >= MIN_FULL_LINE_SHARE * sumNumbers(segments.map(getWidth))
+		segments.filter(isProse).length >= MIN_PROSE_LINE_COUNT &&
+		segments.some((segment) => MID_SENTENCE_START.test(segment.text))
 	);
 }
 
-/** Splits a page into single-column regions in reading order. */
-export function splitTextColumns(unorderedSegments: readonly Segment[]): Segment[][] {
-	const segments = [...unorderedSegments].sort((first, second) => getCenterY(first) - getCenterY(second));
+/** right may hold several more columns, so only left is measured against its own width. */
+function areTextColumns(left: readonly Segment[], right: readonly Segment[]): boolean {
+	if (!hasWrappedProse(left) || !hasWrappedProse(right)) return false;
+	const leftBounds = mergeBounds(left);
+	const rightBounds = mergeBounds(right);
+	const fullLines = left.filter(
+		(segment) => isProse(segment) && getWidth(segment) >= FULL_LINE_WIDTH_RATIO * getWidth(leftBounds),
+	);
+	return (
+		leftBounds.top < rightBounds.bottom &&
+		rightBounds.top < leftBounds.bottom &&
+		fullLines.length >= MIN_PROSE_LINE_COUNT &&
+		sumNumbers(fullLines.map(getWidth)) >= MIN_FULL_LINE_SHARE * sumNumbers(left.map(getWidth)) &&
+		right.every((segment) => getWidth(leftBounds) >= MIN_COLUMN_WIDTH_RATIO * getWidth(segment))
+	);
+}
+
+/** Matches a running head or a footer, and a table whose rows continue on the other side of the gutter. */
+function isFullWidthSection(section: readonly Segment[], gutterX: number, isOutermost: boolean): boolean {
+	if (hasWrappedProse(section)) return false;
+	const lines = groupLines(section);
+	const crossingLines = lines.filter((line) => line.left < gutterX && line.right > gutterX);
+	return (isOutermost && lines.length === 1) || 2 * crossingLines.length > lines.length;
+}
+
+function trimFullWidthSections(band: readonly Segment[], gutterX: number): Segment[] {
+	const sections = splitBetween(
+		band,
+		(previous, next) => next.top - previous.bottom > MIN_SECTION_GAP_LINES * getHeight(next),
+	);
+	const fullWidthFlags = sections.map((section, index) =>
+		isFullWidthSection(section, gutterX, index === 0 || index === sections.length - 1),
+	);
+	return sections.slice(fullWidthFlags.indexOf(false), fullWidthFlags.lastIndexOf(false) + 1).flat();
+}
+
+function splitSortedSegments(segments: Segment[]): Segment[][] {
 	for (const gutterX of findGutterCandidates(segments)) {
 		const crossesGutter = (segment: Segment): boolean => segment.left < gutterX && segment.right > gutterX;
-		for (const band of splitBetween(segments, (previous, next) => crossesGutter(previous) || crossesGutter(next))) {
+		const bands = splitBetween(segments, (previous, next) => crossesGutter(previous) || crossesGutter(next))
+			.filter((band) => band.length >= 2 * MIN_PROSE_LINE_COUNT)
+			.map((band) => trimFullWidthSections(band, gutterX));
+		for (const band of bands) {
 			const left = band.filter((segment) => segment.left < gutterX);
 			const right = band.filter((segment) => segment.left >= gutterX);
-			if (!isTextColumn(left) || right.filter(isProse).length < MIN_PROSE_LINE_COUNT) continue;
+			if (!areTextColumns(left, right)) continue;
 			const startIndex = segments.indexOf(band[0]);
 			return [segments.slice(0, startIndex), left, right, segments.slice(startIndex + band.length)].flatMap(
-				splitTextColumns,
+				splitSortedSegments,
 			);
 		}
 	}
 	return segments.length > 0 ? [segments] : [];
+}
+
+/** Splits a page into single-column regions in reading order, by recursive cuts along gutters between prose. */
+export function splitTextColumns(segments: readonly Segment[]): Segment[][] {
+	return splitSortedSegments(sortTopToBottom(segments));
 }

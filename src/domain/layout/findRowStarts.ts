@@ -1,0 +1,124 @@
+import { createIndexes, getMedian } from "@/lib/math";
+import { getHeight, getPitch, getWidth } from "./bounds";
+import { type CellLine, groupByColumn } from "./CellLine";
+import type { HorizontalRange } from "./LayoutElement";
+import type { Line } from "./Line";
+import { findMaximum, mapAdjacent } from "./sequences";
+import { startsWithLowercase } from "./textPatterns";
+
+const MAX_WRAP_PITCH_LINES = 1.9;
+/** Lines closer than this fraction of the smallest known row pitch belong to one cell. */
+const WRAP_TO_ROW_PITCH_RATIO = 0.88;
+/** How far a pitch may exceed the wrap pitch. A PDF's exact boxes reveal even the thickness of a rule. */
+const EXACT_PITCH_TOLERANCE = 0.025;
+const NOISY_PITCH_TOLERANCE = 0.2;
+/** A space and the cell's padding. */
+const WRAP_MARGIN_EM = 0.6;
+/** Favours top-aligned cells when the spacing does not show where a row starts. */
+const TOP_ALIGNMENT_BONUS_LINES = 0.1;
+const CONTINUATION_PENALTY_LINES = 0.5;
+/** When fewer lines than this lack a cell, rows are single lines and a lowercase start means nothing. */
+const MIN_PARTIAL_LINE_SHARE = 0.2;
+const UNFINISHED_ENDING = /.[,&/(–-]$/;
+
+/** Two consecutive cell lines of one column. */
+interface StackedPair {
+	upper: CellLine;
+	lower: CellLine;
+	pitch: number;
+	isDistant: boolean;
+	/** The first word of lower would have fitted after upper, so the text did not wrap. */
+	hasRoom: boolean;
+	/** lower is a value in a column of numbers, which never wrap. */
+	startsNumber: boolean;
+	/** Case or punctuation shows that lower continues the text of upper. */
+	continuesText: boolean;
+}
+
+function collectPairs(column: readonly CellLine[], columnWidth: number, lines: readonly Line[]): StackedPair[] {
+	const maxCellCount = Math.max(...lines.map((line) => line.segments.length));
+	const hasWrappedCells =
+		lines.filter((line) => line.segments.length < maxCellCount).length > MIN_PARTIAL_LINE_SHARE * lines.length;
+	const body = column.slice(column.findIndex((cellLine) => cellLine.isNumber));
+	const isNumberColumn = 2 * body.filter((cellLine) => cellLine.isNumber).length > body.length;
+	return mapAdjacent(column, (upper, lower): StackedPair => {
+		const pitch = getPitch(upper, lower);
+		const isDistant = pitch > MAX_WRAP_PITCH_LINES * Math.max(getHeight(upper), getHeight(lower));
+		const hasRoom = getWidth(upper) + getWidth(lower.words[0]) + WRAP_MARGIN_EM * upper.emWidth < columnWidth;
+		const isUnfinished = !upper.isNumber && UNFINISHED_ENDING.test(upper.text.slice(-2));
+		const hasFewerCells = lines[lower.lineIndex].segments.length < lines[upper.lineIndex].segments.length;
+		const startsNumber = lower.isNumber && (upper.isNumber || (isNumberColumn && !isUnfinished));
+		const continuesText =
+			!isDistant &&
+			!startsNumber &&
+			(isUnfinished ||
+				lower.text.startsWith("(") ||
+				(startsWithLowercase(lower.text) && (hasFewerCells || (hasWrappedCells && !hasRoom))));
+		return { upper, lower, pitch, isDistant, hasRoom, startsNumber, continuesText };
+	}).filter(({ upper, lower }) => upper.lineIndex < lower.lineIndex);
+}
+
+/** Returns the pitch below which a pair is certainly wrapped, and the pitch above which it is certainly not. */
+function measureSpacing(pairs: readonly StackedPair[]): { tightPitch: number; loosePitch: number } {
+	const numberPairs = pairs.filter((pair) => pair.startsNumber && pair.lower.lineIndex === pair.upper.lineIndex + 1);
+	const rowPitches = numberPairs.filter((pair) => pair.upper.isNumber).map((pair) => pair.pitch);
+	const medianRowPitch = getMedian(rowPitches);
+	const tightPitch = WRAP_TO_ROW_PITCH_RATIO * getMedian(rowPitches.filter((pitch) => pitch <= medianRowPitch));
+	const numberLineIndexes = new Set(numberPairs.map((pair) => pair.lower.lineIndex));
+	const wrapPitches = pairs
+		.filter((pair) => !numberLineIndexes.has(pair.lower.lineIndex) && !pair.isDistant)
+		.filter((pair) => pair.pitch < tightPitch || pair.continuesText)
+		.map((pair) => pair.pitch);
+	if (wrapPitches.length === 0) return { tightPitch, loosePitch: Infinity };
+	const wrapPitch = getMedian(wrapPitches);
+	const isExact =
+		wrapPitches.length > 2 &&
+		getMedian(wrapPitches.map((pitch) => Math.abs(pitch / wrapPitch - 1))) < EXACT_PITCH_TOLERANCE / 4;
+	return { tightPitch, loosePitch: wrapPitch * (1 + (isExact ? EXACT_PITCH_TOLERANCE : NOISY_PITCH_TOLERANCE)) };
+}
+
+/** Returns the pairs whose two lines are in different rows. The rules run from the strongest evidence to the weakest. */
+function findSeparatedPairs(pairs: readonly StackedPair[], lines: readonly Line[]): StackedPair[] {
+	const { tightPitch, loosePitch } = measureSpacing(pairs);
+	const continuedLineIndexes = new Set(pairs.filter((pair) => pair.continuesText).map((pair) => pair.lower.lineIndex));
+	return pairs.filter((pair) => {
+		const { upper, lower, pitch } = pair;
+		if (pair.startsNumber || pair.isDistant) return true;
+		if (pair.continuesText) return false;
+		if (upper.lastColumn !== lower.lastColumn || upper.text.endsWith(":")) return true;
+		if (pitch < tightPitch) return false;
+		if (pitch > loosePitch) return true;
+		if (continuedLineIndexes.has(lower.lineIndex)) return false;
+		const cellCount = lines[lower.lineIndex].segments.length;
+		return pair.hasRoom || (lower.firstColumn === 0 && cellCount > 1);
+	});
+}
+
+/** Returns the indexes of the lines that start a table row, apart from line 0. Other lines continue wrapped cells. */
+export function findRowStarts(
+	lines: readonly Line[],
+	cellLines: readonly CellLine[],
+	columns: readonly HorizontalRange[],
+): Set<number> {
+	const pairs = groupByColumn(cellLines, columns.length).flatMap((column, index) =>
+		collectPairs(column, getWidth(columns[index]), lines),
+	);
+	const getLineDistance = ({ upper, lower }: StackedPair): number => lower.lineIndex - upper.lineIndex;
+	const rowStarts = new Set<number>();
+	for (const pair of findSeparatedPairs(pairs, lines).sort(
+		(first, second) => getLineDistance(first) - getLineDistance(second),
+	)) {
+		const candidates = createIndexes(getLineDistance(pair)).map((offset) => pair.lower.lineIndex - offset);
+		if (candidates.some((index) => rowStarts.has(index))) continue;
+		const scoreRowStart = (index: number): number => {
+			const isContinuation = pairs.some((other) => other.lower.lineIndex === index && other.continuesText);
+			return (
+				getPitch(lines[index - 1], lines[index]) / getHeight(pair.lower) +
+				(index === pair.lower.lineIndex ? TOP_ALIGNMENT_BONUS_LINES : 0) -
+				(isContinuation ? CONTINUATION_PENALTY_LINES : 0)
+			);
+		};
+		rowStarts.add(findMaximum(candidates, scoreRowStart));
+	}
+	return rowStarts;
+}

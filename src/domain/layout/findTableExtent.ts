@@ -1,0 +1,138 @@
+import { clampNumber, getMedian } from "@/lib/math";
+import { getCenterX, getHeight, getPitch } from "./bounds";
+import { type ColumnGrid, findSpanningSegments, getColumnSpan } from "./ColumnGrid";
+import { findColumnGrid } from "./findColumnGrid";
+import type { Line } from "./Line";
+import type { Segment } from "./Segment";
+import { mapAdjacent } from "./sequences";
+import { isNumeric } from "./textPatterns";
+
+/** Lines this near to the seed, with more than half as many segments, define the first estimate of the columns. */
+const SEED_WINDOW_LINE_COUNT = 4;
+const ALIGNMENT_TOLERANCE_EM = 0.5;
+const MIN_BLANK_STRIP_PITCH_LINES = 1.8;
+const MAX_ROW_PITCH_LINES = 2.8;
+const MAX_ALIGNED_ROW_PITCH_LINES = 6;
+/** More consecutive lines that cover a gutter are body text; fewer can be a section title inside the table. */
+const MAX_SPANNING_LINE_COUNT = 1;
+const MAX_EDGE_PITCH_RATIO = 1.15;
+const MAX_EDGE_PITCH_LINES = 2.2;
+const MAX_WRAP_PITCH_LINES = 1.4;
+/** Vertically centred cells with different line counts put their lines about half a line apart. */
+const MAX_STAGGERED_PITCH_LINES = 0.8;
+const MAX_HEADER_SIZE_RATIO = 1.25;
+
+export interface TableExtent {
+	startIndex: number;
+	/** Exclusive. */
+	endIndex: number;
+	grid: ColumnGrid;
+}
+
+function isAlignedWith(segment: Segment, tableLines: readonly Line[]): boolean {
+	const tolerance = ALIGNMENT_TOLERANCE_EM * segment.emWidth;
+	return tableLines.some((line) =>
+		line.segments.some(
+			(other) =>
+				Math.abs(other.left - segment.left) <= tolerance ||
+				Math.abs(other.right - segment.right) <= tolerance ||
+				Math.abs(getCenterX(other) - getCenterX(segment)) <= tolerance,
+		),
+	);
+}
+
+/** A totals row ends with a number below the table's last number. Blank rows and merged cells may precede it. */
+function isTotalsRow(line: Line, lastRow: Line): boolean {
+	const [amount, amountAbove] = [line, lastRow].map(({ segments }) => segments[segments.length - 1]);
+	return (
+		line.segments.length > 1 &&
+		isNumeric(amount.text) &&
+		isNumeric(amountAbove.text) &&
+		Math.abs(amount.right - amountAbove.right) <= ALIGNMENT_TOLERANCE_EM * amount.emWidth
+	);
+}
+
+/** A header that repeats below a blank strip and a caption starts the next table. */
+function isRepeatedHeader(line: Line, header: Line, linesSinceLastRow: readonly Line[]): boolean {
+	return (
+		[0, 1].every((index) => line.segments[index]?.text === header.segments[index].text) &&
+		linesSinceLastRow.length > 2 &&
+		mapAdjacent(linesSinceLastRow, getPitch).some((pitch) => pitch > MIN_BLANK_STRIP_PITCH_LINES * getHeight(header))
+	);
+}
+
+function countFilledColumns(line: Line, grid: ColumnGrid): number {
+	return new Set(line.segments.map((segment) => getColumnSpan(segment, grid).firstColumn)).size;
+}
+
+/** Returns the index of the farthest line, in the direction of step, that has several cells on grid. */
+function findOutermostRow(lines: readonly Line[], seedIndex: number, step: 1 | -1, grid: ColumnGrid): number {
+	let rowIndex = seedIndex;
+	let spanningLineCount = 0;
+	let maxPitchLines = MAX_ROW_PITCH_LINES;
+	for (let index = seedIndex + step; index >= 0 && index < lines.length; index += step) {
+		const line = lines[index];
+		const followsRow = index === rowIndex + 1;
+		if (followsRow && isTotalsRow(line, lines[rowIndex])) {
+			rowIndex = index;
+			continue;
+		}
+		if (isRepeatedHeader(line, lines[seedIndex], lines.slice(rowIndex, index + 1))) break;
+		const spanningCount = findSpanningSegments(line, grid).length;
+		const alignedCount = line.segments.filter((segment) =>
+			isAlignedWith(segment, [lines[rowIndex], lines[seedIndex]]),
+		).length;
+		const isAligned =
+			spanningCount === 0 && 2 * alignedCount > line.segments.length && line.right > grid.gutters[0].right;
+		const pitchLines = Math.abs(getPitch(lines[index - step], line)) / getHeight(lines[seedIndex]);
+		if (pitchLines > (isAligned ? MAX_ALIGNED_ROW_PITCH_LINES : maxPitchLines)) break;
+		maxPitchLines = Math.max(maxPitchLines, pitchLines);
+		const filledCount = countFilledColumns(line, grid);
+		const isRow = spanningCount === 0 ? filledCount > 1 : alignedCount - spanningCount > 1;
+		if (isRow && (spanningLineCount === 0 || 2 * alignedCount > grid.gutters.length + 1)) {
+			rowIndex = index;
+			spanningLineCount = 0;
+		} else {
+			spanningLineCount += spanningCount;
+			if (spanningLineCount > MAX_SPANNING_LINE_COUNT) break;
+		}
+	}
+	return rowIndex;
+}
+
+/** Matches the upper line of a wrapped header, or a header over a group of columns. A caption starts further left. */
+function extendsHeader(line: Line, topLine: Line, grid: ColumnGrid, maxPitch: number): boolean {
+	const pitch = getPitch(line, topLine);
+	if (line.left < grid.gutters[0].left)
+		return pitch < MAX_STAGGERED_PITCH_LINES * getHeight(topLine) && findSpanningSegments(line, grid).length === 0;
+	return pitch <= maxPitch && getHeight(line) <= MAX_HEADER_SIZE_RATIO * getHeight(topLine);
+}
+
+/** Returns how far from rowLines a line with one cell may be. A single row may be the top of a letterhead. */
+function getMaxEdgePitch(rowLines: readonly Line[]): number {
+	const lineHeight = getMedian(rowLines.map(getHeight));
+	if (rowLines.length === 1) return MAX_ROW_PITCH_LINES * lineHeight;
+	const pitch = MAX_EDGE_PITCH_RATIO * getMedian(mapAdjacent(rowLines, getPitch));
+	return clampNumber(pitch, MAX_WRAP_PITCH_LINES * lineHeight, MAX_EDGE_PITCH_LINES * lineHeight);
+}
+
+/** Grows a table up and down from lines[seedIndex]. Returns undefined when nearby lines cover all its gaps. */
+export function findTableExtent(lines: readonly Line[], seedIndex: number): TableExtent | undefined {
+	const seedGrid = findColumnGrid(
+		lines
+			.slice(Math.max(0, seedIndex - SEED_WINDOW_LINE_COUNT), seedIndex + SEED_WINDOW_LINE_COUNT + 1)
+			.filter((line) => 2 * line.segments.length > lines[seedIndex].segments.length),
+	);
+	if (seedGrid.gutters.length === 0) return undefined;
+	let startIndex = findOutermostRow(lines, seedIndex, -1, seedGrid);
+	let endIndex = findOutermostRow(lines, seedIndex, 1, seedGrid) + 1;
+	const rowLines = lines.slice(startIndex, endIndex);
+
+	const fitsGrid = (line: Line): boolean => findSpanningSegments(line, seedGrid).length === 0;
+	const maxPitch = getMaxEdgePitch(rowLines);
+	const extendsLastRow = (line: Line, bottomLine: Line): boolean =>
+		getPitch(bottomLine, line) <= maxPitch && fitsGrid(line) && isAlignedWith(line.segments[0], rowLines);
+	while (startIndex > 0 && extendsHeader(lines[startIndex - 1], lines[startIndex], seedGrid, maxPitch)) startIndex--;
+	while (endIndex < lines.length && extendsLastRow(lines[endIndex], lines[endIndex - 1])) endIndex++;
+	return { startIndex, endIndex, grid: findColumnGrid(lines.slice(startIndex, endIndex).filter(fitsGrid)) };
+}
