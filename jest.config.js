@@ -1,5 +1,5 @@
 const UNTRANSPILED_PACKAGES =
-	"react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom|@legendapp|lucide-react-native|@noble|qr/";
+	"react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom|@legendapp|lucide-react-native|@noble|fast-check|pure-rand|qr/";
 const BABEL_TRANSFORM = ["babel-jest", { presets: ["babel-preset-expo"] }];
 
 const sharedConfig = {

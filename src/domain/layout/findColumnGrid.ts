@@ -1,15 +1,17 @@
 import { createIndexes, getMedian } from "@/lib/math";
 import { containsRange, getWidth, sortLeftToRight } from "./bounds";
-import { type ColumnGrid, startsAt } from "./ColumnGrid";
+import { type ColumnGrid, isExactSpace, measureWordGap, startsAt } from "./ColumnGrid";
 import type { HorizontalRange } from "./LayoutElement";
 import type { Line } from "./Line";
 import { findMaximum, mapAdjacent, splitBetween } from "./sequences";
-import { hasLetter } from "./textPatterns";
+import { hasLetter, startsWithLowercase } from "./textPatterns";
+import type { Word } from "./Word";
 
-/** A gap inside a segment may separate two cells when it is this many times as wide as a space. */
-const MIN_CELL_GAP_SPACES = 1.45;
-const MIN_SPACE_WIDTH_EM = 0.25;
-const MAX_SPACE_WIDTH_EM = 0.6;
+/** A gap may separate two cells when it exceeds a space by this ratio, plus a multiple of the spaces' deviation. */
+const MIN_CELL_GAP_SPACES = 1.13;
+const CELL_GAP_DEVIATION_COUNT = 3;
+const MIN_SPACE_WIDTH_LINES = 0.17;
+const MONOSPACE_WIDTH_LINES = 0.5;
 /** A gap between segments has weight 1. One narrow gap alone does not make a column. */
 const NARROW_GAP_WEIGHT = 0.5;
 const MIN_GUTTER_SCORE = 1;
@@ -21,26 +23,31 @@ interface Vote extends HorizontalRange {
 	weight: number;
 }
 
-function estimateSpaceWidth(lines: readonly Line[]): number {
-	const emWidth = getMedian(lines.map((line) => line.emWidth));
-	const spaces = lines
-		.flatMap((line) => mapAdjacent(line.words, (previous, next) => next.left - previous.right))
-		.filter((space) => space <= MAX_SPACE_WIDTH_EM * emWidth);
-	return Math.max(getMedian(spaces), MIN_SPACE_WIDTH_EM * emWidth);
+/** Cells seldom start in lowercase, so the gaps before lowercase words are the best sample of spaces. */
+function measureSpaces(lines: readonly Line[]): Pick<ColumnGrid, "spaceWidth" | "minCellGap"> {
+	const gaps = lines
+		.flatMap((line) => line.segments)
+		.flatMap(({ words }) =>
+			mapAdjacent(words, (previous, next) => ({ width: measureWordGap(previous, next), text: next.text })),
+		);
+	const lowercaseGaps = gaps.filter((gap) => startsWithLowercase(gap.text));
+	const widths = (lowercaseGaps.length > 0 ? lowercaseGaps : gaps).map((gap) => gap.width);
+	const spaceWidth = widths.length > 0 ? Math.max(getMedian(widths), MIN_SPACE_WIDTH_LINES) : MONOSPACE_WIDTH_LINES;
+	const deviation = getMedian(widths.map((width) => Math.abs(width - spaceWidth)));
+	return { spaceWidth, minCellGap: MIN_CELL_GAP_SPACES * spaceWidth + CELL_GAP_DEVIATION_COUNT * deviation };
 }
 
-function collectVotes(line: Line, minCellGap: number): Vote[] {
-	const votes = mapAdjacent(line.segments, (previous, next) => ({ left: previous.right, right: next.left, weight: 1 }));
-	for (const { words } of line.segments) {
-		let textLeft = words[0].left;
-		words.forEach(({ right }, index) => {
-			const next = words[index + 1];
-			if (next && next.left - right < minCellGap) return;
-			votes.push({ left: textLeft, right, weight: -1 });
-			if (!next) return;
-			votes.push({ left: right, right: next.left, weight: NARROW_GAP_WEIGHT });
-			textLeft = next.left;
-		});
+function collectVotes(line: Line, isNarrowGap: (previous: Word, next: Word) => boolean): Vote[] {
+	const getGaps = (ranges: readonly HorizontalRange[], weight: number): Vote[] =>
+		mapAdjacent(ranges, (previous, next) => ({ left: previous.right, right: next.left, weight }));
+	const votes = getGaps(line.segments, 1);
+	for (const segment of line.segments) {
+		const texts = splitBetween(segment.words, isNarrowGap).map((words) => ({
+			left: words[0].left,
+			right: words[words.length - 1].right,
+			weight: -1,
+		}));
+		votes.push(...texts, ...getGaps(texts, NARROW_GAP_WEIGHT));
 	}
 	return votes;
 }
@@ -92,16 +99,17 @@ function findStaggeredGutters(texts: readonly Vote[], gutters: readonly Horizont
 }
 
 export function findColumnGrid(lines: readonly Line[]): ColumnGrid {
-	const minCellGap = MIN_CELL_GAP_SPACES * estimateSpaceWidth(lines);
-	const votes = lines.flatMap((line) => collectVotes(line, minCellGap)).filter((vote) => getWidth(vote) > 0);
+	const { spaceWidth, minCellGap } = measureSpaces(lines);
+	const textSegments = lines.flatMap((line) => line.segments).filter((segment) => hasLetter(segment.text));
+	const isColumnStart = (x: number): boolean =>
+		textSegments.filter((segment) => startsAt(segment, x, segment.emWidth)).length > 1;
+	const isNarrowGap = (previous: Word, next: Word): boolean => {
+		const gapWidth = measureWordGap(previous, next);
+		return gapWidth >= minCellGap || (!isExactSpace(gapWidth, spaceWidth) && isColumnStart(next.left));
+	};
+	const votes = lines.flatMap((line) => collectVotes(line, isNarrowGap)).filter((vote) => getWidth(vote) > 0);
 	const sharedGutters = sortLeftToRight(findGutters(votes));
 	const texts = votes.filter((vote) => vote.weight < 0);
 	const gutters = sortLeftToRight([...sharedGutters, ...findStaggeredGutters(texts, sharedGutters)]);
-	const segments = lines.flatMap((line) => line.segments);
-	const columnStarts = gutters
-		.map((gutter) => gutter.right)
-		.filter(
-			(x) => segments.filter((segment) => startsAt(segment, x, segment.emWidth) && hasLetter(segment.text)).length > 1,
-		);
-	return { gutters, minCellGap, columnStarts };
+	return { gutters, spaceWidth, minCellGap, columnStarts: gutters.map((gutter) => gutter.right).filter(isColumnStart) };
 }

@@ -7,6 +7,8 @@ import { findMaximum, mapAdjacent } from "./sequences";
 import { startsWithLowercase } from "./textPatterns";
 
 const MAX_WRAP_PITCH_LINES = 1.9;
+/** Applies when no cell of the table is known to wrap. */
+const DEFAULT_MAX_WRAP_PITCH_LINES = 1.5;
 /** Lines closer than this fraction of the smallest known row pitch belong to one cell. */
 const WRAP_TO_ROW_PITCH_RATIO = 0.88;
 /** How far a pitch may exceed the wrap pitch. A PDF's exact boxes reveal even the thickness of a rule. */
@@ -17,8 +19,7 @@ const WRAP_MARGIN_EM = 0.6;
 /** Favours top-aligned cells when the spacing does not show where a row starts. */
 const TOP_ALIGNMENT_BONUS_LINES = 0.1;
 const CONTINUATION_PENALTY_LINES = 0.5;
-/** When fewer lines than this lack a cell, rows are single lines and a lowercase start means nothing. */
-const MIN_PARTIAL_LINE_SHARE = 0.2;
+const MAX_WORD_LIST_EXCEPTION_SHARE = 0.2;
 const UNFINISHED_ENDING = /.[,&/(–-]$/;
 
 /** Two consecutive cell lines of one column. */
@@ -35,10 +36,16 @@ interface StackedPair {
 	continuesText: boolean;
 }
 
-function collectPairs(column: readonly CellLine[], columnWidth: number, lines: readonly Line[]): StackedPair[] {
+/** Returns false for a column of lowercase one-line cells, such as a word list. */
+function usesSentenceCase(column: readonly CellLine[], lines: readonly Line[]): boolean {
 	const maxCellCount = Math.max(...lines.map((line) => line.segments.length));
-	const hasWrappedCells =
-		lines.filter((line) => line.segments.length < maxCellCount).length > MIN_PARTIAL_LINE_SHARE * lines.length;
+	const partialLineCount = lines.filter((line) => line.segments.length < maxCellCount).length;
+	const capitalizedCount = column.slice(1).filter((cellLine) => !startsWithLowercase(cellLine.text)).length;
+	return Math.max(partialLineCount, capitalizedCount) > MAX_WORD_LIST_EXCEPTION_SHARE * lines.length;
+}
+
+function collectPairs(column: readonly CellLine[], columnWidth: number, lines: readonly Line[]): StackedPair[] {
+	const isCaseSignificant = usesSentenceCase(column, lines);
 	const body = column.slice(column.findIndex((cellLine) => cellLine.isNumber));
 	const isNumberColumn = 2 * body.filter((cellLine) => cellLine.isNumber).length > body.length;
 	return mapAdjacent(column, (upper, lower): StackedPair => {
@@ -46,14 +53,14 @@ function collectPairs(column: readonly CellLine[], columnWidth: number, lines: r
 		const isDistant = pitch > MAX_WRAP_PITCH_LINES * Math.max(getHeight(upper), getHeight(lower));
 		const hasRoom = getWidth(upper) + getWidth(lower.words[0]) + WRAP_MARGIN_EM * upper.emWidth < columnWidth;
 		const isUnfinished = !upper.isNumber && UNFINISHED_ENDING.test(upper.text.slice(-2));
-		const hasFewerCells = lines[lower.lineIndex].segments.length < lines[upper.lineIndex].segments.length;
+		const hasFewerCells = lines[lower.lineIndex].segments.length < Math.max(2, lines[upper.lineIndex].segments.length);
 		const startsNumber = lower.isNumber && (upper.isNumber || (isNumberColumn && !isUnfinished));
 		const continuesText =
 			!isDistant &&
 			!startsNumber &&
 			(isUnfinished ||
 				lower.text.startsWith("(") ||
-				(startsWithLowercase(lower.text) && (hasFewerCells || (hasWrappedCells && !hasRoom))));
+				(startsWithLowercase(lower.text) && (hasFewerCells || (isCaseSignificant && !hasRoom))));
 		return { upper, lower, pitch, isDistant, hasRoom, startsNumber, continuesText };
 	}).filter(({ upper, lower }) => upper.lineIndex < lower.lineIndex);
 }
@@ -69,7 +76,11 @@ function measureSpacing(pairs: readonly StackedPair[]): { tightPitch: number; lo
 		.filter((pair) => !numberLineIndexes.has(pair.lower.lineIndex) && !pair.isDistant)
 		.filter((pair) => pair.pitch < tightPitch || pair.continuesText)
 		.map((pair) => pair.pitch);
-	if (wrapPitches.length === 0) return { tightPitch, loosePitch: Infinity };
+	if (wrapPitches.length === 0)
+		return {
+			tightPitch,
+			loosePitch: DEFAULT_MAX_WRAP_PITCH_LINES * getMedian(pairs.map((pair) => getHeight(pair.lower))),
+		};
 	const wrapPitch = getMedian(wrapPitches);
 	const isExact =
 		wrapPitches.length > 2 &&
@@ -104,7 +115,16 @@ export function findRowStarts(
 		collectPairs(column, getWidth(columns[index]), lines),
 	);
 	const getLineDistance = ({ upper, lower }: StackedPair): number => lower.lineIndex - upper.lineIndex;
-	const rowStarts = new Set<number>();
+	// A line with nothing above it in any of its columns, such as a section title below an empty corner cell, is in no pair.
+	const pairedLineIndexes = new Set(pairs.map((pair) => pair.lower.lineIndex));
+	const rowStarts = new Set(
+		createIndexes(lines.length).filter(
+			(index) =>
+				index > 0 &&
+				!pairedLineIndexes.has(index) &&
+				getPitch(lines[index - 1], lines[index]) > DEFAULT_MAX_WRAP_PITCH_LINES * getHeight(lines[index]),
+		),
+	);
 	for (const pair of findSeparatedPairs(pairs, lines).sort(
 		(first, second) => getLineDistance(first) - getLineDistance(second),
 	)) {

@@ -8,6 +8,8 @@ import { estimateEmWidth, type Word } from "./Word";
 const MIN_VERTICAL_OVERLAP_RATIO = 0.6;
 const MAX_WORD_GAP_EM = 0.85;
 const MAX_LIST_MARKER_GAP_EM = 3;
+/** Such an amount cannot continue the number before it, however narrow the gap is. */
+const GROUPED_DIGITS = /^\d{1,3}([.,]\d{3})+([.,]\d{1,2})?$/;
 const MIN_SKEW_SAMPLE_WORD_COUNT = 2;
 const LONG_RUN_WORD_COUNT = 5;
 
@@ -57,7 +59,12 @@ function splitAtWideGaps(chain: readonly Word[]): Word[][] {
 		index === 0 || chain[index].left - chain[index - 1].right > minGapEm * emWidth;
 	return splitBetween(chain, (previous, next, index) => {
 		if (next.text === ".") return hasGapBefore(index, MAX_LIST_MARKER_GAP_EM);
-		if (!hasGapBefore(index, MAX_WORD_GAP_EM)) return endsDotLeader(previous, chain[index - 2]) && isNumeric(next.text);
+		if (!hasGapBefore(index, MAX_WORD_GAP_EM)) {
+			return (
+				isNumeric(next.text) &&
+				(endsDotLeader(previous, chain[index - 2]) || (isNumeric(previous.text) && GROUPED_DIGITS.test(next.text)))
+			);
+		}
 		const followsMarker =
 			hasGapBefore(index - 1, MAX_WORD_GAP_EM) && isListMarker(previous.text) && hasLetter(next.text);
 		return !followsMarker || hasGapBefore(index, MAX_LIST_MARKER_GAP_EM);

@@ -89,7 +89,7 @@ function findOutermostRow(lines: readonly Line[], seedIndex: number, step: 1 | -
 		maxPitchLines = Math.max(maxPitchLines, pitchLines);
 		const filledCount = countFilledColumns(line, grid);
 		const isRow = spanningCount === 0 ? filledCount > 1 : alignedCount - spanningCount > 1;
-		if (isRow && (spanningLineCount === 0 || 2 * alignedCount > grid.gutters.length + 1)) {
+		if (isRow && (spanningLineCount === 0 || (alignedCount > 1 && isAligned))) {
 			rowIndex = index;
 			spanningLineCount = 0;
 		} else {
