@@ -64,7 +64,7 @@ export function findSpanningSegments(line: Line, grid: ColumnGrid): Segment[] {
 		const resumesAtColumnStart = (part: Segment, index: number): boolean =>
 			index === 0 ||
 			(measureWordGap(parts[index - 1], part) >= grid.minCellGap &&
-				grid.columnStarts.some((x) => startsAt(part, x, part.emWidth)));
+				grid.gutters.some((gutter) => startsAt(part, gutter.right, part.emWidth)));
 		// Justified text has wide spaces too, so a line of one segment needs both signs of a cell boundary.
 		return line.segments.length > 1 || parts.every(resumesAtColumnStart) ? parts.filter(isSpanning) : [segment];
 	});

@@ -30,10 +30,8 @@ function findGutterCandidates(segments: readonly Segment[]): number[] {
 }
 
 function hasWrappedProse(segments: readonly Segment[]): boolean {
-	return (
-		segments.filter(isProse).length >= MIN_PROSE_LINE_COUNT &&
-		segments.some((segment) => MID_SENTENCE_START.test(segment.text))
-	);
+	const proseLines = segments.filter(isProse);
+	return proseLines.length >= MIN_PROSE_LINE_COUNT && proseLines.some((line) => MID_SENTENCE_START.test(line.text));
 }
 
 /** right may hold several more columns, so only left is measured against its own width. */
