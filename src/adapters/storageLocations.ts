@@ -8,7 +8,7 @@ export function getDataDirectory(): Directory {
 /** Returns the file URI of a FileStorage path. */
 export function getStorageUri(path: string): string {
 	// expo-file-system leaves "[" and "]" unescaped when it joins segments, and Android's URI parser rejects them.
-	return `${getDataDirectory().uri}files/${path.split("/").map(encodeURIComponent).join("/")}`;
+	return `${Paths.join(getDataDirectory(), "files")}/${path.split("/").map(encodeURIComponent).join("/")}`;
 }
 
 export function getStorageFile(path: string): File {

@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 /** The directories in which Expo modules write the user's content. The cache also holds fonts, which must stay. */
 const CACHE_DIRECTORY_NAMES = ["Camera", "ImageManipulator", "ImagePicker", "Print", "expo-sharing-tmp"];
 /** The iOS document picker copies each picked file to tmp/BUNDLE_IDENTIFIER-Inbox in the app's container. */
-const PICKER_INBOX_URI = /^file:.*\/tmp\/[^/]+-Inbox\//;
+const PICKER_INBOX_URI = /^file:.*\/tmp\/[^/]+-Inbox(\/|$)/;
 
 function listPickerInboxes(): Directory[] {
 	if (Platform.OS !== "ios") return [];
