@@ -4,6 +4,7 @@ import { yieldToEventLoop } from "@/lib/cancellation";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
 import { version } from "../package.json";
 import { BrowserFileStorage } from "./standIns/BrowserFileStorage";
+import { browserCrypto } from "./standIns/browserCrypto";
 import { browserFilePicker } from "./standIns/browserFilePicker";
 import { createBrowserFileTransfer } from "./standIns/createBrowserFileTransfer";
 import { createDownloadShareService } from "./standIns/createDownloadShareService";
@@ -34,6 +35,7 @@ export function createPreviewPlatform(): DevicePlatform {
 		assets: { readPdfFont: async () => (await fetch(Asset.fromModule(Inter_400Regular).uri)).bytes() },
 		camera: sampleCamera,
 		clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
+		crypto: browserCrypto,
 		filePicker: browserFilePicker,
 		files,
 		fileTransfer: createBrowserFileTransfer(files),

@@ -9,6 +9,7 @@ import { FakeOcrEngine } from "./fakes/FakeOcrEngine";
 import { FakeSandboxHost } from "./fakes/FakeSandboxHost";
 import { MemoryFileStorage } from "./fakes/MemoryFileStorage";
 import { MemoryKeyValueStores } from "./fakes/MemoryKeyValueStores";
+import { nodeCrypto } from "./fakes/nodeCrypto";
 import { loadSkia } from "./loadSkia";
 
 const PDF_FONT_PATH = require.resolve("@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf");
@@ -29,6 +30,7 @@ export async function createTestPlatform() {
 		assets: { readPdfFont: async () => new Uint8Array(await readFile(PDF_FONT_PATH)) },
 		camera: createFakeCamera(fileTransfer),
 		clipboard: { copyText: async (text) => void copiedTexts.push(text) },
+		crypto: nodeCrypto,
 		filePicker: { pickPhotos: async () => pickedFiles.splice(0), pickFiles: async () => pickedFiles.splice(0) },
 		files,
 		fileTransfer,

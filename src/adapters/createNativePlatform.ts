@@ -9,6 +9,7 @@ import { nativeAppInfo } from "./nativeAppInfo";
 import { nativeAssets } from "./nativeAssets";
 import { nativeCamera } from "./nativeCamera";
 import { nativeClipboard } from "./nativeClipboard";
+import { nativeCrypto } from "./nativeCrypto";
 import { nativeFilePicker } from "./nativeFilePicker";
 import { nativeFileStorage } from "./nativeFileStorage";
 import { nativeFileTransfer } from "./nativeFileTransfer";
@@ -23,6 +24,7 @@ export function createNativePlatform(): DevicePlatform {
 		assets: nativeAssets,
 		camera: nativeCamera,
 		clipboard: nativeClipboard,
+		crypto: nativeCrypto,
 		filePicker: nativeFilePicker,
 		files: nativeFileStorage,
 		fileTransfer: nativeFileTransfer,

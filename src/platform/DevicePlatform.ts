@@ -1,5 +1,6 @@
 import type { SkiaApi } from "@/imaging/SkiaApi";
 import type { Camera } from "./Camera";
+import type { CryptoProvider } from "./CryptoProvider";
 import type { FilePicker } from "./FilePicker";
 import type { FileStorage } from "./FileStorage";
 import type { FileTransfer } from "./FileTransfer";
@@ -16,6 +17,7 @@ export interface DevicePlatform {
 	assets: BundledAssets;
 	camera: Camera;
 	clipboard: Clipboard;
+	crypto: CryptoProvider;
 	filePicker: FilePicker;
 	files: FileStorage;
 	fileTransfer: FileTransfer;

@@ -1,4 +1,4 @@
-import type { Point, Rect } from "@/domain/geometry";
+import type { Point, Rect } from "./geometry";
 
 /** A PDF transformation matrix: [a, b, c, d, e, f]. */
 export type Matrix = readonly number[];

@@ -1,0 +1,5 @@
+import cryptoModule from "node:crypto";
+import { createCryptoProvider } from "@/adapters/createCryptoProvider";
+
+/** The phone's adapter on Node's OpenSSL. */
+export const nodeCrypto = createCryptoProvider(cryptoModule);
