@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 import type { StackParams } from "@/components/navigation/routes";
 import { ScreenErrorBoundary } from "@/components/ui/ScreenErrorBoundary";
 import { DocumentScreen } from "@/features/document/DocumentScreen";
+import { ReviewScreen } from "@/features/review/ReviewScreen";
+import { CaptureScreen } from "@/features/scan/CaptureScreen";
 import { PrivacyNoticeScreen } from "@/features/settings/PrivacyNoticeScreen";
 import { TabNavigator } from "./TabNavigator";
 
@@ -16,8 +18,10 @@ export function StackNavigator(): ReactNode {
 			screenOptions={{ headerShown: false }}
 			screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
 		>
+			<Stack.Screen name="Capture" component={CaptureScreen} options={{ gestureEnabled: false }} />
 			<Stack.Screen name="Document" component={DocumentScreen} options={{ fullScreenGestureEnabled: false }} />
 			<Stack.Screen name="Privacy" component={PrivacyNoticeScreen} />
+			<Stack.Screen name="Review" component={ReviewScreen} options={{ gestureEnabled: false }} />
 			<Stack.Screen name="Tabs" component={TabNavigator} />
 		</Stack.Navigator>
 	);

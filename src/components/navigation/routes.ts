@@ -12,6 +12,7 @@ export type TabParams = {
 
 /** Features open each other's screens through these routes only. */
 export type StackParams = {
+	Capture: { draftId: string; replacedCaptureId?: string };
 	Document: {
 		documentId: string;
 		pageIndex?: number;

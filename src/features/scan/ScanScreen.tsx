@@ -1,13 +1,21 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { useAppNavigation } from "@/components/navigation/routes";
+import { CaptureView } from "@/components/scan/CaptureView";
+import { DraftBanner } from "@/components/scan/DraftBanner";
 import { Screen } from "@/components/ui/Screen";
-import { TabTitleBar } from "@/components/ui/TopBar";
+import { useSetting } from "@/stores/settingsStore";
 
 export function ScanScreen(): ReactNode {
-	const { t } = useTranslation();
+	const navigation = useAppNavigation();
+	// A new default replaces the mode that was last selected on this tab.
+	const [defaultMode] = useSetting("defaultMode");
 	return (
 		<Screen>
-			<TabTitleBar title={t("common.tabs.Scan")} />
+			<CaptureView
+				key={defaultMode}
+				notice={<DraftBanner />}
+				onDone={(draftId) => navigation.navigate("Review", { draftId })}
+			/>
 		</Screen>
 	);
 }

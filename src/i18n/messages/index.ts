@@ -1,5 +1,7 @@
 export { common } from "./common";
 export { document } from "./document";
 export { library } from "./library";
+export { review } from "./review";
+export { scan } from "./scan";
 export { settings } from "./settings";
 export { sortableGrid } from "./sortableGrid";
