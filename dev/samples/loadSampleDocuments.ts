@@ -53,15 +53,15 @@ async function createSampleDocument(services: AppServices, sample: SampleDocumen
 }
 
 /** Adds the samples as scanned documents without running OCR, and returns them. A title in the library is not added again. */
-export async function loadSampleDocuments(
+export function loadSampleDocuments(
 	services: AppServices,
 	names: readonly SampleName[] = ALL_SAMPLE_NAMES,
 ): Promise<DocumentRecord[]> {
-	const loadedDocuments: DocumentRecord[] = [];
-	for (const name of names) {
-		const sample = SAMPLE_DOCUMENTS[name];
-		const existingDocument = services.documents.store.getState().documents.find(({ title }) => title === sample.title);
-		loadedDocuments.push(existingDocument ?? (await createSampleDocument(services, sample)));
-	}
-	return loadedDocuments;
+	const { documents } = services.documents.store.getState();
+	const samples = names.map((name) => SAMPLE_DOCUMENTS[name]);
+	return Promise.all(
+		samples.map(
+			(sample) => documents.find(({ title }) => title === sample.title) ?? createSampleDocument(services, sample),
+		),
+	);
 }
