@@ -7,7 +7,7 @@ import { previewApi } from "./previewApi";
 
 const PHONE_SIZE = { width: 390, height: 844 };
 const PHONE_INSETS = { top: 44, bottom: 24, left: 0, right: 0 };
-const MIN_DESKTOP_WIDTH = 760;
+const MIN_DESKTOP_WIDTH = 840;
 const DESKTOP_MARGIN = 16;
 
 /** Shows the app at phone size beside the dev panel. A narrow window shows the app alone. */
@@ -25,6 +25,7 @@ export function PreviewRoot(): ReactNode {
 						<AppView instance={previewApi.instance} />
 					</SafeAreaInsetsContext>
 				</SafeAreaFrameContext>
+				{isDesktop && <View style={styles.cameraCutout} />}
 			</View>
 			{isDesktop && <DevPanel />}
 		</View>
@@ -42,4 +43,13 @@ const styles = StyleSheet.create({
 	},
 	phone: { overflow: "hidden" },
 	bezel: { borderRadius: 44, boxShadow: "0 0 0 8px #0E0E10" },
+	cameraCutout: {
+		position: "absolute",
+		top: 14,
+		alignSelf: "center",
+		width: 18,
+		height: 18,
+		borderRadius: 9,
+		backgroundColor: "#0E0E10",
+	},
 });

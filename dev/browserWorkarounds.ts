@@ -1,9 +1,15 @@
 import { TextInput } from "react-native";
+import { scrollOnMouseDrag } from "./scrollOnMouseDrag";
 
 // react-native-web lacks currentlyFocusedInput, which BottomSheetTextInput calls on blur.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
-// A phone draws no focus ring around a text field and no permanent scroll bar.
+// A phone draws no focus ring around a text field and no permanent scroll bar, and selects only `selectable` text.
 const styleElement = document.createElement("style");
-styleElement.textContent = "input, textarea { outline: none; } * { scrollbar-width: none; }";
+styleElement.textContent =
+	"input, textarea { outline: none; } * { scrollbar-width: none; } #root { user-select: none; }";
 document.head.append(styleElement);
+
+// A mouse drag scrolls instead of starting the browser's drag and drop of an image.
+window.addEventListener("dragstart", (event) => event.preventDefault());
+window.addEventListener("pointerdown", scrollOnMouseDrag, { capture: true });

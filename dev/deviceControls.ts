@@ -5,6 +5,8 @@ import { persist } from "zustand/middleware";
 export type DeviceControls = {
 	/** A file name in dev/public/photos, without its extension. */
 	cameraPhoto: string;
+	/** An object URL that overrides cameraPhoto. It is invalid after a reload, so it is not persisted. */
+	customPhotoUrl: string | null;
 	isCameraDenied: boolean;
 	isDiskFull: boolean;
 	isOffline: boolean;
@@ -14,6 +16,7 @@ export type DeviceControls = {
 
 const DEFAULT_CONTROLS: DeviceControls = {
 	cameraPhoto: "invoice",
+	customPhotoUrl: null,
 	isCameraDenied: false,
 	isDiskFull: false,
 	isOffline: false,
@@ -21,7 +24,10 @@ const DEFAULT_CONTROLS: DeviceControls = {
 };
 
 export const deviceControls = createStore<DeviceControls>()(
-	persist(() => DEFAULT_CONTROLS, { name: "device-controls" }),
+	persist(() => DEFAULT_CONTROLS, {
+		name: "device-controls",
+		partialize: (controls) => ({ ...controls, customPhotoUrl: null }),
+	}),
 );
 
 export function waitForControls(predicate: (controls: DeviceControls) => boolean): Promise<void> {

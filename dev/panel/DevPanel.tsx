@@ -1,28 +1,19 @@
 import type { ReactNode } from "react";
-import { useStore } from "zustand";
-import { deviceControls } from "../deviceControls";
-
-const SWITCHES = [
-	["isCameraDenied", "Deny the camera"],
-	["isOffline", "Go offline"],
-	["isDiskFull", "Fill the disk"],
-	["isStoragePaused", "Pause file writes"],
-] as const;
+import { CameraSection } from "./CameraSection";
+import { DataSection } from "./DataSection";
+import { DeviceSection } from "./DeviceSection";
+import "./devPanel.css";
 
 export function DevPanel(): ReactNode {
-	const controls = useStore(deviceControls);
 	return (
-		<aside style={{ display: "grid", gap: 12, font: "14px system-ui" }}>
-			{SWITCHES.map(([key, label]) => (
-				<label key={key}>
-					<input
-						type="checkbox"
-						checked={controls[key]}
-						onChange={(event) => deviceControls.setState({ [key]: event.target.checked })}
-					/>
-					{label}
-				</label>
-			))}
+		<aside className="dev-panel">
+			<header>
+				<h1>Trang preview</h1>
+				<p>Drag to scroll or swipe. Hold to long-press.</p>
+			</header>
+			<CameraSection />
+			<DeviceSection />
+			<DataSection />
 		</aside>
 	);
 }

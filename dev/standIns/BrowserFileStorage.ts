@@ -1,12 +1,17 @@
 import { FlatFileStorage } from "@test/fakes/FlatFileStorage";
-import { createStore, del, get, keys, promisifyRequest, set } from "idb-keyval";
+import { clear, createStore, del, get, keys, promisifyRequest, set } from "idb-keyval";
 import { deviceControls, waitForControls } from "../deviceControls";
 
 const SIMULATED_FREE_BYTES = 32_000_000_000;
 
+const fileStore = createStore("trang", "files");
+
+export function eraseBrowserFiles(): Promise<void> {
+	return clear(fileStore);
+}
+
 /** Stores files in IndexedDB, so they survive a reload. */
 export class BrowserFileStorage extends FlatFileStorage {
-	private readonly store = createStore("trang", "files");
 	private readonly objectUrls = new Map<string, string>();
 
 	async getFreeBytes(): Promise<number> {
@@ -21,23 +26,23 @@ export class BrowserFileStorage extends FlatFileStorage {
 	}
 
 	listPaths(): Promise<string[]> {
-		return keys<string>(this.store);
+		return keys<string>(fileStore);
 	}
 
 	async writeBytes(path: string, bytes: Uint8Array): Promise<void> {
 		await waitForControls((controls) => !controls.isStoragePaused);
 		if (deviceControls.getState().isDiskFull) throw new Error(`No space left on device for path ${path}`);
-		await set(path, new Uint8Array(bytes), this.store);
+		await set(path, new Uint8Array(bytes), fileStore);
 		this.revokeObjectUrl(path);
 	}
 
 	protected findBytes(path: string): Promise<Uint8Array | undefined> {
-		return get<Uint8Array>(path, this.store);
+		return get<Uint8Array>(path, fileStore);
 	}
 
 	protected async renameFile(sourcePath: string, targetPath: string): Promise<void> {
 		const bytes = await this.findBytes(sourcePath);
-		await this.store("readwrite", (objectStore) => {
+		await fileStore("readwrite", (objectStore) => {
 			objectStore.put(bytes, targetPath);
 			objectStore.delete(sourcePath);
 			return promisifyRequest(objectStore.transaction);
@@ -46,7 +51,7 @@ export class BrowserFileStorage extends FlatFileStorage {
 	}
 
 	protected async deleteFile(path: string): Promise<void> {
-		await del(path, this.store);
+		await del(path, fileStore);
 		this.revokeObjectUrl(path);
 	}
 

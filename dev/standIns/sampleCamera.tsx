@@ -9,8 +9,8 @@ import { runInBackground } from "./previewLifecycle";
 const FRAME_LATENCY_MS = 700;
 const FRAME_SIDE_PIXELS = 640;
 
-function getPhotoUrl({ cameraPhoto }: DeviceControls): string {
-	return `/photos/${cameraPhoto}.jpg`;
+function getPhotoUrl({ cameraPhoto, customPhotoUrl }: DeviceControls): string {
+	return customPhotoUrl ?? `/photos/${cameraPhoto}.jpg`;
 }
 
 async function getPermissionStatus(): Promise<CameraPermissionStatus> {
