@@ -22,13 +22,6 @@ function findScrollView(element: Element | null, axis: Axis): Element | null {
 }
 
 function startScrolling(scrollView: Element, axis: Axis, distance: number, signal: AbortSignal): void {
-	// Releasing the button over a control must not press it.
-	window.addEventListener("click", (event) => event.stopPropagation(), { capture: true, signal });
-	if (getComputedStyle(scrollView).scrollSnapType !== "none") {
-		// The browser continues to the next snap position in the direction of the drag.
-		scrollView.scrollBy({ [axis]: -distance, behavior: "smooth" });
-		return;
-	}
 	scrollView.scrollBy({ [axis]: -distance });
 	window.addEventListener(
 		"pointermove",
@@ -37,7 +30,7 @@ function startScrolling(scrollView: Element, axis: Axis, distance: number, signa
 	);
 }
 
-/** A pointerdown listener that makes a mouse drag scroll lists and carousels, as a touch does. */
+/** A pointerdown listener that makes a mouse drag scroll a list, as a touch does. */
 export function scrollOnMouseDrag(downEvent: PointerEvent): void {
 	if (downEvent.pointerType !== "mouse" || downEvent.button !== 0) return;
 	const target = downEvent.target as Element;
@@ -52,9 +45,13 @@ export function scrollOnMouseDrag(downEvent: PointerEvent): void {
 		if (Math.abs(distances[axis]) < MIN_DRAG_PIXELS) return;
 		window.removeEventListener("pointermove", detectDrag);
 		const isLongPress = moveEvent.timeStamp - downEvent.timeStamp >= LONG_PRESS_MS;
-		if (isLongPress && target.closest(GESTURE_VIEW_SELECTOR)) return;
-		const scrollView = findScrollView(target, axis);
+		const isInGestureView = target.closest(GESTURE_VIEW_SELECTOR) !== null;
+		const scrollView = isLongPress && isInGestureView ? null : findScrollView(target, axis);
 		if (scrollView) startScrolling(scrollView, axis, distances[axis], signal);
+		// On the phone, a scroll or a pan cancels the press of the control under the pointer.
+		if (scrollView || isInGestureView) {
+			window.addEventListener("click", (event) => event.stopPropagation(), { capture: true, signal });
+		}
 	}
 
 	window.addEventListener("pointermove", detectDrag, { signal });
