@@ -1,4 +1,4 @@
-import type { Word } from "tesseract.js";
+import type { Word, Worker } from "tesseract.js";
 
 /** Figures, codes, e-mail addresses and URLs, which the English model reads better than the Vietnamese one. */
 const ASCII_WORD_PATTERN = /\d.*\d.*\d|@|www|\.(com|vn)/;
