@@ -1,5 +1,5 @@
 import type { Locator } from "@playwright/test";
-import { getButton, openTab } from "./support/app";
+import { getButton, openTab, pickFiles } from "./support/app";
 import { loadSampleDocuments } from "./support/samples";
 import { expect, test } from "./support/test";
 
@@ -13,6 +13,14 @@ async function dragMouse(start: Locator, { deltaX = 0, deltaY = 0 }) {
 	await mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 5 });
 	await mouse.up();
 }
+
+test("the camera shows the photo that was chosen last in the panel", async ({ page }) => {
+	await pickFiles(getButton(page, "Your photo…"), "dev/public/photos/empty-desk.jpg");
+	await openTab(page, "Scan");
+	await expect(page.locator('img[src^="blob:"]')).toBeVisible();
+	await getButton(page, "receipt").click();
+	await expect(page.locator('img[src="/photos/receipt.jpg"]')).toBeVisible();
+});
 
 test("the panel loads the sample library", async ({ page }) => {
 	await getButton(page, "Load sample library").click();
