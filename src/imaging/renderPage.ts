@@ -8,35 +8,57 @@ import type { SkiaApi } from "./SkiaApi";
 import { createImageFromRgba, renderImage, runWithResources } from "./skiaImages";
 import { createWarpShader, type ImageRegion, warpPage } from "./warpPage";
 
-/** blackPoint and whitePoint are fractions of the reference brightness. A saturation of 1 leaves colours unchanged. */
-type Levels = { blackPoint: number; whitePoint: number; saturation: number };
+type FilterRecipe = {
+	/** What the page is divided by: the background, which whitens paper, or one level, which keeps the ground's colour. */
+	reference: "background" | "whiteLevel";
+	/** The fractions of the reference that become black and white. */
+	blackPoint: number;
+	whitePoint: number;
+	/** 0 is grayscale and 1 leaves colours unchanged. */
+	saturation: number;
+};
 
-const FILTER_LEVELS = {
-	enhance: { blackPoint: 0.18, whitePoint: 0.93, saturation: 1 },
-	gray: { blackPoint: 0.18, whitePoint: 0.93, saturation: 0 },
-	// The 1-bit encoder cuts this ramp in the middle. In a reduced preview, the ramp acts as antialiasing.
-	bw: { blackPoint: 0.76, whitePoint: 0.92, saturation: 0 },
-	whiteboard: { blackPoint: 0.42, whitePoint: 0.93, saturation: 1.3 },
-} satisfies Record<string, Levels>;
+const RECIPES = {
+	paper: { reference: "background", blackPoint: 0.18, whitePoint: 0.93, saturation: 1 },
+	whiteboard: { reference: "background", blackPoint: 0.42, whitePoint: 0.93, saturation: 1.3 },
+	coloredGround: { reference: "whiteLevel", blackPoint: 0.1, whitePoint: 1, saturation: 1 },
+} satisfies Record<string, FilterRecipe>;
 
-/** The lowest B/W reference as a fraction of the background. It keeps the inside of large dark areas black. */
+/** The 1-bit encoder cuts this ramp in the middle. In a reduced preview, the ramp acts as antialiasing. */
+const BILEVEL_LEVELS = { blackPoint: 0.76, whitePoint: 0.92, saturation: 0 };
+/** The lowest B/W reference as a fraction of white. It keeps the inside of large dark areas black. */
 const MIN_BILEVEL_REFERENCE = 0.62;
 const LUMA_WEIGHTS = [0.299, 0.587, 0.114];
+
+export type PageOptions = { size: Size; filter: PageFilter; mode: CaptureMode; lighting: PageLighting };
+
+function selectRecipe({ filter, mode, lighting }: PageOptions): FilterRecipe {
+	// Whitening the ground would erase light text, and the security print that makes a copy of an ID card acceptable.
+	const keepsGround = lighting.hasLightText || (mode === "card" && filter !== "bw");
+	const whiteningRecipe = mode === "whiteboard" ? RECIPES.whiteboard : RECIPES.paper;
+	const recipe = keepsGround ? RECIPES.coloredGround : whiteningRecipe;
+	if (filter === "bw") return { ...recipe, ...BILEVEL_LEVELS };
+	return filter === "gray" ? { ...recipe, saturation: 0 } : recipe;
+}
 
 /**
  * Returns the negative of the image that the page is divided by. B/W divides by the local mean, so its threshold is
  * high around faint pencil and low in bold print, where tone marks would merge with their letters.
  */
-function createInvertedReference({ background, localMean }: PageLighting, filter: PageFilter): RgbaImage {
-	const pixels = background.pixels.map((value, index) => {
-		const isAlpha = index % 4 === 3;
-		if (isAlpha) return value;
-		return 255 - (filter === "bw" ? Math.max(localMean.pixels[index], value * MIN_BILEVEL_REFERENCE) : value);
-	});
+function createInvertedReference({ filter, lighting }: PageOptions, { reference }: FilterRecipe): RgbaImage {
+	const { background, localMean, whiteLevel } = lighting;
+	const pixels = new Uint8Array(background.pixels);
+	for (let pixelOffset = 0; pixelOffset < pixels.length; pixelOffset += 4) {
+		for (let offset = pixelOffset; offset < pixelOffset + 3; offset++) {
+			const white = reference === "background" ? pixels[offset] : whiteLevel;
+			const divisor = filter === "bw" ? Math.max(localMean.pixels[offset], white * MIN_BILEVEL_REFERENCE) : white;
+			pixels[offset] = 255 - divisor;
+		}
+	}
 	return { ...background, pixels };
 }
 
-function createColorMatrix({ blackPoint, whitePoint, saturation }: Levels): number[] {
+function createColorMatrix({ blackPoint, whitePoint, saturation }: FilterRecipe): number[] {
 	const gain = 1 / (whitePoint - blackPoint);
 	const colorRows = [0, 1, 2].flatMap((row) => [
 		...LUMA_WEIGHTS.map((weight, column) => gain * (weight * (1 - saturation) + (row === column ? saturation : 0))),
@@ -46,20 +68,19 @@ function createColorMatrix({ blackPoint, whitePoint, saturation }: Levels): numb
 	return [...colorRows, 0, 0, 0, 1, 0];
 }
 
-type PageOptions = { size: Size; filter: PageFilter; mode: CaptureMode; lighting: PageLighting };
-
 /** Rectifies region, divides out its lighting and stretches its contrast, in one pass. size is in pixels. */
-export function renderPage(skia: SkiaApi, region: ImageRegion, { size, filter, mode, lighting }: PageOptions): SkImage {
+export function renderPage(skia: SkiaApi, region: ImageRegion, options: PageOptions): SkImage {
+	const { size, filter } = options;
 	if (filter === "original") return warpPage(skia, region, size);
-	const levels = FILTER_LEVELS[filter === "enhance" && mode === "whiteboard" ? mode : filter];
+	const recipe = selectRecipe(options);
 	return runWithResources((trackResource) => {
-		const image = trackResource(createImageFromRgba(skia, createInvertedReference(lighting, filter)));
+		const image = trackResource(createImageFromRgba(skia, createInvertedReference(options, recipe)));
 		const referenceShader = trackResource(createWarpShader(skia, { image, corners: FULL_FRAME_CORNERS }, size));
 		const pageShader = trackResource(createWarpShader(skia, region, size));
 		const paint = trackResource(skia.Paint());
 		// ColorDodge computes page / (1 - invertedReference).
 		paint.setShader(trackResource(skia.Shader.MakeBlend(BlendMode.ColorDodge, pageShader, referenceShader)));
-		paint.setColorFilter(trackResource(skia.ColorFilter.MakeMatrix(createColorMatrix(levels))));
+		paint.setColorFilter(trackResource(skia.ColorFilter.MakeMatrix(createColorMatrix(recipe))));
 		return renderImage(skia, size, (canvas) => canvas.drawPaint(paint));
 	});
 }

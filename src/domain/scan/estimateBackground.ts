@@ -1,23 +1,26 @@
 import type { RgbaImage } from "@/domain/RgbaImage";
-import { findArtwork } from "./findArtwork";
+import { findPaper } from "./findPaper";
 
-/** Weighted sums of red, green and blue, and the sum of the weights, for each pixel. */
-type ColorSums = Float32Array;
+/** This border counts as its own background, which whitens the strip of desk that an inexact crop leaves. */
+const BORDER_PIXELS = 3;
 
 type Scanline = { startIndex: number; step: number; length: number };
 
-/** Adds to each masked pixel of a scanline the last unmasked colour before it, weighted by inverse distance. */
-function propagateColors(pixels: Uint8Array, mask: Uint8Array, sums: ColorSums, scanline: Scanline): void {
+/**
+ * Adds the preceding paper colour, weighted by inverse distance, to each pixel of scanline that is not paper.
+ * sums holds red, green, blue and the total weight for each pixel.
+ */
+function propagateColors(pixels: Uint8Array, paperMask: Uint8Array, sums: Float32Array, scanline: Scanline): void {
 	const { startIndex, step, length } = scanline;
-	let sourceIndex = -1;
+	let paperIndex = -1;
 	for (let count = 0, index = startIndex; count < length; count++, index += step) {
-		if (!mask[index]) {
-			sourceIndex = index;
-		} else if (sourceIndex >= 0) {
-			const weight = step / (index - sourceIndex);
-			sums[index * 4] += pixels[sourceIndex * 4] * weight;
-			sums[index * 4 + 1] += pixels[sourceIndex * 4 + 1] * weight;
-			sums[index * 4 + 2] += pixels[sourceIndex * 4 + 2] * weight;
+		if (paperMask[index]) {
+			paperIndex = index;
+		} else if (paperIndex >= 0) {
+			const weight = step / (index - paperIndex);
+			sums[index * 4] += pixels[paperIndex * 4] * weight;
+			sums[index * 4 + 1] += pixels[paperIndex * 4 + 1] * weight;
+			sums[index * 4 + 2] += pixels[paperIndex * 4 + 2] * weight;
 			sums[index * 4 + 3] += weight;
 		}
 	}
@@ -30,7 +33,7 @@ function propagateColors(pixels: Uint8Array, mask: Uint8Array, sums: ColorSums, 
 export function estimateBackground(textlessPage: RgbaImage): RgbaImage {
 	const { width, height } = textlessPage;
 	const pixels = new Uint8Array(textlessPage.pixels);
-	const { mask, paperColor } = findArtwork(textlessPage);
+	const { mask, color } = findPaper(textlessPage);
 	const sums = new Float32Array(pixels.length);
 	for (let y = 0; y < height; y++) {
 		propagateColors(pixels, mask, sums, { startIndex: y * width, step: 1, length: width });
@@ -40,13 +43,15 @@ export function estimateBackground(textlessPage: RgbaImage): RgbaImage {
 		propagateColors(pixels, mask, sums, { startIndex: x, step: width, length: height });
 		propagateColors(pixels, mask, sums, { startIndex: (height - 1) * width + x, step: -width, length: height });
 	}
-	// The overall paper colour counts as one distant sample, for pixels whose row and column hold no paper.
-	const paperWeight = 1 / Math.max(width, height);
-	for (let index = 0; index < mask.length; index++) {
-		if (!mask[index]) continue;
-		for (let channel = 0; channel < 3; channel++) {
-			const sum = sums[index * 4 + channel] + paperColor[channel] * paperWeight;
-			pixels[index * 4 + channel] = sum / (sums[index * 4 + 3] + paperWeight);
+	// Lit paper counts as one distant sample, for pixels whose row and column hold no paper.
+	const litPaperWeight = 1 / Math.max(width, height);
+	for (let y = BORDER_PIXELS; y < height - BORDER_PIXELS; y++) {
+		for (let index = y * width + BORDER_PIXELS; index < (y + 1) * width - BORDER_PIXELS; index++) {
+			if (mask[index]) continue;
+			for (let channel = 0; channel < 3; channel++) {
+				const sum = sums[index * 4 + channel] + color[channel] * litPaperWeight;
+				pixels[index * 4 + channel] = sum / (sums[index * 4 + 3] + litPaperWeight);
+			}
 		}
 	}
 	return { width, height, pixels };

@@ -1,5 +1,5 @@
 import { AppError } from "@/domain/AppError";
-import type { Capture } from "@/domain/document";
+import type { Capture, CaptureMode } from "@/domain/document";
 import type { Size } from "@/domain/geometry";
 import { assertPageCount } from "@/domain/limits";
 import { countPages, createCapture } from "@/domain/scan/captures";
@@ -9,12 +9,14 @@ import type { AppServices } from "@/services/AppServices";
 import { assertFreeSpace } from "@/services/storage/assertFreeSpace";
 import { detectPage } from "./detectPage";
 import { getDraftDirectory } from "./draftFiles";
+import { measureCapture } from "./measureCapture";
+import { applyRotation, searchUprightRotation } from "./orientCapture";
 
 /** Gives 200 dpi for an A4 page that spans three quarters of the photo. */
 const MAX_PHOTO_SIDE_PIXELS = 3200;
 
 type PhotoOptions = {
-	/** Retake: the new capture takes the index and the card side of this capture. */
+	/** Retake: the new capture takes the index, filter and card side of this capture. */
 	replacedCaptureId?: string;
 	/** Card mode: the photo shows the back of the preceding capture. */
 	isBackSide?: boolean;
@@ -28,6 +30,13 @@ async function importPhoto(platform: DevicePlatform, sourceUri: string, photoPat
 		await assertFreeSpace(platform.files);
 		throw new AppError("photoUnreadable", `Cannot import sourceUri to photoPath ${photoPath}`, { cause });
 	}
+}
+
+/** Only a sideways page is worth a wait for OCR here. Saving detects an upside-down page from the text that it reads. */
+async function analyzeCapture(platform: DevicePlatform, capture: Capture, mode: CaptureMode): Promise<Capture> {
+	const { textAxis, ...measurements } = await measureCapture(platform, capture, mode);
+	const rotation = textAxis === "vertical" ? await searchUprightRotation(platform, capture, { mode, textAxis }) : 0;
+	return applyRotation(platform, { ...capture, ...measurements }, mode, rotation);
 }
 
 function insertCapture(captures: readonly Capture[], capture: Capture, replacedCaptureId?: string): Capture[] {
@@ -52,8 +61,8 @@ export async function addPhoto(
 		const photoSize = await importPhoto(platform, sourceUri, photoPath);
 		const photoBytes = await platform.files.readBytes(photoPath);
 		const detectedCorners = await detectPage(platform, photoBytes, "final");
-		const gutterPosition = mode === "book" ? 0.5 : null;
-		const capture = { ...createCapture({ id, photoPath, photoSize, detectedCorners }), gutterPosition, isBackSide };
+		const croppedCapture = { ...createCapture({ id, photoPath, photoSize, detectedCorners }), isBackSide };
+		const capture = await analyzeCapture(platform, croppedCapture, mode);
 		assertPageCount(countPages(insertCapture(drafts.getDraft(draftId).captures, capture, replacedCaptureId), mode));
 		await drafts.updateDraft(draftId, (draft) => ({
 			captures: insertCapture(draft.captures, capture, replacedCaptureId),

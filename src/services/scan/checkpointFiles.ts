@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { pageSchema } from "@/domain/document";
+import { captureSchema, pageSchema } from "@/domain/document";
 import type { FileStorage } from "@/platform/FileStorage";
 import { commitMetadata, getMetadataPath } from "@/services/storage/metadataFiles";
 
@@ -13,18 +13,24 @@ export const scannedPageSchema = pageSchema
 	.extend({ imagePath: z.string(), thumbnailPath: z.string() });
 export type ScannedPage = z.infer<typeof scannedPageSchema>;
 
-const checkpointFileSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), pages: z.array(scannedPageSchema) });
+const checkpointSchema = z.object({
+	/** As in the draft. The captures in pages also have the automatic rotation. */
+	captures: z.array(captureSchema),
+	pages: z.array(scannedPageSchema),
+});
+type Checkpoint = z.infer<typeof checkpointSchema>;
 
-/** Returns no pages if the checkpoint is missing or unreadable, because they can be rendered again. */
-export async function readCheckpoint(files: FileStorage, directory: string): Promise<ScannedPage[]> {
+const checkpointFileSchema = checkpointSchema.extend({ formatVersion: z.literal(FORMAT_VERSION) });
+
+/** Returns null if the checkpoint is missing or unreadable, because its pages can be rendered again. */
+export async function readCheckpoint(files: FileStorage, directory: string): Promise<Checkpoint | null> {
 	try {
-		return checkpointFileSchema.parse(JSON.parse(await files.readText(getMetadataPath(directory, REVISION)))).pages;
+		return checkpointFileSchema.parse(JSON.parse(await files.readText(getMetadataPath(directory, REVISION))));
 	} catch {
-		return [];
+		return null;
 	}
 }
 
-export function commitCheckpoint(files: FileStorage, directory: string, pages: ScannedPage[]): Promise<void> {
-	const metadata: z.infer<typeof checkpointFileSchema> = { formatVersion: FORMAT_VERSION, pages };
-	return commitMetadata(files, directory, REVISION, metadata);
+export function commitCheckpoint(files: FileStorage, directory: string, checkpoint: Checkpoint): Promise<void> {
+	return commitMetadata(files, directory, REVISION, { formatVersion: FORMAT_VERSION, ...checkpoint });
 }

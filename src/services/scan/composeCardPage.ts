@@ -20,8 +20,9 @@ export async function composeCardPage(
 		sides.map(async (side, index) => ({ imageBytes: await files.readBytes(side.imagePath), rect: rects[index] })),
 	);
 	const captures = listCaptures(sides);
-	const encoding = captures.every((capture) => capture.filter === "bw") ? "bilevel" : "card";
-	const encodedPage = runAndDispose(renderCardPage(skia, sideImages), (image) => encodePage(skia, image, encoding));
+	const encodedPage = runAndDispose(renderCardPage(skia, sideImages), (image) =>
+		encodePage(skia, image, captures, "card"),
+	);
 	const ocrBlocks = sides.flatMap((side, index) =>
 		mapOcrBoxes(side.ocrBlocks, (sideBox) => {
 			const box = scaleRect(sideBox, rects[index].w / side.size.width);

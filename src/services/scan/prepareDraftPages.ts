@@ -15,9 +15,9 @@ async function readSavedPages({ documents }: AppServices, draft: ScanDraft): Pro
 	return (await documents.readPages(draft.editedDocumentId)).map((page) => scannedPageSchema.parse(page));
 }
 
-/** Returns the pages among candidates that were made from exactly the captures of group, or null. */
-function findCurrentPages(candidates: readonly ScannedPage[], group: readonly Capture[]): ScannedPage[] | null {
-	const pages = candidates.filter((page) => page.captures[0].id === group[0].id);
+/** Returns the pages among savedPages that were made from exactly the captures of group, or null. */
+function findUnchangedPages(savedPages: readonly ScannedPage[], group: readonly Capture[]): ScannedPage[] | null {
+	const pages = savedPages.filter((page) => page.captures[0].id === group[0].id);
 	return areCapturesEqual(listCaptures(pages), group) ? pages : null;
 }
 
@@ -28,14 +28,14 @@ async function prepareGroupPages(
 	signal: AbortSignal,
 ): Promise<ScannedPage[]> {
 	const outputDirectory = `${getDraftDirectory(draftId)}/${mode}-${group[0].id}`;
-	const finishedPages = findCurrentPages(await readCheckpoint(platform.files, outputDirectory), group);
-	if (finishedPages) return finishedPages;
+	const checkpoint = await readCheckpoint(platform.files, outputDirectory);
+	if (checkpoint && areCapturesEqual(checkpoint.captures, group)) return checkpoint.pages;
 	await platform.files.deletePath(outputDirectory);
 	await assertFreeSpace(platform.files);
 	const scans: ScannedPage[] = [];
 	for (const capture of group) scans.push(...(await scanCapture(platform, capture, { mode, outputDirectory, signal })));
 	const pages = mode === "card" ? [await composeCardPage(platform, scans, outputDirectory)] : scans;
-	await commitCheckpoint(platform.files, outputDirectory, pages);
+	await commitCheckpoint(platform.files, outputDirectory, { captures: [...group], pages });
 	return pages;
 }
 
@@ -50,7 +50,7 @@ export async function prepareDraftPages(
 	const pages: ScannedPage[] = [];
 	for (const group of groupCaptures(draft.captures, draft.mode)) {
 		reportProgress(pages.length, pageCount);
-		pages.push(...(findCurrentPages(savedPages, group) ?? (await prepareGroupPages(services, draft, group, signal))));
+		pages.push(...(findUnchangedPages(savedPages, group) ?? (await prepareGroupPages(services, draft, group, signal))));
 	}
 	reportProgress(pageCount, pageCount);
 	return pages;

@@ -1,0 +1,21 @@
+import type { RgbaImage } from "@/domain/RgbaImage";
+
+/** Row-major brightness with one byte per pixel. */
+export type GrayImage = { width: number; height: number; values: Uint8Array };
+
+export function convertToGray({ width, height, pixels }: RgbaImage): GrayImage {
+	const values = new Uint8Array(width * height);
+	for (let index = 0; index < values.length; index++) {
+		values[index] = (pixels[index * 4] + pixels[index * 4 + 1] + pixels[index * 4 + 2]) / 3;
+	}
+	return { width, height, values };
+}
+
+/** Returns the lowest byte that at least fraction of values do not exceed. */
+export function getQuantile(values: Uint8Array, fraction: number): number {
+	const histogram = new Uint32Array(256);
+	for (let index = 0; index < values.length; index++) histogram[values[index]] += 1;
+	let level = 0;
+	for (let count = histogram[0]; count < values.length * fraction; count += histogram[level]) level += 1;
+	return level;
+}

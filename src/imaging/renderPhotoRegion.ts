@@ -1,0 +1,19 @@
+import type { SkImage } from "@shopify/react-native-skia";
+import type { PageRegion } from "@/domain/scan/pageRegions";
+import { analyzeLighting } from "./analyzeLighting";
+import { type PageOptions, renderPage } from "./renderPage";
+import type { SkiaApi } from "./SkiaApi";
+import { decodeImage, runAndDispose } from "./skiaImages";
+
+/** Returns the filtered page at region of an encoded photo. The decoded photo is freed before this returns. */
+export function renderPhotoRegion(
+	skia: SkiaApi,
+	photoBytes: Uint8Array,
+	region: PageRegion,
+	options: Omit<PageOptions, "lighting">,
+): SkImage {
+	return runAndDispose(decodeImage(skia, photoBytes), (image) => {
+		const imageRegion = { image, corners: region.corners };
+		return renderPage(skia, imageRegion, { ...options, lighting: analyzeLighting(skia, imageRegion, region.size) });
+	});
+}

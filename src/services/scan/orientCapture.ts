@@ -1,0 +1,73 @@
+import type { Capture, CaptureMode } from "@/domain/document";
+import { addRotations, type Rotation } from "@/domain/geometry";
+import type { TextAxis } from "@/domain/scan/findTextAxis";
+import { inferTextRotation } from "@/domain/scan/inferTextRotation";
+import { getCropRegion, getPagePixelSize, scaleToPixels } from "@/domain/scan/pageRegions";
+import { renderPhotoRegion } from "@/imaging/renderPhotoRegion";
+import { encodeJpegImage, runAndDispose } from "@/imaging/skiaImages";
+import { yieldToEventLoop } from "@/lib/cancellation";
+import type { DevicePlatform } from "@/platform/DevicePlatform";
+import { createTemporaryPath } from "@/services/storage/temporaryFiles";
+import { measureCapture } from "./measureCapture";
+import { recognizePageText } from "./recognizePageText";
+
+const PROBE_SIDE_PIXELS = 1400;
+const PROBE_JPEG_QUALITY = 80;
+
+const CANDIDATE_ROTATIONS: Record<TextAxis, Rotation[]> = {
+	horizontal: [180],
+	vertical: [90, 270],
+	unknown: [90, 270, 180],
+};
+
+/** Recognizes a reduced image of capture and returns the result of inferTextRotation, or null if recognition fails. */
+async function probeCapture(platform: DevicePlatform, capture: Capture, mode: CaptureMode): Promise<Rotation | null> {
+	const { skia, files } = platform;
+	const crop = getCropRegion(capture, mode);
+	const { width, height } = getPagePixelSize(crop, capture);
+	const size = scaleToPixels(crop.size, Math.min(PROBE_SIDE_PIXELS, Math.max(width, height)));
+	const image = renderPhotoRegion(skia, await files.readBytes(capture.photoPath), crop, { size, filter: "gray", mode });
+	const imageBytes = runAndDispose(image, () => encodeJpegImage(image, PROBE_JPEG_QUALITY));
+	const imagePath = createTemporaryPath("orientation.jpg");
+	try {
+		await files.writeBytes(imagePath, imageBytes);
+		const { ocrBlocks } = await recognizePageText(platform, { imagePath, imageSize: size, pageSize: crop.size });
+		return inferTextRotation(ocrBlocks);
+	} catch {
+		return null;
+	} finally {
+		await files.deletePath(imagePath);
+	}
+}
+
+/** Tries the other orientations that textAxis allows. Returns the rotation that makes the text readable, or else 0. */
+export async function searchUprightRotation(
+	platform: DevicePlatform,
+	capture: Capture,
+	{ mode, textAxis, signal }: { mode: CaptureMode; textAxis: TextAxis; signal?: AbortSignal },
+): Promise<Rotation> {
+	for (const candidate of CANDIDATE_ROTATIONS[textAxis]) {
+		await yieldToEventLoop(signal);
+		const rotatedCapture = { ...capture, rotation: addRotations(capture.rotation, candidate) };
+		const remainingRotation = await probeCapture(platform, rotatedCapture, mode);
+		if (remainingRotation !== null) return addRotations(candidate, remainingRotation);
+	}
+	return 0;
+}
+
+/** Adds an automatic rotation to capture and keeps the gutter of a spread in position. */
+export async function applyRotation(
+	platform: DevicePlatform,
+	capture: Capture,
+	mode: CaptureMode,
+	addedRotation: Rotation,
+): Promise<Capture> {
+	if (addedRotation === 0) return capture;
+	const rotatedCapture = { ...capture, rotation: addRotations(capture.rotation, addedRotation) };
+	if (mode !== "book") return rotatedCapture;
+	if (addedRotation === 180) {
+		return { ...rotatedCapture, gutterPosition: capture.gutterPosition === null ? null : 1 - capture.gutterPosition };
+	}
+	const { gutterPosition } = await measureCapture(platform, rotatedCapture, mode);
+	return { ...rotatedCapture, gutterPosition };
+}
