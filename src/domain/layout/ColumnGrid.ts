@@ -20,7 +20,7 @@ export interface ColumnGrid {
 
 /** Returns the gap in line heights, so that the spaces of a larger font are not taken for cell boundaries. */
 export function measureWordGap(previous: Bounds, next: Bounds): number {
-	return (next.left - previous.right) / Math.max(getHeight(previous), getHeight(next));
+	return (next.left - previous.right) / Math.min(getHeight(previous), getHeight(next));
 }
 
 export function isExactSpace(gapWidth: number, spaceWidth: number): boolean {

@@ -23,9 +23,10 @@ export interface LayoutParagraph {
 
 export interface LayoutTable {
 	kind: "table";
-	/** Every row has one string per column. An empty cell is "", and a merged cell is in its first column. */
+	/** Every row has one string per column. An empty cell is "", and a merged cell is in the column where its text starts. */
 	rows: string[][];
 	box: Rect;
+	/** Measured along the text with skew removed, so on a sideways page only the widths are comparable with box. */
 	columns: HorizontalRange[];
 	/** An estimate in the unit of the input boxes. */
 	fontSize: number;

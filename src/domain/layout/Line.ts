@@ -1,4 +1,4 @@
-import { getHeight, getHorizontalOverlap, getPitch, sortLeftToRight, sortTopToBottom } from "./bounds";
+import { getCenterY, getHeight, getHorizontalOverlap, sortLeftToRight, sortTopToBottom } from "./bounds";
 import { createSegment, type Segment } from "./Segment";
 
 /** Segments share a line when their centres are within this fraction of the taller one's height. */
@@ -21,7 +21,8 @@ function createLine(segments: Segment[]): Line {
 function belongsToLine(segment: Segment, lineSegments: readonly Segment[]): boolean {
 	const reference = lineSegments[Math.floor(lineSegments.length / 2)];
 	return (
-		getPitch(reference, segment) <= MAX_CENTER_OFFSET_RATIO * Math.max(getHeight(reference), getHeight(segment)) &&
+		getCenterY(segment) - getCenterY(reference) <=
+			MAX_CENTER_OFFSET_RATIO * Math.max(getHeight(reference), getHeight(segment)) &&
 		lineSegments.every((other) => getHorizontalOverlap(other, segment) <= MAX_HORIZONTAL_OVERLAP_EM * segment.emWidth)
 	);
 }

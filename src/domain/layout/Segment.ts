@@ -17,6 +17,10 @@ export interface Segment extends Bounds {
 
 /** words must be ordered left to right and not empty. */
 export function createSegment(words: Word[]): Segment {
+	if (words.length === 1) {
+		const { left, right, top, bottom, text, widthEm } = words[0];
+		return { left, right, top, bottom, text, words, emWidth: (right - left) / widthEm };
+	}
 	// Two words have no median, and the shorter one may be a bullet or a superscript.
 	const sample = words.length === 2 ? [findMaximum(words, (word) => word.text.length)] : words;
 	const centerY = getMedian(sample.map(getCenterY));

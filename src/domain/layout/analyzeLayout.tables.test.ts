@@ -154,3 +154,27 @@ with pale stripes             and print a test page`;
 		],
 	]);
 });
+
+test("amounts that are one space apart are separate cells", () => {
+	const text = `
+Mực    2 45.000
+Bút    3 12.000`;
+	expect(getContents(text)).toEqual([
+		[
+			["Mực", "2", "45.000"],
+			["Bút", "3", "12.000"],
+		],
+	]);
+});
+
+test("spaced dot leaders do not form columns", () => {
+	const text = `
+Scope . . . . . . 2
+Prices  . . . . . 7`;
+	expect(getContents(text)).toEqual([
+		[
+			["Scope . . . . . .", "2"],
+			["Prices . . . . .", "7"],
+		],
+	]);
+});

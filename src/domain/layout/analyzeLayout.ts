@@ -7,7 +7,7 @@ import type { ColumnGrid } from "./ColumnGrid";
 import { collectWords } from "./collectWords";
 import { findSegments } from "./findSegments";
 import { findSideBySideBlocks } from "./findSideBySideBlocks";
-import { findTableExtent } from "./findTableExtent";
+import { findTableExtent, type TableExtent } from "./findTableExtent";
 import type { LayoutElement, LayoutOptions, LayoutTable } from "./LayoutElement";
 import { groupLines, type Line } from "./Line";
 import { estimateFontSize } from "./Segment";
@@ -45,11 +45,16 @@ function analyzeLines(lines: readonly Line[], column: TextColumn, options: Layou
 	const seedIndexes = createIndexes(lines.length)
 		.filter((index) => lines[index].segments.length > 1)
 		.sort((first, second) => lines[second].segments.length - lines[first].segments.length || first - second);
+	const rejectedExtents: TableExtent[] = [];
 	for (const seedIndex of seedIndexes) {
+		if (rejectedExtents.some(({ startIndex, endIndex }) => seedIndex >= startIndex && seedIndex < endIndex)) continue;
 		const extent = findTableExtent(lines, seedIndex);
-		const elements =
-			extent && analyzeGrid(lines.slice(extent.startIndex, extent.endIndex), extent.grid, column, options);
-		if (!elements) continue;
+		if (!extent) continue;
+		const elements = analyzeGrid(lines.slice(extent.startIndex, extent.endIndex), extent.grid, column, options);
+		if (!elements) {
+			rejectedExtents.push(extent);
+			continue;
+		}
 		return [
 			...analyzeLines(lines.slice(0, extent.startIndex), column, options),
 			...elements,

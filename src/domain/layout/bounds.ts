@@ -37,9 +37,9 @@ export function mergeBounds(items: readonly Bounds[]): Bounds {
 	return merged;
 }
 
-/** Returns the vertical distance from one line to the next. */
+/** Returns the vertical distance from one line to the next. Bottoms are steadier than tops, which accents raise. */
 export function getPitch(upper: Bounds, lower: Bounds): number {
-	return getCenterY(lower) - getCenterY(upper);
+	return lower.bottom - upper.bottom;
 }
 
 export function containsRange(outer: HorizontalRange, inner: HorizontalRange): boolean {

@@ -1,9 +1,9 @@
 import { createIndexes, getMedian } from "@/lib/math";
-import { containsRange, getWidth, sortLeftToRight } from "./bounds";
+import { getWidth, sortLeftToRight } from "./bounds";
 import { type ColumnGrid, isExactSpace, measureWordGap, startsAt } from "./ColumnGrid";
 import type { HorizontalRange } from "./LayoutElement";
 import type { Line } from "./Line";
-import { findMaximum, mapAdjacent, splitBetween } from "./sequences";
+import { mapAdjacent, splitBetween } from "./sequences";
 import { hasLetter, startsWithLowercase } from "./textPatterns";
 import type { Word } from "./Word";
 
@@ -21,6 +21,12 @@ const MIN_STAGGERED_RUN_COUNT = 5;
 /** A stretch of one line. The weight is positive for a gap between cells and negative for text. */
 interface Vote extends HorizontalRange {
 	weight: number;
+}
+
+interface VoteEdge {
+	x: number;
+	weightChange: number;
+	vote: Vote;
 }
 
 /** Cells seldom start in lowercase, so the gaps before lowercase words are the best sample of spaces. */
@@ -52,34 +58,36 @@ function collectVotes(line: Line, isNarrowGap: (previous: Word, next: Word) => b
 	return votes;
 }
 
-/** Returns the strips between the ends of votes, each with the total weight of the votes that cover it. */
-function sumVotes(edges: readonly { x: number; weightChange: number }[]): Vote[] {
-	let weight = 0;
-	return mapAdjacent(edges, (edge, nextEdge) => {
-		weight += edge.weightChange;
-		return { left: edge.x, right: nextEdge.x, weight };
-	});
+/** Returns the strip with the highest total weight of votes, or undefined when none reaches MIN_GUTTER_SCORE. */
+function findBestStrip(edges: readonly VoteEdge[]): HorizontalRange | undefined {
+	let bestStrip: HorizontalRange | undefined;
+	let bestScore = 0;
+	let score = 0;
+	for (let index = 0; index + 1 < edges.length; index++) {
+		score += edges[index].weightChange;
+		if (score <= bestScore || edges[index].x === edges[index + 1].x) continue;
+		bestScore = score;
+		bestStrip = { left: edges[index].x, right: edges[index + 1].x };
+	}
+	return bestScore >= MIN_GUTTER_SCORE ? bestStrip : undefined;
+}
+
+function sortVoteEdges(votes: readonly Vote[]): VoteEdge[] {
+	const leftEdges = votes.map((vote) => ({ x: vote.left, weightChange: vote.weight, vote }));
+	const rightEdges = votes.map((vote) => ({ x: vote.right, weightChange: -vote.weight, vote }));
+	return leftEdges.concat(rightEdges).sort((first, second) => first.x - second.x);
 }
 
 /**
  * Finds the fewest gutters that explain the gaps in lines (a greedy hitting set). A gap votes only until a gutter
  * passes through it, so a centred header and the right-aligned numbers below it stay in one column.
  */
-function findGutters(votes: readonly Vote[]): HorizontalRange[] {
-	let edges = votes
-		.flatMap((vote) => [
-			{ x: vote.left, weightChange: vote.weight, vote },
-			{ x: vote.right, weightChange: -vote.weight, vote },
-		])
-		.sort((first, second) => first.x - second.x);
-	const gutters: HorizontalRange[] = [];
-	while (true) {
-		const strips = sumVotes(edges).filter((strip) => strip.weight >= MIN_GUTTER_SCORE && getWidth(strip) > 0);
-		if (strips.length === 0) return gutters;
-		const gutter = findMaximum(strips, (strip) => strip.weight);
-		gutters.push(gutter);
-		edges = edges.filter(({ vote }) => vote.weight < 0 || !containsRange(vote, gutter));
-	}
+function findGutters(edges: readonly VoteEdge[]): HorizontalRange[] {
+	const gutter = findBestStrip(edges);
+	if (!gutter) return [];
+	const leftEdges = edges.filter(({ vote }) => (vote.weight > 0 ? vote.right : vote.left) <= gutter.left);
+	const rightEdges = edges.filter(({ vote }) => (vote.weight > 0 ? vote.left : vote.right) >= gutter.right);
+	return [...findGutters(leftEdges), gutter, ...findGutters(rightEdges)];
 }
 
 /** Finds gutters between columns that never share a line, as when one is aligned to the top and one to the bottom. */
@@ -104,11 +112,13 @@ export function findColumnGrid(lines: readonly Line[]): ColumnGrid {
 	const isColumnStart = (x: number): boolean =>
 		textSegments.filter((segment) => startsAt(segment, x, segment.emWidth)).length > 1;
 	const isNarrowGap = (previous: Word, next: Word): boolean => {
+		// The spaced dots of leaders line up from row to row.
+		if (previous.text === "." || next.text === ".") return false;
 		const gapWidth = measureWordGap(previous, next);
 		return gapWidth >= minCellGap || (!isExactSpace(gapWidth, spaceWidth) && isColumnStart(next.left));
 	};
 	const votes = lines.flatMap((line) => collectVotes(line, isNarrowGap)).filter((vote) => getWidth(vote) > 0);
-	const sharedGutters = sortLeftToRight(findGutters(votes));
+	const sharedGutters = findGutters(sortVoteEdges(votes));
 	const texts = votes.filter((vote) => vote.weight < 0);
 	const gutters = sortLeftToRight([...sharedGutters, ...findStaggeredGutters(texts, sharedGutters)]);
 	return { gutters, spaceWidth, minCellGap, columnStarts: gutters.map((gutter) => gutter.right).filter(isColumnStart) };

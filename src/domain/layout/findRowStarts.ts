@@ -98,7 +98,7 @@ function findSeparatedPairs(pairs: readonly StackedPair[], lines: readonly Line[
 		if (pair.continuesText) return false;
 		if (upper.lastColumn !== lower.lastColumn || upper.text.endsWith(":")) return true;
 		if (pitch < tightPitch) return false;
-		if (pitch > loosePitch) return true;
+		if (Math.min(pitch, lower.top - upper.top) > loosePitch) return true;
 		if (continuedLineIndexes.has(lower.lineIndex)) return false;
 		const cellCount = lines[lower.lineIndex].segments.length;
 		return pair.hasRoom || (lower.firstColumn === 0 && cellCount > 1);

@@ -79,16 +79,20 @@ function findOutermostRow(lines: readonly Line[], seedIndex: number, step: 1 | -
 		}
 		if (isRepeatedHeader(line, lines[seedIndex], lines.slice(rowIndex, index + 1))) break;
 		const spanningCount = findSpanningSegments(line, grid).length;
-		const alignedCount = line.segments.filter((segment) =>
+		const alignedSegments = line.segments.filter((segment) =>
 			isAlignedWith(segment, [lines[rowIndex], lines[seedIndex]]),
-		).length;
+		);
+		const alignedCount = alignedSegments.length;
 		const isAligned =
 			spanningCount === 0 && 2 * alignedCount > line.segments.length && line.right > grid.gutters[0].right;
 		const pitchLines = Math.abs(getPitch(lines[index - step], line)) / getHeight(lines[seedIndex]);
 		if (pitchLines > (isAligned ? MAX_ALIGNED_ROW_PITCH_LINES : maxPitchLines)) break;
 		maxPitchLines = Math.max(maxPitchLines, pitchLines);
-		const filledCount = countFilledColumns(line, grid);
-		const isRow = spanningCount === 0 ? filledCount > 1 : alignedCount - spanningCount > 1;
+		const alignedNumberCount = alignedSegments.filter((segment) => isNumeric(segment.text)).length;
+		const isRow =
+			spanningCount === 0
+				? countFilledColumns(line, grid) > 1
+				: Math.max(alignedCount - spanningCount, alignedNumberCount) > 1;
 		if (isRow && (spanningLineCount === 0 || (alignedCount > 1 && isAligned))) {
 			rowIndex = index;
 			spanningLineCount = 0;

@@ -1,8 +1,8 @@
 import { sumNumbers } from "@/lib/math";
-import { getHeight, getWidth, mergeBounds, sortLeftToRight, sortTopToBottom } from "./bounds";
+import { containsRange, getHeight, getWidth, mergeBounds, sortLeftToRight, sortTopToBottom } from "./bounds";
 import { groupLines } from "./Line";
 import type { Segment } from "./Segment";
-import { splitBetween } from "./sequences";
+import { findMaximum, splitBetween } from "./sequences";
 
 const MIN_PROSE_WIDTH_EM = 9;
 const MIN_PROSE_LINE_COUNT = 2;
@@ -17,16 +17,25 @@ const MIN_SECTION_GAP_LINES = 1.2;
 /** Only a wrapped line starts with a lowercase letter; a script without case gives no evidence against it. */
 const MID_SENTENCE_START = /^[\p{Ll}\p{Lo}]/u;
 
+interface ColumnBand {
+	startIndex: number;
+	left: Segment[];
+	right: Segment[];
+}
+
 function isProse(segment: Segment): boolean {
 	return getWidth(segment) >= MIN_PROSE_WIDTH_EM * segment.emWidth && !segment.text.endsWith(":");
 }
 
-/** Returns an x just left of every left edge that several prose lines share. */
+/** Returns an x left of every left edge that several prose lines share, halfway to the prose before it. */
 function findGutterCandidates(segments: readonly Segment[]): number[] {
 	const proseLines = sortLeftToRight(segments.filter(isProse));
 	return splitBetween(proseLines, (previous, next) => next.left - previous.left > next.emWidth)
-		.filter((group) => group.length >= MIN_PROSE_LINE_COUNT && group[0] !== proseLines[0])
-		.map(([leftmost]) => leftmost.left - leftmost.emWidth / 2);
+		.filter((group) => group.length >= MIN_PROSE_LINE_COUNT)
+		.flatMap(([{ left }]) => {
+			const rightEdges = proseLines.map((line) => line.right).filter((right) => right < left);
+			return rightEdges.length >= MIN_PROSE_LINE_COUNT ? [(Math.max(...rightEdges) + left) / 2] : [];
+		});
 }
 
 function hasWrappedProse(segments: readonly Segment[]): boolean {
@@ -34,9 +43,18 @@ function hasWrappedProse(segments: readonly Segment[]): boolean {
 	return proseLines.length >= MIN_PROSE_LINE_COUNT && proseLines.some((line) => MID_SENTENCE_START.test(line.text));
 }
 
+/** Short segments between two columns of prose are a third column, which makes all three a table. */
+function hasCellsInGutter(left: readonly Segment[], right: readonly Segment[]): boolean {
+	const gutter = { left: mergeBounds(left.filter(isProse)).right, right: mergeBounds(right.filter(isProse)).left };
+	return (
+		[...left, ...right].filter((segment) => containsRange(gutter, segment) && getWidth(segment) > getHeight(segment))
+			.length > 1
+	);
+}
+
 /** right may hold several more columns, so only left is measured against its own width. */
 function areTextColumns(left: readonly Segment[], right: readonly Segment[]): boolean {
-	if (!hasWrappedProse(left) || !hasWrappedProse(right)) return false;
+	if (!hasWrappedProse(left) || !hasWrappedProse(right) || hasCellsInGutter(left, right)) return false;
 	const leftBounds = mergeBounds(left);
 	const rightBounds = mergeBounds(right);
 	const fullLines = left.filter(
@@ -70,23 +88,27 @@ function trimFullWidthSections(band: readonly Segment[], gutterX: number): Segme
 	return sections.slice(fullWidthFlags.indexOf(false), fullWidthFlags.lastIndexOf(false) + 1).flat();
 }
 
+/** Returns the runs of consecutive segments that gutterX divides into text columns. */
+function findColumnBands(segments: readonly Segment[], gutterX: number): ColumnBand[] {
+	const crossesGutter = (segment: Segment): boolean => segment.left < gutterX && segment.right > gutterX;
+	return splitBetween(segments, (previous, next) => crossesGutter(previous) || crossesGutter(next))
+		.filter((run) => run.length >= 2 * MIN_PROSE_LINE_COUNT)
+		.map((run) => trimFullWidthSections(run, gutterX))
+		.map((run) => ({
+			startIndex: segments.indexOf(run[0]),
+			left: run.filter((segment) => segment.left < gutterX),
+			right: run.filter((segment) => segment.left >= gutterX),
+		}))
+		.filter(({ left, right }) => areTextColumns(left, right));
+}
+
 function splitSortedSegments(segments: Segment[]): Segment[][] {
-	for (const gutterX of findGutterCandidates(segments)) {
-		const crossesGutter = (segment: Segment): boolean => segment.left < gutterX && segment.right > gutterX;
-		const bands = splitBetween(segments, (previous, next) => crossesGutter(previous) || crossesGutter(next))
-			.filter((band) => band.length >= 2 * MIN_PROSE_LINE_COUNT)
-			.map((band) => trimFullWidthSections(band, gutterX));
-		for (const band of bands) {
-			const left = band.filter((segment) => segment.left < gutterX);
-			const right = band.filter((segment) => segment.left >= gutterX);
-			if (!areTextColumns(left, right)) continue;
-			const startIndex = segments.indexOf(band[0]);
-			return [segments.slice(0, startIndex), left, right, segments.slice(startIndex + band.length)].flatMap(
-				splitSortedSegments,
-			);
-		}
-	}
-	return segments.length > 0 ? [segments] : [];
+	const bands = findGutterCandidates(segments).flatMap((gutterX) => findColumnBands(segments, gutterX));
+	if (bands.length === 0) return segments.length > 0 ? [segments] : [];
+	const { startIndex, left, right } = findMaximum(bands, (band) => band.left.length + band.right.length);
+	return [segments.slice(0, startIndex), left, right, segments.slice(startIndex + left.length + right.length)].flatMap(
+		splitSortedSegments,
+	);
 }
 
 /** Splits a page into single-column regions in reading order, by recursive cuts along gutters between prose. */
