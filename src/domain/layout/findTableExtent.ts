@@ -52,12 +52,19 @@ function isTotalsRow(line: Line, lastRow: Line): boolean {
 	);
 }
 
-/** A header that repeats below a blank strip and a caption starts the next table. */
-function isRepeatedHeader(line: Line, header: Line, linesSinceLastRow: readonly Line[]): boolean {
+/** lines run from the table's last row to a candidate row. Matches a caption, and then a header that is new or repeated. */
+function startsNextTable(lines: readonly Line[], seed: Line): boolean {
+	const line = lines[lines.length - 1];
+	if (lines.length <= 2 || line.segments.length === 1) return false;
+	const blankStripFlags = mapAdjacent(
+		lines,
+		(upper, lower) => getPitch(upper, lower) > MIN_BLANK_STRIP_PITCH_LINES * getHeight(seed),
+	);
+	const hasNumber = ({ segments }: Line): boolean => segments.some((segment) => isNumeric(segment.text));
+	const repeatsHeader = [0, 1].every((index) => line.segments[index].text === seed.segments[index].text);
+	if (repeatsHeader) return blankStripFlags.includes(true);
 	return (
-		[0, 1].every((index) => line.segments[index]?.text === header.segments[index].text) &&
-		linesSinceLastRow.length > 2 &&
-		mapAdjacent(linesSinceLastRow, getPitch).some((pitch) => pitch > MIN_BLANK_STRIP_PITCH_LINES * getHeight(header))
+		!blankStripFlags.includes(false) && hasNumber(lines[0]) && !hasNumber(line) && line.left < seed.segments[0].right
 	);
 }
 
@@ -77,7 +84,7 @@ function findOutermostRow(lines: readonly Line[], seedIndex: number, step: 1 | -
 			rowIndex = index;
 			continue;
 		}
-		if (isRepeatedHeader(line, lines[seedIndex], lines.slice(rowIndex, index + 1))) break;
+		if (startsNextTable(lines.slice(rowIndex, index + 1), lines[seedIndex])) break;
 		const spanningCount = findSpanningSegments(line, grid).length;
 		const alignedSegments = line.segments.filter((segment) =>
 			isAlignedWith(segment, [lines[rowIndex], lines[seedIndex]]),
@@ -107,8 +114,9 @@ function findOutermostRow(lines: readonly Line[], seedIndex: number, step: 1 | -
 /** Matches the upper line of a wrapped header, or a header over a group of columns. A caption starts further left. */
 function extendsHeader(line: Line, topLine: Line, grid: ColumnGrid, maxPitch: number): boolean {
 	const pitch = getPitch(line, topLine);
-	if (line.left < grid.gutters[0].left)
+	if (line.left < grid.gutters[0].left) {
 		return pitch < MAX_STAGGERED_PITCH_LINES * getHeight(topLine) && findSpanningSegments(line, grid).length === 0;
+	}
 	return pitch <= maxPitch && getHeight(line) <= MAX_HEADER_SIZE_RATIO * getHeight(topLine);
 }
 

@@ -24,7 +24,8 @@ interface ColumnBand {
 }
 
 function isProse(segment: Segment): boolean {
-	return getWidth(segment) >= MIN_PROSE_WIDTH_EM * segment.emWidth && !segment.text.endsWith(":");
+	const isLabel = segment.text.endsWith(":") && !MID_SENTENCE_START.test(segment.text);
+	return !isLabel && getWidth(segment) >= MIN_PROSE_WIDTH_EM * segment.emWidth;
 }
 
 /** Returns an x left of every left edge that several prose lines share, halfway to the prose before it. */
