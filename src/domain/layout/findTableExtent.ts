@@ -64,7 +64,10 @@ function startsNextTable(lines: readonly Line[], seed: Line): boolean {
 	const repeatsHeader = [0, 1].every((index) => line.segments[index].text === seed.segments[index].text);
 	if (repeatsHeader) return blankStripFlags.includes(true);
 	return (
-		!blankStripFlags.includes(false) && hasNumber(lines[0]) && !hasNumber(line) && line.left < seed.segments[0].right
+		!blankStripFlags.slice(-2).includes(false) &&
+		hasNumber(lines[0]) &&
+		!hasNumber(line) &&
+		line.left < seed.segments[0].right
 	);
 }
 
