@@ -1,0 +1,137 @@
+import type { Page } from "@playwright/test";
+import type { SampleName } from "../dev/samples/sampleDocuments";
+import { getButton, receiveSharedFile } from "./support/app";
+import { captureScreen } from "./support/captureScreen";
+import { loadSampleDocuments } from "./support/samples";
+import { expect, test } from "./support/test";
+
+const TOUCH_Y = 400;
+const TOUCH_STEP_COUNT = 10;
+
+async function openSample(page: Page, name: SampleName) {
+	const [document] = await loadSampleDocuments(page, [name]);
+	await page.getByText(document.title).click();
+	await getButton(page, "Read page 1 full screen").waitFor();
+	return document;
+}
+
+/** Moves one finger per entry of xRanges horizontally. */
+async function dragFingers(page: Page, xRanges: [startX: number, endX: number][]) {
+	const session = await page.context().newCDPSession(page);
+	for (let step = 0; step <= TOUCH_STEP_COUNT; step++) {
+		const touchPoints = xRanges.map(([startX, endX]) => ({
+			x: startX + ((endX - startX) * step) / TOUCH_STEP_COUNT,
+			y: TOUCH_Y,
+		}));
+		await session.send("Input.dispatchTouchEvent", { type: step === 0 ? "touchStart" : "touchMove", touchPoints });
+	}
+	await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}
+
+function readClipboard(page: Page) {
+	return page.evaluate(() => navigator.clipboard.readText());
+}
+
+test("a swipe shows the next page", async ({ page }) => {
+	await openSample(page, "contract");
+	await captureScreen(page, "document-pages");
+	await dragFingers(page, [[320, 80]]);
+	await expect(getButton(page, "Page 2 of 2")).toBeVisible();
+});
+
+test("the page counter jumps to a typed page", async ({ page }) => {
+	await openSample(page, "textbook");
+	await getButton(page, "Page 1 of 3").click();
+	await page.getByRole("textbox", { name: "Page number" }).fill("3");
+	await captureScreen(page, "document-goToPage");
+	await getButton(page, "Go to page").click();
+	await expect(getButton(page, "Read page 3 full screen")).toBeInViewport({ ratio: 1 });
+});
+
+test("Share sends the PDF", async ({ page }) => {
+	await openSample(page, "business-card");
+	await captureScreen(page, "document-card");
+	expect((await receiveSharedFile(getButton(page, "Share"))).name).toBe("Danh thiếp Trần Thu Hà.pdf");
+});
+
+test("Copy text copies every page", async ({ page }) => {
+	await openSample(page, "contract");
+	await page.getByRole("radio", { name: "Text" }).click();
+	await captureScreen(page, "document-text");
+	await getButton(page, "Copy text").click();
+	await expect.poll(() => readClipboard(page)).toMatch(/Nội dung công việc.*Điều khoản chung/s);
+});
+
+test("a table is shown as a grid and copied with tabs", async ({ page }) => {
+	await openSample(page, "table");
+	await page.getByRole("radio", { name: "Text" }).click();
+	await expect(page.getByRole("cell", { name: "Quảng cáo" })).toBeVisible();
+	await captureScreen(page, "document-table");
+	await getButton(page, "Copy table").click();
+	await expect.poll(() => readClipboard(page)).toContain("\nQuảng cáo\t9.000.000\t12.500.000\t15.000.000\n");
+});
+
+test("find turns to the page of the next match", async ({ page }) => {
+	await openSample(page, "contract");
+	await getButton(page, "Find in text").click();
+	await page.getByRole("searchbox", { name: "Find in text" }).fill("thanh toan");
+	await expect(page.getByText("Match 1 of 3")).toBeVisible();
+	await captureScreen(page, "document-find");
+	await getButton(page, "Next match").click();
+	await getButton(page, "Next match").click();
+	await expect(getButton(page, "Page 2 of 2")).toBeVisible();
+});
+
+test("find scrolls the text view to the active match", async ({ page }) => {
+	await openSample(page, "textbook");
+	await page.getByRole("radio", { name: "Text" }).click();
+	await getButton(page, "Find in text").click();
+	await page.getByRole("searchbox", { name: "Find in text" }).fill("giang duong");
+	await expect(page.getByText("giảng đường", { exact: true })).toBeInViewport();
+	await captureScreen(page, "document-findText");
+});
+
+test("a double tap zooms the reader in", async ({ page }) => {
+	await openSample(page, "contract");
+	await getButton(page, "Read page 1 full screen").click();
+	await expect(getButton(page, "Zoom in")).toBeVisible();
+	await captureScreen(page, "document-reader");
+	await page.mouse.dblclick(120, 300, { delay: 40 });
+	const image = page.getByRole("dialog").locator("img").first();
+	await expect.poll(async () => (await image.boundingBox())?.width).toBe(975);
+	await captureScreen(page, "document-readerZoomed");
+});
+
+test("after a pinch, a swipe pans the page instead of turning it", async ({ page }) => {
+	await openSample(page, "contract");
+	await getButton(page, "Read page 1 full screen").click();
+	await page.getByRole("dialog").locator("img").first().waitFor();
+	await dragFingers(page, [
+		[160, 60],
+		[230, 330],
+	]);
+	await expect(getButton(page, "Zoom out")).toBeVisible();
+	await dragFingers(page, [[320, 60]]);
+	await expect(getButton(page, "Page 1 of 2")).toBeVisible();
+});
+
+test("a document without text shows No text found", async ({ page }) => {
+	const document = await openSample(page, "letter");
+	await page.evaluate(async ({ id, pdfPath }) => {
+		const { documents } = window.previewApi.instance.services;
+		const pages = (await documents.readPages(id)).map((content) => ({ ...content, ocrText: "", ocrBlocks: [] }));
+		await documents.replaceContent(id, async () => ({ pdfPath, pages, searchable: false, passwordProtected: false }));
+	}, document);
+	await page.getByRole("radio", { name: "Text" }).click();
+	await expect(page.getByText("No text found")).toBeVisible();
+	await captureScreen(page, "document-noText");
+});
+
+test("deleting the open document returns to the Library", async ({ page }) => {
+	await openSample(page, "invoice");
+	await getButton(page, "More").click();
+	await captureScreen(page, "document-menu");
+	await getButton(page, "Delete").click();
+	await getButton(page.getByRole("dialog", { name: "Delete this document?" }), "Delete").click();
+	await expect(page.getByText("No documents yet")).toBeVisible();
+});

@@ -1,0 +1,42 @@
+import { addTestDocument } from "@test/addTestDocument";
+import { createTestServices } from "@test/createTestServices";
+import { fireLayoutEvents } from "@test/fireLayoutEvents";
+import { renderApp } from "@test/renderApp";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+async function renderLibrary() {
+	const services = await createTestServices();
+	const document = await addTestDocument(services, { title: "Biên bản", pageTexts: ["Kèm hóa đơn"] });
+	const app = await renderApp(services.platform);
+	await fireLayoutEvents();
+	return { ...app, document };
+}
+
+test("an empty library offers Scan", async () => {
+	await renderApp();
+	expect(await screen.findByText("No documents yet")).toBeOnTheScreen();
+	expect(screen.getByRole("button", { name: "Scan" })).toBeOnTheScreen();
+});
+
+test("cancelling the delete confirmation keeps the document", async () => {
+	const { services } = await renderLibrary();
+	await fireEvent(await screen.findByText("Biên bản"), "longPress");
+	await fireEvent.press(await screen.findByText("Delete"));
+	await fireEvent.press(await screen.findByText("Cancel"));
+	expect(services.documents.store.getState().documents).toHaveLength(1);
+});
+
+test("a search reports text that it could not read", async () => {
+	const { platform, document } = await renderLibrary();
+	await platform.files.deletePath(document.searchTextPath);
+	await fireEvent.changeText(screen.getByLabelText("Search titles and text"), "hoa don");
+	expect(await screen.findByText(/only its title was searched/)).toBeOnTheScreen();
+});
+
+test("the back button clears the search", async () => {
+	const { platform } = await renderLibrary();
+	await fireEvent.changeText(screen.getByLabelText("Search titles and text"), "xyz");
+	await screen.findByText("No results");
+	await act(() => platform.lifecycle.pressBackButton());
+	expect(screen.getByLabelText("Search titles and text")).toHaveDisplayValue("");
+});
