@@ -135,3 +135,11 @@ test("deleting the open document returns to the Library", async ({ page }) => {
 	await getButton(page.getByRole("dialog", { name: "Delete this document?" }), "Delete").click();
 	await expect(page.getByText("No documents yet")).toBeVisible();
 });
+
+test("find scrolls a wide table to the matching column", async ({ page }) => {
+	await openSample(page, "table");
+	await page.getByRole("radio", { name: "Text" }).click();
+	await getButton(page, "Find in text").click();
+	await page.getByRole("searchbox", { name: "Find in text" }).fill("51.040.000");
+	await expect(page.getByRole("cell", { name: "51.040.000" })).toBeInViewport({ ratio: 0.9 });
+});

@@ -88,3 +88,12 @@ test("a document with damaged metadata is reported", async ({ page }) => {
 	await expect(page.getByText("1 document could not be read")).toBeVisible();
 	await captureScreen(page, "library-unreadable");
 });
+
+test("a new search returns a scrolled list to its first row", async ({ page }) => {
+	await loadSampleDocuments(page);
+	await getRows(page).first().hover();
+	await page.mouse.wheel(0, 2000);
+	await expect(page.getByText("Letter from Lam Giang")).toBeInViewport();
+	await page.getByRole("searchbox").fill("t");
+	await expect(page.getByText("8 results")).toBeInViewport();
+});

@@ -16,6 +16,8 @@ import { SPACING } from "@/theme/metrics";
 import { DocumentThumbnail } from "./DocumentThumbnail";
 import { HighlightedText } from "./HighlightedText";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 type PressProps = Pick<
 	ComponentProps<typeof Touchable>,
 	"onPress" | "onLongPress" | "role" | "aria-checked" | "disabled"
@@ -44,7 +46,10 @@ export function DocumentRow({
 	...pressProps
 }: DocumentRowProps): ReactNode {
 	const { t } = useTranslation();
-	const updatedDate = formatRelativeDate(new Date(document.updatedAt), t, useUiLanguage());
+	const updatedDate = formatRelativeDate(new Date(document.updatedAt), t, useUiLanguage()).replaceAll(
+		" ",
+		NO_BREAK_SPACE,
+	);
 	return (
 		<View style={styles.row}>
 			<Touchable

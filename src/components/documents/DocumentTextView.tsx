@@ -79,4 +79,7 @@ export function DocumentTextView({
 	);
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 }, content: { paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({
+	list: { flex: 1, marginBottom: SPACING.sm },
+	content: { paddingBottom: SPACING.md },
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ComponentRef, type ReactNode, useRef } from "react";
 import { PixelRatio, ScrollView, View } from "react-native";
 import { sliceRanges } from "@/domain/search/textRanges";
 import { clampNumber, sumNumbers } from "@/lib/math";
@@ -44,10 +44,27 @@ export function TextTable({
 }): ReactNode {
 	const styles = useThemedStyles(themedStyles);
 	const columnWidths = getColumnWidths(rows);
+	const cellRows = addCellOffsets(rows);
+	const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+	function scrollToActiveRange(): void {
+		const activeRange = ranges.find((range) => range.isActive);
+		if (!activeRange) return;
+		const cellIndex = cellRows.flat().findIndex(({ start, text }) => activeRange.start < start + text.length);
+		const precedingWidths = columnWidths.slice(0, cellIndex % columnWidths.length);
+		scrollRef.current?.scrollTo({ x: sumNumbers(precedingWidths), animated: false });
+	}
+
 	return (
-		<ScrollView horizontal style={styles.frame} contentContainerStyle={styles.fill}>
+		<ScrollView
+			ref={scrollRef}
+			horizontal
+			onContentSizeChange={scrollToActiveRange}
+			style={styles.frame}
+			contentContainerStyle={styles.fill}
+		>
 			<View role="table" style={[styles.fill, { width: sumNumbers(columnWidths) }]}>
-				{addCellOffsets(rows).map((cells, rowIndex) => (
+				{cellRows.map((cells, rowIndex) => (
 					<View
 						key={cells[0].start}
 						role="row"

@@ -1,11 +1,12 @@
-import { useDeferredValue, useEffect } from "react";
+import { useEffect } from "react";
 import { useStore } from "zustand";
 import { logUnexpectedError } from "@/components/errors/useShowError";
 import type { DocumentRecord } from "@/domain/document";
 import { rankDocuments } from "@/domain/search/rankDocuments";
-import { parseSearchQuery, type SearchQuery } from "@/domain/search/searchQuery";
+import type { SearchQuery } from "@/domain/search/searchQuery";
 import { foldText } from "@/domain/text/foldText";
 import { useServices } from "@/stores/ServicesContext";
+import { useSearchQuery } from "./useSearchQuery";
 
 export type DocumentSearch = {
 	query: SearchQuery;
@@ -27,7 +28,7 @@ function useFoldedTitles(documents: readonly DocumentRecord[], isEnabled: boolea
 export function useDocumentSearch(documents: readonly DocumentRecord[], input: string): DocumentSearch | null {
 	const { searchTexts } = useServices();
 	const texts = useStore(searchTexts.store);
-	const query = parseSearchQuery(useDeferredValue(input));
+	const query = useSearchQuery(input);
 	const isActive = query.terms.length > 0;
 	const foldedTitles = useFoldedTitles(documents, isActive);
 

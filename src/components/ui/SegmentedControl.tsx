@@ -4,12 +4,14 @@ import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from "react-n
 import { STANDARD_TIMING } from "@/theme/animations";
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
+import { type IconComponent, ThemedIcon } from "./ThemedIcon";
 import { Touchable } from "./Touchable";
 import { Typography } from "./Typography";
 import { useLayoutSize } from "./useLayoutSize";
 
 type SegmentedControlProps<Value> = {
-	options: readonly { value: Value; label: string }[];
+	/** An option's icon replaces its visible label. */
+	options: readonly { value: Value; label: string; icon?: IconComponent }[];
 	value: Value;
 	onChange: (value: Value) => void;
 };
@@ -24,19 +26,27 @@ export function SegmentedControl<Value>({ options, value, onChange }: SegmentedC
 	return (
 		<View role="radiogroup" onLayout={handleLayout} style={styles.track}>
 			{size && <Animated.View style={[styles.indicator, { width: segmentWidth }, indicatorStyle]} />}
-			{options.map((option) => (
-				<Touchable
-					key={option.label}
-					role="radio"
-					aria-checked={option.value === value}
-					onPress={() => onChange(option.value)}
-					style={styles.segment}
-				>
-					<Typography variant="labelStrong" color={option.value === value ? "textPrimary" : "textSecondary"} isCentered>
-						{option.label}
-					</Typography>
-				</Touchable>
-			))}
+			{options.map(({ value: optionValue, label, icon }) => {
+				const color = optionValue === value ? "textPrimary" : "textSecondary";
+				return (
+					<Touchable
+						key={label}
+						role="radio"
+						aria-label={label}
+						aria-checked={optionValue === value}
+						onPress={() => onChange(optionValue)}
+						style={styles.segment}
+					>
+						{icon ? (
+							<ThemedIcon icon={icon} color={color} />
+						) : (
+							<Typography variant="labelStrong" color={color} isCentered>
+								{label}
+							</Typography>
+						)}
+					</Touchable>
+				);
+			})}
 		</View>
 	);
 }
@@ -57,5 +67,11 @@ const themedStyles = defineStyles(({ colors, isDark }) => ({
 		borderRadius: RADIUS.small,
 		backgroundColor: isDark ? colors.iconBackground : colors.cardBackground,
 	},
-	segment: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: "center", padding: SPACING.xs },
+	segment: {
+		flex: 1,
+		minHeight: TOUCH_TARGET_SIZE,
+		alignItems: "center",
+		justifyContent: "center",
+		padding: SPACING.xs,
+	},
 }));

@@ -63,7 +63,7 @@ export const document = defineMessages({
 		find: "Tìm trong văn bản",
 		findHint: "Nhập từ cần tìm",
 		noMatches: "Không có kết quả",
-		matchPosition: "Kết quả {{matchNumber}} / {{matchCount}}",
+		matchPosition: "Kết quả {{matchNumber}}/{{matchCount}}",
 		previousMatch: "Kết quả trước",
 		nextMatch: "Kết quả sau",
 	},

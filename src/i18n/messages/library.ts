@@ -24,7 +24,7 @@ export const library = defineMessages({
 		unsearched_one: "The text of {{count}} document could not be read, so only its title was searched.",
 	},
 	vi: {
-		emptyTitle: "Chưa có tài liệu nào",
+		emptyTitle: "Chưa có tài liệu",
 		emptyDescription: "Quét giấy tờ thành PDF tìm kiếm được. Mọi thứ chỉ lưu trên điện thoại này.",
 		addDocument: "Thêm tài liệu",
 		scan: "Quét",

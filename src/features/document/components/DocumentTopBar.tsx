@@ -5,10 +5,11 @@ import { StyleSheet, View } from "react-native";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { TopBar } from "@/components/ui/TopBar";
+import { useLayoutSize } from "@/components/ui/useLayoutSize";
+import { VIEW_MODE_ICONS, VIEW_MODES, type ViewModeProps } from "../viewModes";
 
-const VIEW_MODES = ["pages", "text"] as const;
-export type ViewMode = (typeof VIEW_MODES)[number];
-export type ViewModeProps = { viewMode: ViewMode; onViewModeChange: (viewMode: ViewMode) => void };
+/** A narrower toggle shows icons, because its labels would wrap in large text. */
+const MIN_LABELED_WIDTH_DP = 150;
 
 /** children are round buttons after the search button. */
 export function DocumentTopBar({
@@ -18,11 +19,17 @@ export function DocumentTopBar({
 	children,
 }: ViewModeProps & { onFind: () => void; children: ReactNode }): ReactNode {
 	const { t } = useTranslation();
-	const options = VIEW_MODES.map((value) => ({ value, label: t(`document.views.${value}`) }));
+	const [toggleSize, handleLayout] = useLayoutSize();
+	const isNarrow = toggleSize !== null && toggleSize.width < MIN_LABELED_WIDTH_DP;
+	const options = VIEW_MODES.map((value) => ({
+		value,
+		label: t(`document.views.${value}`),
+		icon: isNarrow ? VIEW_MODE_ICONS[value] : undefined,
+	}));
 	return (
 		<TopBar
 			center={
-				<View style={styles.toggle}>
+				<View onLayout={handleLayout} style={styles.toggle}>
 					<SegmentedControl options={options} value={viewMode} onChange={onViewModeChange} />
 				</View>
 			}

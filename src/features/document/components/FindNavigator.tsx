@@ -1,7 +1,5 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
-import FileImage from "lucide-react-native/icons/file-image";
-import Type from "lucide-react-native/icons/type";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -10,7 +8,7 @@ import { RoundButton } from "@/components/ui/RoundButton";
 import { Typography } from "@/components/ui/Typography";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import type { FindControls } from "../hooks/useFindInText";
-import type { ViewModeProps } from "./DocumentTopBar";
+import { VIEW_MODE_ICONS, type ViewModeProps } from "../viewModes";
 
 /** Replaces the toolbar during find-in-text. */
 export function FindNavigator({ find, viewMode, onViewModeChange }: ViewModeProps & { find: FindControls }): ReactNode {
@@ -28,7 +26,7 @@ export function FindNavigator({ find, viewMode, onViewModeChange }: ViewModeProp
 	return (
 		<Card style={styles.bar}>
 			<RoundButton
-				icon={otherViewMode === "text" ? Type : FileImage}
+				icon={VIEW_MODE_ICONS[otherViewMode]}
 				label={t(`document.views.${otherViewMode}`)}
 				onPress={() => onViewModeChange(otherViewMode)}
 			/>

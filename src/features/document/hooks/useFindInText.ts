@@ -1,11 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import type { LoadedDocument } from "@/components/documents/DocumentLoader";
 import type { PageHighlights } from "@/components/documents/HighlightedPage";
+import { useSearchQuery } from "@/components/documents/useSearchQuery";
 import type { Page } from "@/domain/document";
 import { findMatches, type TextMatch } from "@/domain/search/findMatches";
 import { getRangeRects } from "@/domain/search/pageText";
-import { parseSearchQuery } from "@/domain/search/searchQuery";
 import { analyzeDocumentText } from "@/services/search/documentText";
 
 /** What the text view and the page images mark. */
@@ -38,8 +38,8 @@ export function useFindInText({ document, pages }: LoadedDocument): FindControls
 		throwOnError: true,
 	});
 	const input = state?.input ?? "";
-	const deferredInput = useDeferredValue(input);
-	const matches = findMatches(pageTexts ?? [], parseSearchQuery(deferredInput));
+	const query = useSearchQuery(input);
+	const matches = findMatches(pageTexts ?? [], query);
 	const startIndex = matches.findIndex((match) => match.pageIndex >= (state?.startPageIndex ?? 0));
 	const activeIndex = state?.selectedIndex ?? Math.max(startIndex, 0);
 	const activeMatch = matches.at(activeIndex);
