@@ -18,7 +18,7 @@ export type DocumentSearch = {
 	getFoldedText: (document: DocumentRecord) => string;
 };
 
-/** A separate hook, so that the titles are folded once per search and not on each keystroke. */
+/** Folds the titles once per search. The directive makes React Compiler memoize a hook that calls no other hook. */
 function useFoldedTitles(documents: readonly DocumentRecord[], isEnabled: boolean): string[] {
 	"use memo";
 	return isEnabled ? documents.map((document) => foldText(document.title)) : [];
