@@ -1,0 +1,55 @@
+import writeXlsxFile, { type Cell, type CellObject } from "write-excel-file/universal-single-thread";
+import type { CellValue, SpreadsheetCell, Worksheet } from "./SpreadsheetCell";
+
+export const XLSX_MIME_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
+
+const MIN_COLUMN_CHARACTERS = 8;
+const MAX_COLUMN_CHARACTERS = 60;
+/** Leaves room for bold capitals and thousands separators. */
+const COLUMN_WIDTH_FACTOR = 1.35;
+
+/** Returns a workbook with typed cells. sheets must not be empty. */
+export async function writeXlsx(sheets: readonly Worksheet[]): Promise<Uint8Array> {
+	const workbook = writeXlsxFile(
+		sheets.map(({ name, rows, frozenRowCount }) => ({
+			sheet: name,
+			data: rows.map((row) => row.map(convertCell)),
+			columns: measureColumns(rows).map((width) => ({ width })),
+			stickyRowsCount: frozenRowCount,
+		})),
+	);
+	// toBlob fails on the phone, where a Blob cannot be built from bytes.
+	return new Uint8Array(await workbook.toArrayBuffer());
+}
+
+function convertCell(cell: SpreadsheetCell): Cell {
+	if (cell === null) return null;
+	const { isBold, columnSpan, rowSpan } = cell;
+	return { ...convertValue(cell), fontWeight: isBold ? "bold" : undefined, alignVertical: "top", columnSpan, rowSpan };
+}
+
+function convertValue({ type, value }: CellValue): CellObject {
+	switch (type) {
+		case "text":
+			return { type: String, value, wrap: true };
+		case "digits":
+			return { type: String, value, format: "@" };
+		case "number":
+			return { type: Number, value, format: Number.isInteger(value) ? "#,##0" : "#,##0.0#####" };
+		case "date":
+			return { type: Date, value: new Date(`${value}T00:00:00Z`), format: "dd/mm/yyyy" };
+	}
+}
+
+/** Returns each column's width in characters. */
+function measureColumns(rows: readonly SpreadsheetCell[][]): number[] {
+	const widths: number[] = [];
+	for (const row of rows) {
+		row.forEach((cell, columnIndex) => {
+			const characterCount = cell === null || (cell.columnSpan ?? 1) > 1 ? 0 : String(cell.value).length;
+			const width = Math.min(Math.ceil(characterCount * COLUMN_WIDTH_FACTOR), MAX_COLUMN_CHARACTERS);
+			widths[columnIndex] = Math.max(widths[columnIndex] ?? MIN_COLUMN_CHARACTERS, width);
+		});
+	}
+	return widths;
+}
