@@ -1,3 +1,4 @@
+export * from "./pdfErrors";
 export * from "./sandboxErrors";
 export * from "./scanErrors";
 export * from "./storageErrors";

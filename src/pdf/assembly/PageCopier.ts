@@ -1,0 +1,65 @@
+import { type PDFDict, type PDFDocument, type PDFPage, PDFPageLeaf } from "@cantoo/pdf-lib";
+import { getAllFields, getAnnotations, getFieldsOfPages } from "@/pdf/forms/fieldTree";
+import { deleteEntries, getEntry, getName, setEntry } from "@/pdf/objects/entries";
+import { Destinations, getActionDestination, getLinkDestination } from "./Destinations";
+import { ObjectCopier } from "./ObjectCopier";
+
+/** Objects of these types refer to the whole source document. */
+const DOCUMENT_LEVEL_TYPES = new Set(["Catalog", "Pages", "Page", "StructTreeRoot", "StructElem"]);
+/** Article beads, document parts and an editor's private data can describe other pages. */
+const CROSS_PAGE_KEYS = ["Parent", "B", "DPart", "PieceInfo"];
+
+/** Copies some pages of one document, and omits every object that belongs only to its other pages. */
+export class PageCopier extends ObjectCopier {
+	readonly destinations: Destinations;
+	readonly hasAllPages: boolean;
+	private readonly keptPageNodes: Set<PDFDict>;
+	private readonly omittedDictionaries = new Set<PDFDict>();
+
+	constructor(
+		readonly source: PDFDocument,
+		readonly pages: readonly PDFPage[],
+		target: PDFDocument,
+	) {
+		super(source.context, target.context);
+		this.destinations = new Destinations(source, pages);
+		this.hasAllPages = pages.length === source.getPageCount();
+		this.keptPageNodes = new Set(pages.map((page) => page.node));
+		if (this.hasAllPages) return;
+		const keptDictionaries = new Set([...getAnnotations(pages), ...getFieldsOfPages(pages)]);
+		for (const dictionary of [...getAnnotations(source.getPages()), ...getAllFields(source)]) {
+			if (!keptDictionaries.has(dictionary)) this.omittedDictionaries.add(dictionary);
+		}
+	}
+
+	/** Omits those of dictionaries that nothing copied so far refers to. */
+	omitUnusedDictionaries(dictionaries: readonly PDFDict[]): void {
+		for (const dictionary of dictionaries)
+			if (!this.targetRefs.has(dictionary)) this.omittedDictionaries.add(dictionary);
+	}
+
+	override isOmitted(dictionary: PDFDict): boolean {
+		if (this.keptPageNodes.has(dictionary)) return false;
+		if (this.omittedDictionaries.has(dictionary)) return true;
+		if (DOCUMENT_LEVEL_TYPES.has(getName(dictionary, "Type") ?? "")) return true;
+		const isLink = getName(dictionary, "Subtype") === "Link";
+		const destination = isLink ? getLinkDestination(dictionary) : getActionDestination(dictionary);
+		return destination !== undefined && !this.destinations.resolveDestination(destination);
+	}
+
+	protected override copyDictionary(dictionary: PDFDict): PDFDict {
+		if (this.keptPageNodes.has(dictionary)) {
+			const page = dictionary.clone();
+			deleteEntries(page, CROSS_PAGE_KEYS);
+			return PDFPageLeaf.fromMapWithContext(super.copyDictionary(page).asMap(), this.targetContext);
+		}
+		// Explicit destinations stay correct when two sources use the same name.
+		const destinationKey = getActionDestination(dictionary) ? "D" : "Dest";
+		const destination = this.destinations.resolveDestination(getEntry(dictionary, destinationKey));
+		if (!destination) return super.copyDictionary(dictionary);
+		const link = dictionary.clone();
+		setEntry(link, destinationKey, destination);
+		deleteEntries(link, ["SD"]);
+		return super.copyDictionary(link);
+	}
+}

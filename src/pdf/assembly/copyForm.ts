@@ -1,0 +1,87 @@
+import {
+	PDFBool,
+	PDFDict,
+	type PDFDocument,
+	PDFHexString,
+	PDFName,
+	type PDFObject,
+	typedArrayFor,
+} from "@cantoo/pdf-lib";
+import { NAME_PATTERN } from "@/pdf/content/readContent";
+import type { YieldIfDue } from "@/pdf/createTimeSlicer";
+import { getAcroForm, getRootFields } from "@/pdf/forms/fieldTree";
+import { getDictionary, getElements, getEntry, getText, setEntry } from "@/pdf/objects/entries";
+import { collectTreeNodes } from "@/pdf/objects/nameTrees";
+import { createUniqueName } from "./createUniqueName";
+import type { PageCopier } from "./PageCopier";
+
+/** The default appearance and the alignment, which a field inherits from its form. */
+const INHERITED_KEYS = ["DA", "Q"];
+
+/** Fields with one name share one value, so a name that an earlier source uses gets a suffix. */
+function renameConflictingFields(rootFields: readonly PDFDict[], usedNames: Set<string>): void {
+	const earlierNames = new Set(usedNames);
+	for (const field of rootFields) usedNames.add(getText(field, "T") ?? "");
+	for (const field of rootFields) {
+		const name = getText(field, "T");
+		if (name && earlierNames.has(name)) setEntry(field, "T", PDFHexString.fromText(createUniqueName(name, usedNames)));
+	}
+	for (const field of rootFields) usedNames.add(getText(field, "T") ?? "");
+}
+
+/** Adds the default fonts of copier's form to fonts, and updates rootFields where a font has to be renamed. */
+function copyDefaultFonts(
+	copier: PageCopier,
+	rootFields: readonly PDFDict[],
+	fonts: Map<string, PDFObject | undefined>,
+): void {
+	const newNames = new Map<string, string>();
+	for (const [name, font] of getDictionary(getDictionary(getAcroForm(copier.source), "DR"), "Font")?.entries() ?? []) {
+		const newName = createUniqueName(name.decodeText(), fonts);
+		fonts.set(newName, copier.copyValue(font));
+		newNames.set(name.asString(), PDFName.of(newName).asString());
+	}
+	for (const field of collectTreeNodes(rootFields)) {
+		const appearance = getText(field, "DA")?.replace(NAME_PATTERN, (name) => newNames.get(name) ?? name);
+		if (appearance) setEntry(field, "DA", PDFHexString.fromBytes(typedArrayFor(appearance)));
+	}
+}
+
+/** Builds one interactive form from the kept fields of every source. */
+export async function copyForm(
+	target: PDFDocument,
+	copiers: readonly PageCopier[],
+	yieldIfDue: YieldIfDue,
+): Promise<void> {
+	const { context, catalog } = target;
+	const fieldRefs: PDFObject[] = [];
+	const calculationOrder: PDFObject[] = [];
+	const fonts = new Map<string, PDFObject | undefined>();
+	const usedNames = new Set<string>();
+	let needsAppearances = false;
+	for (const copier of copiers) {
+		const sourceForm = getAcroForm(copier.source);
+		const keptFields = getRootFields(copier.source).filter((field) => !copier.isOmitted(field));
+		if (keptFields.length === 0) continue;
+		const rootRefs = keptFields.map((field) => copier.copyIndirectObject(field));
+		await copier.copyPendingObjects(yieldIfDue);
+		const rootFields = rootRefs.map((ref) => context.lookup(ref, PDFDict));
+		for (const key of INHERITED_KEYS) {
+			const value = copier.copyValue(getEntry(sourceForm, key));
+			for (const field of rootFields) if (value && !getEntry(field, key)) setEntry(field, key, value);
+		}
+		renameConflictingFields(rootFields, usedNames);
+		copyDefaultFonts(copier, rootFields, fonts);
+		fieldRefs.push(...rootRefs);
+		calculationOrder.push(...copier.copyValues(getElements(sourceForm, "CO")));
+		needsAppearances ||= getEntry(sourceForm, "NeedAppearances") === PDFBool.True;
+	}
+	if (fieldRefs.length === 0) return;
+	const form = context.obj({
+		Fields: fieldRefs,
+		CO: calculationOrder,
+		DR: { Font: Object.fromEntries(fonts) },
+		NeedAppearances: needsAppearances,
+	});
+	setEntry(catalog, "AcroForm", context.register(form));
+}

@@ -1,0 +1,40 @@
+import type { PDFDocument, PDFObject } from "@cantoo/pdf-lib";
+import type { YieldIfDue } from "@/pdf/createTimeSlicer";
+import { getDictionary, setEntry } from "@/pdf/objects/entries";
+import { createNameTree, type NameTreeEntries, readNameTree } from "@/pdf/objects/nameTrees";
+import { createUniqueName } from "./createUniqueName";
+import type { PageCopier } from "./PageCopier";
+
+const TREE_NAMES = ["Dests", "EmbeddedFiles", "JavaScript"];
+
+function* getKeptEntries(copier: PageCopier, treeName: string): Generator<[string, PDFObject | undefined]> {
+	const { destinations, source, hasAllPages } = copier;
+	if (treeName === "Dests") {
+		for (const [name, value] of destinations.namedDestinations) yield [name, destinations.resolveDestination(value)];
+	} else if (hasAllPages) {
+		// An attachment or a script belongs to no page, and can repeat the content of a dropped one.
+		yield* readNameTree(getDictionary(getDictionary(source.catalog, "Names"), treeName));
+	}
+}
+
+/** Copies named destinations, attachments, and the scripts that form fields call. */
+export async function copyNameTrees(
+	target: PDFDocument,
+	copiers: readonly PageCopier[],
+	yieldIfDue: YieldIfDue,
+): Promise<void> {
+	const { context, catalog } = target;
+	const trees = context.obj({});
+	for (const treeName of TREE_NAMES) {
+		const entries: NameTreeEntries = new Map();
+		for (const copier of copiers) {
+			for (const [name, value] of getKeptEntries(copier, treeName)) {
+				const copiedValue = copier.copyValue(value);
+				if (copiedValue) entries.set(createUniqueName(name, entries), copiedValue);
+				await yieldIfDue();
+			}
+		}
+		if (entries.size > 0) setEntry(trees, treeName, context.register(createNameTree(context, entries)));
+	}
+	if (trees.keys().length > 0) setEntry(catalog, "Names", trees);
+}

@@ -1,0 +1,69 @@
+import { decodePDFRawStream, type PDFDict, PDFRawStream, PDFStream } from "@cantoo/pdf-lib";
+import { strFromU8, zlibSync } from "fflate";
+import { AppError } from "@/domain/AppError";
+import { deleteEntries, getDictionaries, getEntry, getNumber, setEntry } from "./entries";
+
+const FIRST_PNG_PREDICTOR = 10;
+
+function predictPaeth(left: number, above: number, aboveLeft: number): number {
+	const estimate = left + above - aboveLeft;
+	return [left, above, aboveLeft].reduce((nearest, value) =>
+		Math.abs(estimate - value) < Math.abs(estimate - nearest) ? value : nearest,
+	);
+}
+
+/** Indexed by the filter type that starts each row. */
+const PNG_FILTERS: (typeof predictPaeth)[] = [
+	() => 0,
+	(left) => left,
+	(_left, above) => above,
+	(left, above) => (left + above) >> 1,
+	predictPaeth,
+];
+
+/** pdf-lib's decoders ignore /Predictor. Assumes one byte per sample, as in every stream that is not an image. */
+function reversePngPredictor(bytes: Uint8Array, columnCount: number): Uint8Array {
+	const rowCount = Math.floor(bytes.length / (columnCount + 1));
+	const output = new Uint8Array(rowCount * columnCount);
+	for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
+		const predictByte = PNG_FILTERS[bytes[rowIndex * (columnCount + 1)]];
+		for (let columnIndex = 0; columnIndex < columnCount; columnIndex++) {
+			const index = rowIndex * columnCount + columnIndex;
+			const left = columnIndex > 0 ? output[index - 1] : 0;
+			const above = rowIndex > 0 ? output[index - columnCount] : 0;
+			const aboveLeft = columnIndex > 0 && rowIndex > 0 ? output[index - columnCount - 1] : 0;
+			output[index] = bytes[index + rowIndex + 1] + predictByte(left, above, aboveLeft);
+		}
+	}
+	return output;
+}
+
+export function getStream(dictionary: PDFDict | undefined, key: string): PDFStream | undefined {
+	const value = getEntry(dictionary, key);
+	return value instanceof PDFStream ? value : undefined;
+}
+
+/** Decodes a stream that is not an image. */
+export function decodeStream(stream: PDFStream): Uint8Array {
+	const contents = stream.getContents();
+	if (contents.length === 0) return contents;
+	try {
+		const bytes = decodePDFRawStream(PDFRawStream.of(stream.dict, contents)).decode();
+		const parameters = getDictionaries(stream.dict, "DecodeParms").at(-1);
+		const hasPngPredictor = (getNumber(parameters, "Predictor") ?? 1) >= FIRST_PNG_PREDICTOR;
+		return hasPngPredictor ? reversePngPredictor(bytes, getNumber(parameters, "Columns") ?? 1) : bytes;
+	} catch (cause) {
+		throw new AppError("pdfDamaged", `A stream of ${contents.length} bytes cannot be decoded`, { cause });
+	}
+}
+
+/** Returns one character per byte. */
+export function decodeLatin1(bytes: Uint8Array): string {
+	return strFromU8(bytes, true);
+}
+
+export function setStreamContents(stream: PDFStream, decodedBytes: Uint8Array): void {
+	stream.updateContents(zlibSync(decodedBytes));
+	setEntry(stream.dict, "Filter", stream.dict.context.obj("FlateDecode"));
+	deleteEntries(stream.dict, ["DecodeParms"]);
+}
