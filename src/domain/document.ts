@@ -55,6 +55,8 @@ export const pageSchema = z.object({
 	ocrText: z.string(),
 	/** Boxes use the coordinate space of size. */
 	ocrBlocks: z.array(ocrBlockSchema),
+	/** True if the text is only in the PDF: a long import has not been read yet, or the document is protected. */
+	isTextPending: z.boolean().optional(),
 });
 export type Page = z.infer<typeof pageSchema>;
 
@@ -71,6 +73,8 @@ export const documentSchema = z.object({
 	sizeBytes: z.int().nonnegative(),
 	searchable: z.boolean(),
 	passwordProtected: z.boolean(),
+	/** True if a page has isTextPending. */
+	isTextPending: z.boolean().optional(),
 	sourceDocumentIds: z.array(z.uuid()),
 	pdfPath: z.string(),
 	pagesPath: z.string(),

@@ -2,6 +2,10 @@ import type { DevicePlatform } from "@/platform/DevicePlatform";
 import { DocumentRepository } from "./documents/DocumentRepository";
 import { createDocumentIndex } from "./documents/documentIndex";
 import { JobRunner } from "./jobs/JobRunner";
+import { OpenPdfCache } from "./pdf/OpenPdfCache";
+import { PageImageCache } from "./pdf/PageImageCache";
+import { PageTextLoader } from "./pdf/PageTextLoader";
+import { PasswordStore } from "./pdf/PasswordStore";
 import { PdfReader } from "./sandbox/PdfReader";
 import { Sandbox } from "./sandbox/Sandbox";
 import { DraftRepository } from "./scan/DraftRepository";
@@ -14,6 +18,10 @@ export type AppServices = {
 	drafts: DraftRepository;
 	jobs: JobRunner;
 	lightingCache: LightingCache;
+	openPdfs: OpenPdfCache;
+	pageImages: PageImageCache;
+	pageTexts: PageTextLoader;
+	passwords: PasswordStore;
 	pdfReader: PdfReader;
 	platform: DevicePlatform;
 	sandbox: Sandbox;
@@ -24,12 +32,19 @@ export function createServices(platform: DevicePlatform): AppServices {
 	const documentIndex = createDocumentIndex(platform.keyValueStores, platform.appInfo.version);
 	const documents = new DocumentRepository(platform.files, documentIndex);
 	const sandbox = new Sandbox(platform.sandboxHost, platform.lifecycle);
+	const pdfReader = new PdfReader(sandbox);
+	const passwords = new PasswordStore(documents, platform.lifecycle);
+	const openPdfs = new OpenPdfCache(platform.files, pdfReader, passwords);
 	return {
 		drafts: new DraftRepository(platform.files),
 		documents,
 		jobs: new JobRunner(platform),
 		lightingCache: new LightingCache(),
-		pdfReader: new PdfReader(sandbox),
+		openPdfs,
+		pageImages: new PageImageCache({ base64: platform.sandboxHost.base64, documents, openPdfs, passwords }),
+		pageTexts: new PageTextLoader(documents, openPdfs, passwords),
+		passwords,
+		pdfReader,
 		platform,
 		sandbox,
 		searchTexts: new SearchTextCache(platform.files, documents),

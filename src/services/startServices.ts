@@ -9,4 +9,5 @@ export async function startServices(services: AppServices): Promise<void> {
 	await Promise.allSettled([files.deletePath(TEMPORARY_DIRECTORY), fileTransfer.clearSystemCache()]);
 	await services.documents.reconcileIndex();
 	await recoverDrafts(services);
+	void services.pageTexts.storePendingTexts();
 }

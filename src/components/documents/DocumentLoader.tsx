@@ -8,13 +8,25 @@ import { Screen } from "@/components/ui/Screen";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { TopBar } from "@/components/ui/TopBar";
 import type { DocumentRecord, Page } from "@/domain/document";
-import { useDocument, usePages } from "@/stores/documentHooks";
+import { useDocument, usePages, useStoredPages } from "@/stores/documentHooks";
+import { PasswordGate } from "./PasswordGate";
 
 export type LoadedDocument = { document: DocumentRecord; pages: Page[] };
-type RenderScreen = (loadedDocument: LoadedDocument) => ReactNode;
 
-function PagesLoader({ document, children }: { document: DocumentRecord; children: RenderScreen }): ReactNode {
-	const { data: pages, error, refetch } = usePages(document);
+type LoaderProps = {
+	/** Renders the screen while pages still have isTextPending, and again when their text has been read. */
+	allowsPendingText?: boolean;
+	children: (loadedDocument: LoadedDocument) => ReactNode;
+};
+
+function PagesLoader({
+	document,
+	allowsPendingText = false,
+	children,
+}: LoaderProps & { document: DocumentRecord }): ReactNode {
+	const { data: completePages, error, refetch } = usePages(document);
+	const { data: storedPages } = useStoredPages(document, allowsPendingText && document.isTextPending === true);
+	const pages = completePages ?? (allowsPendingText ? storedPages : undefined);
 	if (pages) return children({ document, pages });
 	return (
 		<Screen>
@@ -24,11 +36,17 @@ function PagesLoader({ document, children }: { document: DocumentRecord; childre
 	);
 }
 
-/** Renders the screen that children returns once the document's pages are loaded, and a status screen until then. */
-export function DocumentLoader({ documentId, children }: { documentId: string; children: RenderScreen }): ReactNode {
+/** Renders the screen that children returns once the document's pages are loaded, and a password or status screen until then. */
+export function DocumentLoader({ documentId, ...loaderProps }: LoaderProps & { documentId: string }): ReactNode {
 	const { t } = useTranslation();
 	const document = useDocument(documentId);
-	if (document) return <PagesLoader document={document}>{children}</PagesLoader>;
+	if (document) {
+		return (
+			<PasswordGate documentIds={[documentId]}>
+				<PagesLoader document={document} {...loaderProps} />
+			</PasswordGate>
+		);
+	}
 	return (
 		<Screen>
 			<TopBar />

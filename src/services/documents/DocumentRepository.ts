@@ -41,7 +41,8 @@ export type RepositoryState = {
 };
 
 type ContentField = Exclude<keyof DocumentContent, "pages">;
-type DerivedField = "updatedAt" | "pageCount" | "sizeBytes" | "pagesPath" | "searchTextPath" | "thumbnailPath";
+type DerivedField =
+	"isTextPending" | "updatedAt" | "pageCount" | "sizeBytes" | "pagesPath" | "searchTextPath" | "thumbnailPath";
 
 /** Stores each document in its own directory. Moving the metadata file into that directory is the commit. */
 export class DocumentRepository {
@@ -71,6 +72,7 @@ export class DocumentRepository {
 		return document;
 	}
 
+	/** Returns the pages as stored. readDocumentPages adds the text of those that have isTextPending. */
 	async readPages(documentId: string): Promise<Page[]> {
 		return readPagesFile(this.files, this.getDocument(documentId).pagesPath);
 	}
@@ -154,6 +156,7 @@ export class DocumentRepository {
 			...contentFields,
 			updatedAt: new Date().toISOString(),
 			pageCount: pages.length,
+			isTextPending: pages.some((page) => page.isTextPending),
 			sizeBytes,
 			pagesPath: createDocumentFilePath(fields.id, "json"),
 			searchTextPath: createDocumentFilePath(fields.id, "txt"),

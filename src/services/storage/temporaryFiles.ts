@@ -1,4 +1,5 @@
 import { createId } from "@/lib/createId";
+import type { FileStorage } from "@/platform/FileStorage";
 
 /** Deleted at every launch. */
 export const TEMPORARY_DIRECTORY = "temporary";
@@ -12,4 +13,19 @@ export function getTemporaryDirectory(documentId: string): string {
 export function createTemporaryPath(fileName: string, documentId?: string): string {
 	const directory = documentId ? getTemporaryDirectory(documentId) : TEMPORARY_DIRECTORY;
 	return `${directory}/${createId()}/${fileName}`;
+}
+
+/** Passes a unique path that ends in fileName to operation, and deletes the file afterwards. */
+export async function runWithTemporaryFile<Result>(
+	files: FileStorage,
+	fileName: string,
+	operation: (path: string) => Promise<Result>,
+): Promise<Result> {
+	const directory = `${TEMPORARY_DIRECTORY}/${createId()}`;
+	try {
+		return await operation(`${directory}/${fileName}`);
+	} finally {
+		// A failed deletion must not replace the outcome of operation. The next launch deletes the directory.
+		await Promise.allSettled([files.deletePath(directory)]);
+	}
 }

@@ -1,0 +1,13 @@
+import { hasUsableText } from "@/domain/import/hasUsableText";
+import { getReadingOrderText } from "@/domain/layout/getReadingOrderText";
+import type { OpenPdf } from "@/services/sandbox/PdfReader";
+import type { PageText } from "@/services/scan/recognizePageText";
+
+export const EMPTY_PAGE_TEXT: PageText = { ocrText: "", ocrBlocks: [] };
+
+/** Returns a page's own text, or empty text if the page needs OCR. */
+export async function readPdfPageText(pdf: OpenPdf, pageIndex: number, signal?: AbortSignal): Promise<PageText> {
+	const pageText = await pdf.readPageText(pageIndex, signal);
+	if (!hasUsableText(pageText)) return EMPTY_PAGE_TEXT;
+	return { ocrBlocks: pageText.blocks, ocrText: getReadingOrderText(pageText.blocks) };
+}
