@@ -10,15 +10,13 @@ import type { PageText } from "@/services/scan/recognizePageText";
 import { PAGE_RENDER_OPTIONS } from "./pageResolutions";
 import { EMPTY_PAGE_TEXT, readPdfPageText } from "./readPdfPageText";
 
-/** Indexed by page. A page without an entry is read from the PDF. */
-export type KnownPageTexts = readonly (PageText | null | undefined)[];
-
-type PdfDocumentInput = NewDocument & {
+export type PdfDocumentInput = NewDocument & {
 	/** Moved into the document's directory once the PDF has been read. */
 	temporaryPath: string;
 	/** Present only if the PDF cannot be opened without it. */
 	password?: string;
-	pageTexts?: KnownPageTexts;
+	/** Known text by page index; a Page is accepted. A page without an entry is read from the PDF. */
+	pageTexts?: readonly (PageText | null | undefined)[];
 	/** Pages from this index on are stored with isTextPending. By default every page is read. */
 	firstPendingPageIndex?: number;
 };
