@@ -1,5 +1,5 @@
-export * from "./pdfErrors";
 export * from "./importErrors";
+export * from "./pdfErrors";
 export * from "./sandboxErrors";
 export * from "./scanErrors";
 export * from "./storageErrors";
