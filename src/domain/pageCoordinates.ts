@@ -1,5 +1,5 @@
 import type { Point, Rect, Rotation, Size } from "./geometry";
-import { transformPoint, transformRect } from "./matrices";
+import { type Matrix, transformPoint, transformRect } from "./matrices";
 
 // Display space has its origin at the top left of the page as shown, with y downward. Its unit is that of PDF user
 // space: PDFium, which measures Page.size, ignores /UserUnit, so that entry scales both spaces alike.
@@ -36,6 +36,15 @@ export function getPageToDisplayMatrix(geometry: PageGeometry): PageMatrix {
 
 export function mapDisplayPointToPage(point: Point, geometry: PageGeometry): Point {
 	return transformPoint(point, getDisplayToPageMatrix(geometry));
+}
+
+/** Returns the bounding rectangle of box under matrix. */
+export function transformBox([left, bottom, right, top]: PdfBox, matrix: Matrix): Rect {
+	return transformRect({ x: left, y: bottom, w: right - left, h: top - bottom }, matrix);
+}
+
+export function mapPageBoxToDisplay(box: PdfBox, geometry: PageGeometry): Rect {
+	return transformBox(box, getPageToDisplayMatrix(geometry));
 }
 
 export function mapDisplayRectToPage(rect: Rect, geometry: PageGeometry): PdfBox {

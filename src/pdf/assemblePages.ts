@@ -31,22 +31,21 @@ function copyDocumentSettings(target: PDFDocument, copier: PageCopier): void {
 	}
 }
 
-/**
- * Returns a new document with pages in the given order, which may come from any documents: merge, split, extract,
- * delete, reorder and insert. It has the outline items, links, named destinations, form fields and layers of these
- * pages and nothing of the others. The title and viewer settings are those of the first page's document.
- */
-export async function assemblePages(pages: readonly PDFPage[], signal?: AbortSignal): Promise<PDFDocument> {
+async function copyPages(
+	pages: readonly PDFPage[],
+	{ hasRemovedContent }: { hasRemovedContent: boolean },
+	signal: AbortSignal | undefined,
+): Promise<PDFDocument> {
 	if (pages.length === 0) throw new RangeError("pages must not be empty");
 	const yieldIfDue = createTimeSlicer(signal);
 	const target = await PDFDocument.create({ updateMetadata: false });
 	const pageGroups = assignGroups(pages);
 	const groups = [...new Set(pageGroups)];
-	const copiers = groups.map((group) => new PageCopier(group[0].doc, group, target));
+	const copiers = groups.map((group) => new PageCopier(group[0].doc, group, target, hasRemovedContent));
 	const pageRefs = pages.map((page, index) => copiers[groups.indexOf(pageGroups[index])].copyIndirectObject(page.node));
 	for (const copier of copiers) {
 		await copier.source.flush();
-		if (!copier.hasAllPages) await pruneResources(copier.pages, yieldIfDue);
+		if (!copier.isComplete) await pruneResources(copier.pages, yieldIfDue);
 		await copier.copyPendingObjects(yieldIfDue);
 	}
 	setPageTree(target, pageRefs);
@@ -58,4 +57,18 @@ export async function assemblePages(pages: readonly PDFPage[], signal?: AbortSig
 	copyDocumentSettings(target, copiers[0]);
 	for (const copier of copiers) await copier.copyPendingObjects(yieldIfDue);
 	return target;
+}
+
+/**
+ * Returns a new document with pages in the given order, which may come from any documents: merge, split, extract,
+ * delete, reorder and insert. It has the outline items, links, named destinations, form fields and layers of these
+ * pages and nothing of the others. The title and viewer settings are those of the first page's document.
+ */
+export function assemblePages(pages: readonly PDFPage[], signal?: AbortSignal): Promise<PDFDocument> {
+	return copyPages(pages, { hasRemovedContent: false }, signal);
+}
+
+/** Like assemblePages, for pages from which content was removed: it omits what they do not use even if none is dropped. */
+export function assembleSanitizedPages(pages: readonly PDFPage[], signal?: AbortSignal): Promise<PDFDocument> {
+	return copyPages(pages, { hasRemovedContent: true }, signal);
 }

@@ -12,7 +12,8 @@ const CROSS_PAGE_KEYS = ["Parent", "B", "DPart", "PieceInfo"];
 /** Copies some pages of one document, and omits every object that belongs only to its other pages. */
 export class PageCopier extends ObjectCopier {
 	readonly destinations: Destinations;
-	readonly hasAllPages: boolean;
+	/** True if all content of source is kept, so that nothing has to be withheld. */
+	readonly isComplete: boolean;
 	private readonly keptPageNodes: Set<PDFDict>;
 	private readonly omittedDictionaries = new Set<PDFDict>();
 
@@ -20,12 +21,13 @@ export class PageCopier extends ObjectCopier {
 		readonly source: PDFDocument,
 		readonly pages: readonly PDFPage[],
 		target: PDFDocument,
+		hasRemovedContent: boolean,
 	) {
 		super(source.context, target.context);
 		this.destinations = new Destinations(source, pages);
-		this.hasAllPages = pages.length === source.getPageCount();
+		this.isComplete = !hasRemovedContent && pages.length === source.getPageCount();
 		this.keptPageNodes = new Set(pages.map((page) => page.node));
-		if (this.hasAllPages) return;
+		if (this.isComplete) return;
 		const keptDictionaries = new Set([...getAnnotations(pages), ...getFieldsOfPages(pages)]);
 		for (const dictionary of [...getAnnotations(source.getPages()), ...getAllFields(source)]) {
 			if (!keptDictionaries.has(dictionary)) this.omittedDictionaries.add(dictionary);

@@ -9,7 +9,7 @@ export function copyLayers(target: PDFDocument, copiers: readonly PageCopier[]):
 	const lists: Record<string, PDFObject[]> = { Order: [], AS: [], RBGroups: [], Locked: [] };
 	for (const copier of copiers) {
 		const properties = getDictionary(copier.source.catalog, "OCProperties");
-		if (!copier.hasAllPages) copier.omitUnusedDictionaries(getDictionaries(properties, "OCGs"));
+		if (!copier.isComplete) copier.omitUnusedDictionaries(getDictionaries(properties, "OCGs"));
 		const configuration = getDictionary(properties, "D");
 		const sourceLayers = getElements(properties, "OCGs");
 		const visibleLayers = getElements(configuration, "ON");

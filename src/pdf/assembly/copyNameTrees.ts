@@ -8,10 +8,10 @@ import type { PageCopier } from "./PageCopier";
 const TREE_NAMES = ["Dests", "EmbeddedFiles", "JavaScript"];
 
 function* getKeptEntries(copier: PageCopier, treeName: string): Generator<[string, PDFObject | undefined]> {
-	const { destinations, source, hasAllPages } = copier;
+	const { destinations, source, isComplete } = copier;
 	if (treeName === "Dests") {
 		for (const [name, value] of destinations.namedDestinations) yield [name, destinations.resolveDestination(value)];
-	} else if (hasAllPages) {
+	} else if (isComplete) {
 		// An attachment or a script belongs to no page, and can repeat the content of a dropped one.
 		yield* readNameTree(getDictionary(getDictionary(source.catalog, "Names"), treeName));
 	}

@@ -21,7 +21,7 @@ function copyChildItems(
 		const destination = copier.destinations.resolveDestination(sourceDestination);
 		const action = sourceDestination ? undefined : getDictionary(item, "A");
 		const isGroup = !sourceDestination && children.length > 0;
-		if (copier.hasAllPages || destination || action || isGroup) {
+		if (copier.isComplete || destination || action || isGroup) {
 			const dictionary = target.context.obj({
 				Title: copier.copyValue(item.get(PDFName.Title)),
 				C: copier.copyValue(item.get(PDFName.of("C"))),

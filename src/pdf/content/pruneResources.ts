@@ -2,7 +2,7 @@ import { PDFArray, PDFDict, PDFName, type PDFObject, type PDFPage, PDFStream } f
 import type { YieldIfDue } from "@/pdf/createTimeSlicer";
 import { getAnnotations } from "@/pdf/forms/fieldTree";
 import { getDictionary, getElements, getName, setEntry } from "@/pdf/objects/entries";
-import { NAME_PATTERN, readContent } from "./readContent";
+import { findNames, readContent } from "./readContent";
 
 /** These colour spaces apply without being named in the content. */
 const IMPLICIT_NAMES = ["DefaultGray", "DefaultRGB", "DefaultCMYK"].map((name) => PDFName.of(name));
@@ -27,9 +27,7 @@ function findUsedNames(owner: PDFObject, resources: PDFDict): Set<PDFName> {
 	const names = new Set(IMPLICIT_NAMES);
 	const owners = new Set([owner]);
 	for (const currentOwner of owners) {
-		for (const token of new Set(readContent(context, getContentStreams(currentOwner)).match(NAME_PATTERN))) {
-			// PDFName.of decodes only uppercase escapes.
-			const name = PDFName.of(token.slice(1).replace(/#[\da-f]{2}/gi, (escapeCode) => escapeCode.toUpperCase()));
+		for (const name of findNames(readContent(context, getContentStreams(currentOwner)))) {
 			names.add(name);
 			for (const resource of categories.map((category) => category?.lookup(name))) {
 				// A form or font without resources of its own uses those of the page.

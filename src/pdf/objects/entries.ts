@@ -1,4 +1,13 @@
-import { PDFArray, PDFDict, PDFHexString, PDFName, PDFNumber, type PDFObject, PDFString } from "@cantoo/pdf-lib";
+import {
+	PDFArray,
+	type PDFContext,
+	PDFDict,
+	PDFHexString,
+	PDFName,
+	PDFNumber,
+	type PDFObject,
+	PDFString,
+} from "@cantoo/pdf-lib";
 
 // pdf-lib's typed lookups throw on an entry of the wrong type. Viewers treat it as absent, and so do these functions.
 
@@ -47,11 +56,15 @@ export function getDictionaries(dictionary: PDFDict | undefined, key: string): P
 		.filter((element) => element instanceof PDFDict);
 }
 
-export function getNumbers(dictionary: PDFDict | undefined, key: string): number[] {
-	return getElements(dictionary, key)
-		.map((element) => dictionary?.context.lookup(element))
+export function resolveNumbers(context: PDFContext, elements: readonly PDFObject[]): number[] {
+	return elements
+		.map((element) => context.lookup(element))
 		.filter((element) => element instanceof PDFNumber)
 		.map((element) => element.asNumber());
+}
+
+export function getNumbers(dictionary: PDFDict | undefined, key: string): number[] {
+	return dictionary ? resolveNumbers(dictionary.context, getElements(dictionary, key)) : [];
 }
 
 export function setEntry(dictionary: PDFDict, key: string, value: PDFObject | (PDFObject | number)[]): void {

@@ -1,0 +1,50 @@
+import {
+	PDFBool,
+	type PDFDocument,
+	PDFDropdown,
+	type PDFField,
+	PDFOptionList,
+	PDFSignature,
+	PDFTextField,
+} from "@cantoo/pdf-lib";
+import { encodeVisibleText } from "@/pdf/content/encodeVisibleText";
+import type { YieldIfDue } from "@/pdf/createTimeSlicer";
+import { deleteEntries, getEntry } from "@/pdf/objects/entries";
+import { embedInterFont } from "@/pdf/text/embedInterFont";
+import { getAcroForm } from "./fieldTree";
+
+function getDisplayedText(field: PDFField): string {
+	if (field instanceof PDFTextField) return field.acroField.getValue()?.decodeText() ?? "";
+	if (field instanceof PDFDropdown) return field.getSelected().join("");
+	return field instanceof PDFOptionList ? field.getOptions().join("") : "";
+}
+
+function needsNewAppearance(field: PDFField, areAppearancesStale: boolean): boolean {
+	// pdf-lib would draw a password in plain text.
+	if (field instanceof PDFSignature || (field instanceof PDFTextField && field.isPassword())) return false;
+	if (areAppearancesStale && getDisplayedText(field) !== "") return true;
+	return field.acroField.getWidgets().some((widget) => !getEntry(widget.dict, "AP"));
+}
+
+/** Draws the fields whose appearance the PDF leaves to the viewer, and removes the form's XFA version. */
+export async function updateFieldAppearances(
+	pdf: PDFDocument,
+	fontBytes: Uint8Array,
+	yieldIfDue: YieldIfDue,
+): Promise<void> {
+	const form = getAcroForm(pdf);
+	if (!form) return;
+	deleteEntries(form, ["XFA"]);
+	const areAppearancesStale = getEntry(form, "NeedAppearances") === PDFBool.True;
+	const allFields = pdf.getForm().getFields();
+	const fields = allFields.filter((field) => needsNewAppearance(field, areAppearancesStale));
+	if (fields.length === 0) return;
+	const font = await embedInterFont(pdf, fontBytes);
+	for (const field of fields) {
+		await yieldIfDue();
+		// This throws for a character that pdf-lib would draw as a blank.
+		encodeVisibleText(font, getDisplayedText(field).replace(/\s/g, ""));
+		if (field instanceof PDFTextField) field.disableRichFormatting();
+		field.defaultUpdateAppearances(font.pdfFont);
+	}
+}
