@@ -1,0 +1,116 @@
+import { CONFIDENCE, type Field, type FieldsOf, MISSING_FIELD, OMITTED_FIELD } from "@/domain/extraction/Extraction";
+import { ESTABLISHMENT, LEGAL_FORM } from "@/domain/extraction/organizationNames";
+import {
+	createField,
+	findSpans,
+	getFoldedText,
+	getPrefix,
+	getText,
+	hasMatch,
+	listSegments,
+	type Row,
+	type Span,
+} from "@/domain/extraction/Row";
+import { findMaximum } from "@/domain/layout/sequences";
+import { isAllCapitals } from "@/domain/layout/textPatterns";
+import { findPhone } from "./findPhone";
+
+const TOP_LEVEL_DOMAIN =
+	"com|vn|net|org|edu|gov|info|biz|io|co|me|dev|app|ai|asia|shop|store|studio|design|tech|online|site|xyz";
+/** OCR can insert a space beside the at sign or a dot. */
+const EMAIL = new RegExp(
+	String.raw`[a-z\d][\w.+-]* ?@ ?[a-z\d-]+(?:\.[a-z\d-]+| ?\. ?(?:${TOP_LEVEL_DOMAIN})\b)+`,
+	"g",
+);
+const PATH = String.raw`(?:/[\w./-]*\w)?`;
+const PREFIXED_WEBSITE = new RegExp(
+	String.raw`(?:https?:/+(?:www\.)?|\bw{3}\. ?)((?:[a-z\d-]+\.)+[a-z]{2,}${PATH})`,
+	"g",
+);
+const BARE_WEBSITE = new RegExp(
+	String.raw`(?<![\w.-]|@ ?)(?:[a-z\d-]{2,}\.)+(?:${TOP_LEVEL_DOMAIN})(?:\.[a-z]{2})?(?![\w.-]* ?@|\w)${PATH}`,
+	"g",
+);
+const SOCIAL_NETWORK = /^(facebook|fb|zalo|instagram|linkedin|tiktok|youtube)\./;
+const HONORIFIC = /^(?:(?:ths|ts|pgs|gs|bs|ls|ks|kts|ds|ck[i12]+|mr|mrs|ms|dr)\b[. ]+)+/;
+const SURNAME =
+	/\b(nguyen|tran|le|pham|hoang|huynh|phan|vu|vo|dang|bui|do|ho|ngo|duong|ly|dinh|doan|trinh|truong|luong|lam|mai|dao|cao|ha|luu|ta|chu|to|thai|vuong|phung|quach|ton|kieu|la|lai)\b/;
+const JOB_TITLE =
+	/giam doc|truong (phong|khoa|nhom|ban|van phong)|chu tich|nhan vien|chuyen vien|ke toan|ky su|kien truc su|luat su|bac si|tu van|kinh doanh|quan ly|\b(ceo|cto|cfo|founder|director|manager|engineer|designer|executive|sales|consultant|officer|head)\b/;
+const PERSON_NAME = /^\p{Lu}[\p{L}'.]*( \(?\p{Lu}[\p{L}'.]*\)?){1,4}$/u;
+
+function getDomainName(address: string): string {
+	return address.replace(/^.*@/, "").split(".")[0];
+}
+
+/** Equal domains confirm each other. Domains that differ in one or two characters suggest that one is misread. */
+function rateDomains(email: string, website: string): number {
+	const [first, second] = [email, website].map(getDomainName);
+	if (first === second) return CONFIDENCE.verified;
+	const isSimilar =
+		Math.abs(first.length - second.length) <= 1 &&
+		(first.slice(0, 3) === second.slice(0, 3) || first.slice(-3) === second.slice(-3));
+	return isSimilar ? CONFIDENCE.doubtful : CONFIDENCE.likely;
+}
+
+function findInternetAddresses(rows: readonly Row[]): Pick<FieldsOf<"bizcard">, "email" | "website"> {
+	const emailSpan = findSpans(rows, EMAIL).at(0);
+	const websiteSpan = [...findSpans(rows, PREFIXED_WEBSITE), ...findSpans(rows, BARE_WEBSITE)].find(
+		(span) => !SOCIAL_NETWORK.test(getFoldedText(span)) && !/mail\W*\S*$/.test(getPrefix(span)),
+	);
+	const [email, website] = [emailSpan, websiteSpan].map((span) =>
+		span ? getFoldedText(span).replaceAll(" ", "") : "",
+	);
+	const confidence = rateDomains(email, website);
+	const getAbsentField = (hint: RegExp): Field => (hasMatch(rows, hint) ? MISSING_FIELD : OMITTED_FIELD);
+	return {
+		email: emailSpan ? createField(email, confidence, emailSpan) : getAbsentField(/@|mail/),
+		website: websiteSpan ? createField(website, confidence, websiteSpan) : getAbsentField(/www|\bweb|http/),
+	};
+}
+
+/** Counts the signs that segments[index] is the holder's name. */
+function scoreName(segments: readonly Span[], index: number, email: string): number {
+	const text = getFoldedText(segments[index]);
+	const mailbox = email.split("@")[0];
+	return [
+		HONORIFIC.test(text) || /^(anh|chi|ong|ba|co) /.test(text),
+		SURNAME.test(text),
+		!isAllCapitals(getText(segments[index])),
+		text.split(" ").some((word) => word.length > 2 && mailbox.includes(word)),
+		segments.slice(index + 1, index + 2).some((next) => JOB_TITLE.test(getFoldedText(next))),
+	].filter(Boolean).length;
+}
+
+function findName(segments: readonly Span[], email: string): Field {
+	const candidates = segments.flatMap((segment, index) => {
+		const text = getFoldedText(segment);
+		const span = { ...segment, start: segment.start + (HONORIFIC.exec(text)?.[0].length ?? 0) };
+		const isOtherText = [LEGAL_FORM, ESTABLISHMENT, JOB_TITLE].some((pattern) => pattern.test(text));
+		return PERSON_NAME.test(getText(span)) && !isOtherText ? [{ span, score: scoreName(segments, index, email) }] : [];
+	});
+	if (candidates.length === 0) return MISSING_FIELD;
+	const { span, score } = findMaximum(candidates, (candidate) => candidate.score);
+	return createField(getText(span), score >= 2 ? CONFIDENCE.likely : CONFIDENCE.doubtful, span);
+}
+
+function findCompany(segments: readonly Span[], name: string, domainName: string): Field {
+	const candidates = segments.filter(
+		(span) => !/[:@]|\w\.(com|vn)/.test(getFoldedText(span)) && getText(span) !== name,
+	);
+	const span =
+		candidates.find((other) => LEGAL_FORM.test(getFoldedText(other))) ??
+		candidates.find((other) => domainName !== "" && getFoldedText(other).replace(/\W/g, "").includes(domainName)) ??
+		candidates.find((other) => ESTABLISHMENT.test(getFoldedText(other)));
+	if (span) return createField(getText(span), CONFIDENCE.likely, span);
+	const heading = candidates.find((other) => isAllCapitals(getText(other)) && !JOB_TITLE.test(getFoldedText(other)));
+	return heading ? createField(getText(heading), CONFIDENCE.doubtful, heading) : OMITTED_FIELD;
+}
+
+export function parseBusinessCard(rows: readonly Row[]): FieldsOf<"bizcard"> {
+	const segments = listSegments(rows);
+	const { email, website } = findInternetAddresses(rows);
+	const name = findName(segments, email.value);
+	const company = findCompany(segments, name.value, getDomainName(website.value || email.value));
+	return { name, company, phone: findPhone(rows), email, website };
+}

@@ -1,0 +1,148 @@
+import {
+	CONFIDENCE,
+	type Field,
+	type FieldsOf,
+	getCheckConfidence,
+	MISSING_FIELD,
+	OMITTED_FIELD,
+} from "@/domain/extraction/Extraction";
+import { createField, findSpans, getFoldedText, hasMatch, type Row } from "@/domain/extraction/Row";
+import { sumNumbers } from "@/lib/math";
+import { type AmountInWords, findAmountInWords } from "./amountInWords";
+import { chooseTotal, matchesReceiptArithmetic } from "./chooseTotal";
+import { type Figure, filterByRole, listFigures } from "./figures";
+import { VAT_INVOICE_TITLE } from "./invoiceHeader";
+import { findVatBreakdown, matchesVatRate, type VatBreakdown } from "./vatArithmetic";
+
+type Amounts = Pick<FieldsOf<"invoice">, "amount" | "vatAmount" | "total">;
+
+const CURRENCY_CODE = "vnd|usd|eur|jpy|cny|krw|gbp|sgd|aud|thb";
+const LABELLED_CURRENCY = new RegExp(
+	String.raw`(?:tien te|loai tien|dong tien|currency)[^:]{0,28}:\s*(${CURRENCY_CODE})\b`,
+	"g",
+);
+const CURRENCY_UNIT = new RegExp(String.raw`(?<![a-z])(?:${CURRENCY_CODE}|do la)\b|\$(?= ?\d+[.,]\d{2}\b)`, "g");
+const VAT_INCLUDED = /(gom|da co) (thue|vat)|incl\w*\.? (vat|tax)|(vat|tax) incl/;
+/** Cash prices are multiples of this many đồng, so any other unconfirmed total may have a misread digit. */
+const CASH_UNIT = 100;
+
+function convertToField(figure: Figure, confidence: number): Field {
+	const magnitude = Number(figure.magnitude.toFixed(2));
+	return createField(String(figure.isNegative ? -magnitude : magnitude), confidence, figure.span);
+}
+
+function readBreakdown({ amount, vat }: VatBreakdown, total: Figure, words: AmountInWords | null): Amounts {
+	const hasOneSign = amount.isNegative === total.isNegative && (vat.isNegative === total.isNegative || !vat.magnitude);
+	const confidence = getCheckConfidence(hasOneSign && (!words || words.magnitude === Math.round(total.magnitude)));
+	return {
+		amount: convertToField(amount, confidence),
+		vatAmount: convertToField(vat, confidence),
+		total: convertToField(total, confidence),
+	};
+}
+
+/** Rates a total that no printed amount and VAT add up to. */
+function rateTotal(figures: readonly Figure[], total: Figure, words: AmountInWords | null, hasVat: boolean): number {
+	if (words) return getCheckConfidence(words.magnitude === total.magnitude && figures.includes(total));
+	if (total.role === "none" || total.isNegative) return CONFIDENCE.doubtful;
+	if (matchesReceiptArithmetic(figures, total)) return CONFIDENCE.verified;
+	if (hasVat || total.role === "subtotal") return CONFIDENCE.doubtful;
+	const isRepeated = figures.some((figure) => figure !== total && figure.magnitude === total.magnitude);
+	const isCashPrice = total.magnitude >= 10 * CASH_UNIT && total.magnitude % CASH_UNIT === 0;
+	return isRepeated || isCashPrice ? CONFIDENCE.likely : CONFIDENCE.doubtful;
+}
+
+/** A receipt can print the VAT of each rate without their sum, which is then expectedMagnitude. */
+function findLabelledVat(figures: readonly Figure[], expectedMagnitude: number): Figure | undefined {
+	const vatFigures = filterByRole(figures, "vat").filter((figure) => figure.isLastInRow);
+	const magnitude = sumNumbers(vatFigures.map((figure) => figure.magnitude));
+	return vatFigures.length > 1 && magnitude === expectedMagnitude ? { ...vatFigures[0], magnitude } : vatFigures.at(-1);
+}
+
+/** Computes the one figure that OCR lost or misread, if the other two are related by a VAT rate. */
+function deriveThirdFigure(amount: Figure | undefined, vat: Figure | undefined, total: Figure): Amounts | null {
+	const createAmounts = (amountFigure: Figure, vatFigure: Figure): Amounts => ({
+		amount: convertToField(amountFigure, amountFigure === amount ? CONFIDENCE.likely : CONFIDENCE.doubtful),
+		vatAmount: convertToField(vatFigure, vatFigure === vat ? CONFIDENCE.likely : CONFIDENCE.doubtful),
+		total: convertToField(total, CONFIDENCE.likely),
+	});
+	const subtractFromTotal = (known: Figure, misread: Figure | undefined): Figure => ({
+		...total,
+		magnitude: total.magnitude - known.magnitude,
+		span: (misread ?? total).span,
+	});
+	if (amount && vat && amount.magnitude + vat.magnitude === total.magnitude) return createAmounts(amount, vat);
+	if (amount && matchesVatRate(amount.magnitude, total.magnitude - amount.magnitude)) {
+		return createAmounts(amount, subtractFromTotal(amount, vat));
+	}
+	if (vat && matchesVatRate(total.magnitude - vat.magnitude, vat.magnitude)) {
+		return createAmounts(subtractFromTotal(vat, amount), vat);
+	}
+	return null;
+}
+
+function readUnbalancedAmounts(
+	rows: readonly Row[],
+	figures: readonly Figure[],
+	total: Figure,
+	words: AmountInWords | null,
+): Amounts {
+	const amount =
+		filterByRole(figures, "beforeVat").at(-1) ??
+		filterByRole(figures, "subtotal").at(-1) ??
+		figures.find((figure) => figure.span.row === total.span.row && figure !== total);
+	const vat = findLabelledVat(figures, total.magnitude - (amount?.magnitude ?? 0));
+	const hasVat = vat !== undefined || hasMatch(rows, VAT_INVOICE_TITLE);
+	const confidence = rateTotal(figures, total, words, hasVat);
+	const totalField = convertToField(total, confidence);
+	if (!hasVat) {
+		return {
+			amount: hasMatch(rows, VAT_INCLUDED) ? OMITTED_FIELD : totalField,
+			vatAmount: OMITTED_FIELD,
+			total: totalField,
+		};
+	}
+	if (!vat && amount && amount !== total && amount.magnitude === total.magnitude) {
+		return { amount: convertToField(amount, confidence), vatAmount: OMITTED_FIELD, total: totalField };
+	}
+	const derivedAmounts = deriveThirdFigure(amount, vat, total);
+	if (derivedAmounts) return derivedAmounts;
+
+	const isTotalLost = amount && vat && total.magnitude <= amount.magnitude && confidence === CONFIDENCE.doubtful;
+	return {
+		amount: amount ? convertToField(amount, CONFIDENCE.doubtful) : MISSING_FIELD,
+		vatAmount: vat ? convertToField(vat, CONFIDENCE.doubtful) : MISSING_FIELD,
+		total:
+			isTotalLost && matchesVatRate(amount.magnitude, vat.magnitude)
+				? convertToField({ ...total, magnitude: amount.magnitude + vat.magnitude }, CONFIDENCE.doubtful)
+				: totalField,
+	};
+}
+
+function findCurrency(rows: readonly Row[], total: Figure | null): Field {
+	const totalRows = rows.filter((row) => row === total?.span.row || row.foldedText.includes("bang chu"));
+	const span = findSpans(rows, LABELLED_CURRENCY).at(0) ?? findSpans(totalRows, CURRENCY_UNIT).at(0);
+	if (span)
+		return createField(
+			getFoldedText(span)
+				.replace(/\$|do la/, "usd")
+				.toUpperCase(),
+			CONFIDENCE.likely,
+			span,
+		);
+	return createField("VND", Number.isInteger(total?.magnitude ?? 0) ? CONFIDENCE.likely : CONFIDENCE.doubtful);
+}
+
+/** Returns the amount before VAT, the VAT, the total and their currency. */
+export function findAmounts(rows: readonly Row[]): Amounts & { currency: Field } {
+	const figures = listFigures(rows);
+	const words = findAmountInWords(rows);
+	const total = chooseTotal(figures, words);
+	const currency = findCurrency(rows, total);
+	if (!total) return { amount: MISSING_FIELD, vatAmount: MISSING_FIELD, total: MISSING_FIELD, currency };
+	const breakdown = findVatBreakdown(figures, total);
+	const amounts = breakdown
+		? readBreakdown(breakdown, total, words)
+		: readUnbalancedAmounts(rows, figures, total, words);
+	return { ...amounts, currency };
+}

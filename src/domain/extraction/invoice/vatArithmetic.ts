@@ -1,0 +1,55 @@
+import { findMaximum } from "@/domain/layout/sequences";
+import { type Figure, type FigureRole, filterByRole } from "./figures";
+
+export type VatBreakdown = { amount: Figure; vat: Figure };
+
+const VAT_RATES = [0.05, 0.08, 0.1];
+const MAX_VAT_RATE = 0.101;
+/** VAT is rounded per item, so its sum can differ from the rate times the amount by a few đồng. */
+const MAX_VAT_ROUNDING = 5;
+const MAX_RELATIVE_VAT_ROUNDING = 0.001;
+/** The amount and the VAT are printed within this many rows of the total. */
+const MAX_SUMMARY_ROW_DISTANCE = 14;
+const SUMMARY_ROLES: FigureRole[] = ["beforeVat", "subtotal", "vat", "rateSubtotal", "payable", "sum", "price", "none"];
+
+/** Allows a rounding difference of one đồng, or of one cent in a larger currency unit. */
+export function isSumEqual(first: number, second: number, total: number): boolean {
+	const tolerance = Math.abs(total) >= 1000 && [first, second, total].every(Number.isInteger) ? 1 : 0.011;
+	return Math.abs(first + second - total) <= tolerance;
+}
+
+export function matchesVatRate(amount: number, vat: number): boolean {
+	const tolerance = Math.min(MAX_VAT_ROUNDING, amount * MAX_RELATIVE_VAT_ROUNDING);
+	return vat > 0 && VAT_RATES.some((rate) => Math.abs(amount * rate - vat) <= tolerance);
+}
+
+/** Two unrelated prices can add up to the total by chance, so a pair needs labels or a common row as evidence. */
+function countEvidence({ amount, vat }: VatBreakdown, total: Figure): number {
+	const isAmountLabelled = amount.role === "beforeVat" || amount.role === "subtotal";
+	const isVatLabelled = vat.role === "vat";
+	if (vat.magnitude > amount.magnitude * MAX_VAT_RATE) return Number(isAmountLabelled && isVatLabelled);
+	const isSideBySide = amount.rowIndex === vat.rowIndex && amount.span.start < vat.span.start;
+	const isInTotalRow = isSideBySide && vat.rowIndex === total.rowIndex;
+	const hasVatRate = matchesVatRate(amount.magnitude, vat.magnitude);
+	if (!isVatLabelled && !isInTotalRow && !hasVatRate) return 0;
+	return [isAmountLabelled, isVatLabelled, isSideBySide, isInTotalRow].filter(Boolean).length;
+}
+
+/** Returns the printed amount and VAT that add up to total. */
+export function findVatBreakdown(figures: readonly Figure[], total: Figure): VatBreakdown | null {
+	const candidates = filterByRole(figures, ...SUMMARY_ROLES).filter(
+		(figure) =>
+			figure !== total &&
+			(figure.role !== "none" || Math.abs(figure.rowIndex - total.rowIndex) <= MAX_SUMMARY_ROW_DISTANCE),
+	);
+	const breakdowns = candidates
+		.filter((amount) => amount.magnitude > total.magnitude / 2 && amount.magnitude <= total.magnitude)
+		.flatMap((amount) =>
+			candidates
+				.filter((vat) => isSumEqual(amount.magnitude, vat.magnitude, total.magnitude))
+				.map((vat) => ({ amount, vat })),
+		)
+		.filter((breakdown) => countEvidence(breakdown, total) > 0);
+	if (breakdowns.length === 0) return null;
+	return findMaximum(breakdowns.reverse(), (breakdown) => countEvidence(breakdown, total));
+}
