@@ -5,7 +5,7 @@ export const CSV_MIME_TYPE = "text/csv";
 const BYTE_ORDER_MARK = "\ufeff";
 /** Spreadsheets skip leading white space, and East Asian editions of Excel accept the full-width signs. */
 const FORMULA_START = /^\s*[=+\-@＝＋－＠]/;
-const DIGIT_STRING = /^\+?\d[\d .-]{0,63}$/;
+const DIGIT_STRING = /^\+?\d[\d ./-]{0,63}$/;
 /** Includes the delimiters that spreadsheets use under other regional settings. */
 const SPECIAL_CHARACTER = /[",;\t\r\n]/;
 

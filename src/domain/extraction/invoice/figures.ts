@@ -12,7 +12,7 @@ const ROLE_PATTERNS = [
 	["subtotal", /(sau|da tru) (giam|chiet khau|ck|khuyen mai)/],
 	["debt", /\bno (cu|truoc|dau|ky truoc)|previous balance/],
 	["change", /thoi lai|tien (thoi|thua|du)\b|tra lai|\bchange/],
-	["discount", /giam|chiet khau|khuyen mai|discount|voucher|coupon|tiet kiem/],
+	["discount", /giam(?! (dinh|sat|doc))|chiet khau|khuyen mai|discount|voucher|coupon|tiet kiem/],
 	[
 		"tendered",
 		/tien mat|khach (dua|tra|thanh toan)|tien (nhan|khach)|da (thanh toan|tra|thu)|chuyen khoan|dat coc|tam ung|deposit|\b(cash|card|visa|momo|paid|tendered)\b/,
@@ -76,7 +76,7 @@ function findRole(label: string): FigureRole {
 export function listFigures(rows: readonly Row[]): Figure[] {
 	const spansByRow = rows.map((row) => findSpans([row], FIGURE).filter((span) => !isPartOfLabel(span)));
 	const getBareLabelRole = (rowIndex: number): FigureRole =>
-		spansByRow[rowIndex]?.length === 0 && !/bang chu|don gia/.test(rows[rowIndex].foldedText)
+		spansByRow[rowIndex]?.length === 0 && !/bang chu|don gia|invoice/.test(rows[rowIndex].foldedText)
 			? findRole(rows[rowIndex].foldedText)
 			: "none";
 
@@ -84,7 +84,7 @@ export function listFigures(rows: readonly Row[]): Figure[] {
 		spans.map((span, index) => {
 			const label = span.row.foldedText.slice(0, span.start);
 			// A figure alone on its row belongs to a label that wraps or sits slightly higher or lower.
-			const isAlone = spans.length === 1 && !/[a-z]{3}/.test(label);
+			const isAlone = spans.length === 1 && !/[a-z]{3}|[a-z].*:/.test(label);
 			const roles = isAlone ? [getBareLabelRole(rowIndex - 1), getBareLabelRole(rowIndex + 1)] : [findRole(label)];
 			const value = parseFigure(getFoldedText(span));
 			return {

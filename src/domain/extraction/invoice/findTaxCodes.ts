@@ -1,8 +1,8 @@
 import { CONFIDENCE, type Field, getCheckConfidence } from "@/domain/extraction/Extraction";
 import { isValidTaxCode, normalizeTaxCode } from "@/domain/extraction/identifiers";
 import { createField, findSpans, getFoldedText, getPrefix, type Row, type Span } from "@/domain/extraction/Row";
+import { findParty, isProviderNotice, type Party } from "./parties";
 
-type Party = "seller" | "buyer";
 /** taxCode is null when the digits after the label are illegible. */
 type LabelledCode = { taxCode: string | null; span: Span; party: Party | null };
 
@@ -13,33 +13,6 @@ const DIGIT_RUN = /(?<![a-z\d])\d(?:[\s.|[\]-]{0,3}\d){9,}/;
 const UNLABELLED_CODE = /(?<![\w.,-])\d{10}(?:-\d{3})?(?![\w,])|(?<!\d\s?)\d(?:\s\d){9}(?:\s?-(?:\s?\d){3})?(?!\s?\d)/g;
 const OTHER_NUMBER_LABEL =
 	/dien thoai|\b(s?dt|tel|fax|s?tk)\b|phone|hotline|khoan|account|ngan hang|bank|tra cuu:|khach hang|hop dong|qhns|cccd nguoi/;
-const PROVIDER_NOTICE =
-	/(cung cap|giai phap|phan mem|khoi tao|truyen nhan).*(hoa don|hddt|invoice)|(phat hanh|cung cap|khoi tao|phat trien|xuat) (boi|tu)\b|(provided|powered) by|don dien tu.{25}/;
-const SELLER_HEADING = /(don vi|nguoi|ben) ban\b|\bseller|\bsupplier/;
-const BUYER_HEADING =
-	/(?<!giao (cho )?)(don vi|nguoi|ben) mua\b|(^|\t|ten |tin |thue |mst )khach hang|\bbuyer|customer('?s)?( name|:)|(bill|sold) to/;
-/** A party's tax code is at most this many rows below its heading. */
-const MAX_SECTION_ROW_COUNT = 7;
-
-/** The invoicing software's provider prints its own tax code in a notice that can wrap. */
-export function isProviderNotice(rows: readonly Row[], row: Row): boolean {
-	if (SELLER_HEADING.test(row.foldedText)) return false;
-	const previousText = rows[rows.indexOf(row) - 1]?.foldedText ?? "";
-	const isWrapped = PROVIDER_NOTICE.test(previousText) && /(cong ty|tap doan)\D*$/.test(previousText);
-	return PROVIDER_NOTICE.test(row.foldedText) || (isWrapped && !/^\W*cong ty/.test(previousText));
-}
-
-/** Returns the party of the nearest heading. A row that names both is a pair of columns or the signatures. */
-function findParty(rows: readonly Row[], row: Row): Party | null {
-	const rowIndex = rows.indexOf(row);
-	for (const { foldedText } of rows.slice(Math.max(0, rowIndex - MAX_SECTION_ROW_COUNT), rowIndex + 1).reverse()) {
-		const isSeller = SELLER_HEADING.test(foldedText);
-		const isBuyer = BUYER_HEADING.test(foldedText);
-		if (isSeller && isBuyer) return null;
-		if (isSeller || isBuyer) return isSeller ? "seller" : "buyer";
-	}
-	return null;
-}
 
 function readCodeAfter(label: Span): Pick<LabelledCode, "taxCode" | "span"> {
 	const { row } = label;
@@ -86,10 +59,11 @@ function convertToField({ taxCode, span }: LabelledCode): Field {
 export function findTaxCodes(rows: readonly Row[]): Record<Party, Field | null> {
 	const unlabelledCodes = listUnlabelledCodes(rows);
 	const codes = listLabelledCodes(rows, unlabelledCodes);
-	const seller = codes.find((code) => code.party !== "buyer");
+	const seller = codes.find((code) => code.party === "seller") ?? codes.find((code) => code.party === null);
 	const otherCodes = codes.filter((code) => code !== seller && code.taxCode !== seller?.taxCode);
 	const buyer = otherCodes.find((code) => code.party === "buyer") ?? otherCodes.at(0);
-	const buyerField = buyer ? convertToField(buyer) : null;
+	// A private buyer's tax code is left blank.
+	const buyerField = buyer && /\d\W?\d\W?\d/.test(getFoldedText(buyer.span)) ? convertToField(buyer) : null;
 
 	const guess = unlabelledCodes.find((code) => code.party !== "buyer" && code.taxCode !== buyer?.taxCode);
 	if (!seller?.taxCode && guess?.taxCode && codes.length > 0) {

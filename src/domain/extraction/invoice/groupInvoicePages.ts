@@ -11,6 +11,8 @@ type PageSummary = {
 	hasHeader: boolean;
 	hasDate: boolean;
 	hasTotal: boolean;
+	/** The amount in words is the last line of an invoice's figures. */
+	hasAmountInWords: boolean;
 	isMarkedAsContinuation: boolean;
 };
 
@@ -26,6 +28,7 @@ function summarizePage(page: SourcePage): PageSummary {
 		hasHeader,
 		hasDate: !needsReview(findIssueDate(rows, "")),
 		hasTotal: filterByRole(listFigures(rows), "payable", "sum", "price").length > 0,
+		hasAmountInWords: hasMatch(rows, /bang chu/),
 		isMarkedAsContinuation: hasMatch(rows, CONTINUATION_MARK),
 	};
 }
@@ -37,11 +40,13 @@ function continuesInvoice(invoicePages: readonly PageSummary[], page: PageSummar
 	);
 	if (hasConflict) return false;
 	if (page.isMarkedAsContinuation) return true;
-	const isInvoiceComplete = invoicePages.some((invoicePage) => invoicePage.hasTotal);
-	if (!page.hasHeader) return !(page.hasTotal && page.hasDate && isInvoiceComplete);
-	// Many invoices repeat their header on each page. After the total, the same header is a second copy.
+	if (!page.hasHeader) return !(page.hasTotal && page.hasDate && invoicePages.some(({ hasTotal }) => hasTotal));
+	// Many invoices repeat their header on each page. If the closing lines repeat too, the page is a second copy.
+	const isCopy = page.hasAmountInWords
+		? invoicePages.some(({ hasAmountInWords }) => hasAmountInWords)
+		: page.hasTotal && invoicePages.some(({ hasTotal }) => hasTotal);
 	const invoiceNumber = page.identifiers.at(-1);
-	return Boolean(invoiceNumber) && invoiceNumber === identifiers.at(-1) && !(isInvoiceComplete && page.hasTotal);
+	return Boolean(invoiceNumber) && invoiceNumber === identifiers.at(-1) && !isCopy;
 }
 
 /** Divides a stack of pages into invoices. A continuation page joins the invoice before it. */

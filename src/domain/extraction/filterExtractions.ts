@@ -1,0 +1,30 @@
+import type { Extraction, ExtractionType } from "./Extraction";
+
+/** The month of an invoice without a date. */
+export const UNDATED = "";
+
+/** month is yyyy-mm or UNDATED. A null month or status matches every extraction. */
+export type ExtractionFilter = { type: ExtractionType; month: string | null; status: Extraction["status"] | null };
+
+/** Returns yyyy-mm-dd, or an empty string. */
+function getIssueDate({ fields }: Extraction): string {
+	return (fields.date?.value ?? "").split("/").reverse().join("-");
+}
+
+export function getIssueMonth(extraction: Extraction): string {
+	return getIssueDate(extraction).slice(0, "yyyy-mm".length);
+}
+
+/** Returns the matching extractions, the latest issued first and undated ones last. */
+export function filterExtractions(
+	extractions: readonly Extraction[],
+	{ type, month, status }: ExtractionFilter,
+): Extraction[] {
+	return extractions
+		.filter((extraction) => extraction.type === type)
+		.filter((extraction) => month === null || getIssueMonth(extraction) === month)
+		.filter((extraction) => status === null || extraction.status === status)
+		.map((extraction) => ({ extraction, dateNumber: Number(getIssueDate(extraction).replaceAll("-", "")) }))
+		.sort((first, second) => second.dateNumber - first.dateNumber)
+		.map(({ extraction }) => extraction);
+}

@@ -1,0 +1,44 @@
+import { LEGAL_FORM } from "@/domain/extraction/organizationNames";
+import type { Row } from "@/domain/extraction/Row";
+
+export type Party = "seller" | "buyer";
+
+const PROVIDER_NOTICE =
+	/(cung cap|giai phap|phan mem|khoi tao|truyen nhan).*(hoa don|hddt|invoice)|(phat hanh|cung cap|khoi tao|phat trien) boi\b|tu (phan mem|he thong)|(provided|powered) by|don dien tu.{40}/;
+const SELLER_HEADING = /(don vi|nguoi|ben) ban\b|\bseller|\bsupplier/;
+const BUYER_HEADING =
+	/(?<!giao (cho )?)(don vi|nguoi|ben) mua\b|(^|\t|ten |tin |thue |mst )khach hang|\bbuyer|customer('?s)?( name|:)|(bill|sold) to/;
+/** A party's details are at most this many rows below its heading. */
+const MAX_SECTION_ROW_COUNT = 7;
+const MAX_WRAPPED_NOTICE_ROW_COUNT = 2;
+
+/** Returns the folded text of row and of up to rowCount rows above it, from top to bottom. */
+function listTextsUpTo(rows: readonly Row[], row: Row, rowCount: number): string[] {
+	const rowIndex = rows.indexOf(row);
+	return rows.slice(Math.max(0, rowIndex - rowCount), rowIndex + 1).map(({ foldedText }) => foldedText);
+}
+
+/** The provider of the invoicing software prints its own name and tax code, in a notice that can wrap. */
+export function isProviderNotice(rows: readonly Row[], row: Row): boolean {
+	const texts = listTextsUpTo(rows, row, MAX_WRAPPED_NOTICE_ROW_COUNT);
+	const startIndex = texts.findLastIndex((text) => PROVIDER_NOTICE.test(text));
+	if (startIndex < 0) return false;
+	const noticeTexts = texts.slice(startIndex);
+	if (noticeTexts.some((text) => SELLER_HEADING.test(text))) return false;
+	return noticeTexts.slice(1).every((text, index) => {
+		const previousText = noticeTexts[index];
+		const startsLetterhead = LEGAL_FORM.test(text) && !/(boi|cua|:)$/.test(previousText);
+		return !startsLetterhead && !/\d{10}/.test(previousText);
+	});
+}
+
+/** Returns the party of the nearest heading. A row that names both is a pair of columns or the signatures. */
+export function findParty(rows: readonly Row[], row: Row): Party | null {
+	for (const text of listTextsUpTo(rows, row, MAX_SECTION_ROW_COUNT).reverse()) {
+		const isSeller = SELLER_HEADING.test(text);
+		const isBuyer = BUYER_HEADING.test(text);
+		if (isSeller && isBuyer) return null;
+		if (isSeller || isBuyer) return isSeller ? "seller" : "buyer";
+	}
+	return null;
+}
