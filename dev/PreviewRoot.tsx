@@ -4,6 +4,7 @@ import { SafeAreaFrameContext, SafeAreaInsetsContext } from "react-native-safe-a
 import { AppView } from "@/app/AppView";
 import { DevPanel } from "./panel/DevPanel";
 import { previewApi } from "./previewApi";
+import { SimulatedBiometricPrompt } from "./standIns/simulatedBiometrics";
 
 const PHONE_SIZE = { width: 390, height: 844 };
 const PHONE_INSETS = { top: 44, bottom: 24, left: 0, right: 0 };
@@ -25,6 +26,7 @@ export function PreviewRoot(): ReactNode {
 						<AppView instance={previewApi.instance} />
 					</SafeAreaInsetsContext>
 				</SafeAreaFrameContext>
+				<SimulatedBiometricPrompt />
 				{isDesktop && <View style={styles.cameraCutout} />}
 			</View>
 			{isDesktop && <DevPanel />}

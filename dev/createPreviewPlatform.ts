@@ -1,4 +1,5 @@
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { FakeScreenProtection } from "@test/fakes/FakeScreenProtection";
 import { Asset } from "expo-asset";
 import { yieldToEventLoop } from "@/lib/cancellation";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
@@ -10,10 +11,12 @@ import { createBrowserFileTransfer } from "./standIns/createBrowserFileTransfer"
 import { createDownloadShareService } from "./standIns/createDownloadShareService";
 import { createTesseractEngine } from "./standIns/createTesseractEngine";
 import { iframeSandboxHost } from "./standIns/iframeSandboxHost";
+import { localStorageSecureStore } from "./standIns/localStorageSecureStore";
 import { localStorageStores } from "./standIns/localStorageStores";
 import { previewLifecycle } from "./standIns/previewLifecycle";
 import { rasterSkia } from "./standIns/rasterSkia";
 import { sampleCamera } from "./standIns/sampleCamera";
+import { simulatedBiometrics } from "./standIns/simulatedBiometrics";
 
 /** The Material You palette of a green wallpaper. */
 const SAMPLE_ACCENT_COLORS = {
@@ -33,6 +36,7 @@ export function createPreviewPlatform(): DevicePlatform {
 		appearance: { getAccentColors: (scheme) => SAMPLE_ACCENT_COLORS[scheme], applyTheme: () => {} },
 		appInfo: { version, getLanguageCodes: () => navigator.languages.map((languageTag) => languageTag.split("-")[0]) },
 		assets: { readPdfFont: async () => (await fetch(Asset.fromModule(Inter_400Regular).uri)).bytes() },
+		biometrics: simulatedBiometrics,
 		camera: sampleCamera,
 		clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
 		crypto: browserCrypto,
@@ -44,6 +48,8 @@ export function createPreviewPlatform(): DevicePlatform {
 		lifecycle: previewLifecycle,
 		ocr: createTesseractEngine(files, TESSERACT_OPTIONS),
 		sandboxHost: iframeSandboxHost,
+		screenProtection: new FakeScreenProtection(),
+		secureStore: localStorageSecureStore,
 		share: createDownloadShareService(files),
 		skia: rasterSkia,
 		worker: {

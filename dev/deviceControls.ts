@@ -3,10 +3,13 @@ import { persist } from "zustand/middleware";
 
 /** The simulated phone's state. The dev panel and the end-to-end tests change it; the stand-ins read it. */
 export type DeviceControls = {
+	areBiometricsFailing: boolean;
 	/** A file name in dev/public/photos, without its extension. */
 	cameraPhoto: string;
 	/** An object URL that overrides cameraPhoto. It is invalid after a reload, so it is not persisted. */
 	customPhotoUrl: string | null;
+	/** Each change of this value invalidates the biometric secret. */
+	hasChangedFingerprints: boolean;
 	isCameraDenied: boolean;
 	isDiskFull: boolean;
 	isOffline: boolean;
@@ -15,8 +18,10 @@ export type DeviceControls = {
 };
 
 const DEFAULT_CONTROLS: DeviceControls = {
+	areBiometricsFailing: false,
 	cameraPhoto: "invoice",
 	customPhotoUrl: null,
+	hasChangedFingerprints: false,
 	isCameraDenied: false,
 	isDiskFull: false,
 	isOffline: false,

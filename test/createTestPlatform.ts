@@ -2,13 +2,16 @@ import { readFile } from "node:fs/promises";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
 import type { ExternalFile } from "@/platform/FilePicker";
 import type { OutgoingFile } from "@/platform/ShareService";
+import { FakeBiometrics } from "./fakes/FakeBiometrics";
 import { createFakeCamera } from "./fakes/FakeCamera";
 import { FakeFileTransfer } from "./fakes/FakeFileTransfer";
 import { FakeLifecycle } from "./fakes/FakeLifecycle";
 import { FakeOcrEngine } from "./fakes/FakeOcrEngine";
 import { FakeSandboxHost } from "./fakes/FakeSandboxHost";
+import { FakeScreenProtection } from "./fakes/FakeScreenProtection";
 import { MemoryFileStorage } from "./fakes/MemoryFileStorage";
 import { MemoryKeyValueStores } from "./fakes/MemoryKeyValueStores";
+import { MemorySecureStore } from "./fakes/MemorySecureStore";
 import { nodeCrypto } from "./fakes/nodeCrypto";
 import { loadSkia } from "./loadSkia";
 
@@ -28,6 +31,7 @@ export async function createTestPlatform() {
 		appearance: { getAccentColors: () => null, applyTheme: () => {} },
 		appInfo: { version: "1.0.0", getLanguageCodes: () => ["en"] },
 		assets: { readPdfFont: async () => new Uint8Array(await readFile(PDF_FONT_PATH)) },
+		biometrics: new FakeBiometrics(),
 		camera: createFakeCamera(fileTransfer),
 		clipboard: { copyText: async (text) => void copiedTexts.push(text) },
 		crypto: nodeCrypto,
@@ -39,6 +43,8 @@ export async function createTestPlatform() {
 		lifecycle: new FakeLifecycle(),
 		ocr: new FakeOcrEngine(files),
 		sandboxHost: new FakeSandboxHost(),
+		screenProtection: new FakeScreenProtection(),
+		secureStore: new MemorySecureStore(files),
 		share: { shareFile: async (file) => void sharedFiles.push(file) },
 		skia,
 		worker: { runWorklet: async (worklet, ...workletArguments) => worklet(...workletArguments) },

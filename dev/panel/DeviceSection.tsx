@@ -8,6 +8,8 @@ const SWITCHES = [
 	["isOffline", "Go offline"],
 	["isDiskFull", "Fill the disk"],
 	["isStoragePaused", "Pause file writes"],
+	["hasChangedFingerprints", "Change the fingerprints"],
+	["areBiometricsFailing", "Make biometrics fail"],
 ] as const;
 
 type CheckboxProps = { label: string; isChecked: boolean; onChange: (isChecked: boolean) => void };

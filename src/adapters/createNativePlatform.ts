@@ -7,6 +7,7 @@ import { mlKitOcrEngine } from "./mlKitOcrEngine";
 import { nativeAppearance } from "./nativeAppearance";
 import { nativeAppInfo } from "./nativeAppInfo";
 import { nativeAssets } from "./nativeAssets";
+import { nativeBiometrics } from "./nativeBiometrics";
 import { nativeCamera } from "./nativeCamera";
 import { nativeClipboard } from "./nativeClipboard";
 import { nativeCrypto } from "./nativeCrypto";
@@ -15,6 +16,8 @@ import { nativeFileStorage } from "./nativeFileStorage";
 import { nativeFileTransfer } from "./nativeFileTransfer";
 import { nativeHaptics } from "./nativeHaptics";
 import { nativeLifecycle } from "./nativeLifecycle";
+import { nativeScreenProtection } from "./nativeScreenProtection";
+import { nativeSecureStore } from "./nativeSecureStore";
 import { nativeShareService } from "./nativeShareService";
 
 export function createNativePlatform(): DevicePlatform {
@@ -22,6 +25,7 @@ export function createNativePlatform(): DevicePlatform {
 		appearance: nativeAppearance,
 		appInfo: nativeAppInfo,
 		assets: nativeAssets,
+		biometrics: nativeBiometrics,
 		camera: nativeCamera,
 		clipboard: nativeClipboard,
 		crypto: nativeCrypto,
@@ -33,6 +37,8 @@ export function createNativePlatform(): DevicePlatform {
 		lifecycle: nativeLifecycle,
 		ocr: mlKitOcrEngine,
 		sandboxHost: createWebViewSandboxHost(),
+		screenProtection: nativeScreenProtection,
+		secureStore: nativeSecureStore,
 		share: nativeShareService,
 		skia: Skia,
 		worker: createWorkerRuntime(),

@@ -8,6 +8,7 @@ import type { KeyValueStores } from "./KeyValueStore";
 import type { OcrEngine } from "./OcrEngine";
 import type { SandboxHost } from "./SandboxHost";
 import type { ShareService } from "./ShareService";
+import type { Biometrics, ScreenProtection, SecureStore } from "./security";
 import type { AppInfo, BundledAssets, Clipboard, Haptics, Lifecycle, SystemAppearance, WorkerRuntime } from "./system";
 
 /** Every device capability that the app uses. The entry point supplies the implementations. */
@@ -15,6 +16,7 @@ export interface DevicePlatform {
 	appearance: SystemAppearance;
 	appInfo: AppInfo;
 	assets: BundledAssets;
+	biometrics: Biometrics;
 	camera: Camera;
 	clipboard: Clipboard;
 	crypto: CryptoProvider;
@@ -26,6 +28,8 @@ export interface DevicePlatform {
 	lifecycle: Lifecycle;
 	ocr: OcrEngine;
 	sandboxHost: SandboxHost;
+	screenProtection: ScreenProtection;
+	secureStore: SecureStore;
 	share: ShareService;
 	skia: SkiaApi;
 	worker: WorkerRuntime;

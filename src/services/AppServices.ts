@@ -28,11 +28,15 @@ export type AppServices = {
 	searchTexts: SearchTextCache;
 };
 
-export function createServices(platform: DevicePlatform): AppServices {
+/** The vault passes the library's services as sharedServices, because only one sandbox page can be open. */
+export function createServices(
+	platform: DevicePlatform,
+	sharedServices?: Pick<AppServices, "pdfReader" | "sandbox">,
+): AppServices {
 	const documentIndex = createDocumentIndex(platform.keyValueStores, platform.appInfo.version);
 	const documents = new DocumentRepository(platform.files, documentIndex);
-	const sandbox = new Sandbox(platform.sandboxHost, platform.lifecycle);
-	const pdfReader = new PdfReader(sandbox);
+	const sandbox = sharedServices?.sandbox ?? new Sandbox(platform.sandboxHost, platform.lifecycle);
+	const pdfReader = sharedServices?.pdfReader ?? new PdfReader(sandbox);
 	const passwords = new PasswordStore(documents, platform.lifecycle);
 	const openPdfs = new OpenPdfCache(platform.files, pdfReader, passwords);
 	return {

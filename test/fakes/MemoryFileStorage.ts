@@ -57,7 +57,7 @@ export class MemoryFileStorage extends FlatFileStorage {
 	}
 
 	/** Asynchronous like the phone's file system, so a missing await fails a test. */
-	private async beginChange(): Promise<StorageFault | null> {
+	async beginChange(): Promise<StorageFault | null> {
 		await new Promise(process.nextTick);
 		this.changeCount += 1;
 		return this.getActiveFault();

@@ -84,6 +84,9 @@ export class DocumentRepository {
 			for (const documentId of scan.uncommittedIds) {
 				if (!this.pendingIds.has(documentId)) await this.files.deletePath(getDocumentDirectory(documentId));
 			}
+			// An interrupted removal leaves the document's title in the index.
+			const committedIds = new Set(scan.documents.map((document) => document.id));
+			if (this.store.getState().documents.some(({ id }) => !committedIds.has(id))) this.index.eraseIndex();
 			this.publishDocuments(scan.documents);
 			this.store.setState({ unreadableIds: scan.unreadableIds, isReconciled: true });
 		});
@@ -92,21 +95,25 @@ export class DocumentRepository {
 	/** Creates a document, or leaves no file behind if writeContent or the commit fails. */
 	async createDocument(newDocument: NewDocument, writeContent: ContentWriter): Promise<DocumentRecord> {
 		const { id = createId(), title, scanMode, sourceDocumentIds = [] } = newDocument;
-		await this.enqueueTask(async () => {
-			if (this.findDocument(id) || this.pendingIds.has(id)) throw new Error(`documentId ${id} already exists`);
-			this.pendingIds.add(id);
-		});
-		try {
+		return this.createDirectory(id, async () => {
 			const content = await writeContent(id);
 			const createdAt = new Date().toISOString();
 			const fields = { id, revision: 1, title: normalizeTitle(title), createdAt, scanMode, sourceDocumentIds };
-			return await this.enqueueTask(() => this.commitContent(fields, content));
-		} catch (error) {
-			await this.files.deletePath(getDocumentDirectory(id));
-			throw error;
-		} finally {
-			this.pendingIds.delete(id);
-		}
+			return this.enqueueTask(() => this.commitContent(fields, content));
+		});
+	}
+
+	/** Commits the record of another repository unchanged, after copyFiles has filled the document's directory. */
+	insertDocument(document: DocumentRecord, copyFiles: () => Promise<void>): Promise<DocumentRecord> {
+		return this.createDirectory(document.id, async () => {
+			await copyFiles();
+			return this.enqueueTask(() => this.commitRecord(document));
+		});
+	}
+
+	/** Delays every change to this repository until operation settles, so operation must not await one. */
+	runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
+		return this.enqueueTask(operation);
 	}
 
 	/** Replaces the PDF and pages. writeContent may reuse current paths. A failure keeps the current revision. */
@@ -141,6 +148,27 @@ export class DocumentRepository {
 			this.publishDocuments(this.listOtherDocuments(documentId));
 			await this.files.deletePath(getTemporaryDirectory(documentId));
 		});
+	}
+
+	/** Reserves the directory of documentId while writeAndCommit runs, and deletes it if that fails. */
+	private async createDirectory(
+		documentId: string,
+		writeAndCommit: () => Promise<DocumentRecord>,
+	): Promise<DocumentRecord> {
+		await this.enqueueTask(async () => {
+			if (this.findDocument(documentId) || this.pendingIds.has(documentId)) {
+				throw new Error(`documentId ${documentId} already exists`);
+			}
+			this.pendingIds.add(documentId);
+		});
+		try {
+			return await writeAndCommit();
+		} catch (error) {
+			await this.files.deletePath(getDocumentDirectory(documentId));
+			throw error;
+		} finally {
+			this.pendingIds.delete(documentId);
+		}
 	}
 
 	private async commitContent(
