@@ -6,6 +6,9 @@ import { DocumentScreen } from "@/features/document/DocumentScreen";
 import { ReviewScreen } from "@/features/review/ReviewScreen";
 import { CaptureScreen } from "@/features/scan/CaptureScreen";
 import { PrivacyNoticeScreen } from "@/features/settings/PrivacyNoticeScreen";
+import { DocumentToolsScreen } from "@/features/tools/DocumentToolsScreen";
+import { ToolResultScreen } from "@/features/tools/ToolResultScreen";
+import { ToolScreen } from "@/features/tools/ToolScreen";
 import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -20,9 +23,12 @@ export function StackNavigator(): ReactNode {
 		>
 			<Stack.Screen name="Capture" component={CaptureScreen} options={{ gestureEnabled: false }} />
 			<Stack.Screen name="Document" component={DocumentScreen} options={{ fullScreenGestureEnabled: false }} />
+			<Stack.Screen name="DocumentTools" component={DocumentToolsScreen} />
 			<Stack.Screen name="Privacy" component={PrivacyNoticeScreen} />
 			<Stack.Screen name="Review" component={ReviewScreen} options={{ gestureEnabled: false }} />
 			<Stack.Screen name="Tabs" component={TabNavigator} />
+			<Stack.Screen name="Tool" component={ToolScreen} options={{ fullScreenGestureEnabled: false }} />
+			<Stack.Screen name="ToolResult" component={ToolResultScreen} />
 		</Stack.Navigator>
 	);
 }

@@ -1,6 +1,7 @@
 import { type NavigatorScreenParams, useNavigation } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { Rect } from "@/domain/geometry";
+import type { LocalizedText } from "@/i18n/LocalizedText";
 
 export type TabParams = {
 	Library: undefined;
@@ -21,9 +22,21 @@ export type StackParams = {
 		/** Words to mark on the page at pageIndex, in place of highlightRects. */
 		highlightQuery?: string;
 	};
+	DocumentTools: { documentId: string };
 	Privacy: undefined;
 	Review: { draftId: string };
 	Tabs: NavigatorScreenParams<TabParams> | undefined;
+	Tool: { toolId: string; documentId?: string };
+	/** Opened through useShowToolResult. */
+	ToolResult: {
+		documentIds: string[];
+		heading?: LocalizedText;
+		/** Shows this size beside the new document's. */
+		originalSizeBytes?: number;
+		notices?: (LocalizedText & { tone?: "success" | "warning" })[];
+		/** Offers to delete this document. */
+		deletableOriginalId?: string;
+	};
 };
 
 export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

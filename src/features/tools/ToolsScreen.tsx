@@ -1,13 +1,6 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { Screen } from "@/components/ui/Screen";
-import { TabTitleBar } from "@/components/ui/TopBar";
+import { ToolBrowser } from "./components/ToolBrowser";
 
 export function ToolsScreen(): ReactNode {
-	const { t } = useTranslation();
-	return (
-		<Screen>
-			<TabTitleBar title={t("common.tabs.Tools")} />
-		</Screen>
-	);
+	return <ToolBrowser />;
 }

@@ -3,3 +3,4 @@ export * from "./pdfErrors";
 export * from "./sandboxErrors";
 export * from "./scanErrors";
 export * from "./storageErrors";
+export * from "./toolErrors";

@@ -1,11 +1,13 @@
 import Copy from "lucide-react-native/icons/copy";
 import Crop from "lucide-react-native/icons/crop";
+import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import Share from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { LoadedDocument } from "@/components/documents/DocumentLoader";
 import { useCopyText } from "@/components/documents/useCopyText";
 import { useShowError } from "@/components/errors/useShowError";
+import { useAppNavigation } from "@/components/navigation/routes";
 import { Toolbar, ToolbarButton } from "@/components/ui/Toolbar";
 import { shareDocument } from "@/services/documents/shareDocument";
 import { getDocumentText } from "@/services/search/documentText";
@@ -14,6 +16,7 @@ import { useEditScan } from "../hooks/useEditScan";
 
 export function DocumentToolbar({ document, pages }: LoadedDocument): ReactNode {
 	const { t } = useTranslation();
+	const navigation = useAppNavigation();
 	const services = useServices();
 	const showError = useShowError();
 	const copyText = useCopyText();
@@ -32,6 +35,11 @@ export function DocumentToolbar({ document, pages }: LoadedDocument): ReactNode 
 				onPress={() => getDocumentText(document, pages).then(copyText, showError)}
 			/>
 			{editScan && <ToolbarButton icon={Crop} label={t("document.editScan")} onPress={editScan} />}
+			<ToolbarButton
+				icon={LayoutGrid}
+				label={t("common.tabs.Tools")}
+				onPress={() => navigation.navigate("DocumentTools", { documentId: document.id })}
+			/>
 		</Toolbar>
 	);
 }

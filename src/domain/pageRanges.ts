@@ -1,0 +1,85 @@
+import { createIndexes } from "@/lib/math";
+import { AppError } from "./AppError";
+
+/** Zero-based and inclusive. */
+export type PageRange = { firstIndex: number; lastIndex: number };
+
+/** ranges is empty if error is present. */
+export type ParsedPageRanges = { ranges: PageRange[]; error: AppError | null };
+
+const DASH_PATTERN = /\s*(?:[-‐-―−~]+|\.{2,}|to|đến)\s*/gi;
+const SEPARATOR_PATTERN = /[\s,;]+/;
+const RANGE_PATTERN = /^(?:\d+|\d+-\d*|-\d+)$/;
+
+function parseRange(token: string, pageCount: number): PageRange | AppError {
+	if (!RANGE_PATTERN.test(token)) {
+		return new AppError("pageRangeInvalid", `token "${token}" is not a page number or range`, { values: { token } });
+	}
+	const [firstText, lastText = firstText] = token.split("-");
+	const firstNumber = Number(firstText || 1);
+	const lastNumber = Number(lastText || pageCount);
+	const pageNumber = [firstNumber, lastNumber].find((number) => number < 1 || number > pageCount);
+	if (pageNumber !== undefined) {
+		return new AppError("pageOutOfRange", `pageNumber ${pageNumber} must be from 1 to pageCount ${pageCount}`, {
+			values: { pageNumber, pageCount },
+		});
+	}
+	if (firstNumber > lastNumber) {
+		return new AppError("pageRangeReversed", `firstNumber ${firstNumber} exceeds lastNumber ${lastNumber}`, {
+			values: { firstNumber, lastNumber },
+		});
+	}
+	return { firstIndex: firstNumber - 1, lastIndex: lastNumber - 1 };
+}
+
+/** Parses page numbers as people type them, such as "1-3, 5", "2–4" or "7-". Blank text has no ranges and no error. */
+export function parsePageRanges(text: string, pageCount: number): ParsedPageRanges {
+	const tokens = text.normalize("NFKC").replace(DASH_PATTERN, "-").split(SEPARATOR_PATTERN).filter(Boolean);
+	const ranges: PageRange[] = [];
+	for (const token of tokens) {
+		const range = parseRange(token, pageCount);
+		if (range instanceof AppError) return { ranges: [], error: range };
+		ranges.push(range);
+	}
+	return { ranges, error: null };
+}
+
+export function getRangeIndexes({ firstIndex, lastIndex }: PageRange): number[] {
+	return createIndexes(lastIndex - firstIndex + 1).map((offset) => firstIndex + offset);
+}
+
+/** Returns each page index that text names once, in typed order. Blank or invalid text gives an empty array. */
+export function parsePageIndexes(text: string, pageCount: number): number[] {
+	return [...new Set(parsePageRanges(text, pageCount).ranges.flatMap(getRangeIndexes))];
+}
+
+export function formatPageRanges(ranges: readonly PageRange[]): string {
+	return ranges
+		.map(({ firstIndex, lastIndex }) =>
+			firstIndex === lastIndex ? firstIndex + 1 : `${firstIndex + 1}-${lastIndex + 1}`,
+		)
+		.join(", ");
+}
+
+/** Returns pageIndexes as ascending ranges, such as "1-3, 5". */
+export function formatPageIndexes(pageIndexes: Iterable<number>): string {
+	const ranges: PageRange[] = [];
+	for (const pageIndex of [...new Set(pageIndexes)].sort((left, right) => left - right)) {
+		const lastRange = ranges.at(-1);
+		if (lastRange?.lastIndex === pageIndex - 1) lastRange.lastIndex = pageIndex;
+		else ranges.push({ firstIndex: pageIndex, lastIndex: pageIndex });
+	}
+	return formatPageRanges(ranges);
+}
+
+export function formatAllPages(pageCount: number): string {
+	return formatPageRanges([{ firstIndex: 0, lastIndex: pageCount - 1 }]);
+}
+
+/** Divides pageCount pages into ranges of rangeLength pages. The last range may be shorter. */
+export function createEqualRanges(pageCount: number, rangeLength: number): PageRange[] {
+	return createIndexes(Math.ceil(pageCount / rangeLength)).map((rangeIndex) => ({
+		firstIndex: rangeIndex * rangeLength,
+		lastIndex: Math.min((rangeIndex + 1) * rangeLength, pageCount) - 1,
+	}));
+}

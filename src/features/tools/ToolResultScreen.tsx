@@ -1,0 +1,53 @@
+import Share from "lucide-react-native/icons/share";
+import { type ReactNode, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { useShowError } from "@/components/errors/useShowError";
+import type { StackScreenProps } from "@/components/navigation/routes";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Screen, ScreenContent, ScreenFooter } from "@/components/ui/Screen";
+import { TopBar } from "@/components/ui/TopBar";
+import { shareDocument } from "@/services/documents/shareDocument";
+import { useServices } from "@/stores/ServicesContext";
+import { ResultList } from "./components/ResultList";
+import { ResultSummary } from "./components/ResultSummary";
+import { useDocuments } from "./useDocuments";
+
+export function ToolResultScreen({ route: { params }, navigation }: StackScreenProps<"ToolResult">): ReactNode {
+	const { t } = useTranslation();
+	const services = useServices();
+	const showError = useShowError();
+	const documents = useDocuments(params.documentIds);
+	useEffect(() => services.platform.haptics.playEffect("success"), [services]);
+
+	function shareResult(documentId: string): void {
+		shareDocument(services, documentId).catch(showError);
+	}
+
+	const summary = <ResultSummary documents={documents} result={params} />;
+	return (
+		<Screen>
+			<TopBar navigationAction="close" />
+			{documents.length === 1 && (
+				<>
+					<ScreenContent>{summary}</ScreenContent>
+					<ScreenFooter>
+						<ActionButton icon={Share} label={t("common.share")} onPress={() => shareResult(documents[0].id)} />
+						<ActionButton
+							variant="outlined"
+							label={t("tools.result.open")}
+							onPress={() => navigation.replace("Document", { documentId: documents[0].id })}
+						/>
+					</ScreenFooter>
+				</>
+			)}
+			{documents.length > 1 && (
+				<>
+					<ResultList documents={documents} header={summary} onShare={shareResult} />
+					<ScreenFooter>
+						<ActionButton label={t("common.done")} onPress={navigation.goBack} />
+					</ScreenFooter>
+				</>
+			)}
+		</Screen>
+	);
+}

@@ -1,0 +1,46 @@
+import Check from "lucide-react-native/icons/check";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import Animated from "react-native-reanimated";
+import { FittedPage } from "@/components/tools/FittedPage";
+import { ThemedIcon } from "@/components/ui/ThemedIcon";
+import type { DocumentRecord } from "@/domain/document";
+import { useStoredPages } from "@/stores/documentHooks";
+import { FADE_IN } from "@/theme/animations";
+import { RADIUS, SPACING } from "@/theme/metrics";
+import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
+
+/** The first page of document with a success mark. */
+export function ResultPreview({ document, height }: { document: DocumentRecord; height: number }): ReactNode {
+	const styles = useThemedStyles(themedStyles);
+	const { data: pages } = useStoredPages(document);
+	return (
+		<View style={[styles.frame, { height }]}>
+			{pages && (
+				<FittedPage
+					page={pages[0]}
+					resolution="full"
+					renderOverlay={() => (
+						<Animated.View entering={FADE_IN} style={styles.mark}>
+							<ThemedIcon icon={Check} color="background" size="large" />
+						</Animated.View>
+					)}
+				/>
+			)}
+		</View>
+	);
+}
+
+const themedStyles = defineStyles(({ colors }) => ({
+	frame: { marginHorizontal: SPACING.xxxl, marginVertical: SPACING.sm },
+	mark: {
+		position: "absolute",
+		right: -SPACING.lg,
+		bottom: -SPACING.md,
+		padding: SPACING.sm,
+		borderRadius: RADIUS.full,
+		borderWidth: 4,
+		borderColor: colors.background,
+		backgroundColor: colors.success,
+	},
+}));

@@ -1,0 +1,89 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { JobSheet } from "@/components/jobs/JobSheet";
+import { useJob } from "@/components/jobs/useJob";
+import type { StackParams } from "@/components/navigation/routes";
+import { DigitalSignatureNotice, useSignedDocument } from "@/components/tools/DigitalSignatureNotice";
+import { useShowToolResult } from "@/components/tools/useShowToolResult";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Banner } from "@/components/ui/Banner";
+import { Screen, ScreenFooter } from "@/components/ui/Screen";
+import { TopBar } from "@/components/ui/TopBar";
+import { Typography } from "@/components/ui/Typography";
+import type { DocumentRecord } from "@/domain/document";
+import type { JobContext } from "@/domain/job";
+import { MAX_PAGE_COUNT } from "@/domain/limits";
+import type { ToolDefinition } from "../ToolDefinition";
+
+type ToolFormProps = {
+	tool: ToolDefinition;
+	/** The sources, which must be unlocked. */
+	documents: readonly DocumentRecord[];
+	/** Defaults to the tool's title, which is also shown while the options are not valid. */
+	actionLabel?: string;
+	isValid?: boolean;
+	/** For a tool that adds pages. Above the limit, the form explains it and does not run. */
+	resultPageCount?: number;
+	progressUnit?: "page" | "percent";
+	/** Returns the new documents. */
+	runTool: (context: JobContext) => Promise<DocumentRecord | DocumentRecord[]>;
+	result: Omit<StackParams["ToolResult"], "documentIds">;
+	/** Replaces the back button's default action. */
+	onBack?: () => void;
+	/** The options and their preview, which fill the space above the action button. */
+	children: ReactNode;
+};
+
+/** The screen around a tool's options: the checks before running, the job with its progress, and the way to the result. */
+export function ToolForm(props: ToolFormProps): ReactNode {
+	const { tool, documents, actionLabel, isValid = true, resultPageCount = 0, runTool, result } = props;
+	const { t } = useTranslation();
+	const job = useJob(`tool:${tool.id}`);
+	const showToolResult = useShowToolResult();
+	const signatureCheck = useSignedDocument(documents);
+	const title = t(`${tool.messageKey}.title`);
+	const hasTooManyPages = resultPageCount > MAX_PAGE_COUNT;
+
+	function startTool(): void {
+		job.startJob({
+			documentIds: documents.map(({ id }) => id),
+			runTask: runTool,
+			onSuccess: (output) => showToolResult({ ...result, documentIds: [output].flat().map(({ id }) => id) }),
+		});
+	}
+
+	return (
+		<Screen>
+			<TopBar
+				onNavigate={props.onBack}
+				center={
+					<>
+						<Typography role="heading" variant="button" numberOfLines={1}>
+							{title}
+						</Typography>
+						<Typography variant="caption" color="textSecondary" numberOfLines={1}>
+							{documents.map((document) => document.title).join(", ")}
+						</Typography>
+					</>
+				}
+			/>
+			{props.children}
+			<ScreenFooter>
+				<DigitalSignatureNotice documents={documents} />
+				{hasTooManyPages && (
+					<Banner
+						tone="error"
+						message={t("errors.tooManyPages", { pageCount: resultPageCount, maxPageCount: MAX_PAGE_COUNT })}
+					/>
+				)}
+				<ActionButton
+					label={isValid && actionLabel ? actionLabel : title}
+					isDisabled={!isValid || hasTooManyPages}
+					isLoading={signatureCheck.isPending}
+					onPress={startTool}
+				/>
+			</ScreenFooter>
+			<JobSheet job={job} title={title} unit={props.progressUnit} />
+		</Screen>
+	);
+}

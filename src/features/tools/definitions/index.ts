@@ -1,0 +1,1 @@
+export { extractTool } from "./extractTool";

@@ -1,0 +1,79 @@
+import { AppError } from "@/domain/AppError";
+import type { Page } from "@/domain/document";
+import type { JobContext } from "@/domain/job";
+import { throwIfCancelled } from "@/lib/cancellation";
+import type { OcrScript } from "@/platform/OcrEngine";
+import type { AppServices } from "@/services/AppServices";
+import { readDocumentPages } from "@/services/pdf/readDocumentPages";
+import { renderDocumentPage } from "@/services/pdf/renderDocumentPage";
+import { type PageText, recognizePageText } from "@/services/scan/recognizePageText";
+import { runWithTemporaryFile } from "@/services/storage/temporaryFiles";
+
+/** About 240 dpi for A4. */
+const OCR_RENDER_OPTIONS = { format: "jpeg", quality: 0.9, maxSidePixels: 2800 } as const;
+
+export type RecognitionOptions = {
+	/** Defaults to "latin". */
+	script?: OcrScript;
+	/** "missing", the default, recognizes only the pages that have no text. */
+	scope?: "missing" | "all";
+};
+
+async function recognizePage(
+	services: AppServices,
+	page: Page,
+	script: OcrScript | undefined,
+	signal: AbortSignal,
+): Promise<PageText> {
+	const { platform } = services;
+	const image = await renderDocumentPage(services, page.documentId, page.index, { ...OCR_RENDER_OPTIONS, signal });
+	return runWithTemporaryFile(platform.files, "page.jpg", async (imagePath) => {
+		await platform.files.writeBytes(imagePath, image.bytes);
+		return recognizePageText(platform, { imagePath, imageSize: image, pageSize: page.size }, script);
+	});
+}
+
+/** Returns those of pages in which text was recognized, with that text. Rejects with "noTextRecognized" if there is none. */
+export async function recognizePages(
+	services: AppServices,
+	{ pages, script }: { pages: readonly Page[]; script?: OcrScript },
+	{ signal, reportProgress }: JobContext,
+): Promise<Page[]> {
+	const recognizedPages: Page[] = [];
+	for (const [completedCount, page] of pages.entries()) {
+		reportProgress(completedCount, pages.length);
+		const text = await recognizePage(services, page, script, signal);
+		throwIfCancelled(signal);
+		if (text.ocrText !== "") recognizedPages.push({ ...page, ...text });
+	}
+	if (recognizedPages.length === 0)
+		throw new AppError("noTextRecognized", `OCR found no text on ${pages.length} pages`);
+	return recognizedPages;
+}
+
+/**
+ * Returns all pages of the document, with recognized text. The text is stored with the document unless it is protected.
+ * The PDF is not changed; makeDocumentSearchable writes a copy that has a text layer.
+ */
+export async function recognizeDocumentText(
+	services: AppServices,
+	{ documentId, script, scope }: RecognitionOptions & { documentId: string },
+	context: JobContext,
+): Promise<Page[]> {
+	const currentPages = await readDocumentPages(services, documentId, { signal: context.signal });
+	const selectedPages = currentPages.filter((page) => scope === "all" || page.ocrText === "");
+	if (selectedPages.length === 0) return currentPages;
+
+	const recognizedPages = await recognizePages(services, { pages: selectedPages, script }, context);
+	const pages = currentPages.map((page) => recognizedPages.find(({ index }) => index === page.index) ?? page);
+	const { pdfPath, searchable, passwordProtected } = services.documents.getDocument(documentId);
+	if (!passwordProtected) {
+		await services.documents.replaceContent(documentId, async () => ({
+			pdfPath,
+			searchable,
+			passwordProtected,
+			pages,
+		}));
+	}
+	return pages;
+}
