@@ -47,6 +47,7 @@ export function createPreviewPlatform(): DevicePlatform {
 		keyValueStores: localStorageStores,
 		lifecycle: previewLifecycle,
 		ocr: createTesseractEngine(files, TESSERACT_OPTIONS),
+		PdfView: null,
 		sandboxHost: iframeSandboxHost,
 		screenProtection: new FakeScreenProtection(),
 		secureStore: localStorageSecureStore,

@@ -7,6 +7,7 @@ import { createFakeCamera } from "./fakes/FakeCamera";
 import { FakeFileTransfer } from "./fakes/FakeFileTransfer";
 import { FakeLifecycle } from "./fakes/FakeLifecycle";
 import { FakeOcrEngine } from "./fakes/FakeOcrEngine";
+import { FakePdfView } from "./fakes/FakePdfView";
 import { FakeSandboxHost } from "./fakes/FakeSandboxHost";
 import { FakeScreenProtection } from "./fakes/FakeScreenProtection";
 import { MemoryFileStorage } from "./fakes/MemoryFileStorage";
@@ -42,6 +43,7 @@ export async function createTestPlatform() {
 		keyValueStores: new MemoryKeyValueStores(),
 		lifecycle: new FakeLifecycle(),
 		ocr: new FakeOcrEngine(files),
+		PdfView: FakePdfView,
 		sandboxHost: new FakeSandboxHost(),
 		screenProtection: new FakeScreenProtection(),
 		secureStore: new MemorySecureStore(files),

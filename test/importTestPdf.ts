@@ -13,7 +13,7 @@ export function createNumberedTexts(pageCount: number): string[] {
 	return Array.from({ length: pageCount }, (_, pageIndex) => `Trang ${pageIndex + 1}`);
 }
 
-type TestPdfOptions = { pageTexts?: string[]; password?: string };
+export type TestPdfOptions = { pageTexts?: string[]; password?: string };
 
 /** Returns a PDF with one page per entry of pageTexts. */
 export async function createTextPdf({ pageTexts = ["Điều 1"], password }: TestPdfOptions = {}): Promise<Uint8Array> {

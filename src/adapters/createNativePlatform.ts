@@ -4,6 +4,7 @@ import { createMmkvStores } from "./createMmkvStores";
 import { createWebViewSandboxHost } from "./createWebViewSandboxHost";
 import { createWorkerRuntime } from "./createWorkerRuntime";
 import { mlKitOcrEngine } from "./mlKitOcrEngine";
+import { NativePdfView } from "./NativePdfView";
 import { nativeAppearance } from "./nativeAppearance";
 import { nativeAppInfo } from "./nativeAppInfo";
 import { nativeAssets } from "./nativeAssets";
@@ -36,6 +37,7 @@ export function createNativePlatform(): DevicePlatform {
 		keyValueStores: createMmkvStores(),
 		lifecycle: nativeLifecycle,
 		ocr: mlKitOcrEngine,
+		PdfView: NativePdfView,
 		sandboxHost: createWebViewSandboxHost(),
 		screenProtection: nativeScreenProtection,
 		secureStore: nativeSecureStore,

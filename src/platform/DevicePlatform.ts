@@ -6,6 +6,7 @@ import type { FileStorage } from "./FileStorage";
 import type { FileTransfer } from "./FileTransfer";
 import type { KeyValueStores } from "./KeyValueStore";
 import type { OcrEngine } from "./OcrEngine";
+import type { PdfView } from "./PdfView";
 import type { SandboxHost } from "./SandboxHost";
 import type { ShareService } from "./ShareService";
 import type { Biometrics, ScreenProtection, SecureStore } from "./security";
@@ -27,6 +28,8 @@ export interface DevicePlatform {
 	keyValueStores: KeyValueStores;
 	lifecycle: Lifecycle;
 	ocr: OcrEngine;
+	/** Null where the system cannot read the stored files. The reader then shows page images. */
+	PdfView: PdfView | null;
 	sandboxHost: SandboxHost;
 	screenProtection: ScreenProtection;
 	secureStore: SecureStore;

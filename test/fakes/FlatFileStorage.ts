@@ -6,7 +6,9 @@ export abstract class FlatFileStorage implements FileStorage {
 	abstract getUri(path: string): Promise<string>;
 	abstract listPaths(): Promise<string[]>;
 	abstract writeBytes(path: string, bytes: Uint8Array): Promise<void>;
-	protected abstract findBytes(path: string): Promise<Uint8Array | undefined>;
+	abstract appendBytes(path: string, bytes: Uint8Array): Promise<void>;
+	abstract readRange(path: string, offset: number, byteCount: number): Promise<Uint8Array>;
+	abstract getFileSize(path: string): Promise<number | null>;
 	protected abstract renameFile(sourcePath: string, targetPath: string): Promise<void>;
 	protected abstract deleteFile(path: string): Promise<void>;
 
@@ -18,22 +20,8 @@ export abstract class FlatFileStorage implements FileStorage {
 		return new TextDecoder().decode(await this.readBytes(path));
 	}
 
-	async readRange(path: string, offset: number, byteCount: number): Promise<Uint8Array> {
-		const bytes = await this.findBytes(path);
-		if (!bytes) throw new Error(`path ${path} does not exist`);
-		return bytes.slice(offset, offset + byteCount);
-	}
-
 	async writeText(path: string, text: string): Promise<void> {
 		await this.writeBytes(path, new TextEncoder().encode(text));
-	}
-
-	async appendBytes(path: string, bytes: Uint8Array): Promise<void> {
-		const currentBytes = (await this.findBytes(path)) ?? new Uint8Array();
-		const joinedBytes = new Uint8Array(currentBytes.length + bytes.length);
-		joinedBytes.set(currentBytes);
-		joinedBytes.set(bytes, currentBytes.length);
-		await this.writeBytes(path, joinedBytes);
 	}
 
 	async copyFile(sourcePath: string, targetPath: string): Promise<void> {
@@ -60,10 +48,6 @@ export abstract class FlatFileStorage implements FileStorage {
 			entries.set(name, { name, isDirectory: remainingSegments.length > 0 });
 		}
 		return [...entries.values()];
-	}
-
-	async getFileSize(path: string): Promise<number | null> {
-		return (await this.findBytes(path))?.length ?? null;
 	}
 
 	private async assertTransferPaths(sourcePath: string, targetPath: string): Promise<void> {

@@ -41,8 +41,22 @@ export class MemoryFileStorage extends FlatFileStorage {
 		if (fault) throw new Error(`Injected ${fault} while writing path ${path}`);
 	}
 
-	protected async findBytes(path: string): Promise<Uint8Array | undefined> {
-		return this.bytesByPath.get(path);
+	async readRange(path: string, offset: number, byteCount: number): Promise<Uint8Array> {
+		const bytes = this.bytesByPath.get(path);
+		if (!bytes) throw new Error(`path ${path} does not exist`);
+		return bytes.slice(offset, offset + byteCount);
+	}
+
+	async appendBytes(path: string, bytes: Uint8Array): Promise<void> {
+		const currentBytes = this.bytesByPath.get(path) ?? new Uint8Array();
+		const joinedBytes = new Uint8Array(currentBytes.length + bytes.length);
+		joinedBytes.set(currentBytes);
+		joinedBytes.set(bytes, currentBytes.length);
+		await this.writeBytes(path, joinedBytes);
+	}
+
+	async getFileSize(path: string): Promise<number | null> {
+		return this.bytesByPath.get(path)?.length ?? null;
 	}
 
 	protected async renameFile(sourcePath: string, targetPath: string): Promise<void> {

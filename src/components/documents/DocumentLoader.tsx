@@ -27,7 +27,11 @@ function PagesLoader({
 	const { data: completePages, error, refetch } = usePages(document);
 	const { data: storedPages } = useStoredPages(document, allowsPendingText && document.isTextPending === true);
 	const pages = completePages ?? (allowsPendingText ? storedPages : undefined);
-	if (pages) return children({ document, pages });
+	if (pages) {
+		// The stored record of a protected document is never searchable, because its text is not stored.
+		const searchable = document.searchable || pages.some((page) => page.ocrText !== "");
+		return children({ document: { ...document, searchable }, pages });
+	}
 	return (
 		<Screen>
 			<TopBar />

@@ -9,6 +9,7 @@ import type { TextMatch } from "@/domain/search/findMatches";
 import { SPACING } from "@/theme/metrics";
 import type { LoadedDocument } from "./DocumentLoader";
 import { PageTextCard } from "./PageTextCard";
+import { PendingTextMessage } from "./PendingTextMessage";
 
 /** The space, in dp, that stays visible above and below the active match. */
 const MATCH_MARGIN = { start: 80, end: 120 };
@@ -42,6 +43,7 @@ export function DocumentTextView({
 		if (index < start || index > end) listRef.current.scrollToIndex({ index, animated: false });
 	}, [activeMatch]);
 
+	if (pages.some((page) => page.isTextPending)) return <PendingTextMessage document={document} />;
 	if (pages.every((page) => page.ocrText === "")) {
 		return (
 			<StatusMessage

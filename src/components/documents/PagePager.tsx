@@ -93,7 +93,7 @@ export function PagePager({
 			<View collapsable={false} onLayout={handleLayout} style={styles.viewport}>
 				{size &&
 					pages.slice(minIndex, maxIndex + 1).map((page) => (
-						<PagerSlot key={page.id} index={page.index} position={position} width={slotWidth}>
+						<PagerSlot key={page.index} index={page.index} position={position} width={slotWidth}>
 							{renderPage(page, { width: slotWidth, height: size.height })}
 						</PagerSlot>
 					))}

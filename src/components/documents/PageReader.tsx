@@ -11,8 +11,11 @@ import { TopBar } from "@/components/ui/TopBar";
 import { Typography } from "@/components/ui/Typography";
 import { useBackButton } from "@/components/ui/useBackButton";
 import { fitSize } from "@/domain/geometry";
+import { useDocument } from "@/stores/documentHooks";
+import { useServices } from "@/stores/ServicesContext";
 import { FADE_IN, FADE_OUT } from "@/theme/animations";
 import { DarkThemeProvider } from "@/theme/ThemeProvider";
+import { DocumentPdfView } from "./DocumentPdfView";
 import { HighlightedPage } from "./HighlightedPage";
 import type { PageViewProps } from "./PageCarousel";
 import { PagePager } from "./PagePager";
@@ -33,7 +36,22 @@ export function PageReader({
 	const { t } = useTranslation();
 	const insets = useSafeAreaInsets();
 	const [isZoomed, setIsZoomed] = useState(false);
+	const [hasPdfViewFailed, setHasPdfViewFailed] = useState(false);
+	const { PdfView } = useServices().platform;
+	const document = useDocument(pages[0].documentId);
 	useBackButton(true, onClose);
+
+	// A scan's own images are as sharp as its PDF, and only page images can show highlights.
+	const prefersImages = pages.some((page) => page.imagePath !== null || getHighlights?.(page) !== undefined);
+	const pdfView = PdfView && document && !prefersImages && !hasPdfViewFailed && (
+		<DocumentPdfView
+			PdfView={PdfView}
+			document={document}
+			pageIndex={pageIndex}
+			onPageIndexChange={onPageIndexChange}
+			onError={() => setHasPdfViewFailed(true)}
+		/>
+	);
 
 	function showPage(newPageIndex: number): void {
 		if (newPageIndex !== pageIndex) setIsZoomed(false);
@@ -60,28 +78,32 @@ export function PageReader({
 							</Typography>
 						}
 					>
-						<RoundButton
-							icon={isZoomed ? ZoomOut : ZoomIn}
-							label={t(isZoomed ? "document.zoomOut" : "document.zoomIn")}
-							onPress={() => setIsZoomed(!isZoomed)}
-						/>
-					</TopBar>
-					<PagePager
-						pages={pages}
-						pageIndex={pageIndex}
-						onPageIndexChange={showPage}
-						isSwipeEnabled={!isZoomed}
-						renderPage={(page, slotSize) => (
-							<ZoomableView
-								contentSize={fitSize(page.size, slotSize)}
-								viewportSize={slotSize}
-								isZoomed={isZoomed && page.index === pageIndex}
-								onZoomChange={setIsZoomed}
-							>
-								<HighlightedPage page={page} highlights={getHighlights?.(page)} />
-							</ZoomableView>
+						{!pdfView && (
+							<RoundButton
+								icon={isZoomed ? ZoomOut : ZoomIn}
+								label={t(isZoomed ? "document.zoomOut" : "document.zoomIn")}
+								onPress={() => setIsZoomed(!isZoomed)}
+							/>
 						)}
-					/>
+					</TopBar>
+					{pdfView || (
+						<PagePager
+							pages={pages}
+							pageIndex={pageIndex}
+							onPageIndexChange={showPage}
+							isSwipeEnabled={!isZoomed}
+							renderPage={(page, slotSize) => (
+								<ZoomableView
+									contentSize={fitSize(page.size, slotSize)}
+									viewportSize={slotSize}
+									isZoomed={isZoomed && page.index === pageIndex}
+									onZoomChange={setIsZoomed}
+								>
+									<HighlightedPage page={page} highlights={getHighlights?.(page)} />
+								</ZoomableView>
+							)}
+						/>
+					)}
 					<View style={{ paddingBottom: insets.bottom }}>
 						<PageStepper pages={pages} pageIndex={pageIndex} onPageIndexChange={showPage} />
 					</View>

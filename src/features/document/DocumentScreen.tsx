@@ -6,7 +6,7 @@ import { DocumentViewer } from "./components/DocumentViewer";
 export function DocumentScreen({ route: { params } }: StackScreenProps<"Document">): ReactNode {
 	// The key resets the viewer when another screen returns here with a new page or highlight.
 	return (
-		<DocumentLoader documentId={params.documentId}>
+		<DocumentLoader documentId={params.documentId} allowsPendingText>
 			{(loadedDocument) => <DocumentViewer key={JSON.stringify(params)} {...loadedDocument} params={params} />}
 		</DocumentLoader>
 	);

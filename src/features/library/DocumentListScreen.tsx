@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { FileImportSheet } from "@/components/import/FileImportSheet";
+import { useFileImport } from "@/components/import/useFileImport";
 import { LoadingIndicator } from "@/components/ui/LoadingIndicator";
 import { Screen } from "@/components/ui/Screen";
 import { TabTitleBar } from "@/components/ui/TopBar";
@@ -13,15 +15,17 @@ export function DocumentListScreen(): ReactNode {
 	const { t } = useTranslation();
 	const documents = useDocumentStore((state) => state.documents);
 	const isReconciled = useDocumentStore((state) => state.isReconciled);
+	const fileImport = useFileImport();
 	const hasDocuments = documents.length > 0;
 	return (
 		<Screen>
 			<TabTitleBar title={t("common.tabs.Library")}>
 				{hasDocuments && <SortButton />}
-				<AddDocumentButton />
+				<AddDocumentButton onImport={fileImport.pickFiles} />
 			</TabTitleBar>
 			{hasDocuments && <DocumentBrowser documents={documents} />}
-			{!hasDocuments && (isReconciled ? <EmptyLibrary /> : <LoadingIndicator />)}
+			{!hasDocuments && (isReconciled ? <EmptyLibrary onImport={fileImport.pickFiles} /> : <LoadingIndicator />)}
+			<FileImportSheet fileImport={fileImport} />
 		</Screen>
 	);
 }

@@ -1,5 +1,6 @@
 export { common } from "./common";
 export { document } from "./document";
+export { fileImport } from "./fileImport";
 export { library } from "./library";
 export { organizeTools } from "./organizeTools";
 export { protection } from "./protection";

@@ -7,7 +7,7 @@ import { assertFreeSpace } from "@/services/storage/assertFreeSpace";
 /** A temporary file in FileStorage. name is the file name that the user knows, with its extension. */
 export type StagedFile = { path: string; name: string };
 
-function assertImportSize(sizeBytes: number): void {
+export function assertImportSize(sizeBytes: number): void {
 	if (sizeBytes <= MAX_IMPORT_BYTES) return;
 	throw new AppError("fileTooLarge", `sizeBytes ${sizeBytes} exceeds MAX_IMPORT_BYTES ${MAX_IMPORT_BYTES}`, {
 		values: {
@@ -17,17 +17,30 @@ function assertImportSize(sizeBytes: number): void {
 	});
 }
 
-/** Copies file to path, which the caller deletes. Refuses an empty file, and an oversized one before copying if its size is known. */
-export async function stageFile({ platform }: AppServices, file: ExternalFile, path: string): Promise<StagedFile> {
-	if (file.sizeBytes !== null) assertImportSize(file.sizeBytes);
+async function copyFile({ platform }: AppServices, file: ExternalFile, path: string): Promise<void> {
 	try {
 		await platform.fileTransfer.importFile(file.uri, path);
-	} catch (error) {
+	} catch (cause) {
 		await assertFreeSpace(platform.files);
-		throw new AppError("fileUnreadable", `Copying the external file to path ${path} failed`, { cause: error });
+		throw new AppError("fileUnreadable", `Cannot copy the external file to path ${path}`, { cause });
 	}
-	const sizeBytes = await platform.files.getFileSize(path);
-	if (!sizeBytes) throw new AppError("fileEmpty", `The file at path ${path} has no bytes`);
-	assertImportSize(sizeBytes);
-	return { path, name: file.name };
+}
+
+/**
+ * Copies file to path, which the caller deletes. A rejection leaves no file there.
+ * Refuses an empty file and an oversized one, the latter before copying if its size is known.
+ */
+export async function stageFile(services: AppServices, file: ExternalFile, path: string): Promise<StagedFile> {
+	const { files } = services.platform;
+	assertImportSize(file.sizeBytes ?? 0);
+	try {
+		await copyFile(services, file, path);
+		const sizeBytes = await files.getFileSize(path);
+		if (!sizeBytes) throw new AppError("fileEmpty", `The file at path ${path} has no bytes`);
+		assertImportSize(sizeBytes);
+		return { path, name: file.name };
+	} catch (error) {
+		await files.deletePath(path);
+		throw error;
+	}
 }

@@ -31,7 +31,7 @@ export function DocumentToolbar({ document, pages }: LoadedDocument): ReactNode 
 			<ToolbarButton
 				icon={Copy}
 				label={t("document.copyText")}
-				isDisabled={pages.every((page) => page.ocrText === "")}
+				isDisabled={pages.every((page) => page.ocrText === "") || pages.some((page) => page.isTextPending)}
 				onPress={() => getDocumentText(document, pages).then(copyText, showError)}
 			/>
 			{editScan && <ToolbarButton icon={Crop} label={t("document.editScan")} onPress={editScan} />}

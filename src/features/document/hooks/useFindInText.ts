@@ -6,7 +6,9 @@ import { useSearchQuery } from "@/components/documents/useSearchQuery";
 import type { Page } from "@/domain/document";
 import { findMatches, type TextMatch } from "@/domain/search/findMatches";
 import { getRangeRects } from "@/domain/search/pageText";
+import { readDocumentPages } from "@/services/pdf/readDocumentPages";
 import { analyzeDocumentText } from "@/services/search/documentText";
+import { useServices } from "@/stores/ServicesContext";
 
 /** What the text view and the page images mark. */
 export type DocumentHighlights = {
@@ -30,10 +32,14 @@ export type FindControls = DocumentHighlights & {
 type FindState = { input: string; startPageIndex: number; selectedIndex?: number };
 
 export function useFindInText({ document, pages }: LoadedDocument): FindControls {
+	const services = useServices();
 	const [state, setState] = useState<FindState | null>(null);
 	const { data: pageTexts, isLoading } = useQuery({
 		queryKey: ["documentText", document.pagesPath],
-		queryFn: ({ signal }) => analyzeDocumentText(document, pages, signal),
+		queryFn: async ({ signal }) => {
+			const completePages = document.isTextPending ? await readDocumentPages(services, document.id, { signal }) : pages;
+			return analyzeDocumentText(document, completePages, signal);
+		},
 		enabled: state !== null,
 		throwOnError: true,
 	});

@@ -1,3 +1,4 @@
+import FileInput from "lucide-react-native/icons/file-input";
 import Plus from "lucide-react-native/icons/plus";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import { type ReactNode, useState } from "react";
@@ -8,7 +9,7 @@ import { MenuRow } from "@/components/ui/MenuRow";
 import { ModalSheet } from "@/components/ui/ModalSheet";
 import { RoundButton } from "@/components/ui/RoundButton";
 
-export function AddDocumentButton(): ReactNode {
+export function AddDocumentButton({ onImport }: { onImport: () => void }): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -16,6 +17,11 @@ export function AddDocumentButton(): ReactNode {
 	function openScan(): void {
 		setIsSheetOpen(false);
 		navigation.navigate("Tabs", { screen: "Scan" });
+	}
+
+	function startImport(): void {
+		setIsSheetOpen(false);
+		onImport();
 	}
 
 	return (
@@ -31,6 +37,14 @@ export function AddDocumentButton(): ReactNode {
 							description={t("library.scanDescription")}
 							hasChevron
 							onPress={openScan}
+						/>
+						<MenuRow
+							icon={FileInput}
+							tone="primary"
+							label={t("fileImport.action")}
+							description={t("fileImport.actionDescription")}
+							hasChevron
+							onPress={startImport}
 						/>
 					</RowCard>
 				</ModalSheet>

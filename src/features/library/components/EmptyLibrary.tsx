@@ -1,3 +1,4 @@
+import FileInput from "lucide-react-native/icons/file-input";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,7 +14,7 @@ import { PageStackIllustration } from "./PageStackIllustration";
 const COMPACT_HEIGHT_DP = 560;
 const COMPACT_SCALE = 0.45;
 
-export function EmptyLibrary(): ReactNode {
+export function EmptyLibrary({ onImport }: { onImport: () => void }): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
 	const [size, handleLayout] = useLayoutSize();
@@ -32,6 +33,7 @@ export function EmptyLibrary(): ReactNode {
 						label={t("library.scan")}
 						onPress={() => navigation.navigate("Tabs", { screen: "Scan" })}
 					/>
+					<ActionButton variant="outlined" icon={FileInput} label={t("fileImport.action")} onPress={onImport} />
 				</StatusMessage>
 			</View>
 		</>

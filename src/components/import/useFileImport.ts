@@ -1,0 +1,110 @@
+import { useEffect, useId, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { logUnexpectedError, useShowError } from "@/components/errors/useShowError";
+import { type JobControls, useJob } from "@/components/jobs/useJob";
+import { useAppNavigation } from "@/components/navigation/routes";
+import { useShowToast } from "@/components/ui/ToastProvider";
+import type { DocumentRecord } from "@/domain/document";
+import type { ExternalFile } from "@/platform/FilePicker";
+import { FILE_CONVERTERS } from "@/services/import/fileConverters";
+import { type ImportItem, ImportQueue, type ImportResult } from "@/services/import/ImportQueue";
+import { useServices } from "@/stores/ServicesContext";
+
+type FileImportOptions = {
+	/** Photos go to a scan draft, which Review opens. Defaults to true. */
+	acceptsPhotos?: boolean;
+	/** Defaults to true. */
+	allowsMultiple?: boolean;
+	/** Receives at least one document. By default a single document is opened, and several are counted in a toast. */
+	onImported?: (documents: DocumentRecord[]) => void;
+};
+
+export type FileImport = {
+	/** Opens the system's file picker. */
+	pickFiles: () => void;
+	/** Imports files that another app shared. They join an import that is in progress. */
+	importFiles: (files: readonly ExternalFile[]) => void;
+	/** For FileImportSheet. */
+	sheetControls: { queue: ImportQueue; job: JobControls; continueImport: () => void; completeImport: () => void };
+};
+
+function needsAttention({ state }: ImportItem): boolean {
+	return ["needsPassword", "needsSplit", "failed"].includes(state.status);
+}
+
+/** Imports PDFs, photos and convertible files. Render FileImportSheet in a component that stays mounted meanwhile. */
+export function useFileImport({
+	acceptsPhotos = true,
+	allowsMultiple = true,
+	onImported,
+}: FileImportOptions = {}): FileImport {
+	const { t } = useTranslation();
+	const services = useServices();
+	const navigation = useAppNavigation();
+	const showError = useShowError();
+	const showToast = useShowToast();
+	const jobKey = `importFiles:${useId()}`;
+	const job = useJob(jobKey);
+	const [queue] = useState(() => new ImportQueue(services, { acceptsPhotos }));
+
+	useEffect(() => {
+		return () => void services.jobs.cancelJob(jobKey).then(() => queue.finishImport());
+	}, [services, jobKey, queue]);
+
+	function showResult({ documents, draftId }: ImportResult): void {
+		if (draftId) navigation.navigate("Review", { draftId });
+		if (documents.length === 0) return;
+		if (onImported) onImported(documents);
+		else if (documents.length === 1 && !draftId) navigation.navigate("Document", { documentId: documents[0].id });
+		else showToast(t("fileImport.importedCount", { count: documents.length }));
+	}
+
+	function completeImport(): void {
+		for (const { state } of queue.store.getState()) {
+			if (state.status === "failed") logUnexpectedError(state.error);
+		}
+		queue.finishImport().then(showResult, showError);
+	}
+
+	function continueImport(): void {
+		const items = queue.store.getState();
+		if (items.some(({ state }) => state.status === "queued")) {
+			job.startJob({
+				documentIds: [],
+				runTask: (context) => queue.importQueuedFiles(context),
+				onSuccess: continueImport,
+			});
+		} else if (!items.some(needsAttention)) {
+			completeImport();
+		}
+	}
+
+	/** Keeps what has been imported so far. */
+	async function stopImport(): Promise<void> {
+		job.dismissFailure();
+		await services.jobs.cancelJob(jobKey);
+		await queue.finishImport();
+	}
+
+	function importFiles(files: readonly ExternalFile[]): void {
+		queue.addFiles(files);
+		continueImport();
+	}
+
+	function pickFiles(): void {
+		const convertibleTypes = FILE_CONVERTERS.flatMap((converter) => converter.mimeTypes);
+		const mimeTypes = ["application/pdf", ...convertibleTypes, ...(acceptsPhotos ? ["image/*"] : [])];
+		services.platform.filePicker.pickFiles({ mimeTypes, allowsMultiple }).then(importFiles, showError);
+	}
+
+	return {
+		pickFiles,
+		importFiles,
+		sheetControls: {
+			queue,
+			job: { ...job, cancelJob: stopImport, dismissFailure: stopImport },
+			continueImport,
+			completeImport,
+		},
+	};
+}

@@ -1,0 +1,39 @@
+import { detectFileType, SIGNATURE_SEARCH_BYTES } from "@/domain/import/detectFileType";
+import type { JobContext } from "@/domain/job";
+import type { ExternalFile } from "@/platform/FilePicker";
+import type { AppServices } from "@/services/AppServices";
+import { runWithTemporaryFile } from "@/services/storage/temporaryFiles";
+import { FILE_CONVERTERS } from "./fileConverters";
+import { assertImportSize, type StagedFile, stageFile } from "./stageFile";
+
+/** A file of an unknown type is returned as stagedFile too, and importPdf refuses it. */
+type PreparedImport = { photoUri: string } | { stagedFile: StagedFile };
+
+/** Identifies file and, unless it is a photo, leaves it at path as a PDF. A repeated call reuses the file at path. */
+export async function prepareImport(
+	services: AppServices,
+	{ file, path }: { file: ExternalFile; path: string },
+	context: JobContext,
+): Promise<PreparedImport> {
+	const { files } = services.platform;
+	if (file.mimeType?.startsWith("image/")) {
+		assertImportSize(file.sizeBytes ?? 0);
+		return { photoUri: file.uri };
+	}
+	if ((await files.getFileSize(path)) === null) await stageFile(services, file, path);
+	const stagedFile = { path, name: file.name };
+	const firstBytes = await files.readRange(path, 0, SIGNATURE_SEARCH_BYTES);
+	const fileType = detectFileType(firstBytes);
+	if (fileType === "photo") return { photoUri: await files.getUri(path) };
+
+	const converter =
+		fileType === "other" && FILE_CONVERTERS.find(({ canConvertFile }) => canConvertFile(stagedFile, firstBytes));
+	if (converter) {
+		await runWithTemporaryFile(files, "converted.pdf", async (outputPath) => {
+			await converter.convertFile(services, { file: stagedFile, outputPath }, context);
+			await files.deletePath(path);
+			await files.moveFile(outputPath, path);
+		});
+	}
+	return { stagedFile };
+}
