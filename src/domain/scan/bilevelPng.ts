@@ -1,5 +1,6 @@
-import { strFromU8, strToU8, zlibSync } from "fflate";
+import { strFromU8, strToU8, unzlibSync, zlibSync } from "fflate";
 import type { RgbaImage } from "@/domain/RgbaImage";
+import { createIndexes } from "@/lib/math";
 
 // Skia cannot encode 1 bit per pixel, and pdf-lib expands a PNG to RGB, so this module handles the container itself.
 
@@ -80,4 +81,11 @@ export function parseBilevelPng(bytes: Uint8Array): BilevelImage | null {
 		height: view.getUint32(HEADER_OFFSET + 4),
 		compressedRows: bytes.subarray(dataOffset, dataOffset + view.getUint32(DATA_CHUNK_OFFSET)),
 	};
+}
+
+/** Returns the rows of image with one bit per pixel and 1 for white. */
+export function decompressRows({ height, compressedRows }: BilevelImage): Uint8Array[] {
+	const bytes = unzlibSync(compressedRows);
+	const rowBytes = bytes.length / height;
+	return createIndexes(height).map((y) => bytes.subarray(y * rowBytes + 1, (y + 1) * rowBytes));
 }

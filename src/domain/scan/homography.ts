@@ -1,4 +1,4 @@
-import type { Corners, Point } from "@/domain/geometry";
+import type { Corners, Point, Rect } from "@/domain/geometry";
 
 /** A row-major 3 × 3 projective matrix. */
 export type Homography = [number, number, number, number, number, number, number, number, number];
@@ -33,14 +33,14 @@ function projectPoint(matrix: Homography, x: number, y: number): Point {
 	};
 }
 
-/** Returns the part of corners between two fractions of its rectified width. */
-export function sliceCorners(corners: Corners, startFraction: number, endFraction: number): Corners {
+/** Returns the part of corners at rect, which is in fractions of the rectified width and height. */
+export function sliceCorners(corners: Corners, { x, y, w, h }: Rect): Corners {
 	const matrix = createHomography(corners);
 	return [
-		projectPoint(matrix, startFraction, 0),
-		projectPoint(matrix, endFraction, 0),
-		projectPoint(matrix, endFraction, 1),
-		projectPoint(matrix, startFraction, 1),
+		projectPoint(matrix, x, y),
+		projectPoint(matrix, x + w, y),
+		projectPoint(matrix, x + w, y + h),
+		projectPoint(matrix, x, y + h),
 	];
 }
 

@@ -1,25 +1,33 @@
 import type { Rotation } from "@/domain/geometry";
 import type { OcrBlock, OcrLine } from "@/domain/ocr";
 import { foldText } from "@/domain/text/foldText";
+import { createIndexes } from "@/lib/math";
 
 /** Initial consonant, vowels and optional final consonant, without diacritics. */
 const VIETNAMESE_SYLLABLE =
 	/^([bdhlmrsvx]|[cgkp]h|[cgk]|gi|ng?h?|qu|t[hr]?)(([aeiouy]|[iy]e|o[ae]|u[aeoy]|uye)(ch?|m|n[gh]?|p|t)?|a[iouy]|e[ou]|i[au]|ieu|oa?i|u[iu]|uo[iu])$/;
-/** Frequent words and endings of English, French, German and Spanish. */
-const EUROPEAN_WORD =
-	/^(the|and|for|you|your|with|that|this|from|are|was|not|have|will|our|all|date|name|total|les|des|une|pour|dans|est|der|die|das|und|mit|von|los|las|del|por|para)$|..(tions?|ing|ment|[a-z]ted|ity|ally|[ae]nce|ice|ous|ive|ble|ter|ber|ung|lich|cion|dad)$/;
+/** The most frequent letter pairs of English, which other languages in the Latin script largely share. */
+const COMMON_BIGRAMS = new Set(
+	`th he in er an re on at en nd ti es or te of ed is it al ar st to nt ng se ha as ou io le ve co me de hi ri ro ic
+	ne ea ra ce li ch ll be ma si om ur ca el ta la ns di fo ho pe ec pr no ct us ac ot il tr ly nc et ut ss so rs un
+	lo wa ge ie wh ee wi em ad ol rt po we na ul ni ts mo ow pa im mi ai sh`.split(/\s+/),
+);
 const MIN_WORD_LENGTH = 3;
-const MIN_KNOWN_WORD_COUNT = 4;
-/** Text that was recognized upside down also contains a few known words by chance. */
-const MIN_KNOWN_WORD_FRACTION = 0.25;
+const MIN_WORD_COUNT = 5;
+/** Text that is recognized upside down has about 10% Vietnamese syllables and 20% common bigrams by chance. */
+const MIN_SYLLABLE_FRACTION = 0.4;
+const MIN_BIGRAM_FRACTION = 0.45;
 const ROTATIONS: Rotation[] = [0, 90, 180, 270];
 
 function isReadable(lines: readonly OcrLine[]): boolean {
 	const words = lines
 		.flatMap((line) => foldText(line.text).split(/[\s.,:;()]+/))
 		.filter((word) => word.length >= MIN_WORD_LENGTH && /[a-z]/.test(word));
-	const knownCount = words.filter((word) => VIETNAMESE_SYLLABLE.test(word) || EUROPEAN_WORD.test(word)).length;
-	return knownCount >= Math.max(MIN_KNOWN_WORD_COUNT, words.length * MIN_KNOWN_WORD_FRACTION);
+	if (words.length < MIN_WORD_COUNT) return false;
+	const syllableCount = words.filter((word) => VIETNAMESE_SYLLABLE.test(word)).length;
+	const bigrams = words.flatMap((word) => createIndexes(word.length - 1).map((index) => word.slice(index, index + 2)));
+	const commonCount = bigrams.filter((bigram) => COMMON_BIGRAMS.has(bigram)).length;
+	return syllableCount >= words.length * MIN_SYLLABLE_FRACTION || commonCount >= bigrams.length * MIN_BIGRAM_FRACTION;
 }
 
 /** Returns the rotation after which the words of a line run from left to right. */

@@ -28,7 +28,7 @@ export function getPageRegions(capture: Capture, mode: CaptureMode): PageRegion[
 	const corners = getRotatedCorners(capture);
 	const aspectRatio = estimateAspectRatio(corners, capture.photoSize);
 	const createRegion = (startFraction: number, endFraction: number): PageRegion => ({
-		corners: sliceCorners(corners, startFraction, endFraction),
+		corners: sliceCorners(corners, { x: startFraction, y: 0, w: endFraction - startFraction, h: 1 }),
 		size: getPaperSize(aspectRatio * (endFraction - startFraction), capture.paperFormat, mode),
 	});
 	if (mode !== "book" || capture.gutterPosition === null) return [createRegion(0, 1)];
@@ -46,15 +46,19 @@ export function scaleToPixels(size: Size, sidePixels: number): Size {
 	return { width: Math.max(1, Math.round(size.width * scale)), height: Math.max(1, Math.round(size.height * scale)) };
 }
 
-/** Returns the size of the stored page image: the photo's own resolution, up to the limits above. */
-export function getPagePixelSize({ corners, size }: PageRegion, { photoSize, filter }: Capture): Size {
+/** Returns the most photo pixels that any edge of corners has per unit of size. */
+export function getPhotoResolution(corners: Corners, photoSize: Size, size: Size): number {
 	const [top, right, bottom, left] = corners.map((start, index) => {
 		const end = corners[(index + 1) % 4];
 		return Math.hypot((end.x - start.x) * photoSize.width, (end.y - start.y) * photoSize.height);
 	});
-	const photoPixelsPerPoint = Math.max(Math.max(top, bottom) / size.width, Math.max(left, right) / size.height);
+	return Math.max(Math.max(top, bottom) / size.width, Math.max(left, right) / size.height);
+}
+
+/** Returns the size of the stored page image: the photo's own resolution, up to the limits above. */
+export function getPagePixelSize({ corners, size }: PageRegion, { photoSize, filter }: Capture): Size {
 	const pixelsPerPoint = Math.min(
-		photoPixelsPerPoint * (filter === "bw" ? BILEVEL_UPSCALE_FACTOR : 1),
+		getPhotoResolution(corners, photoSize, size) * (filter === "bw" ? BILEVEL_UPSCALE_FACTOR : 1),
 		Math.sqrt(MAX_PAGE_PIXEL_COUNT / (size.width * size.height)),
 	);
 	return scaleToPixels(size, Math.min(MAX_PAGE_SIDE_PIXELS, Math.max(size.width, size.height) * pixelsPerPoint));

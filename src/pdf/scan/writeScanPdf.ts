@@ -1,9 +1,10 @@
 import { PDFDocument, type PDFRef } from "@cantoo/pdf-lib";
 import type { Page } from "@/domain/document";
-import { parseBilevelPng } from "@/domain/scan/bilevelPng";
+import { type BilevelImage, decompressRows, parseBilevelPng } from "@/domain/scan/bilevelPng";
 import { yieldToEventLoop } from "@/lib/cancellation";
 import { addTextLayer } from "@/pdf/text/addTextLayer";
 import { embedInterFont } from "@/pdf/text/embedInterFont";
+import { encodeGroup4 } from "./encodeGroup4";
 
 /** imageBytes is a JPEG without metadata, or a PNG from encodeBilevelPng. It covers the whole page. */
 export type ScanPdfPage = Pick<Page, "size" | "ocrBlocks"> & { imageBytes: Uint8Array };
@@ -11,24 +12,34 @@ export type ScanPdfPage = Pick<Page, "size" | "ocrBlocks"> & { imageBytes: Uint8
 const PRODUCER = "Trang";
 /** Tells FlateDecode that each row starts with a PNG filter byte. */
 const PNG_PREDICTOR = 15;
+const GROUP_4_SCHEME = -1;
+
+/** Group 4 is about 40% smaller than Flate on text and larger on halftones. Both are lossless; the smaller is used. */
+function embedBilevelImage({ context }: PDFDocument, image: BilevelImage): PDFRef {
+	const { width, height, compressedRows } = image;
+	const faxBytes = encodeGroup4(decompressRows(image), width);
+	const isFaxSmaller = faxBytes.length < compressedRows.length;
+	const encoding = isFaxSmaller
+		? { Filter: "CCITTFaxDecode", DecodeParms: { K: GROUP_4_SCHEME, Columns: width, Rows: height } }
+		: { Filter: "FlateDecode", DecodeParms: { Predictor: PNG_PREDICTOR, BitsPerComponent: 1, Columns: width } };
+	const stream = context.stream(isFaxSmaller ? faxBytes : compressedRows, {
+		Type: "XObject",
+		Subtype: "Image",
+		Width: width,
+		Height: height,
+		ColorSpace: "DeviceGray",
+		BitsPerComponent: 1,
+		...encoding,
+	});
+	return context.register(stream);
+}
 
 async function embedPageImage(pdf: PDFDocument, imageBytes: Uint8Array): Promise<PDFRef> {
 	const bilevelImage = parseBilevelPng(imageBytes);
-	if (!bilevelImage) return (await pdf.embedJpg(imageBytes)).ref;
-	const stream = pdf.context.stream(bilevelImage.compressedRows, {
-		Type: "XObject",
-		Subtype: "Image",
-		Width: bilevelImage.width,
-		Height: bilevelImage.height,
-		ColorSpace: "DeviceGray",
-		BitsPerComponent: 1,
-		Filter: "FlateDecode",
-		DecodeParms: { Predictor: PNG_PREDICTOR, BitsPerComponent: 1, Columns: bilevelImage.width },
-	});
-	return pdf.context.register(stream);
+	return bilevelImage ? embedBilevelImage(pdf, bilevelImage) : (await pdf.embedJpg(imageBytes)).ref;
 }
 
-/** Returns a searchable PDF. Images are embedded without re-encoding. fontBytes come from BundledAssets.readPdfFont. */
+/** Returns a searchable PDF. Images are embedded without loss. fontBytes come from BundledAssets.readPdfFont. */
 export async function writeScanPdf(
 	pages: readonly ScanPdfPage[],
 	fontBytes: Uint8Array,

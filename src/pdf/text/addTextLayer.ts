@@ -29,7 +29,7 @@ function createLineOperators(words: readonly OcrWord[], encodeText: EncodeText):
 		top = clampNumber(top, box.y + box.h - tallestBox.h - tolerance, box.y + tolerance);
 		const { operators, width } = encodeText(text);
 		const textMatrix = [box.w / width, 0, 0, -fontSize, box.x, top + ASCENT * fontSize];
-		const operands = textMatrix.map((value) => Math.round(value * 100) / 100).join(" ");
+		const operands = textMatrix.map((value) => Math.round(value * 10) / 10).join(" ");
 		return `${operands} Tm ${operators} ${index < words.length - 1 ? spaceOperators : ""}`;
 	});
 }

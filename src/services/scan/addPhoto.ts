@@ -3,6 +3,7 @@ import type { Capture, CaptureMode } from "@/domain/document";
 import type { Size } from "@/domain/geometry";
 import { assertPageCount } from "@/domain/limits";
 import { countPages, createCapture } from "@/domain/scan/captures";
+import { sliceCorners } from "@/domain/scan/homography";
 import { createId } from "@/lib/createId";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
 import type { AppServices } from "@/services/AppServices";
@@ -14,6 +15,8 @@ import { applyRotation, searchUprightRotation } from "./orientCapture";
 
 /** Gives 200 dpi for an A4 page that spans three quarters of the photo. */
 const MAX_PHOTO_SIDE_PIXELS = 3200;
+/** The crop stays just inside the detected outline, whose pixels are partly desk. */
+const TRIMMED_OUTLINE = { x: 0.003, y: 0.003, w: 0.994, h: 0.994 };
 
 type PhotoOptions = {
 	/** Retake: the new capture takes the index, filter and card side of this capture. */
@@ -60,7 +63,8 @@ export async function addPhoto(
 	try {
 		const photoSize = await importPhoto(platform, sourceUri, photoPath);
 		const photoBytes = await platform.files.readBytes(photoPath);
-		const detectedCorners = await detectPage(platform, photoBytes, "final");
+		const outline = await detectPage(platform, photoBytes, "final");
+		const detectedCorners = outline && sliceCorners(outline, TRIMMED_OUTLINE);
 		const croppedCapture = { ...createCapture({ id, photoPath, photoSize, detectedCorners }), isBackSide };
 		const capture = await analyzeCapture(platform, croppedCapture, mode);
 		assertPageCount(countPages(insertCapture(drafts.getDraft(draftId).captures, capture, replacedCaptureId), mode));
