@@ -5,6 +5,8 @@ const BABEL_TRANSFORM = ["babel-jest", { presets: ["babel-preset-expo"] }];
 const sharedConfig = {
 	roots: ["<rootDir>/src", "<rootDir>/test"],
 	moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" },
+	// A global lookup is slow in Jest's VM context, and pixel loops make millions of them.
+	sandboxInjectedGlobals: ["Math"],
 	transformIgnorePatterns: [
 		`/node_modules/(?!(${UNTRANSPILED_PACKAGES}))`,
 		"/node_modules/react-native-reanimated/plugin/",

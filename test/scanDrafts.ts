@@ -19,7 +19,7 @@ function drawRects(skia: SkiaApi, canvas: SkCanvas, rects: ColoredRect[]) {
 }
 
 /** Returns a JPEG of light gray paper that fills the frame, with rects drawn on it. The default has A4 proportions. */
-export function createTestPhoto(skia: SkiaApi, size: Size = { width: 70, height: 99 }, rects: ColoredRect[] = []) {
+export function createTestPhoto(skia: SkiaApi, size: Size = { width: 210, height: 297 }, rects: ColoredRect[] = []) {
 	const paper = { x: 0, y: 0, w: size.width, h: size.height, color: "#DCDCDC" };
 	const image = renderImage(skia, size, (canvas) => drawRects(skia, canvas, [paper, ...rects]));
 	return runAndDispose(image, () => encodeJpegImage(image, 95));

@@ -4,6 +4,7 @@ import { analyzeLighting } from "./analyzeLighting";
 import { type PageOptions, renderPage } from "./renderPage";
 import type { SkiaApi } from "./SkiaApi";
 import { decodeImage, runAndDispose } from "./skiaImages";
+import { warpPage } from "./warpPage";
 
 /** Returns the filtered page at region of an encoded photo. The decoded photo is freed before this returns. */
 export function renderPhotoRegion(
@@ -14,6 +15,7 @@ export function renderPhotoRegion(
 ): SkImage {
 	return runAndDispose(decodeImage(skia, photoBytes), (image) => {
 		const imageRegion = { image, corners: region.corners };
+		if (options.filter === "original") return warpPage(skia, imageRegion, options.size);
 		return renderPage(skia, imageRegion, { ...options, lighting: analyzeLighting(skia, imageRegion, region.size) });
 	});
 }

@@ -3,6 +3,13 @@ import type { RgbaImage } from "@/domain/RgbaImage";
 /** Row-major brightness with one byte per pixel. */
 export type GrayImage = { width: number; height: number; values: Uint8Array };
 
+/** step is the index difference between neighbouring pixels on the axis. */
+export type ImageAxis = { length: number; step: number };
+
+export function getImageAxes({ width, height }: GrayImage): { xAxis: ImageAxis; yAxis: ImageAxis } {
+	return { xAxis: { length: width, step: 1 }, yAxis: { length: height, step: width } };
+}
+
 export function convertToGray({ width, height, pixels }: RgbaImage): GrayImage {
 	const values = new Uint8Array(width * height);
 	for (let index = 0; index < values.length; index++) {

@@ -1,4 +1,4 @@
-import { type GrayImage, getQuantile } from "./GrayImage";
+import { type GrayImage, getImageAxes, getQuantile, type ImageAxis } from "./GrayImage";
 
 export type TextAxis = "horizontal" | "vertical" | "unknown";
 
@@ -32,9 +32,6 @@ function measureContrasts({ width, height, values }: GrayImage): Uint8Array {
 	return contrasts;
 }
 
-/** step is the index difference between neighbouring pixels on the axis. */
-type ImageAxis = { length: number; step: number };
-
 /** Cuts the page into strips across lineAxis and counts the bands of ink that cross each strip. */
 function countLines(inkMask: Uint8Array, lineAxis: ImageAxis, crossAxis: ImageAxis): number {
 	let lineCount = 0;
@@ -58,8 +55,7 @@ export function findTextAxis(page: GrayImage): TextAxis {
 	const strongContrast = getQuantile(contrasts, STRONG_CONTRAST_QUANTILE);
 	const minContrast = Math.max(MIN_INK_CONTRAST, strongContrast * INK_CONTRAST_FRACTION);
 	const inkMask = contrasts.map((contrast) => (contrast > minContrast ? 1 : 0));
-	const xAxis = { length: page.width, step: 1 };
-	const yAxis = { length: page.height, step: page.width };
+	const { xAxis, yAxis } = getImageAxes(page);
 	const horizontalCount = countLines(inkMask, xAxis, yAxis);
 	const verticalCount = countLines(inkMask, yAxis, xAxis);
 	if (horizontalCount >= Math.max(MIN_LINE_COUNT, verticalCount * MIN_DOMINANCE)) return "horizontal";

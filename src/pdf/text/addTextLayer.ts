@@ -7,9 +7,9 @@ import type { InterFont } from "./embedInterFont";
 /** The operands of the PDF operator cm. */
 export type PdfMatrix = readonly [number, number, number, number, number, number];
 
-/** Inter's metrics as fractions of the font size. Viewers highlight the range between them. */
-const ASCENT = 0.97;
-const DESCENT = 0.24;
+/** The parts of the em square above and below the baseline. The square is as high as a line's tallest word. */
+const ASCENT = 0.8;
+const DESCENT = 0.2;
 const INVISIBLE_RENDERING_MODE = 3;
 
 function normalizeWords(words: readonly OcrWord[]): OcrWord[] {
@@ -21,12 +21,12 @@ function normalizeWords(words: readonly OcrWord[]): OcrWord[] {
 /** Words share a font size and, unless the line is skewed, a baseline, so that viewers extract them as one line. */
 function createLineOperators(words: readonly OcrWord[], encodeText: EncodeText): string[] {
 	const tallestBox = words.map((word) => word.box).reduce((tallest, box) => (box.h > tallest.h ? box : tallest));
-	const fontSize = tallestBox.h / (ASCENT + DESCENT);
+	const fontSize = tallestBox.h;
 	const spaceOperators = encodeText(" ").operators;
 	let top = tallestBox.y;
 	return words.map(({ text, box }, index) => {
 		const tolerance = DESCENT * fontSize;
-		top = clampNumber(top, box.y + box.h - tallestBox.h - tolerance, box.y + tolerance);
+		top = clampNumber(top, box.y + box.h - fontSize - tolerance, box.y + tolerance);
 		const { operators, width } = encodeText(text);
 		const textMatrix = [box.w / width, 0, 0, -fontSize, box.x, top + ASCENT * fontSize];
 		const operands = textMatrix.map((value) => Math.round(value * 10) / 10).join(" ");

@@ -20,7 +20,7 @@ const CANDIDATE_ROTATIONS: Record<TextAxis, Rotation[]> = {
 	unknown: [90, 270, 180],
 };
 
-/** Recognizes a reduced image of capture and returns the result of inferTextRotation, or null if recognition fails. */
+/** Recognizes a reduced image of capture and returns the result of inferTextRotation. */
 async function probeCapture(platform: DevicePlatform, capture: Capture, mode: CaptureMode): Promise<Rotation | null> {
 	const { skia, files } = platform;
 	const crop = getCropRegion(capture, mode);
@@ -33,8 +33,6 @@ async function probeCapture(platform: DevicePlatform, capture: Capture, mode: Ca
 		await files.writeBytes(imagePath, imageBytes);
 		const { ocrBlocks } = await recognizePageText(platform, { imagePath, imageSize: size, pageSize: crop.size });
 		return inferTextRotation(ocrBlocks);
-	} catch {
-		return null;
 	} finally {
 		await files.deletePath(imagePath);
 	}
@@ -49,8 +47,13 @@ export async function searchUprightRotation(
 	for (const candidate of CANDIDATE_ROTATIONS[textAxis]) {
 		await yieldToEventLoop(signal);
 		const rotatedCapture = { ...capture, rotation: addRotations(capture.rotation, candidate) };
-		const remainingRotation = await probeCapture(platform, rotatedCapture, mode);
-		if (remainingRotation !== null) return addRotations(candidate, remainingRotation);
+		try {
+			const remainingRotation = await probeCapture(platform, rotatedCapture, mode);
+			if (remainingRotation !== null) return addRotations(candidate, remainingRotation);
+		} catch {
+			// A failing OCR engine must not cost the user the page, nor a timeout for each candidate.
+			return 0;
+		}
 	}
 	return 0;
 }

@@ -6,7 +6,7 @@ import { downscaleImage, encodeJpegImage, readRgbaImage, runAndDispose } from "@
 import { createId } from "@/lib/createId";
 import type { FileStorage } from "@/platform/FileStorage";
 
-/** With its text layer, a page of this size takes 270 kB, so that 200 pages stay far below the import limit. */
+/** With their text layers, 200 pages of this size take about half of the import limit. */
 const TARGET_JPEG_BYTES = 250_000;
 /** Tried in order until a page fits TARGET_JPEG_BYTES. Text on whitened paper tolerates more compression than photos. */
 const JPEG_QUALITIES = { text: [75, 55, 40, 30, 22], photo: [85, 60] };

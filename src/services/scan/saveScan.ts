@@ -45,6 +45,8 @@ export async function saveScan(services: AppServices, draftId: string, context: 
 		const writeContent = createScanWriter(platform, pages, context.signal);
 		records.push(await upsertDocument(documents, { id, title, scanMode: draft.mode }, writeContent));
 	}
+	// A photo that was still being imported when saving began must not be deleted with the draft.
+	if (drafts.getDraft(draftId).revision > draft.revision) return saveScan(services, draftId, context);
 	await drafts.deleteDraft(draftId);
 	return records;
 }
