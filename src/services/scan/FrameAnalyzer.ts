@@ -6,8 +6,10 @@ import {
 } from "@/domain/autoCapture/pageFingerprint";
 import type { FrameSample } from "@/domain/autoCapture/trackPage";
 import type { Capture } from "@/domain/document";
-import type { Corners, Size } from "@/domain/geometry";
+import type { Corners, Point, Size } from "@/domain/geometry";
 import type { RgbaImage } from "@/domain/RgbaImage";
+import { convertToGray } from "@/domain/scan/GrayImage";
+import { isPageBlurred } from "@/domain/scan/isPageBlurred";
 import type { SkiaApi } from "@/imaging/SkiaApi";
 import { decodeImage, readRgbaImage, runAndDispose } from "@/imaging/skiaImages";
 import { type ImageRegion, warpPage } from "@/imaging/warpPage";
@@ -25,6 +27,15 @@ function rectifyPage(skia: SkiaApi, region: ImageRegion, size: Size): RgbaImage 
 	return runAndDispose(warpPage(skia, region, size), readRgbaImage);
 }
 
+/** Judges the page at the frame's own resolution, because scaling changes the steepness of edges. */
+function isRegionSharp(skia: SkiaApi, region: ImageRegion): boolean {
+	const { image, corners } = region;
+	const getEdgeLength = (start: Point, end: Point): number =>
+		Math.ceil(Math.hypot((end.x - start.x) * image.width(), (end.y - start.y) * image.height()));
+	const size = { width: getEdgeLength(corners[0], corners[1]), height: getEdgeLength(corners[0], corners[3]) };
+	return !isPageBlurred(convertToGray(rectifyPage(skia, region, size)));
+}
+
 /** Finds the page in consecutive preview frames and compares it with the previous frame and the last captured page. */
 export class FrameAnalyzer {
 	private latestFrame: PageFingerprint | undefined;
@@ -34,7 +45,7 @@ export class FrameAnalyzer {
 	constructor(private readonly platform: Pick<DevicePlatform, "files" | "skia" | "worker">) {}
 
 	async analyzeFrame(frameBytes: Uint8Array, { isAutoCaptureOn, lastCapture }: AnalysisOptions): Promise<FrameSample> {
-		const { worker } = this.platform;
+		const { skia, worker } = this.platform;
 		const timeMs = Date.now();
 		const corners = await detectPage(this.platform, frameBytes, "preview");
 		if (!corners || !isAutoCaptureOn) {
@@ -45,7 +56,7 @@ export class FrameAnalyzer {
 		const matchesFingerprint = async (other: PageFingerprint | undefined): Promise<boolean> =>
 			other !== undefined && worker.runWorklet(isSamePage, fingerprint, other);
 		const content = {
-			isSharp: true,
+			isSharp: runAndDispose(decodeImage(skia, frameBytes), (image) => isRegionSharp(skia, { image, corners })),
 			matchesPreviousSample: await matchesFingerprint(this.latestFrame),
 			matchesCapturedPage:
 				(await matchesFingerprint(this.capturedFrame)) ||
