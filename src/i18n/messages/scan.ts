@@ -86,7 +86,7 @@ export const scan = defineMessages({
 		captured: {
 			document: "Đã quét. Sang trang tiếp",
 			card: "Đã quét",
-			invoice: "Đã quét. Sang hóa đơn tiếp",
+			invoice: "Đã quét. Sang tờ tiếp",
 			table: "Đã quét. Sang trang tiếp",
 			book: "Đã quét. Hãy lật trang",
 			whiteboard: "Đã quét",

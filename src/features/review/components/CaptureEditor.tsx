@@ -87,6 +87,7 @@ export function CaptureEditor({ draft, captureIndex, onSelect, onAdd, onOpenGrid
 							<CropEditor
 								key={capture.id}
 								capture={capture}
+								mode={mode}
 								bounds={bounds}
 								onChange={(corners) => editCapture({ corners })}
 							/>

@@ -72,7 +72,7 @@ export function CaptureMenu({
 				<MenuRow
 					icon={Proportions}
 					label={t("review.paperFormat")}
-					value={t(`review.paperFormats.${capture.paperFormat}`)}
+					description={t(`review.paperFormats.${capture.paperFormat}`)}
 					hasChevron
 					onPress={() => setIsChoosingFormat(true)}
 				/>

@@ -2,10 +2,11 @@ import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { type SharedValue, useAnimatedProps, useSharedValue } from "react-native-reanimated";
-import Svg, { Path } from "react-native-svg";
+import Svg, { Line, Path } from "react-native-svg";
 import { createPolygonPath } from "@/components/scan/outlinePaths";
-import type { Capture } from "@/domain/document";
+import type { Capture, CaptureMode } from "@/domain/document";
 import { type Corners, FULL_FRAME_CORNERS, fitSize, type Point, type Size } from "@/domain/geometry";
+import { getPageRegions } from "@/domain/scan/pageRegions";
 import { TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import { useAppTheme } from "@/theme/ThemeProvider";
 import { invertRotation, rotateCorners, rotateSize } from "../cropGeometry";
@@ -21,7 +22,9 @@ const EDGE_NAMES = ["top", "right", "bottom", "left"] as const;
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-function CropOutline({ corners, photoSize }: { corners: SharedValue<Corners>; photoSize: Size }): ReactNode {
+type CropOutlineProps = { corners: SharedValue<Corners>; photoSize: Size; children: ReactNode };
+
+function CropOutline({ corners, photoSize, children }: CropOutlineProps): ReactNode {
 	const { colors } = useAppTheme();
 	const framePath = createPolygonPath(FULL_FRAME_CORNERS, photoSize);
 	const exteriorProps = useAnimatedProps(() => ({ d: framePath + createPolygonPath(corners.get(), photoSize) }));
@@ -30,14 +33,32 @@ function CropOutline({ corners, photoSize }: { corners: SharedValue<Corners>; ph
 		<Svg {...photoSize} style={styles.outline}>
 			<AnimatedPath animatedProps={exteriorProps} fill={colors.backdrop} fillRule="evenodd" />
 			<AnimatedPath animatedProps={outlineProps} fill="none" stroke={colors.primary} strokeWidth={2.5} />
+			{children}
 		</Svg>
 	);
 }
 
-type CropEditorProps = { capture: Capture; bounds: Size; onChange: (corners: Corners) => void };
+/** Marks where a book spread is split. rightPage is in the coordinates of the rotated photo. */
+function GutterLine({ rightPage: [top, , , bottom], photoSize }: { rightPage: Corners; photoSize: Size }): ReactNode {
+	const { colors } = useAppTheme();
+	const { width, height } = photoSize;
+	return (
+		<Line
+			x1={top.x * width}
+			y1={top.y * height}
+			x2={bottom.x * width}
+			y2={bottom.y * height}
+			stroke={colors.primary}
+			strokeWidth={2.5}
+			strokeDasharray="6 5"
+		/>
+	);
+}
+
+type CropEditorProps = { capture: Capture; mode: CaptureMode; bounds: Size; onChange: (corners: Corners) => void };
 
 /** Shows the source photo in the page's orientation, with a handle on each corner and edge of the crop. */
-export function CropEditor({ capture, bounds, onChange }: CropEditorProps): ReactNode {
+export function CropEditor({ capture, mode, bounds, onChange }: CropEditorProps): ReactNode {
 	const { t } = useTranslation();
 	const guardBackGesture = useBackGestureGuard();
 	const { corners: storedCorners, rotation } = capture;
@@ -47,6 +68,7 @@ export function CropEditor({ capture, bounds, onChange }: CropEditorProps): Reac
 	});
 	const corners = useSharedValue(rotateCorners(storedCorners, rotation));
 	useEffect(() => corners.set(rotateCorners(storedCorners, rotation)), [corners, storedCorners, rotation]);
+	const rightPage = getPageRegions(capture, mode).at(1);
 	const draggedPoint = useSharedValue<Point | null>(null);
 
 	/** displayIndex counts clockwise from the top left of the rotated photo. */
@@ -60,7 +82,9 @@ export function CropEditor({ capture, bounds, onChange }: CropEditorProps): Reac
 		<View style={styles.editor}>
 			<View accessible role="img" aria-label={t("review.photo")}>
 				<RotatedPhoto capture={capture} size={photoSize} />
-				<CropOutline corners={corners} photoSize={photoSize} />
+				<CropOutline corners={corners} photoSize={photoSize}>
+					{rightPage && <GutterLine rightPage={rotateCorners(rightPage.corners, rotation)} photoSize={photoSize} />}
+				</CropOutline>
 			</View>
 			{handles.map(({ name, cornerIndexes }) => (
 				<CropHandle
