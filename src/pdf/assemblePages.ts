@@ -52,7 +52,7 @@ async function copyPages(
 
 	await copyForm(target, copiers, yieldIfDue);
 	await copyNameTrees(target, copiers, yieldIfDue);
-	copyLayers(target, copiers);
+	await copyLayers(target, copiers, yieldIfDue);
 	copyOutlines(target, copiers);
 	copyDocumentSettings(target, copiers[0]);
 	for (const copier of copiers) await copier.copyPendingObjects(yieldIfDue);

@@ -1,26 +1,32 @@
-import type { PDFDocument, PDFPage, PDFRef, PDFStream } from "@cantoo/pdf-lib";
+import type { PDFDict, PDFDocument, PDFPage, PDFRef, PDFStream } from "@cantoo/pdf-lib";
 import { filterOcrWords, isWordInRect } from "@/domain/filterOcrWords";
 import type { Rect } from "@/domain/geometry";
 import type { OcrBlock } from "@/domain/ocr";
-import { getDisplayToPageMatrix, mapPageBoxToDisplay } from "@/domain/pageCoordinates";
+import { mapPageBoxToDisplay } from "@/domain/pageCoordinates";
 import { balanceGraphicsState } from "./content/drawOnPage";
 import { createTimeSlicer } from "./createTimeSlicer";
 import { getAnnotations, isWidget } from "./forms/fieldTree";
-import { getDictionary, getName, getText } from "./objects/entries";
+import { getDictionary, getEntry, getName, getText } from "./objects/entries";
 import { getBox, getPageGeometry } from "./pages/getPageGeometry";
+import { addPageText } from "./searchable/addPageText";
 import { removeExtractableText } from "./searchable/removeExtractableText";
-import { addTextLayer } from "./text/addTextLayer";
 import { embedInterFont } from "./text/embedInterFont";
 
 /** ocrBlocks is the text recognized in a render of the whole page, in display space. */
 export type RecognizedPage = { pageIndex: number; ocrBlocks: readonly OcrBlock[] };
 
-/** Filled fields and text boxes appear in a render, but keep their own text. */
+/** Filled fields, buttons, lists and text boxes appear in a render, but keep their own text. */
+function hasOwnText(annotation: PDFDict): boolean {
+	if (!isWidget(annotation)) return getName(annotation, "Subtype") === "FreeText";
+	if (getText(getDictionary(annotation, "MK"), "CA")) return true;
+	return [annotation, getDictionary(annotation, "Parent")].some(
+		(field) => getText(field, "V") || getEntry(field, "Opt"),
+	);
+}
+
 function getTextAnnotationRects(page: PDFPage): Rect[] {
 	return getAnnotations([page]).flatMap((annotation) => {
-		const value =
-			isWidget(annotation) && (getText(annotation, "V") ?? getText(getDictionary(annotation, "Parent"), "V"));
-		const box = value || getName(annotation, "Subtype") === "FreeText" ? getBox(annotation, "Rect") : undefined;
+		const box = hasOwnText(annotation) ? getBox(annotation, "Rect") : undefined;
 		return box ? [mapPageBoxToDisplay(box, getPageGeometry(page))] : [];
 	});
 }
@@ -46,6 +52,6 @@ export async function makeSearchable(
 		balanceGraphicsState(page);
 		const annotationRects = getTextAnnotationRects(page);
 		const blocks = filterOcrWords(ocrBlocks, (word) => !annotationRects.some((rect) => isWordInRect(word, rect)));
-		addTextLayer(page, font, blocks, getDisplayToPageMatrix(getPageGeometry(page)));
+		addPageText(page, font, blocks);
 	}
 }

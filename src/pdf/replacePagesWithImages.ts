@@ -1,13 +1,11 @@
 import { type PDFDict, type PDFDocument, PDFName, type PDFPage } from "@cantoo/pdf-lib";
 import type { Size } from "@/domain/geometry";
 import type { OcrBlock } from "@/domain/ocr";
-import { getDisplayToPageMatrix } from "@/domain/pageCoordinates";
 import { assemblePages, assembleSanitizedPages } from "./assemblePages";
 import { createTimeSlicer } from "./createTimeSlicer";
 import { getAnnotations } from "./forms/fieldTree";
 import { setEntry } from "./objects/entries";
-import { getPageGeometry } from "./pages/getPageGeometry";
-import { addTextLayer } from "./text/addTextLayer";
+import { addPageText } from "./searchable/addPageText";
 import { embedInterFont } from "./text/embedInterFont";
 
 /** jpegBytes fills a page of the given size. ocrBlocks are the words to keep, in the new page's display space. */
@@ -47,7 +45,7 @@ export async function replacePagesWithImages(
 		const page = pdf.getPage(pageIndex);
 		setEntry(page.node, "MediaBox", [0, 0, size.width, size.height]);
 		page.drawImage(await pdf.embedJpg(jpegBytes), { width: size.width, height: size.height });
-		addTextLayer(page, font, ocrBlocks, getDisplayToPageMatrix(getPageGeometry(page)));
+		addPageText(page, font, ocrBlocks);
 	}
 	return assembleSanitizedPages(pdf.getPages(), signal);
 }

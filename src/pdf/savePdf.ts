@@ -1,4 +1,4 @@
-import { type PDFDocument, PDFHexString, PDFName, PDFStream } from "@cantoo/pdf-lib";
+import { PDFDict, type PDFDocument, PDFHexString, PDFName, PDFStream } from "@cantoo/pdf-lib";
 import { concatBytes } from "@/lib/concatBytes";
 import { createTimeSlicer } from "./createTimeSlicer";
 import { claimsPdfA1, removePdfAClaim } from "./save/archivalClaim";
@@ -35,9 +35,11 @@ export async function savePdf(
 	const serializer = new ObjectSerializer(context);
 	const writer = new PdfFileWriter(output, encryption, () => serializer.allocateObjectNumber());
 	const fileId = PDFHexString.fromBytes(crypto.getRandomBytes(FILE_ID_BYTES));
+	const information = context.lookup(context.trailerInfo.Info);
 	const trailer = context.obj({
 		Root: context.trailerInfo.Root,
-		Info: context.trailerInfo.Info,
+		// The trailer is never encrypted, so it must not hold this dictionary directly.
+		Info: information instanceof PDFDict ? context.register(information) : undefined,
 		Encrypt: encryption ? context.register(encryption.dictionary) : undefined,
 		ID: [fileId, fileId],
 	});

@@ -1,7 +1,7 @@
 import { type PDFDict, type PDFDocument, type PDFPage, PDFPageLeaf } from "@cantoo/pdf-lib";
 import { getAllFields, getAnnotations, getFieldsOfPages } from "@/pdf/forms/fieldTree";
 import { deleteEntries, getEntry, getName, setEntry } from "@/pdf/objects/entries";
-import { Destinations, getActionDestination, getLinkDestination } from "./Destinations";
+import { Destinations, getActionDestination } from "./Destinations";
 import { ObjectCopier } from "./ObjectCopier";
 
 /** Objects of these types refer to the whole source document. */
@@ -44,8 +44,7 @@ export class PageCopier extends ObjectCopier {
 		if (this.keptPageNodes.has(dictionary)) return false;
 		if (this.omittedDictionaries.has(dictionary)) return true;
 		if (DOCUMENT_LEVEL_TYPES.has(getName(dictionary, "Type") ?? "")) return true;
-		const isLink = getName(dictionary, "Subtype") === "Link";
-		const destination = isLink ? getLinkDestination(dictionary) : getActionDestination(dictionary);
+		const destination = getActionDestination(dictionary);
 		return destination !== undefined && !this.destinations.resolveDestination(destination);
 	}
 
@@ -57,11 +56,13 @@ export class PageCopier extends ObjectCopier {
 		}
 		// Explicit destinations stay correct when two sources use the same name.
 		const destinationKey = getActionDestination(dictionary) ? "D" : "Dest";
-		const destination = this.destinations.resolveDestination(getEntry(dictionary, destinationKey));
-		if (!destination) return super.copyDictionary(dictionary);
+		const sourceDestination = getEntry(dictionary, destinationKey);
+		if (!sourceDestination) return super.copyDictionary(dictionary);
+		// A link to a dropped page loses its destination but keeps its border, so the page looks the same.
 		const link = dictionary.clone();
-		setEntry(link, destinationKey, destination);
-		deleteEntries(link, ["SD"]);
+		deleteEntries(link, [destinationKey, "SD"]);
+		const destination = this.destinations.resolveDestination(sourceDestination);
+		if (destination) setEntry(link, destinationKey, destination);
 		return super.copyDictionary(link);
 	}
 }

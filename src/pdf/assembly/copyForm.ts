@@ -12,22 +12,11 @@ import type { YieldIfDue } from "@/pdf/createTimeSlicer";
 import { getAcroForm, getRootFields } from "@/pdf/forms/fieldTree";
 import { getDictionary, getElements, getEntry, getText, setEntry } from "@/pdf/objects/entries";
 import { collectTreeNodes } from "@/pdf/objects/nameTrees";
-import { createUniqueName } from "./createUniqueName";
 import type { PageCopier } from "./PageCopier";
+import { createUniqueName, renameConflicts } from "./uniqueNames";
 
 /** The default appearance and the alignment, which a field inherits from its form. */
 const INHERITED_KEYS = ["DA", "Q"];
-
-/** Fields with one name share one value, so a name that an earlier source uses gets a suffix. */
-function renameConflictingFields(rootFields: readonly PDFDict[], usedNames: Set<string>): void {
-	const earlierNames = new Set(usedNames);
-	for (const field of rootFields) usedNames.add(getText(field, "T") ?? "");
-	for (const field of rootFields) {
-		const name = getText(field, "T");
-		if (name && earlierNames.has(name)) setEntry(field, "T", PDFHexString.fromText(createUniqueName(name, usedNames)));
-	}
-	for (const field of rootFields) usedNames.add(getText(field, "T") ?? "");
-}
 
 /** Adds the default fonts of copier's form to fonts, and updates rootFields where a font has to be renamed. */
 function copyDefaultFonts(
@@ -70,7 +59,8 @@ export async function copyForm(
 			const value = copier.copyValue(getEntry(sourceForm, key));
 			for (const field of rootFields) if (value && !getEntry(field, key)) setEntry(field, key, value);
 		}
-		renameConflictingFields(rootFields, usedNames);
+		// Fields with one name would share one value.
+		renameConflicts(rootFields, "T", usedNames);
 		copyDefaultFonts(copier, rootFields, fonts);
 		fieldRefs.push(...rootRefs);
 		calculationOrder.push(...copier.copyValues(getElements(sourceForm, "CO")));

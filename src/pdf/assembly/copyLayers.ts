@@ -1,9 +1,16 @@
-import type { PDFDocument, PDFObject } from "@cantoo/pdf-lib";
+import { PDFDict, type PDFDocument, type PDFObject } from "@cantoo/pdf-lib";
+import type { YieldIfDue } from "@/pdf/createTimeSlicer";
 import { getDictionaries, getDictionary, getElements, getName, setEntry } from "@/pdf/objects/entries";
 import type { PageCopier } from "./PageCopier";
+import { renameConflicts } from "./uniqueNames";
 
 /** Merges the optional content settings, without which hidden layers would show. The pages must be copied already. */
-export function copyLayers(target: PDFDocument, copiers: readonly PageCopier[]): void {
+export async function copyLayers(
+	target: PDFDocument,
+	copiers: readonly PageCopier[],
+	yieldIfDue: YieldIfDue,
+): Promise<void> {
+	const usedNames = new Set<string>();
 	const layers: PDFObject[] = [];
 	const hiddenLayers: PDFObject[] = [];
 	const lists: Record<string, PDFObject[]> = { Order: [], AS: [], RBGroups: [], Locked: [] };
@@ -17,7 +24,12 @@ export function copyLayers(target: PDFDocument, copiers: readonly PageCopier[]):
 			getName(configuration, "BaseState") === "OFF"
 				? sourceLayers.filter((layer) => !visibleLayers.includes(layer))
 				: getElements(configuration, "OFF");
-		layers.push(...copier.copyValues(sourceLayers));
+		const layerRefs = copier.copyValues(sourceLayers);
+		await copier.copyPendingObjects(yieldIfDue);
+		// MuPDF hides only the first of two layers with one name.
+		const copiedLayers = layerRefs.map((ref) => target.context.lookup(ref)).filter((layer) => layer instanceof PDFDict);
+		renameConflicts(copiedLayers, "Name", usedNames);
+		layers.push(...layerRefs);
 		hiddenLayers.push(...copier.copyValues(sourceHiddenLayers));
 		for (const [key, list] of Object.entries(lists)) list.push(...copier.copyValues(getElements(configuration, key)));
 	}

@@ -2,8 +2,8 @@ import type { PDFDocument, PDFObject } from "@cantoo/pdf-lib";
 import type { YieldIfDue } from "@/pdf/createTimeSlicer";
 import { getDictionary, setEntry } from "@/pdf/objects/entries";
 import { createNameTree, type NameTreeEntries, readNameTree } from "@/pdf/objects/nameTrees";
-import { createUniqueName } from "./createUniqueName";
 import type { PageCopier } from "./PageCopier";
+import { createUniqueName } from "./uniqueNames";
 
 const TREE_NAMES = ["Dests", "EmbeddedFiles", "JavaScript"];
 

@@ -1,4 +1,14 @@
-import { PDFArray, PDFBool, PDFDocument, PDFName, PDFRawStream, type PDFRef, PDFStream } from "@cantoo/pdf-lib";
+import {
+	PDFArray,
+	PDFBool,
+	type PDFContext,
+	PDFDocument,
+	PDFName,
+	type PDFObject,
+	PDFRawStream,
+	type PDFRef,
+	PDFStream,
+} from "@cantoo/pdf-lib";
 import type { Size } from "@/domain/geometry";
 import type { JobContext } from "@/domain/job";
 import { ObjectCopier } from "@/pdf/assembly/ObjectCopier";
@@ -31,6 +41,7 @@ const A4_AREA_SQUARE_INCHES = 8.27 * 11.69;
 const MIN_IMAGE_BYTES = 16 * 1024;
 /** A smaller gain is not worth another lossy generation. */
 const MAX_SIZE_RATIO = 0.95;
+const INK_COLOR_SPACES = ["/DeviceCMYK", "/Separation", "/DeviceN"];
 /** These entries do not depend on the image's encoding or size, so they move to the new image unchanged. */
 const COMPOSITING_KEYS = ["SMask", "Mask", "OC", "Interpolate", "StructParent"];
 
@@ -38,9 +49,21 @@ function getImageSize({ dict }: PDFStream): Size {
 	return { width: getNumber(dict, "Width") ?? 0, height: getNumber(dict, "Height") ?? 0 };
 }
 
+/** Returns true for CMYK and spot colours. Viewers convert them to RGB differently, so a conversion looks faded in some. */
+function usesInks(context: PDFContext, colorSpace: PDFObject | undefined): boolean {
+	const value = context.lookup(colorSpace);
+	if (value instanceof PDFArray)
+		return value
+			.asArray()
+			.slice(0, 2)
+			.some((element) => usesInks(context, element));
+	return value instanceof PDFStream ? getNumber(value.dict, "N") === 4 : INK_COLOR_SPACES.includes(String(value));
+}
+
 function canReencode(image: PDFStream): boolean {
 	const { dict } = image;
 	const { width, height } = getImageSize(image);
+	if (usesInks(dict.context, getEntry(dict, "ColorSpace"))) return false;
 	const isBilevel = getNumber(dict, "BitsPerComponent") === 1 || getEntry(dict, "ImageMask") === PDFBool.True;
 	// Colour keys and premultiplied colours need exact samples, and JPEG has no alpha channel.
 	const needsExactSamples =

@@ -1,9 +1,9 @@
-import type { PDFPage } from "@cantoo/pdf-lib";
+import type { PDFObject, PDFPage } from "@cantoo/pdf-lib";
 import { getDisplayToPageMatrix } from "@/domain/pageCoordinates";
-import { setEntry } from "@/pdf/objects/entries";
+import { getElements, setEntry } from "@/pdf/objects/entries";
 import { getPageGeometry } from "@/pdf/pages/getPageGeometry";
 import { type Operation, parseOperations, replaceOperations } from "./parseOperations";
-import { readPageContent } from "./readContent";
+import { readContent } from "./readContent";
 
 /** PDF syntax has no exponent notation. */
 export function formatOperands(values: readonly number[]): string {
@@ -16,7 +16,13 @@ export function setPageContent({ doc, node }: PDFPage, content: string): void {
 
 /** pdf-lib encloses existing content in one q and Q, which restores the graphics state only if the content's own match. */
 export function balanceGraphicsState(page: PDFPage): void {
-	const content = readPageContent(page);
+	const { context } = page.doc;
+	const enclosingRefs: PDFObject[] = [
+		context.getPushGraphicsStateContentStream(),
+		context.getPopGraphicsStateContentStream(),
+	];
+	const ownStreams = getElements(page.node, "Contents").filter((ref) => !enclosingRefs.includes(ref));
+	const content = readContent(context, ownStreams);
 	const surplusRestores = new Map<Operation, string>();
 	let depth = 0;
 	for (const operation of parseOperations(content)) {
@@ -25,7 +31,7 @@ export function balanceGraphicsState(page: PDFPage): void {
 		else if (operation.operator === "Q") surplusRestores.set(operation, "");
 	}
 	if (depth === 0 && surplusRestores.size === 0) return;
-	setPageContent(page, replaceOperations(content, surplusRestores) + "\nQ".repeat(depth));
+	setPageContent(page, `q\n${replaceOperations(content, surplusRestores)}${"\nQ".repeat(depth + 1)}`);
 }
 
 /** Draws operators, which are in user space, over the content of page. It parses that content, so call it once a page. */

@@ -9,14 +9,21 @@ import {
 } from "@cantoo/pdf-lib";
 import { encodeVisibleText } from "@/pdf/content/encodeVisibleText";
 import type { YieldIfDue } from "@/pdf/createTimeSlicer";
-import { deleteEntries, getEntry } from "@/pdf/objects/entries";
+import { deleteEntries, getEntry, setEntry } from "@/pdf/objects/entries";
+import { collectTreeNodes } from "@/pdf/objects/nameTrees";
 import { embedInterFont } from "@/pdf/text/embedInterFont";
-import { getAcroForm } from "./fieldTree";
+import { getRootFields } from "./fieldTree";
 
 function getDisplayedText(field: PDFField): string {
 	if (field instanceof PDFTextField) return field.acroField.getValue()?.decodeText() ?? "";
 	if (field instanceof PDFDropdown) return field.getSelected().join("");
 	return field instanceof PDFOptionList ? field.getOptions().join("") : "";
+}
+
+/** A viewer shows the label of the selected option, but pdf-lib draws its export value. */
+function replaceValueWithLabel(field: PDFDropdown): void {
+	const option = field.acroField.getOptions().find(({ value }) => value.decodeText() === field.getSelected()[0]);
+	if (option) setEntry(field.acroField.dict, "V", option.display);
 }
 
 function needsNewAppearance(field: PDFField, areAppearancesStale: boolean): boolean {
@@ -32,8 +39,17 @@ export async function updateFieldAppearances(
 	fontBytes: Uint8Array,
 	yieldIfDue: YieldIfDue,
 ): Promise<void> {
-	const form = getAcroForm(pdf);
-	if (!form) return;
+	// pdf-lib sees only the fields that the form lists, and throws on one without a type.
+	const rootFields = getRootFields(pdf).filter((root) =>
+		[...collectTreeNodes([root])].some((node) => getEntry(node, "FT")),
+	);
+	if (rootFields.length === 0) return;
+	const form = pdf.catalog.getOrCreateAcroForm().dict;
+	setEntry(
+		form,
+		"Fields",
+		rootFields.map((field) => pdf.context.register(field)),
+	);
 	deleteEntries(form, ["XFA"]);
 	const areAppearancesStale = getEntry(form, "NeedAppearances") === PDFBool.True;
 	const allFields = pdf.getForm().getFields();
@@ -42,6 +58,7 @@ export async function updateFieldAppearances(
 	const font = await embedInterFont(pdf, fontBytes);
 	for (const field of fields) {
 		await yieldIfDue();
+		if (field instanceof PDFDropdown) replaceValueWithLabel(field);
 		// This throws for a character that pdf-lib would draw as a blank.
 		encodeVisibleText(font, getDisplayedText(field).replace(/\s/g, ""));
 		if (field instanceof PDFTextField) field.disableRichFormatting();

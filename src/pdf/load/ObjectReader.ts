@@ -1,20 +1,25 @@
 import {
 	CharCodes,
+	PDFBool,
 	type PDFContext,
 	type PDFDict,
 	PDFName,
 	PDFNull,
 	PDFNumber,
 	type PDFObject,
-	PDFObjectParsingError,
 	PDFParser,
 	PDFRawStream,
 	PDFRef,
+	typedArrayFor,
 } from "@cantoo/pdf-lib";
 
 export type IndirectObject = { objectNumber: number; generationNumber: number; object: PDFObject };
 
-const TOKEN_CHARACTER_PATTERN = /[\w.+#-]/;
+const NUMBER_BYTES = new Set(typedArrayFor("0123456789+-."));
+
+function isLetter(byte: number): boolean {
+	return /[a-z]/i.test(String.fromCharCode(byte));
+}
 
 /**
  * Gives pdf-lib's object parser random access. Its own document parser ignores the cross-reference table, copies every
@@ -66,21 +71,30 @@ export class ObjectReader extends PDFParser {
 		return offset;
 	}
 
-	/** Like a viewer, reads a bare word such as "NaN" as null. */
+	/** Like a viewer, reads a missing dictionary value or a bare word such as "NaN" as null. */
 	override parseObject(): PDFObject {
 		this.skipWhitespaceAndComments();
 		const byte = this.bytes.peek();
 		if (byte === CharCodes.ForwardSlash) return this.parseName();
-		if (byte >= CharCodes.Zero && byte <= CharCodes.Nine) return this.parseNumberOrRef();
-		const startOffset = this.offset;
-		try {
-			return super.parseObject();
-		} catch (error) {
-			if (!(error instanceof PDFObjectParsingError) || this.offset !== startOffset) throw error;
-			while (TOKEN_CHARACTER_PATTERN.test(String.fromCharCode(this.bytes.peek()))) this.bytes.next();
-			if (this.offset === startOffset) throw error;
-			return PDFNull;
+		if (NUMBER_BYTES.has(byte)) return this.parseNumberOrRef();
+		if (byte === CharCodes.GreaterThan) return PDFNull;
+		if (!isLetter(byte)) return super.parseObject();
+		if (this.readKeyword("true")) return PDFBool.True;
+		if (this.readKeyword("false")) return PDFBool.False;
+		while (isLetter(this.bytes.peek())) this.bytes.next();
+		return PDFNull;
+	}
+
+	/** Also accepts an exponent, and reads a malformed number such as "--5" as 0. */
+	protected override parseRawNumber(): number {
+		const { fileBytes } = this;
+		let offset = this.offset;
+		let text = "";
+		while (NUMBER_BYTES.has(fileBytes[fileBytes[offset] === CharCodes.e ? offset + 1 : offset])) {
+			text += String.fromCharCode(fileBytes[offset++]);
 		}
+		this.moveTo(offset);
+		return Number.parseFloat(text) || 0;
 	}
 
 	/** Like a viewer, identifies an object by its number alone. */

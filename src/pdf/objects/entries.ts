@@ -8,10 +8,13 @@ import {
 	type PDFObject,
 	PDFString,
 } from "@cantoo/pdf-lib";
+import { strFromU8 } from "fflate";
 
 // pdf-lib's typed lookups throw on an entry of the wrong type. Viewers treat it as absent, and so do these functions.
 
-export type PdfString = PDFString | PDFHexString;
+const UTF8_BYTE_ORDER_MARK = "\xef\xbb\xbf";
+
+type PdfString = PDFString | PDFHexString;
 
 export function isPdfString(object: PDFObject | undefined): object is PdfString {
 	return object instanceof PDFString || object instanceof PDFHexString;
@@ -39,7 +42,12 @@ export function getName(dictionary: PDFDict | undefined, key: string): string | 
 
 export function getText(dictionary: PDFDict | undefined, key: string): string | undefined {
 	const value = getEntry(dictionary, key);
-	return isPdfString(value) ? value.decodeText() : undefined;
+	if (!isPdfString(value)) return undefined;
+	// pdf-lib does not know the UTF-8 strings of PDF 2.0.
+	const text = value.decodeText();
+	return text.startsWith(UTF8_BYTE_ORDER_MARK)
+		? strFromU8(value.asBytes().subarray(UTF8_BYTE_ORDER_MARK.length))
+		: text;
 }
 
 /** Returns the unresolved elements of an array entry. Any other value counts as an array of one element. */

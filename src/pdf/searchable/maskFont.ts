@@ -6,12 +6,13 @@ function isCompositeFont(font: PDFDict): boolean {
 	return getName(font, "Subtype") === "Type0";
 }
 
-/** Viewers draw a composite font that is not embedded through its Unicode map, so that map must not change. */
+/** Returns false if viewers may need the Unicode map of font to find its glyphs in a substitute font. */
 export function canMaskFont(font: PDFDict): boolean {
-	if (!isCompositeFont(font)) return true;
-	const descriptor = getDictionary(getDictionaries(font, "DescendantFonts")[0], "FontDescriptor");
-	const isEmbedded = ["FontFile2", "FontFile3"].some((key) => getEntry(descriptor, key));
-	return isEmbedded && (getName(font, "Encoding") ?? "").startsWith("Identity");
+	const descriptor = getDictionary(getDictionaries(font, "DescendantFonts")[0] ?? font, "FontDescriptor");
+	const isEmbedded = ["FontFile", "FontFile2", "FontFile3"].some((key) => getEntry(descriptor, key));
+	const encoding = getName(font, "Encoding") ?? "";
+	if (isCompositeFont(font)) return isEmbedded && encoding.startsWith("Identity");
+	return isEmbedded || getName(font, "Subtype") === "Type3" || encoding === "WinAnsiEncoding";
 }
 
 function getHexStrings(operand: PDFObject): string[] {

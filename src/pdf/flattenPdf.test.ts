@@ -1,0 +1,80 @@
+import { PDFHexString } from "@cantoo/pdf-lib";
+import { FONT_BYTES } from "@test/drawTestPdf";
+import { getPixelColor, readPdfTexts, renderPdfPage } from "@test/inspectPdf";
+import { dumpPdf, editTestPdf, formatStream, writeOnePagePdf } from "@test/pdfDocuments";
+import { flattenPdf } from "./flattenPdf";
+
+const RED_APPEARANCE = formatStream("1 0 0 rg 5 5 10 10 re f", "/BBox [5 5 15 15] /Matrix [0 1 -1 0 0 0]");
+
+function flattenAnnotation(entries, catalog = "") {
+	const objects = { 5: `<</Rect [100 80 300 120] ${entries}>>`, 6: RED_APPEARANCE };
+	return editTestPdf(writeOnePagePdf({ page: "/Annots [5 0 R]", catalog, objects }), (pdf) =>
+		flattenPdf(pdf, FONT_BYTES),
+	);
+}
+
+function flattenField(value, entries = "/FT /Tx") {
+	const field = `/Subtype /Widget /T (name) /DA (/F1 12 Tf 0 g) /V ${PDFHexString.fromText(value)} ${entries}`;
+	return flattenAnnotation(field, "/AcroForm <</Fields [5 0 R]>>");
+}
+
+async function readAnnotationColor(bytes) {
+	return getPixelColor(await renderPdfPage(bytes, 0), 290, 100);
+}
+
+test("a field without an appearance is drawn from its value", async () => {
+	expect(await readPdfTexts(await flattenField("Nguyễn Thị Ánh"))).toEqual(["Nguyễn Thị Ánh"]);
+});
+
+test("a drop-down list shows its option's label, not its export value", async () => {
+	expect(await readPdfTexts(await flattenField("HN", "/FT /Ch /Ff 131072 /Opt [[(HN) (Hanoi)]]"))).toEqual(["Hanoi"]);
+});
+
+test("a field that the form does not list keeps its value", async () => {
+	expect(await readPdfTexts(await flattenAnnotation("/Subtype /Widget /FT /Tx /T (city) /V (Hanoi)"))).toEqual([
+		"Hanoi",
+	]);
+});
+
+test("a flattened PDF has no form", async () => {
+	expect(await dumpPdf(await flattenField("An"))).not.toMatch(/AcroForm|Widget/);
+});
+
+test("a field value that the font cannot draw fails", async () => {
+	await expect(flattenField("王")).rejects.toMatchObject({ code: "pdfCharactersUnsupported" });
+});
+
+test("a password field is not drawn", async () => {
+	expect(await readPdfTexts(await flattenField("hunter2", "/FT /Tx /Ff 8192"))).toEqual([""]);
+});
+
+test("a transformed appearance fills the annotation's rectangle", async () => {
+	expect(await readAnnotationColor(await flattenAnnotation("/Subtype /Stamp /AP <</N 6 0 R>>"))).toEqual([255, 0, 0]);
+});
+
+test("a hidden annotation is not drawn", async () => {
+	expect(await readAnnotationColor(await flattenAnnotation("/Subtype /Stamp /F 2 /AP <</N 6 0 R>>"))).toEqual([
+		255, 255, 255,
+	]);
+});
+
+test.each([
+	["Yes", [255, 0, 0]],
+	["Off", [255, 255, 255]],
+])("a check box is drawn in its state %s", async (state, expected) => {
+	expect(await readAnnotationColor(await flattenField("", `/FT /Btn /AS /${state} /AP <</N <</Yes 6 0 R>>>>`))).toEqual(
+		expected,
+	);
+});
+
+test("a highlight without an appearance becomes page content", async () => {
+	const bytes = await flattenAnnotation("/Subtype /Highlight /C [1 1 0] /QuadPoints [100 120 300 120 100 80 300 80]");
+	expect(await readAnnotationColor(bytes)).toEqual([255, 255, 0]);
+	expect(await dumpPdf(bytes)).not.toContain("Highlight");
+});
+
+test("a note keeps its text", async () => {
+	expect(await dumpPdf(await flattenAnnotation("/Subtype /Text /Contents (Call back) /AP <</N 6 0 R>>"))).toContain(
+		"Call back",
+	);
+});
