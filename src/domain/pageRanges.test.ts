@@ -1,6 +1,14 @@
 import * as fc from "fast-check";
 import { createIndexes } from "@/lib/math";
-import { createEqualRanges, formatPageIndexes, getRangeIndexes, parsePageIndexes, parsePageRanges } from "./pageRanges";
+import {
+	createEqualRanges,
+	formatPageIndexes,
+	formatPageRanges,
+	getRangeIndexes,
+	parsePageIndexes,
+	parsePageRanges,
+	toggleRangeStart,
+} from "./pageRanges";
 
 const SEEDED = { seed: 4 };
 
@@ -61,4 +69,13 @@ test("equal ranges cover every page once", async () => {
 		expect(createEqualRanges(pageCount, rangeLength).flatMap(getRangeIndexes)).toEqual(createIndexes(pageCount));
 	});
 	await fc.assert(property, SEEDED);
+});
+
+test.each([
+	["1-8", 2, "1-2, 3-8"],
+	["1-2, 3-8", 2, "1-8"],
+	["1-8", 0, "1-8"],
+	["1-2", 4, "1-2, 5"],
+])("toggling a range start in %j at pageIndex %i gives %j", (text, pageIndex, expected) => {
+	expect(formatPageRanges(toggleRangeStart(parsePageRanges(text, 8).ranges, pageIndex))).toBe(expected);
 });

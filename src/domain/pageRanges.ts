@@ -83,3 +83,26 @@ export function createEqualRanges(pageCount: number, rangeLength: number): PageR
 		lastIndex: Math.min((rangeIndex + 1) * rangeLength, pageCount) - 1,
 	}));
 }
+
+/** Starts a new range at pageIndex or, if one starts there, joins it to the range that ends just before it. */
+export function toggleRangeStart(ranges: readonly PageRange[], pageIndex: number): PageRange[] {
+	const range = ranges[findRangeIndex(ranges, pageIndex)];
+	if (!range) return [...ranges, { firstIndex: pageIndex, lastIndex: pageIndex }];
+	if (range.firstIndex < pageIndex) {
+		const halves = [
+			{ ...range, lastIndex: pageIndex - 1 },
+			{ ...range, firstIndex: pageIndex },
+		];
+		return ranges.flatMap((other) => (other === range ? halves : other));
+	}
+	const previousRange = ranges.find(({ lastIndex }) => lastIndex === pageIndex - 1);
+	if (!previousRange) return [...ranges];
+	return ranges
+		.filter((other) => other !== range)
+		.map((other) => (other === previousRange ? { ...other, lastIndex: range.lastIndex } : other));
+}
+
+/** Returns the index of the first range that contains pageIndex, or -1. */
+export function findRangeIndex(ranges: readonly PageRange[], pageIndex: number): number {
+	return ranges.findIndex(({ firstIndex, lastIndex }) => firstIndex <= pageIndex && pageIndex <= lastIndex);
+}

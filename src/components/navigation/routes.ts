@@ -24,7 +24,8 @@ export type StackParams = {
 	};
 	DocumentTools: { documentId: string };
 	Privacy: undefined;
-	Review: { draftId: string };
+	/** With keepsDraft, Review returns to the screen that uses the draft instead of saving it. */
+	Review: { draftId: string; keepsDraft?: boolean };
 	Tabs: NavigatorScreenParams<TabParams> | undefined;
 	Tool: { toolId: string; documentId?: string };
 	/** Opened through useShowToolResult. */

@@ -2,9 +2,8 @@ import FileUp from "lucide-react-native/icons/file-up";
 import Files from "lucide-react-native/icons/files";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useShowError } from "@/components/errors/useShowError";
-import { JobSheet } from "@/components/jobs/JobSheet";
-import { useJob } from "@/components/jobs/useJob";
+import { FileImportSheet } from "@/components/import/FileImportSheet";
+import { useFileImport } from "@/components/import/useFileImport";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { IconBadge } from "@/components/ui/IconBadge";
@@ -14,9 +13,7 @@ import { StatusMessage } from "@/components/ui/StatusMessage";
 import { TopBar } from "@/components/ui/TopBar";
 import type { DocumentRecord } from "@/domain/document";
 import { sortDocuments } from "@/domain/search/sortDocuments";
-import { importPdf } from "@/services/import/importPdf";
 import { useDocumentStore } from "@/stores/documentHooks";
-import { useServices } from "@/stores/ServicesContext";
 import { DocumentPickerList } from "./DocumentPickerList";
 
 type DocumentPickerProps = {
@@ -43,12 +40,9 @@ export function DocumentPicker({
 }: DocumentPickerProps): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
-	const services = useServices();
-	const showError = useShowError();
 	const allDocuments = useDocumentStore((state) => state.documents);
 	const documents = sortDocuments(isEligible ? allDocuments.filter(isEligible) : allDocuments, "newest");
 	const [selectedIds, setSelectedIds] = useState([...(multiple?.initialIds ?? [])]);
-	const job = useJob("importForTool");
 
 	function addDocuments(documentIds: string[]): void {
 		if (multiple) setSelectedIds((currentIds) => [...currentIds, ...documentIds]);
@@ -60,24 +54,12 @@ export function DocumentPicker({
 		else addDocuments([documentId]);
 	}
 
-	async function importFile(): Promise<void> {
-		const [file] = await services.platform.filePicker.pickFiles({
-			mimeTypes: ["application/pdf"],
-			allowsMultiple: false,
-		});
-		if (!file) return;
-		job.startJob({
-			documentIds: [],
-			runTask: (context) => importPdf(services, { file }, context),
-			onSuccess: (document) => addDocuments([document.id]),
-		});
-	}
-
-	const importButtonProps = {
-		icon: FileUp,
-		label: t("tools.picker.importFile"),
-		onPress: () => importFile().catch(showError),
-	};
+	const fileImport = useFileImport({
+		acceptsPhotos: false,
+		allowsMultiple: multiple !== undefined,
+		onImported: (importedDocuments) => addDocuments(importedDocuments.map(({ id }) => id)),
+	});
+	const importButtonProps = { icon: FileUp, label: t("tools.picker.importFile"), onPress: fileImport.pickFiles };
 	return (
 		<Screen>
 			<TopBar center={t(multiple ? "tools.picker.chooseSeveral" : "tools.picker.chooseOne")} onNavigate={onCancel} />
@@ -120,7 +102,7 @@ export function DocumentPicker({
 					</ScreenFooter>
 				</>
 			)}
-			<JobSheet job={job} title={t("tools.picker.importFile")} />
+			<FileImportSheet fileImport={fileImport} />
 		</Screen>
 	);
 }

@@ -2,8 +2,9 @@ import FileX from "lucide-react-native/icons/file-x";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type StackScreenProps, useAppNavigation } from "@/components/navigation/routes";
+import { ActionButton } from "@/components/ui/ActionButton";
 import { IconBadge } from "@/components/ui/IconBadge";
-import { Screen } from "@/components/ui/Screen";
+import { Screen, ScreenFooter } from "@/components/ui/Screen";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { TopBar } from "@/components/ui/TopBar";
 import type { ScanDraft } from "@/domain/scan/ScanDraft";
@@ -16,7 +17,8 @@ import { SaveFooter } from "./components/SaveFooter";
 import { PreviewQueueContext } from "./hooks/useCapturePreview";
 import { useEditDraftCleanup } from "./hooks/useEditDraftCleanup";
 
-function DraftReview({ draft }: { draft: ScanDraft }): ReactNode {
+function DraftReview({ draft, keepsDraft }: { draft: ScanDraft; keepsDraft?: boolean }): ReactNode {
+	const { t } = useTranslation();
 	const navigation = useAppNavigation();
 	const [previewQueue] = useState(createSerialQueue);
 	const [isGridOpen, setIsGridOpen] = useState(false);
@@ -48,7 +50,13 @@ function DraftReview({ draft }: { draft: ScanDraft }): ReactNode {
 					onOpenGrid={() => setIsGridOpen(true)}
 				/>
 			)}
-			<SaveFooter draft={draft} />
+			{keepsDraft ? (
+				<ScreenFooter>
+					<ActionButton label={t("common.done")} onPress={navigation.goBack} />
+				</ScreenFooter>
+			) : (
+				<SaveFooter draft={draft} />
+			)}
 		</PreviewQueueContext>
 	);
 }
@@ -74,7 +82,13 @@ export function ReviewScreen({ route }: StackScreenProps<"Review">): ReactNode {
 	if (storedDraft && storedDraft !== draft) setDraft(storedDraft);
 	return (
 		<DarkThemeProvider>
-			<Screen>{draft && draft.captures.length > 0 ? <DraftReview draft={draft} /> : <MissingDraftMessage />}</Screen>
+			<Screen>
+				{draft && draft.captures.length > 0 ? (
+					<DraftReview draft={draft} keepsDraft={route.params.keepsDraft} />
+				) : (
+					<MissingDraftMessage />
+				)}
+			</Screen>
 		</DarkThemeProvider>
 	);
 }

@@ -22,3 +22,8 @@ export const noTextRecognized = {
 	en: "No text was found. The pages may be blank, blurred or handwritten.",
 	vi: "Không tìm thấy văn bản. Có thể các trang bị trống, mờ hoặc là chữ viết tay.",
 };
+
+export const cropFontMissing = {
+	en: "Page {{pageNumber}} uses a font that is not in the file, so letters would be lost. Turn on “Only hide the margins” to crop it.",
+	vi: "Trang {{pageNumber}} dùng phông chữ không có trong tệp nên sẽ bị mất chữ. Hãy bật “Chỉ ẩn phần lề” để cắt.",
+};

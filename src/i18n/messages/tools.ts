@@ -6,6 +6,8 @@ export const tools = defineMessages({
 		noResultsTitle: "No matching tool",
 		noResultsDescription: "Try another word, such as “merge” or “password”.",
 		showAll: "Show all tools",
+		increase: "Increase: {{label}}",
+		decrease: "Decrease: {{label}}",
 		groups: {
 			organize: "Organise",
 			mark: "Sign and mark",
@@ -40,6 +42,7 @@ export const tools = defineMessages({
 			saved_one: "Saved as a new document.",
 			originalUnchanged: "The originals are unchanged.",
 			originalUnchanged_one: "The original is unchanged.",
+			inheritedPassword: "It opens with the password of “{{title}}”.",
 			before: "Before",
 			after: "After",
 			open: "Open document",
@@ -58,6 +61,8 @@ export const tools = defineMessages({
 		noResultsTitle: "Không có công cụ phù hợp",
 		noResultsDescription: "Hãy thử từ khác, ví dụ “ghép” hoặc “mật khẩu”.",
 		showAll: "Xem mọi công cụ",
+		increase: "Tăng: {{label}}",
+		decrease: "Giảm: {{label}}",
 		groups: {
 			organize: "Sắp xếp",
 			mark: "Ký và đánh dấu",
@@ -89,6 +94,7 @@ export const tools = defineMessages({
 			title: "Đã xong",
 			saved: "Đã lưu thành {{count}} tài liệu mới.",
 			originalUnchanged: "Bản gốc được giữ nguyên.",
+			inheritedPassword: "Tài liệu mới dùng mật khẩu của “{{title}}”.",
 			before: "Trước",
 			after: "Sau",
 			open: "Mở tài liệu",

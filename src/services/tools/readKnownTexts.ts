@@ -1,7 +1,7 @@
-import type { Page } from "@/domain/document";
 import type { AppServices } from "@/services/AppServices";
+import type { PageText } from "@/services/scan/recognizePageText";
 
-/** Returns the stored pages by index, with null for a page whose text is only in the PDF. */
-export async function readKnownTexts({ documents }: AppServices, documentId: string): Promise<(Page | null)[]> {
-	return (await documents.readPages(documentId)).map((page) => (page.isTextPending ? null : page));
+/** Returns the stored text by page index, with null for a page whose text is only in the PDF. */
+export async function readKnownTexts({ pageTexts }: AppServices, documentId: string): Promise<(PageText | null)[]> {
+	return (await pageTexts.readStoredPages(documentId)).map((page) => (page.isTextPending ? null : page));
 }

@@ -33,7 +33,7 @@ async function recognizePage(
 	});
 }
 
-/** Returns those of pages in which text was recognized, with that text. Rejects with "noTextRecognized" if there is none. */
+/** Returns those of pages in which text was recognized, with that text. pages must not be empty. */
 export async function recognizePages(
 	services: AppServices,
 	{ pages, script }: { pages: readonly Page[]; script?: OcrScript },
@@ -46,8 +46,10 @@ export async function recognizePages(
 		throwIfCancelled(signal);
 		if (text.ocrText !== "") recognizedPages.push({ ...page, ...text });
 	}
-	if (recognizedPages.length === 0)
-		throw new AppError("noTextRecognized", `OCR found no text on ${pages.length} pages`);
+	// Blank pages are normal in a document whose other pages have text.
+	if (recognizedPages.length === 0 && pages.length === services.documents.getDocument(pages[0].documentId).pageCount) {
+		throw new AppError("noTextRecognized", `OCR found no text on any of ${pages.length} pages`);
+	}
 	return recognizedPages;
 }
 

@@ -13,7 +13,10 @@ import { Typography } from "@/components/ui/Typography";
 import type { DocumentRecord } from "@/domain/document";
 import type { JobContext } from "@/domain/job";
 import { MAX_PAGE_COUNT } from "@/domain/limits";
+import type { LocalizedText } from "@/i18n/LocalizedText";
 import type { ToolDefinition } from "../ToolDefinition";
+
+export type ToolResultDetails = Omit<StackParams["ToolResult"], "documentIds">;
 
 type ToolFormProps = {
 	tool: ToolDefinition;
@@ -27,12 +30,18 @@ type ToolFormProps = {
 	progressUnit?: "page" | "percent";
 	/** Returns the new documents. */
 	runTool: (context: JobContext) => Promise<DocumentRecord | DocumentRecord[]>;
-	result: Omit<StackParams["ToolResult"], "documentIds">;
+	result: ToolResultDetails | ((newDocuments: DocumentRecord[]) => ToolResultDetails);
 	/** Replaces the back button's default action. */
 	onBack?: () => void;
 	/** The options and their preview, which fill the space above the action button. */
 	children: ReactNode;
 };
+
+/** Says whose password a combination of several sources has. */
+function getPasswordNotices(sources: readonly DocumentRecord[]): LocalizedText[] {
+	const protectedSource = sources.length > 1 && sources.find((source) => source.passwordProtected);
+	return protectedSource ? [{ key: "tools.result.inheritedPassword", values: { title: protectedSource.title } }] : [];
+}
 
 /** The screen around a tool's options: the checks before running, the job with its progress, and the way to the result. */
 export function ToolForm(props: ToolFormProps): ReactNode {
@@ -44,11 +53,20 @@ export function ToolForm(props: ToolFormProps): ReactNode {
 	const title = t(`${tool.messageKey}.title`);
 	const hasTooManyPages = resultPageCount > MAX_PAGE_COUNT;
 
+	function showResult(newDocuments: DocumentRecord[]): void {
+		const details = typeof result === "function" ? result(newDocuments) : result;
+		showToolResult({
+			notices: getPasswordNotices(documents),
+			...details,
+			documentIds: newDocuments.map(({ id }) => id),
+		});
+	}
+
 	function startTool(): void {
 		job.startJob({
 			documentIds: documents.map(({ id }) => id),
 			runTask: runTool,
-			onSuccess: (output) => showToolResult({ ...result, documentIds: [output].flat().map(({ id }) => id) }),
+			onSuccess: (output) => showResult([output].flat()),
 		});
 	}
 

@@ -24,7 +24,7 @@ function ExtractOptions({ tool, document, pages }: ToolOptionsProps): ReactNode 
 			actionLabel={t("organizeTools.extract.action", { count: pageIndexes.length })}
 			isValid={pageIndexes.length > 0}
 			runTool={(context) => extractPages(services, { documentId: document.id, title, pageIndexes }, context)}
-			result={{ heading: { key: "organizeTools.extract.done" } }}
+			result={{ heading: { key: "organizeTools.extract.done", values: { count: pageIndexes.length } } }}
 		>
 			<PageRangePicker pages={pages} value={rangeText} onChange={setRangeText} />
 		</ToolForm>

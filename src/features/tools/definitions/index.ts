@@ -1,1 +1,16 @@
+export { compressTool } from "./compressTool";
+export { cropTool } from "./cropTool";
+export { deleteTool } from "./deleteTool";
 export { extractTool } from "./extractTool";
+export { flattenTool } from "./flattenTool";
+export { insertTool } from "./insertTool";
+export { mergeTool } from "./mergeTool";
+export { metadataTool } from "./metadataTool";
+export { numbersTool } from "./numbersTool";
+export { passwordTool } from "./passwordTool";
+export { reorderTool } from "./reorderTool";
+export { rotateTool } from "./rotateTool";
+export { searchableTool } from "./searchableTool";
+export { splitTool } from "./splitTool";
+export { unlockTool } from "./unlockTool";
+export { watermarkTool } from "./watermarkTool";

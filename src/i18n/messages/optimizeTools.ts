@@ -1,0 +1,76 @@
+import { defineMessages } from "@/i18n/defineMessages";
+
+export const optimizeTools = defineMessages({
+	en: {
+		compress: {
+			label: "Compress",
+			title: "Compress PDF",
+			description: "Make the file smaller. Its text stays selectable.",
+			keywords: "reduce size shrink smaller optimise optimize",
+			previewHint: "Page 1, magnified. The file is now {{size}}.",
+			levels: {
+				low: { label: "High quality", description: "Slightly smaller, best for printing" },
+				medium: { label: "Medium quality", description: "Much smaller, good for e-mail" },
+				high: { label: "Low quality", description: "Smallest file, for reading on a screen" },
+			},
+			done: "{{percent}}% smaller",
+			noReduction: "Already compact",
+			noReductionReason: "This file has no pictures that get smaller at this quality.",
+			documentTitle: "{{title}} (compressed)",
+		},
+		searchable: {
+			label: "Make searchable",
+			title: "Make searchable",
+			description: "Read scanned pages so that you can search and copy their text.",
+			keywords: "ocr recognise recognize text",
+			alreadySearchable: "Every page already has text. If it is wrong, replace it.",
+			script: "Language",
+			scripts: {
+				latin: "Vietnamese, English, other Latin",
+				chinese: "Chinese",
+				japanese: "Japanese",
+				korean: "Korean",
+			},
+			replaceText: "Replace existing text",
+			replaceTextDescription: "For text that is garbled when copied",
+			done: "Now searchable",
+			documentTitle: "{{title}} (searchable)",
+		},
+	},
+	vi: {
+		compress: {
+			label: "Nén",
+			title: "Nén PDF",
+			description: "Giảm dung lượng tệp mà vẫn chọn được văn bản.",
+			keywords: "giảm dung lượng thu nhỏ",
+			previewHint: "Trang 1, phóng to. Tệp hiện nặng {{size}}.",
+			levels: {
+				low: { label: "Chất lượng cao", description: "Nhỏ hơn một chút, phù hợp để in" },
+				medium: { label: "Chất lượng vừa", description: "Nhỏ hơn nhiều, phù hợp để gửi e-mail" },
+				high: { label: "Chất lượng thấp", description: "Nhỏ nhất, để đọc trên màn hình" },
+			},
+			done: "Nhỏ hơn {{percent}}%",
+			noReduction: "Tệp đã đủ gọn",
+			noReductionReason: "Tệp này không có hình ảnh nào nén thêm được ở mức chất lượng này.",
+			documentTitle: "{{title}} (đã nén)",
+		},
+		searchable: {
+			label: "Nhận dạng chữ",
+			title: "Nhận dạng chữ",
+			description: "Đọc chữ trên trang quét để tìm kiếm và sao chép được.",
+			keywords: "tìm kiếm văn bản",
+			alreadySearchable: "Mọi trang đều đã có văn bản. Nếu văn bản bị sai, hãy chọn thay thế.",
+			script: "Ngôn ngữ",
+			scripts: {
+				latin: "Tiếng Việt, Anh, chữ Latinh khác",
+				chinese: "Tiếng Trung",
+				japanese: "Tiếng Nhật",
+				korean: "Tiếng Hàn",
+			},
+			replaceText: "Thay văn bản hiện có",
+			replaceTextDescription: "Dùng khi chữ bị lỗi lúc sao chép",
+			done: "Đã tìm kiếm được",
+			documentTitle: "{{title}} (đã nhận dạng)",
+		},
+	},
+});
