@@ -1,0 +1,46 @@
+import { readFileSync } from "node:fs";
+import { PDFDocument } from "@cantoo/pdf-lib";
+import type { Page } from "@playwright/test";
+import { getButton, openTab, pickFiles, receiveSharedFile } from "./app";
+import { loadSampleDocuments } from "./samples";
+
+export async function openTool(page: Page, label: string) {
+	await openTab(page, "Tools");
+	await getButton(page, label).click();
+}
+
+export async function openToolWithSample(page: Page, label: string, sampleName: "contract" | "textbook") {
+	const [{ title }] = await loadSampleDocuments(page, [sampleName]);
+	await openTool(page, label);
+	await getButton(page, new RegExp(`^${title}`)).click();
+}
+
+/** Imports each of files, named by its key, from a tool's document picker. */
+export function importInPicker(page: Page, files: Record<string, Uint8Array>) {
+	const payloads = Object.entries(files).map(([name, bytes]) => ({
+		name: `${name}.pdf`,
+		mimeType: "application/pdf",
+		buffer: Buffer.from(bytes),
+	}));
+	return pickFiles(getButton(page, "Import a file"), payloads);
+}
+
+export async function openToolWithPdf(page: Page, label: string, bytes: Uint8Array) {
+	await openTool(page, label);
+	await importInPicker(page, { Report: bytes });
+}
+
+/** Returns a PDF with one A4 page per entry of labels. */
+export async function createLabeledPdf(labels: string[], editPdf?: (pdf: PDFDocument) => unknown) {
+	const pdf = await PDFDocument.create();
+	for (const label of labels) pdf.addPage().drawText(label, { x: 60, y: 700, size: 80 });
+	await editPdf?.(pdf);
+	return pdf.save();
+}
+
+/** Presses the tool's action button and returns the PDF that its result screen shares. */
+export async function runTool(page: Page, actionLabel: string) {
+	await getButton(page, actionLabel).click();
+	await getButton(page, "Open document").waitFor({ timeout: 240_000 });
+	return new Uint8Array(readFileSync((await receiveSharedFile(getButton(page, "Share"))).path));
+}
