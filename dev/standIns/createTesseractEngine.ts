@@ -38,13 +38,12 @@ function convertBlock(block: Block): OcrBlock {
 }
 
 async function startWorker(language: Language, workerOptions: Partial<WorkerOptions>): Promise<Worker> {
-	const worker = await createWorker(language, OEM.LSTM_ONLY, { cacheMethod: "none", ...workerOptions });
+	// Loading the vie data logs errors for legacy parameters unless debug_file is already set, so a worker starts on eng.
+	const options = { cacheMethod: "none", ...workerOptions };
+	const worker = await createWorker("eng", OEM.LSTM_ONLY, options, "debug_file /dev/null");
+	if (language !== "eng") await worker.reinitialize(language);
 	// Sparse segmentation finds the table cells that automatic segmentation skips.
-	await worker.setParameters({
-		tessedit_pageseg_mode: PSM.SPARSE_TEXT,
-		user_defined_dpi: "200",
-		debug_file: "/dev/null",
-	});
+	await worker.setParameters({ tessedit_pageseg_mode: PSM.SPARSE_TEXT, user_defined_dpi: "200" });
 	return worker;
 }
 
