@@ -1,4 +1,5 @@
 import { TextInput } from "react-native";
+import { preventScrollAfterLongPress } from "./preventScrollAfterLongPress";
 import { scrollOnMouseDrag } from "./scrollOnMouseDrag";
 
 // react-native-web lacks currentlyFocusedInput, which BottomSheetTextInput calls on blur.
@@ -13,3 +14,4 @@ document.head.append(styleElement);
 // A mouse drag scrolls instead of starting the browser's drag and drop of an image.
 window.addEventListener("dragstart", (event) => event.preventDefault());
 window.addEventListener("pointerdown", scrollOnMouseDrag, { capture: true });
+window.addEventListener("touchstart", preventScrollAfterLongPress, { capture: true, passive: false });

@@ -1,11 +1,11 @@
 const MIN_DRAG_PIXELS = 8;
 /** A drag that starts after this delay belongs to a long-press gesture, such as reordering. */
-const LONG_PRESS_MS = 250;
+export const LONG_PRESS_MS = 250;
 
 type Axis = "left" | "top";
 
 /** react-native-gesture-handler sets this style on the views that it handles. */
-const GESTURE_VIEW_SELECTOR = '[style*="touch-action: none"]';
+export const GESTURE_VIEW_SELECTOR = '[style*="touch-action: none"]';
 
 function canScroll(element: Element, axis: Axis): boolean {
 	const { overflowX, overflowY } = getComputedStyle(element);
