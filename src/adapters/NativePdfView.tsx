@@ -3,9 +3,17 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import Pdf, { type PdfRef } from "react-native-pdf";
 import type { PdfViewProps } from "@/platform/PdfView";
 
+const BUTTON_ZOOM_SCALE = 2.5;
 const MAX_ZOOM_SCALE = 6;
 
-export function NativePdfView({ uri, password, pageIndex, onPageIndexChange, onError }: PdfViewProps): ReactNode {
+export function NativePdfView({
+	uri,
+	password,
+	pageIndex,
+	isZoomed,
+	onPageIndexChange,
+	onError,
+}: PdfViewProps): ReactNode {
 	const pdfRef = useRef<PdfRef>(null);
 	// Android reloads the file when a native prop changes, so later pages are set through the ref.
 	const [initialPageIndex] = useState(pageIndex);
@@ -35,6 +43,7 @@ export function NativePdfView({ uri, password, pageIndex, onPageIndexChange, onE
 			source={{ uri }}
 			password={password}
 			page={initialPageIndex + 1}
+			scale={isZoomed ? BUTTON_ZOOM_SCALE : 1}
 			maxScale={MAX_ZOOM_SCALE}
 			trustAllCerts={false}
 			renderActivityIndicator={() => <ActivityIndicator />}

@@ -5,6 +5,8 @@ export type PdfViewProps = {
 	uri: string;
 	password: string | undefined;
 	pageIndex: number;
+	/** The state of the zoom button, which is the alternative to pinching. */
+	isZoomed: boolean;
 	/** Called when the user scrolls to another page. */
 	onPageIndexChange: (pageIndex: number) => void;
 	/** The file cannot be shown. The caller then shows page images instead. */

@@ -49,6 +49,7 @@ export function PageReader({
 			document={document}
 			pageIndex={pageIndex}
 			onPageIndexChange={onPageIndexChange}
+			isZoomed={isZoomed}
 			onError={() => setHasPdfViewFailed(true)}
 		/>
 	);
@@ -78,13 +79,11 @@ export function PageReader({
 							</Typography>
 						}
 					>
-						{!pdfView && (
-							<RoundButton
-								icon={isZoomed ? ZoomOut : ZoomIn}
-								label={t(isZoomed ? "document.zoomOut" : "document.zoomIn")}
-								onPress={() => setIsZoomed(!isZoomed)}
-							/>
-						)}
+						<RoundButton
+							icon={isZoomed ? ZoomOut : ZoomIn}
+							label={t(isZoomed ? "document.zoomOut" : "document.zoomIn")}
+							onPress={() => setIsZoomed(!isZoomed)}
+						/>
 					</TopBar>
 					{pdfView || (
 						<PagePager

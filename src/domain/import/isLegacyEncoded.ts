@@ -5,12 +5,12 @@ const LEGACY_SPELLINGS = [
 	/[¡-¬®µ-¹»-¾][a-zà-ÿ]*[a-z]$|^®[a-zÀ-ÿ]/,
 	// TCVN3 also stores lower-case vowels as capitals: "ViÖt".
 	/[a-z][ÆÇ-ÏÑ-ØÜ-Þ]/,
-	// VNI stores a diacritic as a letter after its vowel: "Coäng hoøa", "Vieät".
-	/[aeo][äåàáâãø]|[aeouyöô][øûõ]|[uyöô][ùï]|öô|^ñ[aeiouöô]/i,
+	// VNI stores a diacritic as a letter after its vowel: "Coäng hoøa", "Vieät". Unicode "hoàn" and "toán" must not match.
+	/[ae][àáã]|[aeo][äåâ]|[aeouyöô][øûõ]|[uyöô][ùï]|öô|^ñ[aeiouöô]/i,
 ];
 
 const MIN_LEGACY_WORD_SHARE = 0.15;
-const MIN_LEGACY_WORD_COUNT = 3;
+const MIN_LEGACY_WORD_COUNT = 2;
 
 /** Returns true if words were extracted from a TCVN3 or VNI font, which makes them unreadable. */
 export function isLegacyEncoded(words: readonly string[]): boolean {

@@ -3,6 +3,8 @@ import type { DocumentRecord } from "@/domain/document";
 import { detectFileType, SIGNATURE_SEARCH_BYTES } from "@/domain/import/detectFileType";
 import { getFileTitle } from "@/domain/import/getFileTitle";
 import type { JobContext } from "@/domain/job";
+import { loadPdf } from "@/pdf/loadPdf";
+import { decodeLatin1 } from "@/pdf/objects/streams";
 import type { ExternalFile } from "@/platform/FilePicker";
 import type { AppServices } from "@/services/AppServices";
 import { storePdfDocument } from "@/services/pdf/storePdfDocument";
@@ -11,6 +13,7 @@ import { type StagedFile, stageFile } from "./stageFile";
 
 /** The text of later pages is read after the import, so that a long document opens as quickly as a short one. */
 const IMMEDIATE_TEXT_PAGE_COUNT = 8;
+const END_MARKER_SEARCH_BYTES = 1024;
 
 export type PdfImport = {
 	/** A staged file is moved into the document. It stays in place if the PDF is refused. */
@@ -21,6 +24,25 @@ export type PdfImport = {
 	password?: string;
 };
 
+/** PDFium opens some interrupted downloads and shows their lost pages blank, so a file without an end marker is parsed in full. */
+async function assertCompletePdf(
+	{ platform: { crypto, files } }: AppServices,
+	{ path, password }: { path: string; password: string | undefined },
+	signal: AbortSignal,
+): Promise<void> {
+	if (detectFileType(await files.readRange(path, 0, SIGNATURE_SEARCH_BYTES)) !== "pdf") {
+		throw new AppError("fileNotPdf", `The file at path ${path} has no PDF header`);
+	}
+	const sizeBytes = (await files.getFileSize(path)) ?? 0;
+	const lastBytes = await files.readRange(
+		path,
+		Math.max(sizeBytes - END_MARKER_SEARCH_BYTES, 0),
+		END_MARKER_SEARCH_BYTES,
+	);
+	if (!decodeLatin1(lastBytes).includes("%%EOF"))
+		await loadPdf(await files.readBytes(path), { crypto, password }, signal);
+}
+
 /** Creates a document that holds the PDF's original bytes. */
 export async function importPdf(services: AppServices, input: PdfImport, context: JobContext): Promise<DocumentRecord> {
 	const { file, title = getFileTitle(file.name), password } = input;
@@ -30,9 +52,7 @@ export async function importPdf(services: AppServices, input: PdfImport, context
 			importPdf(services, { ...input, file: await stageFile(services, file, path) }, context),
 		);
 	}
-	if (detectFileType(await files.readRange(file.path, 0, SIGNATURE_SEARCH_BYTES)) !== "pdf") {
-		throw new AppError("fileNotPdf", `The file at path ${file.path} has no PDF header`);
-	}
+	await assertCompletePdf(services, { path: file.path, password }, context.signal);
 	const document = await storePdfDocument(
 		services,
 		{ title, scanMode: "import", temporaryPath: file.path, password, firstPendingPageIndex: IMMEDIATE_TEXT_PAGE_COUNT },

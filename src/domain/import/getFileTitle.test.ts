@@ -1,0 +1,9 @@
+import { getFileTitle } from "./getFileTitle";
+
+test.each([
+	["Hóa đơn.PDF", "Hóa đơn"],
+	["Báo cáo 12.2026", "Báo cáo 12.2026"],
+	[".pdf", ".pdf"],
+])("the title of %s is %s", (fileName, expected) => {
+	expect(getFileTitle(fileName)).toBe(expected);
+});
