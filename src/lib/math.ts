@@ -8,6 +8,12 @@ export function sumNumbers(values: readonly number[]): number {
 	return values.reduce((sum, value) => sum + value, 0);
 }
 
+/** values must not be empty. */
+export function getMean(values: readonly number[]): number {
+	"worklet";
+	return sumNumbers(values) / values.length;
+}
+
 /** Returns the upper median, or 0 when values is empty. */
 export function getMedian(values: readonly number[]): number {
 	"worklet";

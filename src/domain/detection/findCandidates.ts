@@ -1,59 +1,111 @@
 "worklet";
 
-import type { Corners } from "@/domain/geometry";
-import type { EdgeMap } from "./findEdges";
-import { getIntersectionPosition, getPointOnLine, getSineBetween, type Line } from "./lineGeometry";
-import { createSupportProfile, getCumulativeSupport } from "./lineSupport";
+import type { Corners, Size } from "@/domain/geometry";
+import { getSineBetween } from "./lineGeometry";
+import type { LineNode } from "./lineGraph";
+import { findTopLeftIndex, getSignedArea, getSquaredCenterOffset, isConvexAndClockwise } from "./quadrilateral";
 
-export type Candidate = { corners: Corners; score: number };
+/** corners run clockwise from the top left, and nodes[i] is the line of the side that starts at corners[i]. */
+export type Candidate = { corners: Corners; nodes: LineNode[] };
 
-type Intersection = { position: number; cumulativeSupport: number };
+/** Four lines, each of which crosses the next. */
+type Cycle = { lineIndexes: number[]; score: number };
 
-const MIN_CORNER_ANGLE_SINE = 0.7;
-const MIN_SIDE_SUPPORT_RATIO = 0.5;
-const MIN_SIDE_LENGTH_RATIO = 0.12;
+const MAX_OPPOSITE_ANGLE_SINE = 0.7;
+const MIN_CYCLE_SCORE = 0.25;
+const CENTER_OFFSET_PENALTY = 0.6;
+/** Most cycles are dropped as duplicates. */
+const CYCLE_COUNT_PER_CANDIDATE = 5;
+const MIN_AREA_FRACTION = 0.03;
+const MAX_FRAME_SIDE_COUNT = 2;
+const DUPLICATE_DISTANCE_RATIO = 0.012;
 
-/** Returns the supported length minus the unsupported length, or -Infinity for an implausible side. */
-function scoreSide(start: Intersection | null, end: Intersection | null, minLength: number): number {
-	if (!start || !end) return -Infinity;
-	const length = Math.abs(end.position - start.position);
-	const support = Math.abs(end.cumulativeSupport - start.cumulativeSupport);
-	return length < minLength || support < length * MIN_SIDE_SUPPORT_RATIO ? -Infinity : 2 * support - length;
+function getCycleCorners(graph: LineNode[], lineIndexes: number[]): Corners {
+	return lineIndexes.map((lineIndex, index) => graph[lineIndex].corners[lineIndexes[(index + 3) % 4]]) as Corners;
 }
 
-/** Returns the quadrilaterals whose sides lie on lines and follow edges, best first. */
-export function findCandidates(edges: EdgeMap, lines: Line[]): Candidate[] {
-	const minLength = MIN_SIDE_LENGTH_RATIO * Math.max(edges.width, edges.height);
-	const table = lines.map((line) => {
-		const profile = createSupportProfile(edges, line);
-		return lines.map((otherLine) => {
-			if (Math.abs(getSineBetween(line, otherLine)) < MIN_CORNER_ANGLE_SINE) return null;
-			const position = getIntersectionPosition(line, otherLine);
-			return { position, cumulativeSupport: getCumulativeSupport(profile, position) };
-		});
-	});
-	const candidates: Candidate[] = [];
-	for (let first = 0; first < lines.length; first++) {
-		for (let third = first + 1; third < lines.length; third++) {
-			const scores = table.map((row) => scoreSide(row[first], row[third], minLength));
-			for (let second = first + 1; second < lines.length; second++) {
-				if (scores[second] < 0) continue;
-				for (let fourth = second + 1; fourth < lines.length; fourth++) {
-					if (scores[fourth] < 0) continue;
-					const score =
-						scores[second] +
-						scores[fourth] +
-						scoreSide(table[first][second], table[first][fourth], minLength) +
-						scoreSide(table[third][second], table[third][fourth], minLength);
-					if (score < 0) continue;
-					const sides = [lines[first], lines[second], lines[third], lines[fourth]];
-					const corners = sides.map((side, index) =>
-						getPointOnLine(side, getIntersectionPosition(side, sides[(index + 1) % 4])),
-					);
-					candidates.push({ corners: corners as Corners, score });
-				}
-			}
+/** Returns the cycles in which the lines first and third are opposite and first has the lowest index. */
+function findCyclesBetween(graph: LineNode[], first: number, third: number, frame: Size, minScore: number): Cycle[] {
+	const lineCount = graph.length;
+	const connectors: { lineIndex: number; score: number }[] = [];
+	for (let lineIndex = first + 1; lineIndex < lineCount; lineIndex++) {
+		const score = graph[lineIndex].sideScores[first * lineCount + third];
+		if (score > 0) connectors.push({ lineIndex, score });
+	}
+	const firstScores = graph[first].sideScores;
+	const thirdScores = graph[third].sideScores;
+	const cycles: Cycle[] = [];
+	for (const second of connectors) {
+		for (const fourth of connectors) {
+			if (fourth === second) break;
+			const firstScore = firstScores[second.lineIndex * lineCount + fourth.lineIndex];
+			const thirdScore = thirdScores[second.lineIndex * lineCount + fourth.lineIndex];
+			const meanSideScore = (firstScore + second.score + thirdScore + fourth.score) / 4;
+			if (firstScore === 0 || thirdScore === 0 || meanSideScore < minScore) continue;
+			const lineIndexes = [first, second.lineIndex, third, fourth.lineIndex];
+			const centerOffset = getSquaredCenterOffset(getCycleCorners(graph, lineIndexes), frame);
+			const score = meanSideScore - CENTER_OFFSET_PENALTY * centerOffset;
+			if (score >= minScore) cycles.push({ lineIndexes, score });
 		}
 	}
-	return candidates.sort((first, second) => second.score - first.score);
+	return cycles;
+}
+
+function selectBestCycles(cycles: Cycle[], maxCount: number): Cycle[] {
+	return cycles.sort((first, second) => second.score - first.score).slice(0, maxCount);
+}
+
+function findCycles(graph: LineNode[], frame: Size, maxCount: number): Cycle[] {
+	let cycles: Cycle[] = [];
+	let minScore = MIN_CYCLE_SCORE;
+	for (let third = 1; third < graph.length; third++) {
+		for (let first = 0; first < third; first++) {
+			if (Math.abs(getSineBetween(graph[first].line, graph[third].line)) > MAX_OPPOSITE_ANGLE_SINE) continue;
+			cycles.push(...findCyclesBetween(graph, first, third, frame, minScore));
+		}
+		// A ruled table has tens of thousands of cycles. Raising minScore avoids building most of them.
+		if (cycles.length > 2 * maxCount) {
+			cycles = selectBestCycles(cycles, maxCount);
+			minScore = cycles[maxCount - 1].score;
+		}
+	}
+	return selectBestCycles(cycles, maxCount);
+}
+
+function createCandidate(graph: LineNode[], { lineIndexes }: Cycle): Candidate {
+	const isClockwise = getSignedArea(getCycleCorners(graph, lineIndexes)) > 0;
+	const clockwiseIndexes = isClockwise ? lineIndexes : [...lineIndexes].reverse();
+	const topLeftIndex = findTopLeftIndex(getCycleCorners(graph, clockwiseIndexes));
+	const orderedIndexes = clockwiseIndexes.map((_, index) => clockwiseIndexes[(topLeftIndex + index) % 4]);
+	return { corners: getCycleCorners(graph, orderedIndexes), nodes: orderedIndexes.map((index) => graph[index]) };
+}
+
+function isPlausiblePage({ corners, nodes }: Candidate, frame: Size): boolean {
+	return (
+		getSignedArea(corners) >= MIN_AREA_FRACTION * frame.width * frame.height &&
+		nodes.filter((node) => !node.profile).length <= MAX_FRAME_SIDE_COUNT &&
+		isConvexAndClockwise(corners)
+	);
+}
+
+function areCornersWithin(first: Corners, second: Corners, maxDistance: number): boolean {
+	for (let index = 0; index < 4; index++) {
+		const offsetX = first[index].x - second[index].x;
+		const offsetY = first[index].y - second[index].y;
+		if (offsetX * offsetX + offsetY * offsetY > maxDistance * maxDistance) return false;
+	}
+	return true;
+}
+
+/** Returns up to maxCount distinct quadrilaterals whose sides have the most edge support. */
+export function findCandidates(graph: LineNode[], frame: Size, maxCount: number): Candidate[] {
+	const duplicateDistance = DUPLICATE_DISTANCE_RATIO * Math.max(frame.width, frame.height);
+	const candidates: Candidate[] = [];
+	for (const cycle of findCycles(graph, frame, maxCount * CYCLE_COUNT_PER_CANDIDATE)) {
+		const candidate = createCandidate(graph, cycle);
+		if (candidates.some(({ corners }) => areCornersWithin(corners, candidate.corners, duplicateDistance))) continue;
+		if (isPlausiblePage(candidate, frame)) candidates.push(candidate);
+		if (candidates.length === maxCount) break;
+	}
+	return candidates;
 }

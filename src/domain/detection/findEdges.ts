@@ -6,7 +6,7 @@ import type { RgbaImage } from "@/domain/RgbaImage";
 export type EdgeMap = {
 	width: number;
 	height: number;
-	/** The gradient magnitude, as the height of the equivalent step in 8-bit levels. */
+	/** The gradient magnitude, in 8-bit levels per two pixels. */
 	strengths: Float32Array;
 	/** 1 where the strength is a local maximum along the gradient, otherwise 0. */
 	edgeMask: Uint8Array;
@@ -17,8 +17,29 @@ export type EdgeMap = {
 
 const MIN_EDGE_STRENGTH_LEVELS = 3;
 /** Chroma is amplified because it has less noise than luma and shadows barely change it. */
-const CHROMA_GAIN = 1.5;
+const CHROMA_GAIN = 2.5;
+const NEIGHBORHOOD_PIXEL_COUNT = 9;
 const COSINE_45_DEGREES = Math.SQRT1_2;
+
+/** Returns the sum of the 3 x 3 pixels around each pixel. Pixels outside plane repeat the border. */
+function sumNeighborhoods(plane: Int16Array, width: number): Int16Array {
+	const sums = new Int16Array(plane.length);
+	for (let rowStart = 0; rowStart < plane.length; rowStart += width) {
+		const upStride = rowStart === 0 ? 0 : width;
+		const downStride = rowStart + width === plane.length ? 0 : width;
+		const lastIndex = rowStart + width - 1;
+		let middleColumn = plane[rowStart - upStride] + plane[rowStart] + plane[rowStart + downStride];
+		let leftColumn = middleColumn;
+		for (let index = rowStart + 1; index <= lastIndex; index++) {
+			const rightColumn = plane[index - upStride] + plane[index] + plane[index + downStride];
+			sums[index - 1] = leftColumn + middleColumn + rightColumn;
+			leftColumn = middleColumn;
+			middleColumn = rightColumn;
+		}
+		sums[lastIndex] = leftColumn + 2 * middleColumn;
+	}
+	return sums;
+}
 
 /** Returns luma in quarter levels, red minus green in levels and blue minus yellow in half levels. */
 function splitOpponentChannels({ width, height, pixels }: RgbaImage): Int16Array[] {
@@ -37,27 +58,26 @@ function splitOpponentChannels({ width, height, pixels }: RgbaImage): Int16Array
 	return [luma, redGreen, blueYellow];
 }
 
-/** Combines the gradients of the three channels with Di Zenzo's structure tensor. */
+/** Combines the gradients of the three smoothed channels with Di Zenzo's structure tensor. */
 function computeGradients(image: RgbaImage): Omit<EdgeMap, "edgeMask"> {
 	const { width, height } = image;
 	const { sqrt } = Math;
-	const [luma, redGreen, blueYellow] = splitOpponentChannels(image);
+	const [luma, redGreen, blueYellow] = splitOpponentChannels(image).map((plane) => sumNeighborhoods(plane, width));
 	const strengths = new Float32Array(width * height);
 	const doubleCosines = new Float32Array(width * height);
 	const doubleSines = new Float32Array(width * height);
-	const blueGain = CHROMA_GAIN / 2;
+	const lumaGain = 1 / (4 * NEIGHBORHOOD_PIXEL_COUNT);
+	const redGain = CHROMA_GAIN / NEIGHBORHOOD_PIXEL_COUNT;
+	const blueGain = redGain / 2;
 	const minEnergy = MIN_EDGE_STRENGTH_LEVELS ** 2;
 	for (let y = 1; y < height - 1; y++) {
 		for (let index = y * width + 1, rowEnd = index + width - 2; index < rowEnd; index++) {
 			const above = index - width;
 			const below = index + width;
-			// The Sobel operator for luma; central differences suffice for the smoother chroma.
-			const fallingDiagonal = luma[below + 1] - luma[above - 1];
-			const risingDiagonal = luma[above + 1] - luma[below - 1];
-			const lumaX = (2 * (luma[index + 1] - luma[index - 1]) + fallingDiagonal + risingDiagonal) / 16;
-			const lumaY = (2 * (luma[below] - luma[above]) + fallingDiagonal - risingDiagonal) / 16;
-			const redX = (redGreen[index + 1] - redGreen[index - 1]) * CHROMA_GAIN;
-			const redY = (redGreen[below] - redGreen[above]) * CHROMA_GAIN;
+			const lumaX = (luma[index + 1] - luma[index - 1]) * lumaGain;
+			const lumaY = (luma[below] - luma[above]) * lumaGain;
+			const redX = (redGreen[index + 1] - redGreen[index - 1]) * redGain;
+			const redY = (redGreen[below] - redGreen[above]) * redGain;
 			const blueX = (blueYellow[index + 1] - blueYellow[index - 1]) * blueGain;
 			const blueY = (blueYellow[below] - blueYellow[above]) * blueGain;
 			const energyX = lumaX * lumaX + redX * redX + blueX * blueX;

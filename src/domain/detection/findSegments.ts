@@ -6,7 +6,7 @@ import { fitLine, type Line, type Moments } from "./lineGeometry";
 /** A straight run of edge pixels, centred on the origin of line. */
 export type Segment = { line: Line; length: number; moments: Moments; meanStrength: number };
 
-const MIN_SEGMENT_PIXEL_COUNT = 8;
+const MIN_SEGMENT_PIXEL_COUNT = 5;
 const MAX_ORIENTATION_DEVIATION_RADIANS = (18 * Math.PI) / 180;
 
 function createSegment(pixelIndexes: Int32Array, width: number, strengths: Float32Array): Segment {

@@ -5,6 +5,9 @@ import type { Point } from "@/domain/geometry";
 /** The infinite line through (x, y) with a unit direction. A position on it is the signed distance from (x, y). */
 export type Line = { x: number; y: number; directionX: number; directionY: number };
 
+/** The part of a line between the positions 0 and length. */
+export type Side = Line & { length: number };
+
 /** The raw moments of a point set, up to the second order. */
 export type Moments = { count: number; sumX: number; sumY: number; sumXX: number; sumXY: number; sumYY: number };
 
@@ -43,4 +46,29 @@ export function getSineBetween(first: Line, second: Line): number {
 export function getIntersectionPosition(line: Line, otherLine: Line): number {
 	const crossProduct = (otherLine.x - line.x) * otherLine.directionY - (otherLine.y - line.y) * otherLine.directionX;
 	return crossProduct / getSineBetween(line, otherLine);
+}
+
+export function intersectLines(first: Line, second: Line): Point {
+	return getPointOnLine(first, getIntersectionPosition(first, second));
+}
+
+/** Returns the position on line that is nearest to point. */
+export function projectOntoLine(line: Line, point: Point): number {
+	return (point.x - line.x) * line.directionX + (point.y - line.y) * line.directionY;
+}
+
+/** Returns the distance from line to point, positive on the right of its direction: inside a clockwise polygon. */
+export function getSignedDistance(line: Line, point: Point): number {
+	return (point.y - line.y) * line.directionX - (point.x - line.x) * line.directionY;
+}
+
+export function connectPoints(start: Point, end: Point): Side {
+	const length = Math.hypot(end.x - start.x, end.y - start.y);
+	return {
+		x: start.x,
+		y: start.y,
+		directionX: (end.x - start.x) / length,
+		directionY: (end.y - start.y) / length,
+		length,
+	};
 }

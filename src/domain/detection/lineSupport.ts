@@ -3,37 +3,44 @@
 import type { EdgeMap } from "./findEdges";
 import type { Line } from "./lineGeometry";
 
-/** Prefix sums, by position on a line, of the pixels that have a parallel edge. Position 0 is the middle element. */
+/**
+ * Prefix sums of a line's support, which is the length that follows a parallel edge, discounted where the edge is weak.
+ * The middle element is at position 0.
+ */
 export type SupportProfile = Float32Array;
 
-const MAX_ORIENTATION_DEVIATION_RADIANS = (15 * Math.PI) / 180;
-/** Searched in this order, so that the nearest edge counts. */
-const EDGE_OFFSETS_PIXELS = [0, 1, -1, 2, -2];
-const FRAME_MARGIN_PIXELS = 1;
+const SAMPLE_SPACING_PIXELS = 2;
+const MAX_SUPPORT_DEVIATION_RADIANS = (15 * Math.PI) / 180;
+const SEARCH_RADIUS_RATIO = 0.005;
+/** An edge of this strength gives half of the full support. */
+const HALF_SUPPORT_STRENGTH_LEVELS = 3;
 
 export function createSupportProfile(edges: EdgeMap, line: Line): SupportProfile {
-	const { width, height, edgeMask, doubleCosines, doubleSines } = edges;
+	const { width, height, strengths, edgeMask, doubleCosines, doubleSines } = edges;
 	const { directionX, directionY } = line;
-	const radius = Math.ceil(Math.hypot(width, height));
-	const profile = new Float32Array(2 * radius + 1);
+	const middleIndex = Math.ceil(Math.hypot(width, height) / SAMPLE_SPACING_PIXELS);
+	const profile = new Float32Array(2 * middleIndex + 1);
 	const normalCosine = directionY * directionY - directionX * directionX;
 	const normalSine = -2 * directionX * directionY;
 	const normalStride = Math.abs(directionX) > Math.abs(directionY) ? width : 1;
-	const minAlignment = Math.cos(2 * MAX_ORIENTATION_DEVIATION_RADIANS);
+	const searchStride = Math.ceil(SEARCH_RADIUS_RATIO * Math.max(width, height)) * normalStride;
+	const minAlignment = Math.cos(2 * MAX_SUPPORT_DEVIATION_RADIANS);
 	let support = 0;
-	for (let position = -radius; position <= radius; position++) {
+	for (let sampleIndex = 0; sampleIndex <= 2 * middleIndex; sampleIndex++) {
+		const position = (sampleIndex - middleIndex) * SAMPLE_SPACING_PIXELS;
 		const x = (line.x + directionX * position + 0.5) | 0;
 		const y = (line.y + directionY * position + 0.5) | 0;
-		if (x >= FRAME_MARGIN_PIXELS && y >= FRAME_MARGIN_PIXELS && x < width && y < height) {
-			for (let offsetIndex = 0; offsetIndex < EDGE_OFFSETS_PIXELS.length; offsetIndex++) {
-				const index = y * width + x + EDGE_OFFSETS_PIXELS[offsetIndex] * normalStride;
-				if (edgeMask[index] !== 1) continue;
-				if (doubleCosines[index] * normalCosine + doubleSines[index] * normalSine < minAlignment) continue;
-				support++;
-				break;
+		if (x > 0 && y > 0 && x < width && y < height) {
+			const centerIndex = y * width + x;
+			let strength = 0;
+			for (let index = centerIndex - searchStride; index <= centerIndex + searchStride; index += normalStride) {
+				if (edgeMask[index] !== 1 || strengths[index] < strength) continue;
+				const alignment = doubleCosines[index] * normalCosine + doubleSines[index] * normalSine;
+				if (alignment >= minAlignment) strength = strengths[index];
 			}
+			support += (SAMPLE_SPACING_PIXELS * strength) / (strength + HALF_SUPPORT_STRENGTH_LEVELS);
 		}
-		profile[position + radius] = support;
+		profile[sampleIndex] = support;
 	}
 	return profile;
 }
@@ -41,6 +48,6 @@ export function createSupportProfile(edges: EdgeMap, line: Line): SupportProfile
 /** Returns the support of the line up to position. */
 export function getCumulativeSupport(profile: SupportProfile, position: number): number {
 	const lastIndex = profile.length - 1;
-	const index = (position + lastIndex / 2 + 0.5) | 0;
+	const index = (position / SAMPLE_SPACING_PIXELS + lastIndex / 2) | 0;
 	return index < 0 ? 0 : profile[Math.min(index, lastIndex)];
 }

@@ -1,14 +1,28 @@
-import { detectCorners } from "@/domain/detection/detectCorners";
+import type { SkImage } from "@shopify/react-native-skia";
+import { type DetectionInput, detectCorners, IMAGE_SIDE_PIXELS } from "@/domain/detection/detectCorners";
 import type { Corners } from "@/domain/geometry";
-import { decodeImage, downscaleImage, readRgbaImage, runAndDispose } from "@/imaging/skiaImages";
+import type { RgbaImage } from "@/domain/RgbaImage";
+import type { SkiaApi } from "@/imaging/SkiaApi";
+import { decodeImage, downscaleImage, readRgbaImage, runWithResources } from "@/imaging/skiaImages";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
 
-export type DetectionQuality = "preview" | "final";
+export type DetectionQuality = DetectionInput["quality"];
 
-const SEARCH_LIMITS = {
-	preview: { sidePixels: 240, lineCount: 20 },
-	final: { sidePixels: 400, lineCount: 40 },
-};
+export function createDetectionInput(skia: SkiaApi, imageBytes: Uint8Array, quality: DetectionQuality): DetectionInput {
+	return runWithResources((trackResource) => {
+		const photo = trackResource(decodeImage(skia, imageBytes));
+		const readDownscaledImage = (image: SkImage, sidePixels: number): RgbaImage =>
+			readRgbaImage(trackResource(downscaleImage(skia, image, sidePixels)));
+		if (quality === "preview") {
+			return { quality, images: { coarse: readDownscaledImage(photo, IMAGE_SIDE_PIXELS.coarse) } };
+		}
+		// The smaller images derive from detailImage, so that the full photo is drawn only once.
+		const detailImage = trackResource(downscaleImage(skia, photo, IMAGE_SIDE_PIXELS.detail));
+		const coarse = readDownscaledImage(detailImage, IMAGE_SIDE_PIXELS.coarse);
+		const fine = readDownscaledImage(detailImage, IMAGE_SIDE_PIXELS.fine);
+		return { quality, images: { coarse, fine, detail: readRgbaImage(detailImage) } };
+	});
+}
 
 /** Returns the page's corners, normalized to the range 0 to 1 and clockwise from the top left, or null for no page. */
 export async function detectPage(
@@ -16,9 +30,5 @@ export async function detectPage(
 	imageBytes: Uint8Array,
 	quality: DetectionQuality,
 ): Promise<Corners | null> {
-	const { sidePixels, lineCount } = SEARCH_LIMITS[quality];
-	const image = runAndDispose(decodeImage(skia, imageBytes), (photo) =>
-		runAndDispose(downscaleImage(skia, photo, sidePixels), readRgbaImage),
-	);
-	return worker.runWorklet(detectCorners, image, lineCount);
+	return worker.runWorklet(detectCorners, createDetectionInput(skia, imageBytes, quality));
 }
