@@ -1,7 +1,7 @@
 import type { Corners, Point, Rect } from "@/domain/geometry";
 
 /** A row-major 3 × 3 projective matrix. */
-export type Homography = [number, number, number, number, number, number, number, number, number];
+type Homography = [number, number, number, number, number, number, number, number, number];
 
 /** Returns the matrix that maps the unit square onto corners, by Heckbert's closed form. */
 export function createHomography([topLeft, topRight, bottomRight, bottomLeft]: Corners): Homography {

@@ -1,4 +1,4 @@
-// The code words of ITU-T Recommendation T.6, tables 1 to 3.
+// The code words of CCITT Group 4 (ITU-T T.6).
 
 export type FaxCode = { bits: number; bitCount: number };
 

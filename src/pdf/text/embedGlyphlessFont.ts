@@ -1,7 +1,7 @@
 import { type PDFDocument, type PDFRef, PDFString } from "@cantoo/pdf-lib";
 import type { Glyph } from "./embedInterFont";
 
-export type GlyphlessFont = { ref: PDFRef; getGlyph(character: string): Glyph };
+type GlyphlessFont = { ref: PDFRef; getGlyph(character: string): Glyph };
 
 const FONT_NAME = "Glyphless";
 

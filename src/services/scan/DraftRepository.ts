@@ -8,13 +8,13 @@ import { assertFreeSpace } from "@/services/storage/assertFreeSpace";
 import { deleteCommittedDirectory } from "@/services/storage/metadataFiles";
 import { commitDraft, DRAFTS_DIRECTORY, getDraftDirectory, readDraft } from "./draftFiles";
 
-export type NewDraft = Pick<ScanDraft, "mode" | "title"> & Partial<Pick<ScanDraft, "captures" | "editedDocumentId">>;
+type NewDraft = Pick<ScanDraft, "mode" | "title"> & Partial<Pick<ScanDraft, "captures" | "editedDocumentId">>;
 
 /** Must be pure: it is applied again whenever an earlier update is committed or rolled back. */
-export type DraftUpdater = (draft: ScanDraft) => Partial<Pick<ScanDraft, "title" | "mode" | "captures">>;
+type DraftUpdater = (draft: ScanDraft) => Partial<Pick<ScanDraft, "title" | "mode" | "captures">>;
 
 /** drafts is sorted newest first. */
-export type DraftState = { drafts: readonly ScanDraft[] };
+type DraftState = { drafts: readonly ScanDraft[] };
 
 function applyUpdate(draft: ScanDraft, getChanges: DraftUpdater): ScanDraft {
 	return { ...draft, ...getChanges(draft), revision: draft.revision + 1 };

@@ -11,7 +11,7 @@ const OCR_TIMEOUT_MS = 120_000;
 export type PageText = Pick<Page, "ocrText" | "ocrBlocks">;
 
 /** A stored image that covers a whole page. imageSize is in pixels and pageSize in PDF points. */
-export type PageImageFile = { imagePath: string; imageSize: Size; pageSize: Size };
+type PageImageFile = { imagePath: string; imageSize: Size; pageSize: Size };
 
 /** Returns the text of a page image with boxes in the space of pageSize. Rejects if the engine fails or times out. */
 export async function recognizePageText(
