@@ -4,3 +4,4 @@ export * from "./sandboxErrors";
 export * from "./scanErrors";
 export * from "./storageErrors";
 export * from "./toolErrors";
+export * from "./vaultErrors";

@@ -1,0 +1,77 @@
+import { AppError } from "@/domain/AppError";
+import type { JobContext } from "@/domain/job";
+import { throwIfCancelled } from "@/lib/cancellation";
+import { sumNumbers } from "@/lib/math";
+import type { CryptoProvider } from "@/platform/CryptoProvider";
+import type { FileStorage } from "@/platform/FileStorage";
+import type { AppServices } from "@/services/AppServices";
+import { getDocumentDirectory } from "@/services/documents/documentFiles";
+import { CHUNK_BYTES, type PlaintextSource } from "./FileCipher";
+import type { FileStreams } from "./FileStreams";
+
+/** Each source byte is read once to copy it and once to verify the copy. */
+const READ_PASS_COUNT = 2;
+
+/** The library or the vault. */
+export type DocumentLocation = { services: AppServices; streams: FileStreams };
+
+async function listFilesRecursively(files: FileStorage, directory: string): Promise<string[]> {
+	const paths: string[] = [];
+	for (const { name, isDirectory } of await files.listDirectory(directory)) {
+		const path = `${directory}/${name}`;
+		paths.push(...(isDirectory ? await listFilesRecursively(files, path) : [path]));
+	}
+	return paths;
+}
+
+/** Compares native digests, because a loop over the bytes takes seconds on Hermes. */
+async function areSourcesEqual(
+	crypto: CryptoProvider,
+	left: PlaintextSource,
+	right: PlaintextSource,
+): Promise<boolean> {
+	const readDigest = async (source: PlaintextSource, offset: number): Promise<string> =>
+		crypto.computeHash("sha256", await source.readRange(offset, CHUNK_BYTES)).join();
+	for (let offset = 0; offset < left.sizeBytes; offset += CHUNK_BYTES) {
+		if ((await readDigest(left, offset)) !== (await readDigest(right, offset))) return false;
+	}
+	return left.sizeBytes === right.sizeBytes;
+}
+
+/** Copies every file in the document's directory except its metadata, which is the commit, and reads each copy back. */
+export async function copyDocumentFiles(
+	source: DocumentLocation,
+	target: DocumentLocation,
+	documentId: string,
+	{ signal, reportProgress }: JobContext,
+): Promise<void> {
+	const { crypto, files } = source.services.platform;
+	const directory = getDocumentDirectory(documentId);
+	const allPaths = await listFilesRecursively(files, directory);
+	const paths = allPaths.filter((path) => !path.startsWith(`${directory}/metadata`));
+	const sourceFiles: PlaintextSource[] = [];
+	for (const path of paths) sourceFiles.push(await source.streams.openFile(path));
+
+	const totalBytes = READ_PASS_COUNT * sumNumbers(sourceFiles.map((file) => file.sizeBytes));
+	let completedBytes = 0;
+	function trackReads({ sizeBytes, readRange }: PlaintextSource): PlaintextSource {
+		return {
+			sizeBytes,
+			readRange: async (offset, byteCount) => {
+				throwIfCancelled(signal);
+				const bytes = await readRange(offset, byteCount);
+				completedBytes += bytes.length;
+				reportProgress(completedBytes, totalBytes);
+				return bytes;
+			},
+		};
+	}
+
+	for (const [index, path] of paths.entries()) {
+		const sourceFile = trackReads(sourceFiles[index]);
+		await target.streams.writeFile(path, sourceFile);
+		if (!(await areSourcesEqual(crypto, sourceFile, await target.streams.openFile(path)))) {
+			throw new AppError("vaultCopyMismatch", `The copy of path ${path} differs from its source`);
+		}
+	}
+}
