@@ -4,6 +4,7 @@ import { createPreviewPlatform } from "./createPreviewPlatform";
 import { deviceControls } from "./deviceControls";
 import { loadSampleDocuments } from "./samples/loadSampleDocuments";
 import type { SampleName } from "./samples/sampleDocuments";
+import { SAMPLE_PIN } from "./samples/samplePin";
 import { previewLifecycle } from "./standIns/previewLifecycle";
 
 const instance = createAppInstance(createPreviewPlatform());
@@ -11,6 +12,10 @@ const instance = createAppInstance(createPreviewPlatform());
 /** What the dev panel and the end-to-end tests control. */
 export const previewApi = {
 	controls: deviceControls,
+	createSampleVault: async (): Promise<void> => {
+		await instance.vault.keys.createKey(SAMPLE_PIN);
+		await instance.vault.loadVault();
+	},
 	instance,
 	lifecycle: previewLifecycle,
 	loadSampleDocuments: (names?: SampleName[]): Promise<DocumentRecord[]> =>

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { CameraSection } from "./CameraSection";
 import { DataSection } from "./DataSection";
 import { DeviceSection } from "./DeviceSection";
+import { VaultSection } from "./VaultSection";
 import "./devPanel.css";
 
 export function DevPanel(): ReactNode {
@@ -13,6 +14,7 @@ export function DevPanel(): ReactNode {
 			</header>
 			<CameraSection />
 			<DeviceSection />
+			<VaultSection />
 			<DataSection />
 		</aside>
 	);

@@ -6,10 +6,12 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { logUnexpectedError } from "@/components/errors/useShowError";
 import { ToastProvider } from "@/components/ui/ToastProvider";
+import { VaultCover } from "@/features/vault/VaultCover";
 import { PlatformContext } from "@/platform/PlatformContext";
 import { startServices } from "@/services/startServices";
 import { ServicesContext } from "@/stores/ServicesContext";
 import { SettingsStoreContext } from "@/stores/settingsStore";
+import { VaultContext } from "@/stores/vaultHooks";
 import { FONT_ASSETS } from "@/theme/typography";
 import type { AppInstance } from "./appInstance";
 import { PreferencesProvider } from "./PreferencesProvider";
@@ -17,34 +19,39 @@ import { StackNavigator } from "./StackNavigator";
 import { ThemedNavigationContainer } from "./ThemedNavigationContainer";
 
 export function AppView({ instance }: { instance: AppInstance }): ReactNode {
-	const { services, settingsStore, queryClient } = instance;
+	const { services, settingsStore, queryClient, vault } = instance;
 	const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
 	useEffect(() => {
-		startServices(services).catch(logUnexpectedError);
-	}, [services]);
+		startServices(services)
+			.finally(() => vault.loadVault())
+			.catch(logUnexpectedError);
+	}, [services, vault]);
 
 	if (!areFontsLoaded && !fontError) return null;
 	return (
 		<PlatformContext value={services.platform}>
 			<ServicesContext value={services}>
-				<SettingsStoreContext value={settingsStore}>
-					<QueryClientProvider client={queryClient}>
-						<GestureHandlerRootView>
-							{services.platform.sandboxHost.containerElement}
-							<KeyboardProvider>
-								<PreferencesProvider>
-									<ThemedNavigationContainer>
-										<ToastProvider>
-											<PortalProvider>
-												<StackNavigator />
-											</PortalProvider>
-										</ToastProvider>
-									</ThemedNavigationContainer>
-								</PreferencesProvider>
-							</KeyboardProvider>
-						</GestureHandlerRootView>
-					</QueryClientProvider>
-				</SettingsStoreContext>
+				<VaultContext value={vault}>
+					<SettingsStoreContext value={settingsStore}>
+						<QueryClientProvider client={queryClient}>
+							<GestureHandlerRootView>
+								{services.platform.sandboxHost.containerElement}
+								<KeyboardProvider>
+									<PreferencesProvider>
+										<ThemedNavigationContainer>
+											<ToastProvider>
+												<PortalProvider>
+													<StackNavigator />
+												</PortalProvider>
+											</ToastProvider>
+											<VaultCover />
+										</ThemedNavigationContainer>
+									</PreferencesProvider>
+								</KeyboardProvider>
+							</GestureHandlerRootView>
+						</QueryClientProvider>
+					</SettingsStoreContext>
+				</VaultContext>
 			</ServicesContext>
 		</PlatformContext>
 	);

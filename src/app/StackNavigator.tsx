@@ -9,6 +9,7 @@ import { PrivacyNoticeScreen } from "@/features/settings/PrivacyNoticeScreen";
 import { DocumentToolsScreen } from "@/features/tools/DocumentToolsScreen";
 import { ToolResultScreen } from "@/features/tools/ToolResultScreen";
 import { ToolScreen } from "@/features/tools/ToolScreen";
+import { VaultPinScreen } from "@/features/vault/VaultPinScreen";
 import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -29,6 +30,7 @@ export function StackNavigator(): ReactNode {
 			<Stack.Screen name="Tabs" component={TabNavigator} />
 			<Stack.Screen name="Tool" component={ToolScreen} options={{ fullScreenGestureEnabled: false }} />
 			<Stack.Screen name="ToolResult" component={ToolResultScreen} />
+			<Stack.Screen name="VaultPin" component={VaultPinScreen} />
 		</Stack.Navigator>
 	);
 }

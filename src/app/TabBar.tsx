@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
 import Files from "lucide-react-native/icons/files";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import ScanLine from "lucide-react-native/icons/scan-line";
@@ -25,6 +26,9 @@ const TAB_ICONS: Record<keyof TabParams, IconComponent> = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useThemedStyles(themedStyles);
+	// Only the Vault tab has a stack of its own. Its inner screens fill the window, like those of the root stack.
+	const innerRouteName = getFocusedRouteNameFromRoute(state.routes[state.index]);
+	if (innerRouteName && innerRouteName !== "VaultList") return null;
 	return (
 		<View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
 			{(state.routeNames as (keyof TabParams)[]).map((tabName, tabIndex) => {

@@ -6,8 +6,8 @@ import { DocumentListScreen } from "@/features/library/DocumentListScreen";
 import { ScanScreen } from "@/features/scan/ScanScreen";
 import { PreferencesScreen } from "@/features/settings/PreferencesScreen";
 import { ToolsScreen } from "@/features/tools/ToolsScreen";
-import { VaultScreen } from "@/features/vault/VaultScreen";
 import { TabBar } from "./TabBar";
+import { VaultNavigator } from "./VaultNavigator";
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -21,7 +21,7 @@ export function TabNavigator(): ReactNode {
 			<Tabs.Screen name="Library" component={DocumentListScreen} />
 			<Tabs.Screen name="Scan" component={ScanScreen} />
 			<Tabs.Screen name="Tools" component={ToolsScreen} />
-			<Tabs.Screen name="Vault" component={VaultScreen} />
+			<Tabs.Screen name="Vault" component={VaultNavigator} />
 			<Tabs.Screen name="Settings" component={PreferencesScreen} />
 		</Tabs.Navigator>
 	);

@@ -16,6 +16,7 @@ export const TEXT_STYLES = {
 	display: { fontFamily: SEMIBOLD, fontSize: 36, lineHeight: 48, letterSpacing: -1.1 },
 	title: { fontFamily: SEMIBOLD, fontSize: 26, lineHeight: 34, letterSpacing: -0.5 },
 	heading: { fontFamily: SEMIBOLD, fontSize: 22, lineHeight: 30, letterSpacing: -0.4 },
+	keypad: { fontFamily: MEDIUM, fontSize: 28, lineHeight: 36 },
 	button: { fontFamily: SEMIBOLD, fontSize: 17, lineHeight: 24 },
 	rowTitle: { fontFamily: MEDIUM, fontSize: 16, lineHeight: 22 },
 	input: { fontFamily: REGULAR, fontSize: 16 },

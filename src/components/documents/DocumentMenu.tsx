@@ -9,19 +9,21 @@ import { MenuRow } from "@/components/ui/MenuRow";
 import { ModalSheet } from "@/components/ui/ModalSheet";
 import { TextPromptSheet } from "@/components/ui/TextPromptSheet";
 import { useShowToast } from "@/components/ui/ToastProvider";
+import { useMoveAction } from "@/components/vault/useMoveAction";
 import type { DocumentRecord } from "@/domain/document";
 import { MAX_TITLE_LENGTH } from "@/domain/limits";
 import { formatFileSize } from "@/i18n/formatters";
 import { useUiLanguage } from "@/i18n/useUiLanguage";
 import { deleteDocument } from "@/services/documents/deleteDocument";
 import { useServices } from "@/stores/ServicesContext";
+import { useIsInVault } from "@/stores/vaultHooks";
 
 type DocumentMenuProps = {
 	document: DocumentRecord;
 	onClose: () => void;
 	/** Called when the user confirms deletion, before the document is removed. */
 	onDelete?: () => void;
-	/** MenuRow elements shown after Rename. */
+	/** MenuRow elements shown after Rename. The vault omits them, because they can write unencrypted copies. */
 	children?: ReactNode;
 };
 
@@ -32,6 +34,8 @@ export function DocumentMenu({ document, onClose, onDelete, children }: Document
 	const services = useServices();
 	const showError = useShowError();
 	const showToast = useShowToast();
+	const isInVault = useIsInVault();
+	const moveAction = useMoveAction(document.id);
 	const [step, setStep] = useState<"menu" | "rename" | "delete">("menu");
 
 	if (step === "rename") {
@@ -69,7 +73,14 @@ export function DocumentMenu({ document, onClose, onDelete, children }: Document
 		>
 			<RowCard>
 				<MenuRow icon={Pencil} label={t("common.rename")} onPress={() => setStep("rename")} />
-				{children}
+				{!isInVault && children}
+				<MenuRow
+					{...moveAction}
+					onPress={() => {
+						onClose();
+						moveAction.onPress();
+					}}
+				/>
 			</RowCard>
 			<RowCard>
 				<MenuRow icon={Trash} tone="error" label={t("common.delete")} onPress={() => setStep("delete")} />

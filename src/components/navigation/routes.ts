@@ -38,6 +38,7 @@ export type StackParams = {
 		/** Offers to delete this document. */
 		deletableOriginalId?: string;
 	};
+	VaultPin: { purpose: "changePin" | "enableBiometrics" };
 };
 
 export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, use, useEffect, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,6 +8,7 @@ import { FADE_OUT, SHEET_TIMING } from "@/theme/animations";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { ThemeProvider, useAppTheme } from "@/theme/ThemeProvider";
 import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
+import { SheetProvidersContext } from "./SheetProvidersContext";
 import { Typography } from "./Typography";
 import { useBackButton } from "./useBackButton";
 
@@ -24,6 +25,7 @@ export function ModalSheet({ title, description, onClose, children }: ModalSheet
 	const theme = useAppTheme();
 	const styles = useThemedStyles(themedStyles);
 	const insets = useSafeAreaInsets();
+	const addProviders = use(SheetProvidersContext);
 	const sheetRef = useRef<BottomSheet>(null);
 	const isDismissible = onClose !== undefined;
 	useBackButton(true, () => {
@@ -65,7 +67,7 @@ export function ModalSheet({ title, description, onClose, children }: ModalSheet
 									</Typography>
 									{description !== undefined && <Typography color="textSecondary">{description}</Typography>}
 								</View>
-								{children}
+								{addProviders(children)}
 							</View>
 						</BottomSheetScrollView>
 					</BottomSheet>

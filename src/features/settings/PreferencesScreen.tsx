@@ -5,6 +5,7 @@ import { TabTitleBar } from "@/components/ui/TopBar";
 import { AboutSection } from "./components/AboutSection";
 import { AppearanceSection } from "./components/AppearanceSection";
 import { ScanSection } from "./components/ScanSection";
+import { VaultSection } from "./components/VaultSection";
 
 export function PreferencesScreen(): ReactNode {
 	const { t } = useTranslation();
@@ -14,6 +15,7 @@ export function PreferencesScreen(): ReactNode {
 			<ScreenContent>
 				<AppearanceSection />
 				<ScanSection />
+				<VaultSection />
 				<AboutSection />
 			</ScreenContent>
 		</Screen>

@@ -12,3 +12,4 @@ export { scan } from "./scan";
 export { settings } from "./settings";
 export { sortableGrid } from "./sortableGrid";
 export { tools } from "./tools";
+export { vault } from "./vault";

@@ -8,6 +8,7 @@ import { PageCarousel } from "@/components/documents/PageCarousel";
 import { PageReader } from "@/components/documents/PageReader";
 import type { StackParams } from "@/components/navigation/routes";
 import { Screen } from "@/components/ui/Screen";
+import { useIsInVault } from "@/stores/vaultHooks";
 import { SPACING } from "@/theme/metrics";
 import { getRouteHighlights } from "../getRouteHighlights";
 import { useFindInText } from "../hooks/useFindInText";
@@ -18,6 +19,7 @@ import { DocumentTopBar } from "./DocumentTopBar";
 import { FindField } from "./FindField";
 import { FindNavigator } from "./FindNavigator";
 import { MoreButton } from "./MoreButton";
+import { VaultToolbar } from "./VaultToolbar";
 
 export function DocumentViewer({
 	document,
@@ -25,6 +27,7 @@ export function DocumentViewer({
 	params,
 }: LoadedDocument & { params: StackParams["Document"] }): ReactNode {
 	const insets = useSafeAreaInsets();
+	const ActionToolbar = useIsInVault() ? VaultToolbar : DocumentToolbar;
 	const [viewMode, setViewMode] = useState<ViewMode>("pages");
 	const [isReaderOpen, setIsReaderOpen] = useState(false);
 	const [requestedPageIndex, setPageIndex] = useState(params.pageIndex ?? 0);
@@ -88,7 +91,7 @@ export function DocumentViewer({
 							{find.isOpen ? (
 								<FindNavigator find={find} viewMode={viewMode} onViewModeChange={setViewMode} />
 							) : (
-								<DocumentToolbar document={document} pages={pages} />
+								<ActionToolbar document={document} pages={pages} />
 							)}
 						</View>
 					</KeyboardAvoidingView>

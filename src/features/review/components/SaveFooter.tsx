@@ -17,6 +17,7 @@ import { countPages } from "@/domain/scan/captures";
 import type { ScanDraft } from "@/domain/scan/ScanDraft";
 import { saveScan } from "@/services/scan/saveScan";
 import { useServices } from "@/stores/ServicesContext";
+import { useIsInVault } from "@/stores/vaultHooks";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
 import { openSavedScan } from "../openSavedScan";
@@ -27,6 +28,7 @@ export function SaveFooter({ draft }: { draft: ScanDraft }): ReactNode {
 	const styles = useThemedStyles(themedStyles);
 	const services = useServices();
 	const navigation = useAppNavigation();
+	const isInVault = useIsInVault();
 	const showError = useShowError();
 	const job = useJob(`saveScan:${draft.id}`);
 	const [isRenaming, setIsRenaming] = useState(false);
@@ -38,7 +40,8 @@ export function SaveFooter({ draft }: { draft: ScanDraft }): ReactNode {
 			runTask: (context) => saveScan(services, draft.id, context),
 			onSuccess: (documents) => {
 				services.platform.haptics.playEffect("success");
-				openSavedScan(navigation, draft, documents);
+				if (isInVault) navigation.popTo("Document", { documentId: documents[0].id });
+				else openSavedScan(navigation, draft, documents);
 			},
 		});
 	}

@@ -1,0 +1,21 @@
+import { useEffect, useEffectEvent } from "react";
+import { useShowError } from "@/components/errors/useShowError";
+import { type FileImport, useFileImport } from "@/components/import/useFileImport";
+import { useServices } from "@/stores/ServicesContext";
+import { useVault, useVaultStore } from "@/stores/vaultHooks";
+
+export type VaultImport = FileImport & { pickPhotos: () => void };
+
+/** Imports picked files, including those whose picker locked the vault. */
+export function useVaultImport(): VaultImport {
+	const vault = useVault();
+	const { filePicker } = useServices().platform;
+	const showError = useShowError();
+	const fileImport = useFileImport();
+	const hasPendingFiles = useVaultStore((state) => state.pendingFiles.length > 0);
+	const importPendingFiles = useEffectEvent(() => fileImport.importFiles(vault.takePendingFiles()));
+	useEffect(() => {
+		if (hasPendingFiles) importPendingFiles();
+	}, [hasPendingFiles]);
+	return { ...fileImport, pickPhotos: () => filePicker.pickPhotos().then(fileImport.importFiles, showError) };
+}
