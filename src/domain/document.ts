@@ -80,6 +80,8 @@ export const documentSchema = z.object({
 	pagesPath: z.string(),
 	/** The folded text of all pages, separated by form feeds. */
 	searchTextPath: z.string(),
+	/** Absent if no fields were extracted from the document. */
+	extractionPath: z.string().optional(),
 	thumbnailPath: z.string().nullable(),
 });
 export type DocumentRecord = z.infer<typeof documentSchema>;

@@ -1,6 +1,7 @@
 import type { DevicePlatform } from "@/platform/DevicePlatform";
 import { DocumentRepository } from "./documents/DocumentRepository";
 import { createDocumentIndex } from "./documents/documentIndex";
+import { ExtractionCache } from "./extraction/ExtractionCache";
 import { JobRunner } from "./jobs/JobRunner";
 import { OpenPdfCache } from "./pdf/OpenPdfCache";
 import { PageImageCache } from "./pdf/PageImageCache";
@@ -16,6 +17,7 @@ import { SearchTextCache } from "./search/SearchTextCache";
 export type AppServices = {
 	documents: DocumentRepository;
 	drafts: DraftRepository;
+	extractions: ExtractionCache;
 	jobs: JobRunner;
 	lightingCache: LightingCache;
 	openPdfs: OpenPdfCache;
@@ -42,6 +44,7 @@ export function createServices(
 	return {
 		drafts: new DraftRepository(platform.files),
 		documents,
+		extractions: new ExtractionCache(platform.files, documents),
 		jobs: new JobRunner(platform),
 		lightingCache: new LightingCache(),
 		openPdfs,

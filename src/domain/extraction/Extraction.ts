@@ -57,6 +57,8 @@ export const extractionSchema = z.object({
 	documentId: z.uuid(),
 	type: extractionTypeSchema,
 	fields: z.partialRecord(z.enum(Object.values(FIELD_NAMES).flat()), fieldSchema),
+	/** True if the document holds more invoices after the one that fields describe. */
+	hasFurtherInvoices: z.boolean(),
 	status: z.enum(["auto", "reviewed"]),
 	updatedAt: z.iso.datetime(),
 });

@@ -11,7 +11,7 @@ function getIssueDate({ fields }: Extraction): string {
 	return (fields.date?.value ?? "").split("/").reverse().join("-");
 }
 
-export function getIssueMonth(extraction: Extraction): string {
+function getIssueMonth(extraction: Extraction): string {
 	return getIssueDate(extraction).slice(0, "yyyy-mm".length);
 }
 
@@ -27,4 +27,10 @@ export function filterExtractions(
 		.map((extraction) => ({ extraction, dateNumber: Number(getIssueDate(extraction).replaceAll("-", "")) }))
 		.sort((first, second) => second.dateNumber - first.dateNumber)
 		.map(({ extraction }) => extraction);
+}
+
+/** Returns the months in which the invoices among extractions were issued, the latest first and UNDATED last. */
+export function listIssueMonths(extractions: readonly Extraction[]): string[] {
+	const invoices = extractions.filter((extraction) => extraction.type === "invoice");
+	return [...new Set(invoices.map(getIssueMonth))].sort().reverse();
 }

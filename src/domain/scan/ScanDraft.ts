@@ -7,6 +7,8 @@ export const scanDraftSchema = z.object({
 	/** Increases with each change and appears in the metadata file's name. */
 	revision: z.int().positive(),
 	title: z.string(),
+	/** True after the user typed the title, which then also names a single invoice. */
+	isTitleCustom: z.boolean().optional(),
 	mode: captureModeSchema,
 	createdAt: z.iso.datetime(),
 	captures: z.array(captureSchema),

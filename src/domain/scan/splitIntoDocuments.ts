@@ -1,4 +1,5 @@
 import type { CaptureMode, Page } from "@/domain/document";
+import { groupInvoicePages } from "@/domain/extraction/invoice/groupInvoicePages";
 
 type RecognizedPage = Pick<Page, "size" | "ocrText" | "ocrBlocks">;
 
@@ -7,5 +8,6 @@ export function splitIntoDocuments<ScanPage extends RecognizedPage>(
 	pages: ScanPage[],
 	mode: CaptureMode,
 ): ScanPage[][] {
+	if (mode === "invoice") return groupInvoicePages(pages);
 	return mode === "card" ? pages.map((page) => [page]) : [pages];
 }

@@ -1,5 +1,7 @@
 export { common } from "./common";
 export { document } from "./document";
+export { extractedData } from "./extractedData";
+export { extraction } from "./extraction";
 export { fileImport } from "./fileImport";
 export { library } from "./library";
 export { markTools } from "./markTools";

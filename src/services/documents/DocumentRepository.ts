@@ -1,18 +1,20 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { AppError } from "@/domain/AppError";
 import { type DocumentRecord, normalizeTitle, type Page } from "@/domain/document";
+import type { Extraction } from "@/domain/extraction/Extraction";
 import { assertPageCount } from "@/domain/limits";
 import { createId } from "@/lib/createId";
 import { createSerialQueue, type SerialQueue } from "@/lib/createSerialQueue";
 import type { FileStorage } from "@/platform/FileStorage";
 import { deleteCommittedDirectory } from "@/services/storage/metadataFiles";
-import { getTemporaryDirectory } from "@/services/storage/temporaryFiles";
+import { COMBINED_TEMPORARY_DIRECTORY, getTemporaryDirectory } from "@/services/storage/temporaryFiles";
 import {
 	commitDocumentRecord,
 	createDocumentFilePath,
 	deleteUnreferencedFiles,
 	getDocumentDirectory,
 	readPagesFile,
+	writeExtractionFile,
 	writePageFiles,
 } from "./documentFiles";
 import type { DocumentIndex } from "./documentIndex";
@@ -140,6 +142,21 @@ export class DocumentRepository {
 		});
 	}
 
+	/** Replaces the document's extraction, or removes it if extraction is null. A failure keeps the current revision. */
+	replaceExtraction(documentId: string, extraction: Extraction | null): Promise<DocumentRecord> {
+		return this.enqueueTask(async () => {
+			const { extractionPath: replacedPath, ...current } = this.getDocument(documentId);
+			const document: DocumentRecord = { ...current, revision: current.revision + 1 };
+			if (extraction) {
+				document.extractionPath = createDocumentFilePath(documentId, "json");
+				await writeExtractionFile(this.files, document.extractionPath, extraction);
+			}
+			await this.commitRecord(document);
+			if (replacedPath) await this.files.deletePath(replacedPath);
+			return document;
+		});
+	}
+
 	/** Deletes the document's files without needing free space. Screens call deleteDocument, which first cancels its jobs. */
 	removeDocument(documentId: string): Promise<void> {
 		return this.enqueueTask(async () => {
@@ -147,6 +164,7 @@ export class DocumentRepository {
 			this.index.eraseIndex();
 			this.publishDocuments(this.listOtherDocuments(documentId));
 			await this.files.deletePath(getTemporaryDirectory(documentId));
+			await this.files.deletePath(COMBINED_TEMPORARY_DIRECTORY);
 		});
 	}
 

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { type DocumentRecord, documentSchema, PAGE_SEPARATOR, type Page, pageSchema } from "@/domain/document";
+import { type Extraction, extractionSchema } from "@/domain/extraction/Extraction";
 import { foldText } from "@/domain/text/foldText";
 import { createId } from "@/lib/createId";
 import type { FileStorage } from "@/platform/FileStorage";
@@ -10,6 +11,7 @@ const FORMAT_VERSION = 1;
 
 const metadataFileSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), document: documentSchema });
 const pagesFileSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), pages: z.array(pageSchema) });
+const extractionFileSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), extraction: extractionSchema });
 
 export function getDocumentDirectory(documentId: string): string {
 	return `${DOCUMENTS_DIRECTORY}/${documentId}`;
@@ -50,12 +52,21 @@ export async function writePageFiles(files: FileStorage, document: DocumentRecor
 	await files.writeText(document.searchTextPath, searchText);
 }
 
+export async function readExtractionFile(files: FileStorage, extractionPath: string): Promise<Extraction> {
+	return extractionFileSchema.parse(JSON.parse(await files.readText(extractionPath))).extraction;
+}
+
+export function writeExtractionFile(files: FileStorage, extractionPath: string, extraction: Extraction): Promise<void> {
+	return files.writeText(extractionPath, JSON.stringify({ formatVersion: FORMAT_VERSION, extraction }));
+}
+
 /** Returns every path that the document's metadata and pages reference, the metadata file excluded. */
 export function listContentPaths(document: DocumentRecord, pages: readonly Page[]): string[] {
 	const paths = [
 		document.pdfPath,
 		document.pagesPath,
 		document.searchTextPath,
+		document.extractionPath ?? null,
 		...pages.flatMap((page) => [page.imagePath, page.thumbnailPath]),
 		...pages.flatMap((page) => page.captures.map((capture) => capture.photoPath)),
 	];

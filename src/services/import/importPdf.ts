@@ -7,6 +7,7 @@ import { loadPdf } from "@/pdf/loadPdf";
 import { decodeLatin1 } from "@/pdf/objects/streams";
 import type { ExternalFile } from "@/platform/FilePicker";
 import type { AppServices } from "@/services/AppServices";
+import { storeImportExtraction } from "@/services/extraction/automaticExtraction";
 import { storePdfDocument } from "@/services/pdf/storePdfDocument";
 import { runWithTemporaryFile } from "@/services/storage/temporaryFiles";
 import { type StagedFile, stageFile } from "./stageFile";
@@ -59,6 +60,7 @@ export async function importPdf(services: AppServices, input: PdfImport, context
 		context,
 	);
 	if (password) services.passwords.setPassword(document.id, password);
+	const recognizedDocument = await storeImportExtraction(services, document);
 	void services.pageTexts.storePendingTexts();
-	return document;
+	return recognizedDocument;
 }

@@ -6,6 +6,7 @@ import { countPages, listCaptures } from "@/domain/scan/captures";
 import { splitIntoDocuments } from "@/domain/scan/splitIntoDocuments";
 import type { AppServices } from "@/services/AppServices";
 import type { ContentWriter, DocumentRepository } from "@/services/documents/DocumentRepository";
+import { storeScanExtraction } from "@/services/extraction/automaticExtraction";
 import type { ScannedPage } from "./checkpointFiles";
 import { createScanWriter } from "./createScanWriter";
 import { prepareDraftPages } from "./prepareDraftPages";
@@ -27,8 +28,8 @@ async function upsertDocument(
 }
 
 /**
- * Turns the draft into one document, or one per card, and then deletes it. After a failure or cancellation the draft
- * is intact, and another call continues at the page that this one reached.
+ * Turns the draft into one document, or one per card or invoice, and then deletes it. After a failure or cancellation
+ * the draft is intact, and another call continues at the page that this one reached.
  */
 export async function saveScan(services: AppServices, draftId: string, context: JobContext): Promise<DocumentRecord[]> {
 	const { documents, drafts, platform } = services;
@@ -38,12 +39,14 @@ export async function saveScan(services: AppServices, draftId: string, context: 
 
 	const allPages = await prepareDraftPages(services, draft, context);
 	const pagesByDocument = draft.editedDocumentId ? [allPages] : splitIntoDocuments(allPages, draft.mode);
+	const keepsTitle = draft.editedDocumentId !== null || (draft.isTitleCustom === true && pagesByDocument.length === 1);
 	const records: DocumentRecord[] = [];
 	for (const [index, pages] of pagesByDocument.entries()) {
 		const id = draft.editedDocumentId ?? getDocumentId(documents, pages);
 		const title = pagesByDocument.length > 1 ? `${draft.title} (${index + 1})` : draft.title;
 		const writeContent = createScanWriter(platform, pages, context.signal);
-		records.push(await upsertDocument(documents, { id, title, scanMode: draft.mode }, writeContent));
+		const record = await upsertDocument(documents, { id, title, scanMode: draft.mode }, writeContent);
+		records.push(await storeScanExtraction(services, record, { keepsTitle }));
 	}
 	// A photo that was still being imported when saving began must not be deleted with the draft.
 	if (drafts.getDraft(draftId).revision > draft.revision) return saveScan(services, draftId, context);

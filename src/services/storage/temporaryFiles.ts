@@ -4,6 +4,9 @@ import type { FileStorage } from "@/platform/FileStorage";
 /** Deleted at every launch. */
 export const TEMPORARY_DIRECTORY = "temporary";
 
+/** Holds files with content of several documents. It is deleted with any document. */
+export const COMBINED_TEMPORARY_DIRECTORY = `${TEMPORARY_DIRECTORY}/combined`;
+
 /** Returns the directory for temporary files derived from documentId. It is deleted with the document. */
 export function getTemporaryDirectory(documentId: string): string {
 	return `${TEMPORARY_DIRECTORY}/${documentId}`;
@@ -13,6 +16,10 @@ export function getTemporaryDirectory(documentId: string): string {
 export function createTemporaryPath(fileName: string, documentId?: string): string {
 	const directory = documentId ? getTemporaryDirectory(documentId) : TEMPORARY_DIRECTORY;
 	return `${directory}/${createId()}/${fileName}`;
+}
+
+export function createCombinedTemporaryPath(fileName: string): string {
+	return `${COMBINED_TEMPORARY_DIRECTORY}/${createId()}/${fileName}`;
 }
 
 /** Passes a unique path that ends in fileName to operation, and deletes the file afterwards. */

@@ -1,5 +1,6 @@
 import { CONFIDENCE, type Field, MISSING_FIELD } from "@/domain/extraction/Extraction";
 import { createField, findSpans, getText, listRowsAfter, type Row, type Span } from "@/domain/extraction/Row";
+import { isAllCapitals } from "@/domain/layout/textPatterns";
 import { foldText } from "@/domain/text/foldText";
 
 const ADDRESS_LABEL = /(?:(?:thuong|cu) tru(?:[^:]{0,26}:|.{0,16}resid[a-z]*)?|of resid[a-z]*)[\s:;.]*/g;
@@ -18,7 +19,8 @@ export function findAddress(rows: readonly Row[]): Field {
 	if (!label) return MISSING_FIELD;
 	const lines: Span[] = [{ row: label.row, start: label.end, end: label.row.text.length }];
 	for (const row of listRowsAfter(rows, label.row, MAX_WRAPPED_ROW_COUNT)) {
-		if (NEXT_SECTION.test(row.foldedText)) break;
+		const isHeading = isAllCapitals(row.text) && !row.text.includes(",");
+		if (isHeading || NEXT_SECTION.test(row.foldedText)) break;
 		lines.push({ row, start: EXPIRY_NOTE.exec(row.foldedText)?.[0].length ?? 0, end: row.text.length });
 	}
 	const spans = lines.filter((span) => /[\p{L}\d]{2}/u.test(getText(span))).slice(0, MAX_ADDRESS_LINE_COUNT);

@@ -19,11 +19,13 @@ function isDifference(figure: Figure, minuends: readonly Figure[], subtrahends: 
 	);
 }
 
-/** True if figure is the cash less the change, or an earlier sum less a discount. */
+/** True if figure is the cash less the change, or an earlier sum less a discount or plus a fee. */
 export function matchesReceiptArithmetic(figures: readonly Figure[], figure: Figure): boolean {
+	const sums = filterByRole(figures, "subtotal", "sum", "price");
 	return (
 		isDifference(figure, filterByRole(figures, "tendered", "payable"), filterByRole(figures, "change")) ||
-		isDifference(figure, filterByRole(figures, "subtotal", "sum", "price"), filterByRole(figures, "discount"))
+		isDifference(figure, sums, filterByRole(figures, "discount")) ||
+		sums.some((sum) => isDifference(sum, [figure], filterByRole(figures, "fee")))
 	);
 }
 

@@ -4,6 +4,7 @@ import { parseNumber } from "@/domain/text/parseNumber";
 /** The first pattern that matches a figure's folded label gives its role. */
 const ROLE_PATTERNS = [
 	["unrelated", /\bcon (lai|phai|thieu)|\bkm\b|quang duong|thoi gian|(trong|khoi) luong|so (mon|mat hang)/],
+	["vat", /^\W*(trong do.*|(da )?(bao )?gom |incl\w*\.? )(thue|vat)/],
 	["beforeVat", /(chua|truoc|khong) (co |gom |bao gom |tinh )?(thue|vat)|(before|excl\w*\.?|without) (vat|tax)/],
 	[
 		"payable",
@@ -76,16 +77,23 @@ function findRole(label: string): FigureRole {
 export function listFigures(rows: readonly Row[]): Figure[] {
 	const spansByRow = rows.map((row) => findSpans([row], FIGURE).filter((span) => !isPartOfLabel(span)));
 	const getBareLabelRole = (rowIndex: number): FigureRole =>
-		spansByRow[rowIndex]?.length === 0 && !/bang chu|don gia|invoice/.test(rows[rowIndex].foldedText)
+		spansByRow[rowIndex]?.length === 0 && !/bang chu|don gia|invoice|\d{4}/.test(rows[rowIndex].foldedText)
 			? findRole(rows[rowIndex].foldedText)
 			: "none";
 
-	return spansByRow.flatMap((spans, rowIndex) =>
-		spans.map((span, index) => {
+	return spansByRow.flatMap((spans, rowIndex) => {
+		const headings = spansByRow[rowIndex - 1]?.length === 0 ? rows[rowIndex - 1].foldedText.split("\t") : [];
+		const isUnderHeadings =
+			headings.length === spans.length &&
+			headings.some((heading) => /tong|total/.test(heading)) &&
+			!/[a-z]{4}/.test(rows[rowIndex].foldedText);
+		return spans.map((span, index) => {
 			const label = span.row.foldedText.slice(0, span.start);
 			// A figure alone on its row belongs to a label that wraps or sits slightly higher or lower.
 			const isAlone = spans.length === 1 && !/[a-z]{3}|[a-z].*:/.test(label);
-			const roles = isAlone ? [getBareLabelRole(rowIndex - 1), getBareLabelRole(rowIndex + 1)] : [findRole(label)];
+			const roles = isAlone
+				? [getBareLabelRole(rowIndex - 1), getBareLabelRole(rowIndex + 1)]
+				: [findRole(isUnderHeadings ? headings[index] : label)];
 			const value = parseFigure(getFoldedText(span));
 			return {
 				magnitude: Math.abs(value),
@@ -95,8 +103,8 @@ export function listFigures(rows: readonly Row[]): Figure[] {
 				rowIndex,
 				span,
 			};
-		}),
-	);
+		});
+	});
 }
 
 export function filterByRole(figures: readonly Figure[], ...roles: FigureRole[]): Figure[] {

@@ -6,22 +6,17 @@ import {
 	MISSING_FIELD,
 	OMITTED_FIELD,
 } from "@/domain/extraction/Extraction";
-import { createField, findSpans, getFoldedText, hasMatch, type Row } from "@/domain/extraction/Row";
+import { createField, hasMatch, type Row } from "@/domain/extraction/Row";
 import { sumNumbers } from "@/lib/math";
 import { type AmountInWords, findAmountInWords } from "./amountInWords";
 import { chooseTotal, matchesReceiptArithmetic } from "./chooseTotal";
 import { type Figure, filterByRole, listFigures } from "./figures";
+import { findCurrency } from "./findCurrency";
 import { VAT_INVOICE_TITLE } from "./invoiceHeader";
 import { findVatBreakdown, matchesVatRate, type VatBreakdown } from "./vatArithmetic";
 
 type Amounts = Pick<FieldsOf<"invoice">, "amount" | "vatAmount" | "total">;
 
-const CURRENCY_CODE = "vnd|usd|eur|jpy|cny|krw|gbp|sgd|aud|thb";
-const LABELLED_CURRENCY = new RegExp(
-	String.raw`(?:tien te|loai tien|dong tien|currency)[^:]{0,28}:\s*(${CURRENCY_CODE})\b`,
-	"g",
-);
-const CURRENCY_UNIT = new RegExp(String.raw`(?<![a-z])(?:${CURRENCY_CODE}|do la)\b|\$(?= ?\d+[.,]\d{2}\b)`, "g");
 const VAT_INCLUDED = /(gom|da co) (thue|vat)|incl\w*\.? (vat|tax)|(vat|tax) incl/;
 /** Cash prices are multiples of this many đồng, so any other unconfirmed total may have a misread digit. */
 const CASH_UNIT = 100;
@@ -31,9 +26,14 @@ function convertToField(figure: Figure, confidence: number): Field {
 	return createField(String(figure.isNegative ? -magnitude : magnitude), confidence, figure.span);
 }
 
+/** The words of a negative total may omit its sign, but not the other way round. */
+function matchesWords(total: Figure, words: AmountInWords): boolean {
+	return words.magnitude === Math.round(total.magnitude) && (total.isNegative || !words.isNegative);
+}
+
 function readBreakdown({ amount, vat }: VatBreakdown, total: Figure, words: AmountInWords | null): Amounts {
 	const hasOneSign = amount.isNegative === total.isNegative && (vat.isNegative === total.isNegative || !vat.magnitude);
-	const confidence = getCheckConfidence(hasOneSign && (!words || words.magnitude === Math.round(total.magnitude)));
+	const confidence = getCheckConfidence(hasOneSign && (!words || matchesWords(total, words)));
 	return {
 		amount: convertToField(amount, confidence),
 		vatAmount: convertToField(vat, confidence),
@@ -43,10 +43,13 @@ function readBreakdown({ amount, vat }: VatBreakdown, total: Figure, words: Amou
 
 /** Rates a total that no printed amount and VAT add up to. */
 function rateTotal(figures: readonly Figure[], total: Figure, words: AmountInWords | null, hasVat: boolean): number {
-	if (words) return getCheckConfidence(words.magnitude === total.magnitude && figures.includes(total));
+	if (words) return getCheckConfidence(matchesWords(total, words) && figures.includes(total));
 	if (total.role === "none" || total.isNegative) return CONFIDENCE.doubtful;
 	if (matchesReceiptArithmetic(figures, total)) return CONFIDENCE.verified;
-	if (hasVat || total.role === "subtotal") return CONFIDENCE.doubtful;
+	const hasRival = filterByRole(figures, "payable", "sum").some(
+		({ magnitude }) => magnitude !== total.magnitude && magnitude >= CASH_UNIT,
+	);
+	if (hasVat || hasRival || total.role === "subtotal") return CONFIDENCE.doubtful;
 	const isRepeated = figures.some((figure) => figure !== total && figure.magnitude === total.magnitude);
 	const isCashPrice = total.magnitude >= 10 * CASH_UNIT && total.magnitude % CASH_UNIT === 0;
 	return isRepeated || isCashPrice ? CONFIDENCE.likely : CONFIDENCE.doubtful;
@@ -119,26 +122,12 @@ function readUnbalancedAmounts(
 	};
 }
 
-function findCurrency(rows: readonly Row[], total: Figure | null): Field {
-	const totalRows = rows.filter((row) => row === total?.span.row || row.foldedText.includes("bang chu"));
-	const span = findSpans(rows, LABELLED_CURRENCY).at(0) ?? findSpans(totalRows, CURRENCY_UNIT).at(0);
-	if (span)
-		return createField(
-			getFoldedText(span)
-				.replace(/\$|do la/, "usd")
-				.toUpperCase(),
-			CONFIDENCE.likely,
-			span,
-		);
-	return createField("VND", Number.isInteger(total?.magnitude ?? 0) ? CONFIDENCE.likely : CONFIDENCE.doubtful);
-}
-
 /** Returns the amount before VAT, the VAT, the total and their currency. */
 export function findAmounts(rows: readonly Row[]): Amounts & { currency: Field } {
 	const figures = listFigures(rows);
 	const words = findAmountInWords(rows);
 	const total = chooseTotal(figures, words);
-	const currency = findCurrency(rows, total);
+	const currency = findCurrency(rows, total, words);
 	if (!total) return { amount: MISSING_FIELD, vatAmount: MISSING_FIELD, total: MISSING_FIELD, currency };
 	const breakdown = findVatBreakdown(figures, total);
 	const amounts = breakdown

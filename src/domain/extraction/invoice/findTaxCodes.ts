@@ -22,7 +22,7 @@ function readCodeAfter(label: Span): Pick<LabelledCode, "taxCode" | "span"> {
 		return { taxCode: null, span: { ...label, end: row.text.length } };
 	}
 	// An unspaced code is complete, so digits after a gap belong to something else.
-	const digits = /^\d{10}(\d{2,}|\s?-\s?\d+|\s\d{3}$)?/.exec(match[0])?.[0] ?? match[0];
+	const digits = /^\d{10}(\d{2,}|\s?-\s?\d+| \d{3}$)?/.exec(match[0])?.[0] ?? match[0];
 	const start = label.end + match.index;
 	return { taxCode: normalizeTaxCode(digits.replace(/\D/g, "")), span: { row, start, end: start + digits.length } };
 }

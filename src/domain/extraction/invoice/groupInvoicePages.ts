@@ -22,7 +22,7 @@ function summarizePage(page: SourcePage): PageSummary {
 	const rows = readRows([page]);
 	const series = findSeries(rows);
 	const hasHeader = series !== null || hasMatch(rows, INVOICE_TITLE);
-	const fields = hasHeader ? [findTaxCodes(rows).seller, series, findInvoiceNumber(rows, series !== null)] : [];
+	const fields = [findTaxCodes(rows).seller, series, findInvoiceNumber(rows, series !== null)];
 	return {
 		identifiers: fields.map((field) => (field && !needsReview(field) ? field.value : null)),
 		hasHeader,
@@ -38,13 +38,12 @@ function continuesInvoice(invoicePages: readonly PageSummary[], page: PageSummar
 	const hasConflict = page.identifiers.some(
 		(value, index) => value && identifiers[index] && value !== identifiers[index],
 	);
-	if (hasConflict) return false;
+	if (hasConflict && page.hasHeader) return false;
 	if (page.isMarkedAsContinuation) return true;
-	if (!page.hasHeader) return !(page.hasTotal && page.hasDate && invoicePages.some(({ hasTotal }) => hasTotal));
+	const isSecondTotal = page.hasTotal && invoicePages.some(({ hasTotal }) => hasTotal);
+	if (!page.hasHeader) return !(isSecondTotal && (page.hasDate || hasConflict));
 	// Many invoices repeat their header on each page. If the closing lines repeat too, the page is a second copy.
-	const isCopy = page.hasAmountInWords
-		? invoicePages.some(({ hasAmountInWords }) => hasAmountInWords)
-		: page.hasTotal && invoicePages.some(({ hasTotal }) => hasTotal);
+	const isCopy = page.hasAmountInWords ? invoicePages.some(({ hasAmountInWords }) => hasAmountInWords) : isSecondTotal;
 	const invoiceNumber = page.identifiers.at(-1);
 	return Boolean(invoiceNumber) && invoiceNumber === identifiers.at(-1) && !isCopy;
 }

@@ -3,7 +3,8 @@ import { foldText } from "@/domain/text/foldText";
 import { removeZeroPadding } from "./createInvoiceTitle";
 import { isSumEqual } from "./vatArithmetic";
 
-export type CurrencySum = { currency: string; sum: number };
+type CurrencySum = { currency: string; sum: number };
+type InvoiceWarning = "duplicate" | "unbalanced" | "furtherInvoices";
 
 /** Returns whether the amount and the VAT add up to the total, or null if there is nothing to check. */
 export function checkArithmetic({ amount, vatAmount, total }: FieldValues): boolean | null {
@@ -21,9 +22,14 @@ function listIdentityKeys({ taxCode, sellerName = "", series, invoiceNumber, dat
 	return suffixes.filter(Boolean).map((suffix) => `${prefix}|${suffix}`);
 }
 
-export function isSameInvoice(first: FieldValues, second: FieldValues): boolean {
-	const keys = listIdentityKeys(first);
-	return listIdentityKeys(second).some((key) => keys.includes(key));
+/** Returns the first of extractions that holds the invoice which values describe. */
+export function findSameInvoice(extractions: readonly Extraction[], values: FieldValues): Extraction | undefined {
+	const keys = listIdentityKeys(values);
+	const invoiceNumber = removeZeroPadding(values.invoiceNumber ?? "");
+	// This runs on every keystroke, so the cheap comparison comes first.
+	return extractions
+		.filter(({ fields }) => keys.length > 0 && fields.invoiceNumber?.value.endsWith(invoiceNumber))
+		.find(({ fields }) => listIdentityKeys(getFieldValues(fields)).some((key) => keys.includes(key)));
 }
 
 /** Returns the IDs of all but one extraction of each invoice. The remaining one is reviewed if any of them is. */
@@ -39,6 +45,14 @@ export function findDuplicateIds(extractions: readonly Extraction[]): Set<string
 		for (const key of keys) seenKeys.add(key);
 	}
 	return duplicateIds;
+}
+
+export function listWarnings({ fields, hasFurtherInvoices }: Extraction, isDuplicate: boolean): InvoiceWarning[] {
+	const warnings: InvoiceWarning[] = [];
+	if (isDuplicate) warnings.push("duplicate");
+	if (checkArithmetic(getFieldValues(fields)) === false) warnings.push("unbalanced");
+	if (hasFurtherInvoices) warnings.push("furtherInvoices");
+	return warnings;
 }
 
 /** Adds the totals of each currency apart, counting each invoice once. */

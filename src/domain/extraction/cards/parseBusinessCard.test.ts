@@ -1,0 +1,35 @@
+import { getFieldValues } from "@/domain/extraction/Extraction";
+import { extractFields } from "@/domain/extraction/extractFields";
+
+function parseValues(text) {
+	return getFieldValues(extractFields("bizcard", [text]));
+}
+
+test("a card without labels is read", () => {
+	expect(
+		parseValues("CÔNG TY TNHH LAM GIANG\nThS. Trần Thu Hà\nGiám đốc\n0903 555 018\nha@example.com\nexample.com"),
+	).toEqual({
+		name: "Trần Thu Hà",
+		company: "CÔNG TY TNHH LAM GIANG",
+		phone: "0903555018",
+		email: "ha@example.com",
+		website: "example.com",
+	});
+});
+
+test.each([
+	["the mobile precedes the landline", "Tel: (024) 3555 0100\nM: +84 (0) 903 555 018", "0903555018"],
+	["a fax number is skipped", "Fax: 024 3555 0101 - Tel: 024 3555 0100", "02435550100"],
+	["a shared telephone and fax line counts", "Tel/Fax: 024 3555 0100", "02435550100"],
+	["a tax code is skipped", "MST: 0317654322\nHotline: 1900 5550", "19005550"],
+])("%s", (_, text, expectedPhone) => {
+	expect(parseValues(text).phone).toBe(expectedPhone);
+});
+
+test("the domain of an email address is not a website", () => {
+	expect(parseValues("Email: thu.ha.design@example.com.vn").website).toBe("");
+});
+
+test("nearly equal domains need review", () => {
+	expect(extractFields("bizcard", ["ha@example.com\nwww.exampIe.com"]).website.confidence).toBe(0.45);
+});

@@ -1,0 +1,61 @@
+import { getFieldValues } from "@/domain/extraction/Extraction";
+import { extractFields } from "@/domain/extraction/extractFields";
+
+const ADDRESS = "12 Hoa Sữa\nBa Đình, Hà Nội";
+const VALUES = {
+	name: "LÊ MINH AN",
+	idNumber: "001190012345",
+	dateOfBirth: "15/08/1990",
+	address: "12 Hoa Sữa, Ba Đình, Hà Nội",
+};
+const CHIP_CARD = `Số / No.: 001190012345
+Họ và tên / Full name:
+LÊ MINH AN
+Ngày sinh / Date of birth: 15/08/1990
+Quê quán / Place of origin:
+Gia Lâm, Hà Nội
+Nơi thường trú / Place of residence: 12 Hoa Sữa
+Có giá trị đến: 15/08/2030
+Date of expiry    Ba Đình, Hà Nội`;
+
+test.each([
+	[
+		"12-digit CMND",
+		[
+			`Số: 001190012345\nHọ và tên khai sinh:\nLÊ MINH AN\nNgày, tháng, năm sinh: 15/08/1990\nNơi thường trú: ${ADDRESS}`,
+		],
+	],
+	[
+		"barcode CCCD",
+		[`Số: 001190012345\nHọ và tên: LÊ MINH AN\nNgày, tháng, năm sinh: 15/08/1990\nNơi thường trú: ${ADDRESS}`],
+	],
+	["chip CCCD", [CHIP_CARD]],
+	[
+		"2024 card, back first,",
+		[
+			`Nơi cư trú / Place of residence: ${ADDRESS}\nNgày, tháng, năm cấp / Date of issue:\n12/09/2024`,
+			"001190012345\nHọ, chữ đệm và tên khai sinh / Full name:\nLÊ MINH AN\nNgày, tháng, năm sinh:\n15/08/1990",
+		],
+	],
+])("a %s is read", (_, pages) => {
+	expect(getFieldValues(extractFields("idcard", pages))).toEqual(VALUES);
+});
+
+test("a 9-digit CMND is read", () => {
+	const text = `SỐ 012345678\nHọ tên: LÊ MINH AN\nSinh ngày 15-08-1990\nNơi ĐKHK thường trú: ${ADDRESS}`;
+	expect(getFieldValues(extractFields("idcard", [text]))).toEqual({ ...VALUES, idNumber: "012345678" });
+});
+
+test("a birth year that contradicts the number needs review", () => {
+	const { dateOfBirth } = extractFields("idcard", [CHIP_CARD.replace("1990", "1996")]);
+	expect(dateOfBirth).toMatchObject({ value: "15/08/1996", confidence: 0.45 });
+});
+
+test("the QR code replaces recognized values", () => {
+	const qrText = "001190012345||Lê Minh An|15081990|Nữ|12 Hoa Sữa, Ba Đình, Hà Nội|20062022";
+	expect(getFieldValues(extractFields("idcard", ["Họ tên: LE MLNH AN"], qrText))).toEqual(VALUES);
+});
+
+test("an unrelated QR code is ignored", () => {
+	expect(getFieldValues(extractFields("idcard", [CHIP_CARD], "https://example.com"))).toEqual(VALUES);
+});

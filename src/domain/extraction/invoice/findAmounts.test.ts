@@ -1,0 +1,90 @@
+import { createInvoiceText } from "@test/invoiceTexts";
+import { readRows } from "@/domain/extraction/Row";
+import { findAmounts } from "./findAmounts";
+
+function parseAmounts(text) {
+	return findAmounts(readRows([text]));
+}
+
+function listValues(text) {
+	const { amount, vatAmount, total } = parseAmounts(text);
+	return [amount.value, vatAmount.value, total.value];
+}
+
+test.each([
+	["a subtotal glossed as Total", "Cộng tiền hàng (Total): 500.000\nTiền thuế: 40.000\nTổng cộng: 540.000"],
+	["three figures on one row", "Thuế suất 8%:  100.000  8.000  108.000\nTổng cộng:  500.000  40.000  540.000"],
+	["figures under their headings", "Tiền hàng  Tiền thuế GTGT  Tổng thanh toán\n500.000  40.000  540.000"],
+	["commas and decimals", "Subtotal 500,000.00\nVAT 8% 40,000.00\nTotal 540,000.00"],
+	["spaces between digit groups", "Tiền hàng  500 000\nVAT  40 000\nTổng cộng  540 000"],
+	["VAT printed per rate", "Giá chưa thuế: 500.000\nVAT 5%: 10.000\nVAT 10%: 30.000\nTổng cộng: 540.000"],
+	["VAT included in the total", "Tổng cộng: 540.000\nTrong đó đã gồm VAT: 40.000"],
+	["a discount before VAT", "Cộng tiền hàng: 600.000\nChiết khấu: 100.000\nTiền thuế: 40.000\nTổng cộng: 540.000"],
+])("amount, VAT and total are read from %s", (_, text) => {
+	expect(listValues(text)).toEqual(["500000", "40000", "540000"]);
+});
+
+test.each([
+	["cash tendered", "Tổng cộng: 72,000\nTiền mặt: 100,000\nTiền thừa: 28,000"],
+	["cash labelled as payment", "Tổng cộng: 72,000\nThanh toán: 100,000\nTiền thối: 28,000"],
+	["the sum before a discount", "Tổng cộng: 80.000\nGiảm giá: 8.000\nThành tiền: 72.000"],
+	["the sum before a fee", "Tổng cộng: 60.000\nPhí giao hàng: 12.000\nThành tiền: 72.000"],
+	["a balance with an earlier debt", "Tổng cộng: 72.000\nNợ cũ: 500.000\nTổng thanh toán: 572.000"],
+	["a hotline or an item count", "Total: 72.000\nTổng số lượng: 120\nTổng đài: 1900 6017"],
+])("the total is not %s", (_, text) => {
+	expect(parseAmounts(text).total.value).toBe("72000");
+});
+
+test("without a label the largest amount is offered for review", () => {
+	expect(parseAmounts("Phở  55.000\nTrà  5.000\nSTK 0371004829\n60.000").total).toMatchObject({
+		value: "60000",
+		confidence: 0.45,
+	});
+});
+
+test("two different totals that nothing explains need review", () => {
+	expect(parseAmounts("Tổng cộng: 72.000\nThanh toán: 100.000").total.confidence).toBe(0.45);
+});
+
+test("a discount invoice keeps its negative amounts", () => {
+	expect(listValues("Cộng tiền hàng: -500.000\nTiền thuế: -40.000\nTổng cộng: -540.000")).toEqual([
+		"-500000",
+		"-40000",
+		"-540000",
+	]);
+});
+
+test("positive figures need review if the words say that they are a reduction", () => {
+	const words = "Bằng chữ: Giảm một triệu ba trăm năm mươi nghìn đồng";
+	expect(parseAmounts(createInvoiceText({ words })).total.confidence).toBe(0.45);
+});
+
+test("a sales invoice has no VAT", () => {
+	expect(listValues("HÓA ĐƠN BÁN HÀNG\nTổng cộng: 1.250.000")).toEqual(["1250000", "", "1250000"]);
+});
+
+test("the amount in words replaces a misread total", () => {
+	expect(parseAmounts(createInvoiceText({ total: "Tổng thanh toán: 1.850.000" })).total.value).toBe("1350000");
+});
+
+test("an amount in words is read across two rows", () => {
+	expect(parseAmounts("Bằng chữ: Hai tỷ không trăm linh tư triệu\nba trăm hai mươi mốt ngàn đồng").total.value).toBe(
+		"2004321000",
+	);
+});
+
+test("figures that do not add up need review", () => {
+	const text = createInvoiceText({ total: "Tổng thanh toán: 1.850.000", words: "" });
+	expect(parseAmounts(text).total.confidence).toBe(0.45);
+});
+
+test("a foreign invoice keeps its cents and currency", () => {
+	expect(parseAmounts("Subtotal $45.50\nVAT 10% $4.55\nTotal $50.05")).toMatchObject({
+		total: { value: "50.05" },
+		currency: { value: "USD" },
+	});
+});
+
+test("a foreign currency that only a column heading names is not taken for đồng", () => {
+	expect(parseAmounts("Description  Amount (USD)\nTotal  1,200.00").currency.value).toBe("USD");
+});

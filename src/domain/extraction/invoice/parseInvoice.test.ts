@@ -1,0 +1,85 @@
+import { createOcrBlocks } from "@test/createOcrBlocks";
+import { createInvoiceText } from "@test/invoiceTexts";
+import { readRows } from "@/domain/extraction/Row";
+import { createInvoiceTitle } from "./createInvoiceTitle";
+import { parseInvoice } from "./parseInvoice";
+
+function parseLines(lines) {
+	return parseInvoice(readRows([createInvoiceText(lines)]));
+}
+
+test("a tax code that fails its check digit is kept for review", () => {
+	expect(parseLines({ sellerTaxCode: "MST: 0101234567" }).taxCode).toMatchObject({
+		value: "0101234567",
+		confidence: 0.45,
+	});
+});
+
+test.each([
+	["Mã số thuế (Tax code): 0 1 0 1 2 3 4 5 6 5", "0101234565"],
+	["MST: 0101234565 - 001", "0101234565-001"],
+	["Mã số thuế: 001090012345", "001090012345"],
+	["MST: O1O1234565", "0101234565"],
+])("the seller's tax code is read from %j", (sellerTaxCode, expected) => {
+	expect(parseLines({ sellerTaxCode }).taxCode.value).toBe(expected);
+});
+
+test("the software provider's tax code above the seller is ignored", () => {
+	const title = "Đơn vị cung cấp giải pháp hóa đơn: Công ty Mây,\nMST: 0317654322\nHÓA ĐƠN GTGT";
+	expect(parseLines({ title }).taxCode.value).toBe("0101234565");
+});
+
+test("a software company that sells is still the seller", () => {
+	expect(parseLines({ seller: "CÔNG TY TNHH GIẢI PHÁP PHẦN MỀM MÂY" }).taxCode.value).toBe("0101234565");
+});
+
+test("an illegible seller's tax code is not replaced by the buyer's", () => {
+	expect(parseLines({ sellerTaxCode: "Mã số thuế: [e] [s]" }).taxCode).toMatchObject({ value: "", confidence: 0 });
+});
+
+test("a seller printed below the buyer is found by its heading", () => {
+	const footer = "Đơn vị bán hàng: CÔNG TY TNHH GIẤY MẪU\nMã số thuế: 0101234565";
+	expect(parseLines({ seller: "", sellerTaxCode: "", footer })).toMatchObject({
+		taxCode: { value: "0101234565" },
+		buyerTaxCode: { value: "0109876532" },
+	});
+});
+
+test("parties in two columns are the seller and then the buyer", () => {
+	const lines = { seller: "Đơn vị bán hàng    Đơn vị mua hàng", sellerTaxCode: "MST: 0101234565    MST: 0109876532" };
+	expect(parseLines({ ...lines, buyer: "", buyerTaxCode: "" })).toMatchObject({
+		taxCode: { value: "0101234565" },
+		buyerTaxCode: { value: "0109876532" },
+	});
+});
+
+test("the date of issue takes precedence over the signing date", () => {
+	expect(parseLines({ footer: "Ký ngày: 06/01/2026" }).date.value).toBe("05/01/2026");
+});
+
+test("the details of a replaced invoice are ignored", () => {
+	const title = "HÓA ĐƠN GTGT\nThay thế hóa đơn ký hiệu 1C25TAA số: 12 ngày 30 tháng 12 năm 2025";
+	expect(parseLines({ title })).toMatchObject({
+		date: { value: "05/01/2026" },
+		series: { value: "1C26TGM" },
+		invoiceNumber: { value: "00000313" },
+	});
+});
+
+test("a year that differs from the series needs review", () => {
+	expect(parseLines({ date: "Ngày 05 tháng 01 năm 2028" }).date.confidence).toBe(0.45);
+});
+
+test("the title has the seller without its legal form and the number without zeros", () => {
+	expect(createInvoiceTitle(parseLines({}))).toBe("Giấy Mẫu · HĐ 313");
+});
+
+test("a field's region is the box of its value", () => {
+	const rows = readRows([{ ocrBlocks: createOcrBlocks("MST: 0101234565") }]);
+	expect(parseInvoice(rows).taxCode.region).toEqual({ pageIndex: 0, box: { x: 70, y: 40, w: 60, h: 12 } });
+});
+
+test("the order of the recognized lines does not matter", () => {
+	const ocrBlocks = createOcrBlocks(createInvoiceText()).reverse();
+	expect(parseInvoice(readRows([{ ocrBlocks }])).taxCode.value).toBe("0101234565");
+});

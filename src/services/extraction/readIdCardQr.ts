@@ -1,0 +1,49 @@
+import { decodeQRBatch } from "qr/decode.js";
+import type { Capture, Page } from "@/domain/document";
+import type { RgbaImage } from "@/domain/RgbaImage";
+import { getCropRegion, scaleToPixels } from "@/domain/scan/pageRegions";
+import { decodeImage, readRgbaImage, runAndDispose } from "@/imaging/skiaImages";
+import { warpPage } from "@/imaging/warpPage";
+import type { AppServices } from "@/services/AppServices";
+import { PAGE_RENDER_OPTIONS } from "@/services/pdf/pageResolutions";
+import { renderDocumentPage } from "@/services/pdf/renderDocumentPage";
+
+/** Gives each module of the card's code about four pixels. */
+const CARD_SIDE_PIXELS = 1600;
+const MAX_CARD_PAGE_COUNT = 2;
+const RETRY_TIME_LIMIT_MS = 300;
+
+/** Uses the source photo, because a filter or the A4 layout of both sides blurs the code's modules. */
+async function readCardSide({ platform: { files, skia } }: AppServices, capture: Capture): Promise<RgbaImage> {
+	const { corners, size } = getCropRegion(capture, "card");
+	return runAndDispose(decodeImage(skia, await files.readBytes(capture.photoPath)), (image) =>
+		runAndDispose(warpPage(skia, { image, corners }, scaleToPixels(size, CARD_SIDE_PIXELS)), readRgbaImage),
+	);
+}
+
+async function readPdfPage(services: AppServices, page: Page): Promise<RgbaImage> {
+	const { bytes } = await renderDocumentPage(services, page.documentId, page.index, PAGE_RENDER_OPTIONS.full);
+	return runAndDispose(decodeImage(services.platform.skia, bytes), readRgbaImage);
+}
+
+async function decodeQrText({ width, height, pixels }: RgbaImage): Promise<string | undefined> {
+	const options = { maxSize: { width, height }, effort: Number.POSITIVE_INFINITY, timeLimit: RETRY_TIME_LIMIT_MS };
+	const [results] = await decodeQRBatch([{ width, height, data: pixels }], options);
+	return results.find((result) => typeof result === "string");
+}
+
+/** Returns the text of the first readable QR code on either side of a card. */
+export async function readIdCardQr(services: AppServices, pages: readonly Page[]): Promise<string | undefined> {
+	const imageReaders = pages
+		.slice(0, MAX_CARD_PAGE_COUNT)
+		.flatMap((page) =>
+			page.captures.length > 0
+				? page.captures.map((capture) => () => readCardSide(services, capture))
+				: [() => readPdfPage(services, page)],
+		);
+	for (const readImage of imageReaders) {
+		const qrText = await decodeQrText(await readImage());
+		if (qrText) return qrText;
+	}
+	return undefined;
+}
