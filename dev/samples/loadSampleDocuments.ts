@@ -3,6 +3,7 @@ import type { DocumentRecord } from "@/domain/document";
 import { createId } from "@/lib/createId";
 import type { AppServices } from "@/services/AppServices";
 import { commitDocumentRecord } from "@/services/documents/documentFiles";
+import { storeScanExtraction } from "@/services/extraction/automaticExtraction";
 import { composeCardPage } from "@/services/scan/composeCardPage";
 import { createScanWriter } from "@/services/scan/createScanWriter";
 import { getTemporaryDirectory } from "@/services/storage/temporaryFiles";
@@ -48,6 +49,7 @@ async function createSampleDocument(services: AppServices, sample: SampleDocumen
 	} finally {
 		await platform.files.deletePath(directory);
 	}
+	await storeScanExtraction(services, documents.getDocument(id), { keepsTitle: true });
 	await backdateDocument(services, id, ageDays);
 	return documents.getDocument(id);
 }

@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 import type { StackParams } from "@/components/navigation/routes";
 import { ScreenErrorBoundary } from "@/components/ui/ScreenErrorBoundary";
 import { DocumentScreen } from "@/features/document/DocumentScreen";
+import { ExtractedDataScreen } from "@/features/extraction/ExtractedDataScreen";
+import { ExtractionScreen } from "@/features/extraction/ExtractionScreen";
 import { ReviewScreen } from "@/features/review/ReviewScreen";
 import { CaptureScreen } from "@/features/scan/CaptureScreen";
 import { PrivacyNoticeScreen } from "@/features/settings/PrivacyNoticeScreen";
@@ -25,6 +27,8 @@ export function StackNavigator(): ReactNode {
 			<Stack.Screen name="Capture" component={CaptureScreen} options={{ gestureEnabled: false }} />
 			<Stack.Screen name="Document" component={DocumentScreen} options={{ fullScreenGestureEnabled: false }} />
 			<Stack.Screen name="DocumentTools" component={DocumentToolsScreen} />
+			<Stack.Screen name="ExtractedData" component={ExtractedDataScreen} />
+			<Stack.Screen name="Extraction" component={ExtractionScreen} />
 			<Stack.Screen name="Privacy" component={PrivacyNoticeScreen} />
 			<Stack.Screen name="Review" component={ReviewScreen} options={{ gestureEnabled: false }} />
 			<Stack.Screen name="Tabs" component={TabNavigator} />

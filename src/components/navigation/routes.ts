@@ -1,5 +1,6 @@
 import { type NavigatorScreenParams, useNavigation } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ExtractionType } from "@/domain/extraction/Extraction";
 import type { Rect } from "@/domain/geometry";
 import type { LocalizedText } from "@/i18n/LocalizedText";
 
@@ -23,6 +24,9 @@ export type StackParams = {
 		highlightQuery?: string;
 	};
 	DocumentTools: { documentId: string };
+	ExtractedData: { type?: ExtractionType } | undefined;
+	/** Steps through documentIds, starting at index. */
+	Extraction: { documentIds: string[]; index?: number };
 	Privacy: undefined;
 	/** With keepsDraft, Review returns to the screen that uses the draft instead of saving it. */
 	Review: { draftId: string; keepsDraft?: boolean };

@@ -15,5 +15,6 @@ export function openSavedScan(
 		return;
 	}
 	navigation.popTo("Tabs", { screen: "Library" });
-	navigation.navigate("Document", { documentId });
+	if (documents[0].extractionPath) navigation.navigate("Extraction", { documentIds: documents.map(({ id }) => id) });
+	else navigation.navigate("Document", { documentId });
 }

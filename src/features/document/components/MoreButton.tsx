@@ -1,5 +1,6 @@
 import Crop from "lucide-react-native/icons/crop";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import ScanText from "lucide-react-native/icons/scan-text";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { LoadedDocument } from "@/components/documents/DocumentLoader";
@@ -29,6 +30,14 @@ export function MoreButton({ document, pages }: LoadedDocument): ReactNode {
 							}}
 						/>
 					)}
+					<MenuRow
+						icon={ScanText}
+						label={t(document.extractionPath ? "extraction.open" : "extraction.extract")}
+						onPress={() => {
+							setIsMenuOpen(false);
+							navigation.navigate("Extraction", { documentIds: [document.id] });
+						}}
+					/>
 				</DocumentMenu>
 			)}
 		</>

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { DocumentSearch } from "@/components/documents/useDocumentSearch";
+import { ExtractedDataLink } from "@/components/extraction/ExtractedDataLink";
 import { DraftBanner } from "@/components/scan/DraftBanner";
 import { Banner } from "@/components/ui/Banner";
 import { useDocumentStore } from "@/stores/documentHooks";
@@ -13,6 +14,7 @@ export function LibraryNotices({ search }: { search?: DocumentSearch | null }): 
 	return (
 		<View style={styles.notices}>
 			{!search && <DraftBanner />}
+			{!search && <ExtractedDataLink />}
 			{unreadableCount > 0 && <Banner tone="warning" message={t("library.unreadable", { count: unreadableCount })} />}
 			{search && search.failedCount > 0 && (
 				<Banner tone="warning" message={t("library.unsearched", { count: search.failedCount })} />

@@ -1,17 +1,17 @@
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { Keyboard } from "react-native";
 import { DocumentRow } from "@/components/documents/DocumentRow";
 import type { DocumentSearch } from "@/components/documents/useDocumentSearch";
+import { AmountTag } from "@/components/extraction/AmountTag";
 import { useAppNavigation } from "@/components/navigation/routes";
+import { CardSlice } from "@/components/ui/CardSlice";
 import { RoundButton } from "@/components/ui/RoundButton";
 import type { DocumentRecord } from "@/domain/document";
 import { findMatchingPageIndex } from "@/domain/search/snippets";
 import { findQueryRanges } from "@/domain/search/textRanges";
 import { useServices } from "@/stores/ServicesContext";
-import { RADIUS, SPACING } from "@/theme/metrics";
-import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
 import type { DocumentItem } from "../listItems";
 import { SearchSnippet } from "./SearchSnippet";
 
@@ -23,7 +23,6 @@ type LibraryRowProps = {
 
 export function LibraryRow({ item: { document, isFirst, isLast }, search, onOpenMenu }: LibraryRowProps): ReactNode {
 	const { t } = useTranslation();
-	const styles = useThemedStyles(themedStyles);
 	const navigation = useAppNavigation();
 	const { haptics } = useServices().platform;
 	const pageIndex = search && findMatchingPageIndex(search.getFoldedText(document), search.query);
@@ -38,7 +37,7 @@ export function LibraryRow({ item: { document, isFirst, isLast }, search, onOpen
 	}
 
 	return (
-		<View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+		<CardSlice isFirst={isFirst} isLast={isLast}>
 			<DocumentRow
 				document={document}
 				titleRanges={search ? findQueryRanges(document.title, search.query) : []}
@@ -56,28 +55,11 @@ export function LibraryRow({ item: { document, isFirst, isLast }, search, onOpen
 					/>
 				}
 			>
+				{document.extractionPath && <AmountTag document={document} />}
 				{search && pageIndex !== null && (
 					<SearchSnippet document={document} pageIndex={pageIndex} query={search.query} />
 				)}
 			</DocumentRow>
-		</View>
+		</CardSlice>
 	);
 }
-
-const themedStyles = defineStyles(({ colors }) => ({
-	row: {
-		marginHorizontal: SPACING.lg,
-		borderWidth: 1,
-		borderBottomWidth: 0,
-		borderColor: colors.outline,
-		borderTopColor: colors.separator,
-		backgroundColor: colors.cardBackground,
-	},
-	firstRow: { borderTopColor: colors.outline, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-	lastRow: {
-		marginBottom: SPACING.sm,
-		borderBottomWidth: 1,
-		borderBottomLeftRadius: RADIUS.card,
-		borderBottomRightRadius: RADIUS.card,
-	},
-}));

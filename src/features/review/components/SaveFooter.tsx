@@ -47,7 +47,9 @@ export function SaveFooter({ draft }: { draft: ScanDraft }): ReactNode {
 	}
 
 	function renameDraft(title: string): void {
-		services.drafts.updateDraft(draft.id, () => ({ title })).then(() => setIsRenaming(false), showError);
+		services.drafts
+			.updateDraft(draft.id, () => ({ title, isTitleCustom: true }))
+			.then(() => setIsRenaming(false), showError);
 	}
 
 	return (

@@ -1,0 +1,148 @@
+import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import Sheet from "lucide-react-native/icons/sheet";
+import Split from "lucide-react-native/icons/split";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { LoadedDocument } from "@/components/documents/DocumentLoader";
+import {
+	UnprotectedOutputSheet,
+	useUnprotectedOutputConfirmation,
+} from "@/components/documents/UnprotectedOutputSheet";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { RowCard } from "@/components/ui/Card";
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { MenuRow } from "@/components/ui/MenuRow";
+import { RoundButton } from "@/components/ui/RoundButton";
+import { Screen, ScreenContent, ScreenFooter } from "@/components/ui/Screen";
+import { useShowToast } from "@/components/ui/ToastProvider";
+import { TopBar } from "@/components/ui/TopBar";
+import type { Extraction, ExtractionType } from "@/domain/extraction/Extraction";
+import type { SpreadsheetFormat } from "@/services/extraction/exportExtractions";
+import { useServices } from "@/stores/ServicesContext";
+import type { Batch } from "../hooks/useBatch";
+import { useDiscardGuard } from "../hooks/useDiscardGuard";
+import { useExtractionForm } from "../hooks/useExtractionForm";
+import { ExportConfirmSheet, useSpreadsheetExport } from "./ExportConfirmSheet";
+import { ExtractionHeading } from "./ExtractionHeading";
+import { ExtractionMenu } from "./ExtractionMenu";
+import { FieldCards } from "./FieldCards";
+import { SplitSheet } from "./SplitSheet";
+
+type ExtractionFormProps = LoadedDocument & {
+	initialExtraction: Extraction;
+	batch: Batch;
+	onChangeType: (type: ExtractionType) => void;
+};
+
+export function ExtractionForm({
+	document,
+	pages,
+	initialExtraction,
+	batch,
+	onChangeType,
+}: ExtractionFormProps): ReactNode {
+	const { t } = useTranslation();
+	const services = useServices();
+	const showToast = useShowToast();
+	const { extraction, control, setFocus, isDirty, readIsDirty, isSaving, saveForm } =
+		useExtractionForm(initialExtraction);
+	const { guardAction, pendingAction, clearPendingAction } = useDiscardGuard(isDirty, readIsDirty);
+	const spreadsheetExport = useSpreadsheetExport();
+	// Stored fields are readable without the password of a protected PDF.
+	const outputConfirmation = useUnprotectedOutputConfirmation();
+	const [openSheet, setOpenSheet] = useState<"menu" | "split" | null>(null);
+
+	function leaveForm(action: () => void): void {
+		setOpenSheet(null);
+		guardAction(action);
+	}
+
+	function saveThen(onSaved: () => void | Promise<void>): void {
+		setOpenSheet(null);
+		outputConfirmation.confirmOutput([document], () => saveForm(onSaved));
+	}
+
+	function openNext(): void {
+		if (!batch.hasNext) showToast(t("extraction.saved"));
+		batch.openNext(extraction.type);
+	}
+
+	async function exportBatch(format: SpreadsheetFormat): Promise<void> {
+		const extractions = (await services.extractions.listExtractions()).extractions.filter(
+			({ type, documentId }) => type === extraction.type && batch.documentIds.includes(documentId),
+		);
+		spreadsheetExport.requestExport({ extractions, format });
+	}
+
+	return (
+		<Screen>
+			<TopBar>
+				<RoundButton icon={EllipsisVertical} label={t("common.more")} onPress={() => setOpenSheet("menu")} />
+			</TopBar>
+			<ScreenContent>
+				<ExtractionHeading extraction={extraction} firstPage={pages[0]} batch={batch} />
+				{extraction.hasFurtherInvoices && (
+					<RowCard>
+						<MenuRow
+							icon={Split}
+							tone="warning"
+							label={t("extraction.split")}
+							description={t("extraction.severalInvoices")}
+							hasChevron
+							onPress={() => setOpenSheet("split")}
+						/>
+					</RowCard>
+				)}
+				<FieldCards extraction={extraction} pages={pages} control={control} setFocus={setFocus} />
+			</ScreenContent>
+			<ScreenFooter>
+				<ButtonRow>
+					<ActionButton
+						variant="outlined"
+						icon={Sheet}
+						label={t("extractedData.exportCsv")}
+						isDisabled={isSaving || spreadsheetExport.isExporting}
+						onPress={() => saveThen(() => exportBatch("csv"))}
+					/>
+					<ActionButton
+						label={t(batch.hasNext ? "extraction.saveAndNext" : "common.save")}
+						isDisabled={isSaving}
+						onPress={() => saveThen(openNext)}
+					/>
+				</ButtonRow>
+			</ScreenFooter>
+			{openSheet === "menu" && (
+				<ExtractionMenu
+					document={document}
+					type={extraction.type}
+					batch={batch}
+					leaveForm={leaveForm}
+					onChangeType={onChangeType}
+					onSplit={() => setOpenSheet("split")}
+					onExportExcel={() => saveThen(() => exportBatch("xlsx"))}
+					onClose={() => setOpenSheet(null)}
+				/>
+			)}
+			{openSheet === "split" && (
+				<SplitSheet
+					pages={pages}
+					onSplit={(startPageIndexes) => leaveForm(() => batch.splitAt(startPageIndexes))}
+					onClose={() => setOpenSheet(null)}
+				/>
+			)}
+			{pendingAction && (
+				<ConfirmSheet
+					isDestructive
+					title={t("extraction.discardTitle")}
+					description={t("extraction.discardDescription")}
+					confirmLabel={t("common.discard")}
+					onConfirm={pendingAction}
+					onClose={clearPendingAction}
+				/>
+			)}
+			<UnprotectedOutputSheet confirmation={outputConfirmation} />
+			<ExportConfirmSheet spreadsheetExport={spreadsheetExport} />
+		</Screen>
+	);
+}
