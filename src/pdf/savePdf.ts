@@ -75,6 +75,6 @@ export async function savePdfToBytes(
 	signal?: AbortSignal,
 ): Promise<Uint8Array> {
 	const chunks: Uint8Array[] = [];
-	await savePdf(pdf, { ...options, writeChunk: async (chunk) => void chunks.push(chunk) }, signal);
+	await savePdf(pdf, { ...options, writeChunk: async (chunk) => void chunks.push(chunk.slice()) }, signal);
 	return concatBytes(chunks);
 }

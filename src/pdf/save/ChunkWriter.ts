@@ -1,17 +1,16 @@
 import { typedArrayFor } from "@cantoo/pdf-lib";
-import { concatBytes } from "@/lib/concatBytes";
 import type { YieldIfDue } from "@/pdf/createTimeSlicer";
 
-const CHUNK_BYTES = 1024 * 1024;
+const CHUNK_BYTES = 2 * 1024 * 1024;
 
-/** Receives consecutive parts of a file, and may keep them. */
+/** Receives consecutive parts of a file. The memory of chunk is reused after the promise settles. */
 export type WriteChunk = (chunk: Uint8Array) => Promise<void>;
 
-/** Regroups writes of any size into chunks of one to two times CHUNK_BYTES. */
+/** Regroups writes of any size into chunks of CHUNK_BYTES. */
 export class ChunkWriter {
 	byteCount = 0;
-	private flushedByteCount = 0;
-	private readonly pendingParts: Uint8Array[] = [];
+	private readonly buffer = new Uint8Array(CHUNK_BYTES);
+	private bufferedByteCount = 0;
 
 	constructor(
 		private readonly writeChunk: WriteChunk,
@@ -20,18 +19,21 @@ export class ChunkWriter {
 
 	/** A string has one character per byte. */
 	async writeData(data: Uint8Array | string): Promise<void> {
-		const bytes = typeof data === "string" ? typedArrayFor(data) : data;
-		for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-			const part = bytes.subarray(offset, offset + CHUNK_BYTES);
-			this.pendingParts.push(part);
-			this.byteCount += part.length;
-			if (this.byteCount - this.flushedByteCount >= CHUNK_BYTES) await this.flushChunk();
+		const bytes = typedArrayFor(data);
+		let offset = 0;
+		while (offset < bytes.length) {
+			const part = bytes.subarray(offset, offset + CHUNK_BYTES - this.bufferedByteCount);
+			this.buffer.set(part, this.bufferedByteCount);
+			offset += part.length;
+			this.bufferedByteCount += part.length;
+			if (this.bufferedByteCount === CHUNK_BYTES) await this.flushChunk();
 		}
+		this.byteCount += bytes.length;
 	}
 
 	async flushChunk(): Promise<void> {
-		this.flushedByteCount = this.byteCount;
-		if (this.pendingParts.length > 0) await this.writeChunk(concatBytes(this.pendingParts.splice(0)));
+		if (this.bufferedByteCount > 0) await this.writeChunk(this.buffer.subarray(0, this.bufferedByteCount));
+		this.bufferedByteCount = 0;
 		await this.yieldIfDue();
 	}
 }
