@@ -32,7 +32,7 @@ export const LINKED_PDF = writeRawPdf({
 	21: "<</Title (Opening) /Parent 20 0 R /Next 22 0 R /Dest [3 0 R /Fit]>>",
 	22: "<</Title (secretHeading) /Parent 20 0 R /Prev 21 0 R /First 23 0 R /Last 23 0 R /Dest [4 0 R /Fit]>>",
 	23: "<</Title (Closing) /Parent 22 0 R /Dest (end)>>",
-	30: `<<${WIDGET_ENTRIES} /FT /Tx /T (name) /P 3 0 R>>`,
+	30: `<<${WIDGET_ENTRIES} /FT /Tx /T (name) /P 3 0 R /DR 9 0 R>>`,
 	31: "<</FT /Tx /T (salary) /V (secretValue) /Kids [32 0 R]>>",
 	32: `<<${WIDGET_ENTRIES} /Parent 31 0 R /P 4 0 R /F 2>>`,
 	33: "<</FT /Tx /T (initials) /Kids [34 0 R 35 0 R]>>",

@@ -1,6 +1,6 @@
 import { PDFHexString } from "@cantoo/pdf-lib";
 import { FONT_BYTES } from "@test/drawTestPdf";
-import { getPixelColor, readPdfTexts, renderPdfPage } from "@test/inspectPdf";
+import { getPixelColor, readPdfTexts, readPdfWords, renderPdfPage } from "@test/inspectPdf";
 import { dumpPdf, editTestPdf, formatStream, writeOnePagePdf } from "@test/pdfDocuments";
 import { flattenPdf } from "./flattenPdf";
 
@@ -34,6 +34,11 @@ test("a field that the form does not list keeps its value", async () => {
 	expect(await readPdfTexts(await flattenAnnotation("/Subtype /Widget /FT /Tx /T (city) /V (Hanoi)"))).toEqual([
 		"Hanoi",
 	]);
+});
+
+test("the value of a short multiline field is drawn inside its box", async () => {
+	const [{ box }] = await readPdfWords(await flattenField("An", "/FT /Tx /Ff 4096 /Rect [100 90 300 100]"), 0);
+	expect(box.y + box.h).toBeLessThanOrEqual(110);
 });
 
 test("a flattened PDF has no form", async () => {

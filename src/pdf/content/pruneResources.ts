@@ -1,6 +1,6 @@
 import { PDFArray, PDFDict, PDFName, type PDFObject, type PDFPage, PDFStream } from "@cantoo/pdf-lib";
 import type { YieldIfDue } from "@/pdf/createTimeSlicer";
-import { getAnnotations } from "@/pdf/forms/fieldTree";
+import { getAnnotations, getFieldsOfPages } from "@/pdf/forms/fieldTree";
 import { getDictionary, getElements, getName, setEntry } from "@/pdf/objects/entries";
 import { findNames, readContent } from "./readContent";
 
@@ -64,15 +64,19 @@ export async function pruneResources(pages: readonly PDFPage[], yieldIfDue: Yiel
 		pruneOwnResources(page.node);
 		objects.add(getDictionary(page.node, "Resources"));
 	}
+	for (const field of getFieldsOfPages(pages)) {
+		const defaultResources = getDictionary(field, "DR");
+		if (defaultResources) setEntry(field, "DR", field.context.obj({ Font: defaultResources.get(PDFName.Font) }));
+	}
 	for (const annotation of getAnnotations(pages)) {
 		objects.add(getDictionary(annotation, "AP")).add(getDictionary(annotation, "MK"));
 	}
 	for (const object of objects) {
 		const dictionary = getOwnDictionary(object);
-		const children = object instanceof PDFArray ? object.asArray() : dictionary?.values();
-		if (!object || !children || getName(dictionary, "Type") === "Page") continue;
-		await yieldIfDue();
+		if (!object || getName(dictionary, "Type") === "Page") continue;
 		pruneOwnResources(object);
-		for (const child of dictionary?.values() ?? children) objects.add(pages[0].doc.context.lookup(child));
+		const children = object instanceof PDFArray ? object.asArray() : (dictionary?.values() ?? []);
+		for (const child of children) objects.add(pages[0].doc.context.lookup(child));
+		if (dictionary) await yieldIfDue();
 	}
 }

@@ -14,6 +14,9 @@ import { collectTreeNodes } from "@/pdf/objects/nameTrees";
 import { embedInterFont } from "@/pdf/text/embedInterFont";
 import { getRootFields } from "./fieldTree";
 
+/** One line of 12-point text with its padding. */
+const MIN_UNCLIPPED_HEIGHT_POINTS = 18;
+
 function getDisplayedText(field: PDFField): string {
 	if (field instanceof PDFTextField) return field.acroField.getValue()?.decodeText() ?? "";
 	if (field instanceof PDFDropdown) return field.getSelected().join("");
@@ -24,6 +27,18 @@ function getDisplayedText(field: PDFField): string {
 function replaceValueWithLabel(field: PDFDropdown): void {
 	const option = field.acroField.getOptions().find(({ value }) => value.decodeText() === field.getSelected()[0]);
 	if (option) setEntry(field.acroField.dict, "V", option.display);
+}
+
+/** pdf-lib rejects rich text, and clips a line that is taller than its box. Font size 0 makes it fit the text instead. */
+function prepareTextField(field: PDFTextField): void {
+	field.disableRichFormatting();
+	const widgets = field.acroField.getWidgets();
+	if (widgets.every((widget) => widget.getRectangle().height >= MIN_UNCLIPPED_HEIGHT_POINTS)) return;
+	field.disableMultiline();
+	for (const owner of [field.acroField, ...widgets]) {
+		const appearance = owner.getDefaultAppearance();
+		if (appearance) owner.setDefaultAppearance(appearance.replace(/[\d.]+\s+Tf/g, "0 Tf"));
+	}
 }
 
 function needsNewAppearance(field: PDFField, areAppearancesStale: boolean): boolean {
@@ -61,7 +76,7 @@ export async function updateFieldAppearances(
 		if (field instanceof PDFDropdown) replaceValueWithLabel(field);
 		// This throws for a character that pdf-lib would draw as a blank.
 		encodeVisibleText(font, getDisplayedText(field).replace(/\s/g, ""));
-		if (field instanceof PDFTextField) field.disableRichFormatting();
+		if (field instanceof PDFTextField) prepareTextField(field);
 		field.defaultUpdateAppearances(font.pdfFont);
 	}
 }

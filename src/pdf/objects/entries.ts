@@ -55,7 +55,7 @@ export function getElements(dictionary: PDFDict | undefined, key: string): PDFOb
 	const value = getEntry(dictionary, key);
 	if (value instanceof PDFArray) return value.asArray();
 	const element = dictionary?.get(PDFName.of(key));
-	return element && value ? [element] : [];
+	return element ? [element] : [];
 }
 
 export function getDictionaries(dictionary: PDFDict | undefined, key: string): PDFDict[] {

@@ -1,8 +1,10 @@
 import { decodePDFRawStream, type PDFDict, PDFRawStream, PDFStream } from "@cantoo/pdf-lib";
-import { strFromU8, zlibSync } from "fflate";
+import { Inflate, strFromU8, zlibSync } from "fflate";
 import { AppError } from "@/domain/AppError";
-import { deleteEntries, getDictionaries, getEntry, getNumber, setEntry } from "./entries";
+import { concatBytes } from "@/lib/concatBytes";
+import { deleteEntries, getDictionaries, getElements, getEntry, getNumber, setEntry } from "./entries";
 
+const ZLIB_HEADER_BYTES = 2;
 const FIRST_PNG_PREDICTOR = 10;
 
 function predictPaeth(left: number, above: number, aboveLeft: number): number {
@@ -38,6 +40,16 @@ function reversePngPredictor(bytes: Uint8Array, columnCount: number): Uint8Array
 	return output;
 }
 
+function applyFilters(dictionary: PDFDict, contents: Uint8Array): Uint8Array {
+	if (getElements(dictionary, "Filter").join() !== "/FlateDecode") {
+		return decodePDFRawStream(PDFRawStream.of(dictionary, contents)).decode();
+	}
+	// Some writers omit the final block. Viewers and a streaming inflater accept that, but pdf-lib's decoder does not.
+	const chunks: Uint8Array[] = [];
+	new Inflate((chunk) => chunks.push(chunk)).push(contents.subarray(ZLIB_HEADER_BYTES));
+	return concatBytes(chunks);
+}
+
 export function getStream(dictionary: PDFDict | undefined, key: string): PDFStream | undefined {
 	const value = getEntry(dictionary, key);
 	return value instanceof PDFStream ? value : undefined;
@@ -48,7 +60,7 @@ export function decodeStream(stream: PDFStream): Uint8Array {
 	const contents = stream.getContents();
 	if (contents.length === 0) return contents;
 	try {
-		const bytes = decodePDFRawStream(PDFRawStream.of(stream.dict, contents)).decode();
+		const bytes = applyFilters(stream.dict, contents);
 		const parameters = getDictionaries(stream.dict, "DecodeParms").at(-1);
 		const hasPngPredictor = (getNumber(parameters, "Predictor") ?? 1) >= FIRST_PNG_PREDICTOR;
 		return hasPngPredictor ? reversePngPredictor(bytes, getNumber(parameters, "Columns") ?? 1) : bytes;
