@@ -3,6 +3,8 @@ import { captureScreen } from "./support/captureScreen";
 import { openReview, saveReview, scanPhotos, takePhotos } from "./support/scan";
 import { expect, test } from "./support/test";
 
+const CAMERA_PREVIEW_SELECTOR = 'img[src^="/photos/"]';
+
 test("a denied camera shows the explanation, Open Settings and Import", async ({ page }) => {
 	await setDeviceControls(page, { isCameraDenied: true });
 	await openTab(page, "Scan");
@@ -10,6 +12,24 @@ test("a denied camera shows the explanation, Open Settings and Import", async ({
 	await expect(getButton(page, "Import")).toBeVisible();
 	await captureScreen(page, "scan-denied");
 	await getButton(page, "Open Settings").click();
+	await expect(getButton(page, "Take photo")).toBeEnabled();
+});
+
+test("the camera starts after the user grants the permission", async ({ page }) => {
+	await page.evaluate(() => {
+		window.previewApi.instance.services.platform.camera.getPermissionStatus = async () => "undetermined";
+	});
+	await openTab(page, "Scan");
+	await captureScreen(page, "scan-permissionRequest");
+	await getButton(page, "Turn on camera").click();
+	await expect(getButton(page, "Take photo")).toBeEnabled();
+});
+
+test("a camera that fails to start can be tried again", async ({ page }) => {
+	await openTab(page, "Scan");
+	await page.locator(CAMERA_PREVIEW_SELECTOR).dispatchEvent("error", { bubbles: false });
+	await captureScreen(page, "scan-cameraFailed");
+	await getButton(page, "Try again").click();
 	await expect(getButton(page, "Take photo")).toBeEnabled();
 });
 
@@ -38,7 +58,7 @@ test("the shutter takes more photos while the first is still being stored", asyn
 });
 
 test("the camera is released in the background and on another tab", async ({ page }) => {
-	const cameraPreview = page.locator('img[src^="/photos/"]');
+	const cameraPreview = page.locator(CAMERA_PREVIEW_SELECTOR);
 	await openTab(page, "Scan");
 	await expect(cameraPreview).toHaveCount(1);
 	await setLifecycleState(page, "background");

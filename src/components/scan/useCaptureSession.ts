@@ -73,7 +73,8 @@ export function useCaptureSession({ initialDraftId, replacedCaptureId, onDone }:
 	}
 
 	function createTitle(titleMode: CaptureMode, date: Date): string {
-		return `${t(`common.scanModes.${titleMode}`)} ${formatDate(date, "dateTime", language)}`;
+		const modeLabel = t(`common.scanModes.${titleMode}`);
+		return `${modeLabel} ${formatDate(date, "dateTime", language)}`;
 	}
 
 	async function storePhoto(sourceUri: string, isBackSide: boolean): Promise<void> {

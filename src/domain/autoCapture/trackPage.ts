@@ -7,7 +7,7 @@ const MAX_STEADY_DISTANCE = 0.03;
 /** Shorter than the slowest camera's sample interval, so that two samples are enough there. */
 const MIN_STEADY_DURATION_MS = 600;
 
-export type PageContent = { isSharp: boolean; matchesPreviousSample: boolean; matchesCapturedPage: boolean };
+type PageContent = { isSharp: boolean; matchesPreviousSample: boolean; matchesCapturedPage: boolean };
 
 export type FrameSample = {
 	timeMs: number;
