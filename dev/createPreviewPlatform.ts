@@ -9,6 +9,7 @@ import { browserCrypto } from "./standIns/browserCrypto";
 import { browserFilePicker } from "./standIns/browserFilePicker";
 import { createBrowserFileTransfer } from "./standIns/createBrowserFileTransfer";
 import { createDownloadShareService } from "./standIns/createDownloadShareService";
+import { createServerHtmlPrinter } from "./standIns/createServerHtmlPrinter";
 import { createTesseractEngine } from "./standIns/createTesseractEngine";
 import { iframeSandboxHost } from "./standIns/iframeSandboxHost";
 import { localStorageSecureStore } from "./standIns/localStorageSecureStore";
@@ -44,6 +45,7 @@ export function createPreviewPlatform(): DevicePlatform {
 		files,
 		fileTransfer: createBrowserFileTransfer(files),
 		haptics: { playEffect: () => {} },
+		htmlPrinter: createServerHtmlPrinter(files),
 		keyValueStores: localStorageStores,
 		lifecycle: previewLifecycle,
 		ocr: createTesseractEngine(files, TESSERACT_OPTIONS),

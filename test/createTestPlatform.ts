@@ -5,6 +5,7 @@ import type { OutgoingFile } from "@/platform/ShareService";
 import { FakeBiometrics } from "./fakes/FakeBiometrics";
 import { createFakeCamera } from "./fakes/FakeCamera";
 import { FakeFileTransfer } from "./fakes/FakeFileTransfer";
+import { FakeHtmlPrinter } from "./fakes/FakeHtmlPrinter";
 import { FakeLifecycle } from "./fakes/FakeLifecycle";
 import { FakeOcrEngine } from "./fakes/FakeOcrEngine";
 import { FakePdfView } from "./fakes/FakePdfView";
@@ -40,6 +41,7 @@ export async function createTestPlatform() {
 		files,
 		fileTransfer,
 		haptics: { playEffect: () => {} },
+		htmlPrinter: new FakeHtmlPrinter(files),
 		keyValueStores: new MemoryKeyValueStores(),
 		lifecycle: new FakeLifecycle(),
 		ocr: new FakeOcrEngine(files),

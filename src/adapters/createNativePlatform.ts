@@ -16,6 +16,7 @@ import { nativeFilePicker } from "./nativeFilePicker";
 import { nativeFileStorage } from "./nativeFileStorage";
 import { nativeFileTransfer } from "./nativeFileTransfer";
 import { nativeHaptics } from "./nativeHaptics";
+import { nativeHtmlPrinter } from "./nativeHtmlPrinter";
 import { nativeLifecycle } from "./nativeLifecycle";
 import { nativeScreenProtection } from "./nativeScreenProtection";
 import { nativeSecureStore } from "./nativeSecureStore";
@@ -34,6 +35,7 @@ export function createNativePlatform(): DevicePlatform {
 		files: nativeFileStorage,
 		fileTransfer: nativeFileTransfer,
 		haptics: nativeHaptics,
+		htmlPrinter: nativeHtmlPrinter,
 		keyValueStores: createMmkvStores(),
 		lifecycle: nativeLifecycle,
 		ocr: mlKitOcrEngine,

@@ -4,6 +4,7 @@ import type { CryptoProvider } from "./CryptoProvider";
 import type { FilePicker } from "./FilePicker";
 import type { FileStorage } from "./FileStorage";
 import type { FileTransfer } from "./FileTransfer";
+import type { HtmlPrinter } from "./HtmlPrinter";
 import type { KeyValueStores } from "./KeyValueStore";
 import type { OcrEngine } from "./OcrEngine";
 import type { PdfView } from "./PdfView";
@@ -25,6 +26,7 @@ export interface DevicePlatform {
 	files: FileStorage;
 	fileTransfer: FileTransfer;
 	haptics: Haptics;
+	htmlPrinter: HtmlPrinter;
 	keyValueStores: KeyValueStores;
 	lifecycle: Lifecycle;
 	ocr: OcrEngine;

@@ -99,6 +99,10 @@ export function createVaultPlatform(
 			// At an unlock the cache can hold picked files that await import. Vault clears it at the lock.
 			clearSystemCache: async () => {},
 		},
+		htmlPrinter: {
+			printToPdf: (html, pageSetup, targetPath) =>
+				importEncrypted(targetPath, (path) => device.htmlPrinter.printToPdf(html, pageSetup, path)),
+		},
 		haptics: device.haptics,
 		keyValueStores: NULL_STORES,
 		lifecycle: scopeLifecycle(device.lifecycle, lockSignal),
