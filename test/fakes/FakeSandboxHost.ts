@@ -16,17 +16,18 @@ export class FakeSandboxHost implements SandboxHost {
 	readonly containerElement = null;
 	/** Short, because a pending timer delays the exit of the Node process. */
 	idleTimeoutMs = 500;
-	private pageListeners: SandboxPageListeners | null = null;
+	/** Has several entries after a simulated restart, until the earlier services close their page. */
+	private readonly openPages = new Set<SandboxPageListeners>();
 
 	async readAsset(assetName: SandboxAssetName): Promise<Uint8Array> {
 		return Buffer.from(assetName);
 	}
 
 	openPage(_html: string, listeners: SandboxPageListeners): SandboxPage {
-		this.pageListeners = listeners;
+		this.openPages.add(listeners);
 		const deliverText = async (receiver: (text: string) => void, text: string): Promise<void> => {
 			await Promise.resolve();
-			if (this.pageListeners === listeners) receiver(text);
+			if (this.openPages.has(listeners)) receiver(text);
 		};
 		const receiveText = serveRequests({
 			base64: this.base64,
@@ -39,16 +40,16 @@ export class FakeSandboxHost implements SandboxHost {
 		return {
 			postText: (text) => deliverText(receiveText, text),
 			close: () => {
-				this.pageListeners = null;
+				this.openPages.delete(listeners);
 			},
 		};
 	}
 
 	isPageOpen(): boolean {
-		return this.pageListeners !== null;
+		return this.openPages.size > 0;
 	}
 
 	killProcess(): void {
-		this.pageListeners?.onTerminated();
+		for (const listeners of [...this.openPages]) listeners.onTerminated();
 	}
 }
