@@ -14,6 +14,8 @@ import { type StagedFile, stageFile } from "./stageFile";
 
 /** The text of later pages is read after the import, so that a long document opens as quickly as a short one. */
 const IMMEDIATE_TEXT_PAGE_COUNT = 8;
+/** Reading a page's text also sends its images to the sandbox, so only the first page of a larger file is read at once. */
+const MAX_SMALL_FILE_BYTES = 5_000_000;
 const END_MARKER_SEARCH_BYTES = 1024;
 
 export type PdfImport = {
@@ -54,9 +56,11 @@ export async function importPdf(services: AppServices, input: PdfImport, context
 		);
 	}
 	await assertCompletePdf(services, { path: file.path, password }, context.signal);
+	const isSmallFile = ((await files.getFileSize(file.path)) ?? 0) <= MAX_SMALL_FILE_BYTES;
+	const firstPendingPageIndex = isSmallFile ? IMMEDIATE_TEXT_PAGE_COUNT : 1;
 	const document = await storePdfDocument(
 		services,
-		{ title, scanMode: "import", temporaryPath: file.path, password, firstPendingPageIndex: IMMEDIATE_TEXT_PAGE_COUNT },
+		{ title, scanMode: "import", temporaryPath: file.path, password, firstPendingPageIndex },
 		context,
 	);
 	if (password) services.passwords.setPassword(document.id, password);
