@@ -3,7 +3,7 @@
 import type { RgbaImage } from "@/domain/RgbaImage";
 
 /** A pixel's colour. The chroma components are divided by luma, so that a shadow barely changes them. */
-export type ColorSample = { pixelIndex: number; luma: number; redGreen: number; blueYellow: number; binIndex: number };
+type ColorSample = { pixelIndex: number; luma: number; redGreen: number; blueYellow: number; binIndex: number };
 
 const BINS_PER_CHANNEL = 8;
 export const COLOR_BIN_COUNT = BINS_PER_CHANNEL ** 3;

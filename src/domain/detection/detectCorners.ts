@@ -8,7 +8,7 @@ import { type RankedCandidate, rankCandidates, type SearchLimits } from "./rankC
 import { refineCorners } from "./refineCorners";
 import { isPage } from "./scoreCandidate";
 
-/** The longer side of each image that detectCorners expects. */
+/** The longer side of each image. A distance constant in this directory that ends in _FRACTION is relative to it. */
 export const IMAGE_SIDE_PIXELS = { coarse: 200, fine: 400, detail: 800 };
 
 /** One photo at the scales of IMAGE_SIDE_PIXELS. */

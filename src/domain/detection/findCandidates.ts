@@ -18,7 +18,7 @@ const CENTER_OFFSET_PENALTY = 0.6;
 const CYCLE_COUNT_PER_CANDIDATE = 5;
 const MIN_AREA_FRACTION = 0.03;
 const MAX_FRAME_SIDE_COUNT = 2;
-const DUPLICATE_DISTANCE_RATIO = 0.012;
+const DUPLICATE_DISTANCE_FRACTION = 0.012;
 
 function getCycleCorners(graph: LineNode[], lineIndexes: number[]): Corners {
 	return lineIndexes.map((lineIndex, index) => graph[lineIndex].corners[lineIndexes[(index + 3) % 4]]) as Corners;
@@ -99,7 +99,7 @@ function areCornersWithin(first: Corners, second: Corners, maxDistance: number):
 
 /** Returns up to maxCount distinct quadrilaterals whose sides have the most edge support. */
 export function findCandidates(graph: LineNode[], frame: Size, maxCount: number): Candidate[] {
-	const duplicateDistance = DUPLICATE_DISTANCE_RATIO * Math.max(frame.width, frame.height);
+	const duplicateDistance = DUPLICATE_DISTANCE_FRACTION * Math.max(frame.width, frame.height);
 	const candidates: Candidate[] = [];
 	for (const cycle of findCycles(graph, frame, maxCount * CYCLE_COUNT_PER_CANDIDATE)) {
 		const candidate = createCandidate(graph, cycle);

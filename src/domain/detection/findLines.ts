@@ -1,8 +1,8 @@
 "worklet";
 
 import type { RgbaImage } from "@/domain/RgbaImage";
+import { type EdgeSegment, findEdgeSegments } from "./findEdgeSegments";
 import type { EdgeMap } from "./findEdges";
-import { findSegments, type Segment } from "./findSegments";
 import {
 	addMoments,
 	fitLine,
@@ -22,7 +22,7 @@ const MAX_MERGE_DISTANCE_PIXELS = 1.5;
 const MERGE_DISTANCE_SLOPE = 0.01;
 const MAX_MERGE_ANGLE_SINE = 0.2;
 
-function findCollinearGroup(groups: SegmentGroup[], segment: Segment): SegmentGroup | null {
+function findCollinearGroup(groups: SegmentGroup[], segment: EdgeSegment): SegmentGroup | null {
 	const { directionX, directionY } = segment.line;
 	for (let index = 0; index < groups.length; index++) {
 		const { line } = groups[index];
@@ -39,7 +39,7 @@ function findCollinearGroup(groups: SegmentGroup[], segment: Segment): SegmentGr
 /** Merges collinear segments, across occlusions, and returns the maxLineCount most salient lines. */
 export function findLines(image: RgbaImage, edges: EdgeMap, hintSides: Side[], maxLineCount: number): Line[] {
 	const groups: SegmentGroup[] = [];
-	for (const segment of findSegments(edges).slice(0, maxLineCount * SEGMENT_COUNT_PER_LINE)) {
+	for (const segment of findEdgeSegments(edges).slice(0, maxLineCount * SEGMENT_COUNT_PER_LINE)) {
 		const salience = measureSalience(image, edges, segment, hintSides);
 		const group = findCollinearGroup(groups, segment);
 		if (group) {

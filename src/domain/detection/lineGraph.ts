@@ -19,8 +19,8 @@ export type LineNode = {
 };
 
 const MIN_CORNER_ANGLE_SINE = 0.7;
-const MAX_CORNER_OVERHANG_RATIO = 0.15;
-const MIN_SIDE_LENGTH_RATIO = 0.08;
+const MAX_CORNER_OVERHANG_FRACTION = 0.15;
+const MIN_SIDE_LENGTH_FRACTION = 0.08;
 const MIN_SIDE_SUPPORT = 0.15;
 const FRAME_SUPPORT = 0.4;
 /** Favours a page over the smaller rectangles printed on it. */
@@ -37,7 +37,7 @@ function createFrameLines({ width, height }: Size): Line[] {
 
 function scoreSides(crossings: Crossing[], lineCount: number, imageSide: number): Float32Array {
 	const sideScores = new Float32Array(lineCount * lineCount);
-	const minLength = MIN_SIDE_LENGTH_RATIO * imageSide;
+	const minLength = MIN_SIDE_LENGTH_FRACTION * imageSide;
 	for (const start of crossings) {
 		for (const end of crossings) {
 			const length = end.position - start.position;
@@ -54,7 +54,7 @@ function scoreSides(crossings: Crossing[], lineCount: number, imageSide: number)
 
 function createLineNode(line: Line, profile: SupportProfile | null, lines: Line[], { width, height }: Size): LineNode {
 	const imageSide = Math.max(width, height);
-	const overhang = MAX_CORNER_OVERHANG_RATIO * imageSide;
+	const overhang = MAX_CORNER_OVERHANG_FRACTION * imageSide;
 	const corners = new Array<Point>(lines.length);
 	const crossings: Crossing[] = [];
 	for (let lineIndex = 0; lineIndex < lines.length; lineIndex++) {

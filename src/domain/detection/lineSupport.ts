@@ -11,7 +11,7 @@ export type SupportProfile = Float32Array;
 
 const SAMPLE_SPACING_PIXELS = 2;
 const MAX_SUPPORT_DEVIATION_RADIANS = (15 * Math.PI) / 180;
-const SEARCH_RADIUS_RATIO = 0.005;
+const SEARCH_RADIUS_FRACTION = 0.005;
 /** An edge of this strength gives half of the full support. */
 const HALF_SUPPORT_STRENGTH_LEVELS = 3;
 
@@ -23,7 +23,7 @@ export function createSupportProfile(edges: EdgeMap, line: Line): SupportProfile
 	const normalCosine = directionY * directionY - directionX * directionX;
 	const normalSine = -2 * directionX * directionY;
 	const normalStride = Math.abs(directionX) > Math.abs(directionY) ? width : 1;
-	const searchStride = Math.ceil(SEARCH_RADIUS_RATIO * Math.max(width, height)) * normalStride;
+	const searchStride = Math.ceil(SEARCH_RADIUS_FRACTION * Math.max(width, height)) * normalStride;
 	const minAlignment = Math.cos(2 * MAX_SUPPORT_DEVIATION_RADIANS);
 	let support = 0;
 	for (let sampleIndex = 0; sampleIndex <= 2 * middleIndex; sampleIndex++) {

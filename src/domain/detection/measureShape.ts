@@ -18,7 +18,7 @@ export type ShapeFeatures = {
 
 type Vector = { x: number; y: number; z: number };
 
-const FOCAL_LENGTH_RATIO = 0.9;
+const FOCAL_LENGTH_FRACTION = 0.9;
 const HALF_SKEW_COSINE = 0.1;
 const TYPICAL_ASPECT_RATIO = 1.46;
 const HALF_LOG_ASPECT_DEVIATION = 0.3;
@@ -40,7 +40,7 @@ function getUnitNormal(first: Vector, second: Vector): Vector {
 
 /** Measures the parallelogram that a pinhole camera with a typical focal length would project onto corners. */
 export function measureShape(corners: Corners, frame: Size): ShapeFeatures {
-	const focalLength = FOCAL_LENGTH_RATIO * Math.max(frame.width, frame.height);
+	const focalLength = FOCAL_LENGTH_FRACTION * Math.max(frame.width, frame.height);
 	const rays = corners.map(({ x, y }) => ({ x: x - frame.width / 2, y: y - frame.height / 2, z: focalLength }));
 	const [top, right, bottom, left] = rays.map((ray, index) => getUnitNormal(ray, rays[(index + 1) % 4]));
 	// Each axis of the page points to the vanishing point of two opposite sides.

@@ -30,17 +30,17 @@ export type FlankMeasurements = {
 	outerMatch: number;
 };
 
-const CORNER_LENGTH_RATIO = 0.06;
+const CORNER_LENGTH_FRACTION = 0.06;
 /** Skips the edge pixels of the corner itself. */
 const OVERSHOOT_GAP_PIXELS = 2;
 const FLANK_SAMPLE_COUNT = 10;
-const NEAR_DISTANCE_RATIO = 0.009;
-const FAR_DISTANCE_RATIO = 0.025;
+const NEAR_DISTANCE_FRACTION = 0.009;
+const FAR_DISTANCE_FRACTION = 0.025;
 const HALF_TEXTURE_LEVELS = 20;
 
 /** side lies on line, and profile belongs to line. */
 export function measureSupport({ image }: Scene, side: Side, line: Line, profile: SupportProfile): SupportMeasurements {
-	const cornerLength = CORNER_LENGTH_RATIO * Math.max(image.width, image.height);
+	const cornerLength = CORNER_LENGTH_FRACTION * Math.max(image.width, image.height);
 	const middlePosition = projectOntoLine(line, getPointOnLine(side, side.length / 2));
 	const getSupportWithin = (radius: number): number =>
 		getCumulativeSupport(profile, middlePosition + radius) - getCumulativeSupport(profile, middlePosition - radius);
@@ -61,12 +61,12 @@ export function measureFlanks({ image, edges, grid }: Scene, side: Side, inside:
 	const means = { borderTexture: 0, marginTexture: 0, innerMatch: 0, outerMatch: 0 };
 	for (let sampleNumber = 1; sampleNumber <= FLANK_SAMPLE_COUNT; sampleNumber++) {
 		const { x, y } = getPointOnLine(side, (side.length * sampleNumber) / (FLANK_SAMPLE_COUNT + 1));
-		const farInner = sampleColor(image, x + inwardX * FAR_DISTANCE_RATIO, y + inwardY * FAR_DISTANCE_RATIO);
-		const nearInner = sampleColor(image, x + inwardX * NEAR_DISTANCE_RATIO, y + inwardY * NEAR_DISTANCE_RATIO);
+		const farInner = sampleColor(image, x + inwardX * FAR_DISTANCE_FRACTION, y + inwardY * FAR_DISTANCE_FRACTION);
+		const nearInner = sampleColor(image, x + inwardX * NEAR_DISTANCE_FRACTION, y + inwardY * NEAR_DISTANCE_FRACTION);
 		// Alternating the two distances covers both for the cost of one.
 		const isNear = sampleNumber % 2 === 0;
-		const outerRatio = isNear ? NEAR_DISTANCE_RATIO : FAR_DISTANCE_RATIO;
-		const outer = sampleColor(image, x - inwardX * outerRatio, y - inwardY * outerRatio);
+		const outerFraction = isNear ? NEAR_DISTANCE_FRACTION : FAR_DISTANCE_FRACTION;
+		const outer = sampleColor(image, x - inwardX * outerFraction, y - inwardY * outerFraction);
 		means.borderTexture += weight * saturateValue(edges.strengths[nearInner.pixelIndex], HALF_TEXTURE_LEVELS);
 		means.marginTexture += weight * saturateValue(edges.strengths[farInner.pixelIndex], HALF_TEXTURE_LEVELS);
 		means.innerMatch += weight * getInsideProbability(inside, grid.totals, (isNear ? nearInner : farInner).binIndex);

@@ -9,7 +9,7 @@ import { traceSide } from "./traceSide";
 
 /** Paper curls, so a corner is located from only this fraction of each adjacent side. */
 const CORNER_FIT_FRACTION = 0.4;
-const MAX_CORNER_SHIFT_RATIO = 0.04;
+const MAX_CORNER_SHIFT_FRACTION = 0.04;
 
 /** Fits a line to points, which lie along side, with the Theil-Sen estimator. It ignores a finger or a rounded corner. */
 function fitRobustLine(side: Line, points: Point[]): Line {
@@ -36,7 +36,7 @@ export function refineCorners(image: RgbaImage, corners: Corners): Corners {
 	const sides = getSides(corners);
 	const traces = sides.map((side) => traceSide(image, side));
 	const pointCount = Math.round(CORNER_FIT_FRACTION * traces[0].length);
-	const maxShift = MAX_CORNER_SHIFT_RATIO * Math.max(image.width, image.height);
+	const maxShift = MAX_CORNER_SHIFT_FRACTION * Math.max(image.width, image.height);
 	const refinedCorners = corners.map((corner, index) => {
 		const previousIndex = (index + 3) % 4;
 		const refinedCorner = intersectLines(

@@ -25,7 +25,7 @@ export type CellTotals = {
 export type SampleGrid = { spacing: number; rows: GridCell[][]; totals: CellTotals };
 
 const CELLS_PER_LONG_SIDE = 36;
-const STROKE_RADIUS_RATIO = 0.01;
+const STROKE_RADIUS_FRACTION = 0.01;
 const MIN_INK_CONTRAST_LEVELS = 12;
 const MIN_PAPER_LEVEL = 110;
 /** A foreground colour is at least this many times more frequent in the image than along its border. */
@@ -107,7 +107,7 @@ function markForeground(rows: GridCell[][]): void {
 export function createSampleGrid(image: RgbaImage, edges: EdgeMap): SampleGrid {
 	const imageSide = Math.max(image.width, image.height);
 	const spacing = imageSide / CELLS_PER_LONG_SIDE;
-	const strokeRadius = Math.ceil(STROKE_RADIUS_RATIO * imageSide);
+	const strokeRadius = Math.ceil(STROKE_RADIUS_FRACTION * imageSide);
 	const rows: GridCell[][] = [];
 	for (let y = spacing / 2; y < image.height; y += spacing) {
 		const row: GridCell[] = [];

@@ -6,9 +6,9 @@ import { createIndexes } from "@/lib/math";
 import { getPointOnLine, type Line, type Side } from "./lineGeometry";
 
 const STATION_COUNT = 32;
-const TRACE_RADIUS_RATIO = 0.02;
+const TRACE_RADIUS_FRACTION = 0.02;
 /** The distance between the two pixels whose difference is the edge response. */
-const STEP_RADIUS_RATIO = 0.0015;
+const STEP_RADIUS_FRACTION = 0.0015;
 const HALF_RESPONSE_LEVELS = 60;
 /** Subtracted from the response at the full search radius, so that the nearer of two edges is chosen. */
 const DISTANCE_PENALTY = 0.6;
@@ -18,7 +18,7 @@ const MAX_BEND_PIXELS = 2;
 
 /** Returns the edge response, at most 1, at each position from -radius to radius on normal. */
 function measureResponses({ width, height, pixels }: RgbaImage, normal: Line, radius: number): Float32Array {
-	const stepRadius = Math.ceil(STEP_RADIUS_RATIO * Math.max(width, height));
+	const stepRadius = Math.ceil(STEP_RADIUS_FRACTION * Math.max(width, height));
 	// A side that is out of view has no edge, and must not move to the text beside it.
 	const isInView = normal.x > 0 && normal.y > 0 && normal.x < width - 1 && normal.y < height - 1;
 	const byteOffsets: number[] = [];
@@ -71,7 +71,7 @@ function findBestPath(responses: Float32Array[]): number[] {
 
 /** Returns evenly spaced points of the edge near side, which may be curved. */
 export function traceSide(image: RgbaImage, side: Side): Point[] {
-	const radius = Math.ceil(TRACE_RADIUS_RATIO * Math.max(image.width, image.height));
+	const radius = Math.ceil(TRACE_RADIUS_FRACTION * Math.max(image.width, image.height));
 	const normals = createIndexes(STATION_COUNT).map((index) => ({
 		...getPointOnLine(side, (side.length * (index + 1)) / (STATION_COUNT + 1)),
 		directionX: -side.directionY,

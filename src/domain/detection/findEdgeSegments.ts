@@ -4,12 +4,12 @@ import type { EdgeMap } from "./findEdges";
 import { fitLine, type Line, type Moments } from "./lineGeometry";
 
 /** A straight run of edge pixels, centred on the origin of line. */
-export type Segment = { line: Line; length: number; moments: Moments; meanStrength: number };
+export type EdgeSegment = { line: Line; length: number; moments: Moments; meanStrength: number };
 
 const MIN_SEGMENT_PIXEL_COUNT = 5;
 const MAX_ORIENTATION_DEVIATION_RADIANS = (18 * Math.PI) / 180;
 
-function createSegment(pixelIndexes: Int32Array, width: number, strengths: Float32Array): Segment {
+function createSegment(pixelIndexes: Int32Array, width: number, strengths: Float32Array): EdgeSegment {
 	const count = pixelIndexes.length;
 	const moments = { count, sumX: 0, sumY: 0, sumXX: 0, sumXY: 0, sumYY: 0 };
 	let strengthSum = 0;
@@ -29,12 +29,12 @@ function createSegment(pixelIndexes: Int32Array, width: number, strengths: Float
 }
 
 /** Groups connected edge pixels of similar orientation by region growing. Returns the longest segment first. */
-export function findSegments({ width, strengths, edgeMask, doubleCosines, doubleSines }: EdgeMap): Segment[] {
+export function findEdgeSegments({ width, strengths, edgeMask, doubleCosines, doubleSines }: EdgeMap): EdgeSegment[] {
 	const minAlignment = Math.cos(2 * MAX_ORIENTATION_DEVIATION_RADIANS);
 	const neighborStrides = [1, width - 1, width, width + 1, -1, -width - 1, -width, -width + 1];
 	const unassignedMask = new Uint8Array(edgeMask);
 	const queue = new Int32Array(edgeMask.length);
-	const segments: Segment[] = [];
+	const segments: EdgeSegment[] = [];
 	for (let seedIndex = 0, pixelCount = edgeMask.length; seedIndex < pixelCount; seedIndex++) {
 		if (unassignedMask[seedIndex] === 0) continue;
 		unassignedMask[seedIndex] = 0;
