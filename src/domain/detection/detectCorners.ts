@@ -19,7 +19,7 @@ type ImagePyramid = Record<keyof typeof IMAGE_SIDE_PIXELS, RgbaImage>;
 
 const PREVIEW_LIMITS: SearchLimits = { lineCount: 26, candidateCount: 20 };
 const COARSE_LIMITS: SearchLimits = { lineCount: 36, candidateCount: 60 };
-const FINE_LIMITS: SearchLimits = { lineCount: 48, candidateCount: 140 };
+const FINE_LIMITS: SearchLimits = { lineCount: 48, candidateCount: 100 };
 
 function detectInPreview(coarseImage: RgbaImage): Corners | null {
 	const [best] = rankCandidates(coarseImage, PREVIEW_LIMITS);

@@ -19,41 +19,49 @@ const MIN_EDGE_STRENGTH_LEVELS = 3;
 /** Chroma is amplified because it has less noise than luma and shadows barely change it. */
 const CHROMA_GAIN = 2.5;
 const NEIGHBORHOOD_PIXEL_COUNT = 9;
+const RED_BLUE_MASK = 0xff00ff;
+const GREEN_MASK = 0x00ff00;
 const COSINE_45_DEGREES = Math.SQRT1_2;
 
-/** Returns the sum of the 3 x 3 pixels around each pixel. Pixels outside plane repeat the border. */
-function sumNeighborhoods(plane: Int16Array, width: number): Int16Array {
-	const sums = new Int16Array(plane.length);
-	for (let rowStart = 0; rowStart < plane.length; rowStart += width) {
-		const upStride = rowStart === 0 ? 0 : width;
-		const downStride = rowStart + width === plane.length ? 0 : width;
-		const lastIndex = rowStart + width - 1;
-		let middleColumn = plane[rowStart - upStride] + plane[rowStart] + plane[rowStart + downStride];
-		let leftColumn = middleColumn;
-		for (let index = rowStart + 1; index <= lastIndex; index++) {
-			const rightColumn = plane[index - upStride] + plane[index] + plane[index + downStride];
-			sums[index - 1] = leftColumn + middleColumn + rightColumn;
-			leftColumn = middleColumn;
-			middleColumn = rightColumn;
+/**
+ * Returns luma in quarter levels, red minus green in levels and blue minus yellow in half levels, each summed over the
+ * 3 x 3 neighbourhood of a pixel. Pixels outside the image repeat the border.
+ */
+function smoothOpponentChannels({ width, height, pixels }: RgbaImage): Int16Array[] {
+	// Typed array reads dominate on Hermes, so each pixel is read once, as a little-endian word. Red and blue are then
+	// summed together, in the low and the high 16 bits of one number.
+	const words = new Int32Array(pixels.buffer, pixels.byteOffset, width * height);
+	const luma = new Int16Array(words.length);
+	const redGreen = new Int16Array(words.length);
+	const blueYellow = new Int16Array(words.length);
+	for (let y = 0; y < height; y++) {
+		const rowStart = y * width;
+		const rowLast = rowStart + width - 1;
+		const upStride = y === 0 ? 0 : width;
+		const downStride = y === height - 1 ? 0 : width;
+		let [leftRedBlue, middleRedBlue, leftGreen, middleGreen] = [0, 0, 0, 0];
+		// The first two iterations only fill the left and middle columns of the sliding window.
+		for (let index = rowStart - 2, rightIndex = rowStart; index <= rowLast; index++) {
+			if (index >= rowStart && index < rowLast) rightIndex++;
+			const above = words[rightIndex - upStride];
+			const center = words[rightIndex];
+			const below = words[rightIndex + downStride];
+			const rightRedBlue = (above & RED_BLUE_MASK) + (center & RED_BLUE_MASK) + (below & RED_BLUE_MASK);
+			const rightGreen = (above & GREEN_MASK) + (center & GREEN_MASK) + (below & GREEN_MASK);
+			if (index >= rowStart) {
+				const redBlue = leftRedBlue + middleRedBlue + rightRedBlue;
+				const red = redBlue & 0xffff;
+				const green = (leftGreen + middleGreen + rightGreen) >> 8;
+				const blue = redBlue >> 16;
+				luma[index] = red + 2 * green + blue;
+				redGreen[index] = red - green;
+				blueYellow[index] = 2 * blue - red - green;
+			}
+			leftRedBlue = middleRedBlue;
+			leftGreen = middleGreen;
+			middleRedBlue = rightRedBlue;
+			middleGreen = rightGreen;
 		}
-		sums[lastIndex] = leftColumn + 2 * middleColumn;
-	}
-	return sums;
-}
-
-/** Returns luma in quarter levels, red minus green in levels and blue minus yellow in half levels. */
-function splitOpponentChannels({ width, height, pixels }: RgbaImage): Int16Array[] {
-	const pixelCount = width * height;
-	const luma = new Int16Array(pixelCount);
-	const redGreen = new Int16Array(pixelCount);
-	const blueYellow = new Int16Array(pixelCount);
-	for (let index = 0, offset = 0; index < pixelCount; index++, offset += 4) {
-		const red = pixels[offset];
-		const green = pixels[offset + 1];
-		const blue = pixels[offset + 2];
-		luma[index] = red + green + green + blue;
-		redGreen[index] = red - green;
-		blueYellow[index] = blue + blue - red - green;
 	}
 	return [luma, redGreen, blueYellow];
 }
@@ -62,7 +70,7 @@ function splitOpponentChannels({ width, height, pixels }: RgbaImage): Int16Array
 function computeGradients(image: RgbaImage): Omit<EdgeMap, "edgeMask"> {
 	const { width, height } = image;
 	const { sqrt } = Math;
-	const [luma, redGreen, blueYellow] = splitOpponentChannels(image).map((plane) => sumNeighborhoods(plane, width));
+	const [luma, redGreen, blueYellow] = smoothOpponentChannels(image);
 	const strengths = new Float32Array(width * height);
 	const doubleCosines = new Float32Array(width * height);
 	const doubleSines = new Float32Array(width * height);
