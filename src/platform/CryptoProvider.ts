@@ -2,16 +2,16 @@ export const AES_BLOCK_BYTES = 16;
 export const GCM_TAG_BYTES = 16;
 
 /** MD5 is only for opening PDFs with a legacy encryption. */
-export type HashAlgorithm = "md5" | "sha256" | "sha384" | "sha512";
+type HashAlgorithm = "md5" | "sha256" | "sha384" | "sha512";
 
 /** key has 16 or 32 bytes and iv has AES_BLOCK_BYTES. */
-export type CbcParameters = { key: Uint8Array; iv: Uint8Array };
+type CbcParameters = { key: Uint8Array; iv: Uint8Array };
 
 /** key has 32 bytes. nonce has 12 bytes and must never repeat under one key. */
 export type GcmParameters = { key: Uint8Array; nonce: Uint8Array; additionalData: Uint8Array };
 
 /** cost, blockSize and parallelization are N, r and p of RFC 7914. */
-export type ScryptParameters = { cost: number; blockSize: number; parallelization: number; keyByteCount: number };
+type ScryptParameters = { cost: number; blockSize: number; parallelization: number; keyByteCount: number };
 
 /** Cryptographic primitives, which are too slow in JavaScript on Hermes. */
 export interface CryptoProvider {

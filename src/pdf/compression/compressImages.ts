@@ -19,7 +19,7 @@ import { savePdfToBytes } from "@/pdf/savePdf";
 import type { CryptoProvider } from "@/platform/CryptoProvider";
 
 /** Named after the strength of the compression. An image keeps at most as many pixels as an A4 page has at dpi. */
-export const COMPRESSION_LEVELS = {
+const COMPRESSION_LEVELS = {
 	low: { quality: 0.8, dpi: 200 },
 	medium: { quality: 0.6, dpi: 140 },
 	high: { quality: 0.4, dpi: 110 },
@@ -28,7 +28,7 @@ export const COMPRESSION_LEVELS = {
 export type CompressionLevel = keyof typeof COMPRESSION_LEVELS;
 
 /** Has the contract of PdfReader.reencodeImage. */
-export type ReencodeImage = (
+type ReencodeImage = (
 	imagePdf: Uint8Array,
 	options: { maxSidePixels: number; quality: number },
 	signal?: AbortSignal,

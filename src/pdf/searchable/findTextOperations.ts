@@ -5,7 +5,7 @@ import { findNames } from "@/pdf/content/readContent";
 const TEXT_SHOWING_OPERATORS = new Set(["Tj", "TJ", "'", '"']);
 const INVISIBLE_RENDERING_MODE = 3;
 
-export type TextOperation = {
+type TextOperation = {
 	operation: Operation;
 	fontName: PDFName | undefined;
 	/** True if the whole text object is invisible. In any other, invisible text positions the text that follows it. */
