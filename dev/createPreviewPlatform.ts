@@ -18,6 +18,7 @@ import { previewLifecycle } from "./standIns/previewLifecycle";
 import { rasterSkia } from "./standIns/rasterSkia";
 import { sampleCamera } from "./standIns/sampleCamera";
 import { simulatedBiometrics } from "./standIns/simulatedBiometrics";
+import { svgViewCapture } from "./standIns/svgViewCapture";
 
 /** The Material You palette of a green wallpaper. */
 const SAMPLE_ACCENT_COLORS = {
@@ -55,6 +56,7 @@ export function createPreviewPlatform(): DevicePlatform {
 		secureStore: localStorageSecureStore,
 		share: createDownloadShareService(files),
 		skia: rasterSkia,
+		viewCapture: svgViewCapture,
 		worker: {
 			runWorklet: (worklet, ...workletArguments) => yieldToEventLoop().then(() => worklet(...workletArguments)),
 		},

@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
 import type { ExternalFile } from "@/platform/FilePicker";
 import type { OutgoingFile } from "@/platform/ShareService";
+import { createFakeViewCapture } from "./fakes/createFakeViewCapture";
 import { FakeBiometrics } from "./fakes/FakeBiometrics";
 import { createFakeCamera } from "./fakes/FakeCamera";
 import { FakeFileTransfer } from "./fakes/FakeFileTransfer";
@@ -51,6 +52,7 @@ export async function createTestPlatform() {
 		secureStore: new MemorySecureStore(files),
 		share: { shareFile: async (file) => void sharedFiles.push(file) },
 		skia,
+		viewCapture: createFakeViewCapture(skia),
 		worker: { runWorklet: async (worklet, ...workletArguments) => worklet(...workletArguments) },
 	} satisfies DevicePlatform;
 	return { ...platform, pickedFiles, sharedFiles, copiedTexts };

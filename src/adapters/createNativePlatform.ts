@@ -21,6 +21,7 @@ import { nativeLifecycle } from "./nativeLifecycle";
 import { nativeScreenProtection } from "./nativeScreenProtection";
 import { nativeSecureStore } from "./nativeSecureStore";
 import { nativeShareService } from "./nativeShareService";
+import { nativeViewCapture } from "./nativeViewCapture";
 
 export function createNativePlatform(): DevicePlatform {
 	return {
@@ -45,6 +46,7 @@ export function createNativePlatform(): DevicePlatform {
 		secureStore: nativeSecureStore,
 		share: nativeShareService,
 		skia: Skia,
+		viewCapture: nativeViewCapture,
 		worker: createWorkerRuntime(),
 	};
 }

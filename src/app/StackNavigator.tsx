@@ -8,6 +8,7 @@ import { ExtractionScreen } from "@/features/extraction/ExtractionScreen";
 import { ReviewScreen } from "@/features/review/ReviewScreen";
 import { CaptureScreen } from "@/features/scan/CaptureScreen";
 import { PrivacyNoticeScreen } from "@/features/settings/PrivacyNoticeScreen";
+import { SignaturesScreen } from "@/features/signatures/SignaturesScreen";
 import { DocumentToolsScreen } from "@/features/tools/DocumentToolsScreen";
 import { ToolResultScreen } from "@/features/tools/ToolResultScreen";
 import { ToolScreen } from "@/features/tools/ToolScreen";
@@ -31,6 +32,7 @@ export function StackNavigator(): ReactNode {
 			<Stack.Screen name="Extraction" component={ExtractionScreen} />
 			<Stack.Screen name="Privacy" component={PrivacyNoticeScreen} />
 			<Stack.Screen name="Review" component={ReviewScreen} options={{ gestureEnabled: false }} />
+			<Stack.Screen name="Signatures" component={SignaturesScreen} options={{ gestureEnabled: false }} />
 			<Stack.Screen name="Tabs" component={TabNavigator} />
 			<Stack.Screen name="Tool" component={ToolScreen} options={{ fullScreenGestureEnabled: false }} />
 			<Stack.Screen name="ToolResult" component={ToolResultScreen} />

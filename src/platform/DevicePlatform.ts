@@ -12,6 +12,7 @@ import type { SandboxHost } from "./SandboxHost";
 import type { ShareService } from "./ShareService";
 import type { Biometrics, ScreenProtection, SecureStore } from "./security";
 import type { AppInfo, BundledAssets, Clipboard, Haptics, Lifecycle, SystemAppearance, WorkerRuntime } from "./system";
+import type { ViewCapture } from "./ViewCapture";
 
 /** Every device capability that the app uses. The entry point supplies the implementations. */
 export interface DevicePlatform {
@@ -37,5 +38,6 @@ export interface DevicePlatform {
 	secureStore: SecureStore;
 	share: ShareService;
 	skia: SkiaApi;
+	viewCapture: ViewCapture;
 	worker: WorkerRuntime;
 }

@@ -1,5 +1,6 @@
 import { type NavigatorScreenParams, useNavigation } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { AnnotationTool } from "@/domain/annotation/Annotation";
 import type { ExtractionType } from "@/domain/extraction/Extraction";
 import type { Rect } from "@/domain/geometry";
 import type { LocalizedText } from "@/i18n/LocalizedText";
@@ -14,6 +15,7 @@ export type TabParams = {
 
 /** Features open each other's screens through these routes only. */
 export type StackParams = {
+	Annotate: { documentId: string; tool?: AnnotationTool; pageIndex?: number };
 	Capture: { draftId: string; replacedCaptureId?: string };
 	Document: {
 		documentId: string;
@@ -30,6 +32,7 @@ export type StackParams = {
 	Privacy: undefined;
 	/** With keepsDraft, Review returns to the screen that uses the draft instead of saving it. */
 	Review: { draftId: string; keepsDraft?: boolean };
+	Signatures: undefined;
 	Tabs: NavigatorScreenParams<TabParams> | undefined;
 	Tool: { toolId: string; documentId?: string };
 	/** Opened through useShowToolResult. */

@@ -5,6 +5,7 @@ import { TabTitleBar } from "@/components/ui/TopBar";
 import { AboutSection } from "./components/AboutSection";
 import { AppearanceSection } from "./components/AppearanceSection";
 import { ScanSection } from "./components/ScanSection";
+import { SignatureSection } from "./components/SignatureSection";
 import { VaultSection } from "./components/VaultSection";
 
 export function PreferencesScreen(): ReactNode {
@@ -15,6 +16,7 @@ export function PreferencesScreen(): ReactNode {
 			<ScreenContent>
 				<AppearanceSection />
 				<ScanSection />
+				<SignatureSection />
 				<VaultSection />
 				<AboutSection />
 			</ScreenContent>

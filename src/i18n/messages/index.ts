@@ -12,6 +12,7 @@ export { protectTools } from "./protectTools";
 export { review } from "./review";
 export { scan } from "./scan";
 export { settings } from "./settings";
+export { signatures } from "./signatures";
 export { sortableGrid } from "./sortableGrid";
 export { tools } from "./tools";
 export { vault } from "./vault";

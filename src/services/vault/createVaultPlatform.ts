@@ -119,6 +119,7 @@ export function createVaultPlatform(
 		secureStore: device.secureStore,
 		share: { shareFile: rejectUnsupportedCall },
 		skia: device.skia,
+		viewCapture: device.viewCapture,
 		worker: device.worker,
 	};
 }

@@ -1,0 +1,75 @@
+import { z } from "zod";
+import type { Drawing } from "@/domain/annotation/Drawing";
+import { type Signature, signatureSchema } from "@/domain/annotation/Signature";
+import { normalizeTitle } from "@/domain/document";
+import { createId } from "@/lib/createId";
+import type { FileStorage } from "@/platform/FileStorage";
+import type { AppServices } from "@/services/AppServices";
+import { assertFreeSpace } from "@/services/storage/assertFreeSpace";
+import {
+	commitMetadata,
+	deleteCommittedDirectory,
+	getMetadataPath,
+	listRevisions,
+} from "@/services/storage/metadataFiles";
+
+export const SIGNATURES_DIRECTORY = "signatures";
+const FORMAT_VERSION = 1;
+
+const metadataFileSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), signature: signatureSchema });
+
+function getSignatureDirectory(signatureId: string): string {
+	return `${SIGNATURES_DIRECTORY}/${signatureId}`;
+}
+
+async function readSignature(files: FileStorage, signatureId: string): Promise<Signature> {
+	const directory = getSignatureDirectory(signatureId);
+	const [revision] = await listRevisions(files, directory);
+	return metadataFileSchema.parse(JSON.parse(await files.readText(getMetadataPath(directory, revision)))).signature;
+}
+
+async function commitSignature(files: FileStorage, signature: Signature): Promise<void> {
+	const directory = getSignatureDirectory(signature.id);
+	const [revision = 0] = await listRevisions(files, directory);
+	const metadata = metadataFileSchema.parse({ formatVersion: FORMAT_VERSION, signature });
+	await commitMetadata(files, directory, revision + 1, metadata);
+}
+
+/** Returns the signatures, oldest first. A directory without readable metadata is skipped. */
+export async function listSignatures({ platform: { files } }: AppServices): Promise<Signature[]> {
+	const entries = await files.listDirectory(SIGNATURES_DIRECTORY);
+	const results = await Promise.allSettled(entries.map(({ name }) => readSignature(files, name)));
+	return results
+		.flatMap((result) => (result.status === "fulfilled" ? [result.value] : []))
+		.sort((left, right) => left.createdAt.localeCompare(right.createdAt));
+}
+
+export async function createSignature(
+	{ platform: { files } }: AppServices,
+	{ name, drawing, pngBytes }: { name: string; drawing: Drawing; pngBytes: Uint8Array },
+): Promise<Signature> {
+	await assertFreeSpace(files);
+	const id = createId();
+	const pngPath = `${getSignatureDirectory(id)}/signature.png`;
+	const signature = { ...drawing, id, name: normalizeTitle(name), pngPath, createdAt: new Date().toISOString() };
+	try {
+		await files.writeBytes(pngPath, pngBytes);
+		await commitSignature(files, signature);
+		return signature;
+	} catch (error) {
+		await files.deletePath(getSignatureDirectory(id));
+		throw error;
+	}
+}
+
+export async function renameSignature(
+	{ platform: { files } }: AppServices,
+	signatureId: string,
+	name: string,
+): Promise<void> {
+	await commitSignature(files, { ...(await readSignature(files, signatureId)), name: normalizeTitle(name) });
+}
+
+export function deleteSignature({ platform: { files } }: AppServices, signatureId: string): Promise<void> {
+	return deleteCommittedDirectory(files, getSignatureDirectory(signatureId));
+}
