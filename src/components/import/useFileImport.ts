@@ -56,7 +56,11 @@ export function useFileImport({
 		if (documents.length === 0) return;
 		if (onImported) onImported(documents);
 		else if (documents.length === 1 && !draftId) navigation.navigate("Document", { documentId: documents[0].id });
-		else showToast(t("fileImport.importedCount", { count: documents.length }));
+		else {
+			showToast(t("fileImport.importedCount", { count: documents.length }));
+			const hasOnlyInvoices = !draftId && documents.every((document) => document.extractionPath);
+			if (hasOnlyInvoices) navigation.navigate("ExtractedData", { type: "invoice" });
+		}
 	}
 
 	function completeImport(): void {

@@ -9,7 +9,7 @@ export const extraction = defineMessages({
 		position: "{{type}} {{number}} of {{count}}",
 		doubtfulCount: "{{count}} fields need a look.",
 		doubtfulCount_one: "One field needs a look.",
-		noDoubts: "Tap a field to compare it with the page.",
+		noDoubts: "Tap a field to see its source.",
 		reviewed: "You have reviewed these details.",
 		nothingFound: "No details were found. Type them in, or change the type from the menu.",
 		fields: {
@@ -79,7 +79,7 @@ export const extraction = defineMessages({
 		types: { invoice: "Hóa đơn", idcard: "Căn cước", bizcard: "Danh thiếp" },
 		position: "{{type}} {{number}} / {{count}}",
 		doubtfulCount: "Có {{count}} mục cần xem lại.",
-		noDoubts: "Chạm vào một mục để đối chiếu với trang.",
+		noDoubts: "Chạm một mục để xem bản gốc.",
 		reviewed: "Bạn đã kiểm tra các thông tin này.",
 		nothingFound: "Không tìm thấy thông tin nào. Hãy tự nhập, hoặc đổi loại giấy tờ trong menu.",
 		fields: {

@@ -1,7 +1,8 @@
 import { getFoldedText } from "@/domain/extraction/Row";
 import { findMaximum } from "@/domain/layout/sequences";
 import type { AmountInWords } from "./amountInWords";
-import { type Figure, type FigureRole, filterByRole } from "./figures";
+import type { FigureRole } from "./figureRoles";
+import { type Figure, filterByRole } from "./figures";
 import { findVatBreakdown, isSumEqual } from "./vatArithmetic";
 
 const LABEL_SCORES: Partial<Record<FigureRole, number>> = { payable: 4, sum: 3, price: 2, subtotal: 1 };
@@ -10,6 +11,8 @@ const VAT_ARITHMETIC_SCORE = 3.5;
 const RECEIPT_ARITHMETIC_SCORE = 2;
 /** A count or a page number that follows a label is not a total. */
 const SMALL_INTEGER_LIMIT = 100;
+/** Bounds the search in a document that is full of sums, such as a financial statement. */
+const MAX_CANDIDATE_COUNT = 40;
 
 /** True if figure is one of minuends less one of subtrahends. */
 function isDifference(figure: Figure, minuends: readonly Figure[], subtrahends: readonly Figure[]): boolean {
@@ -53,7 +56,9 @@ function scoreTotal(figures: readonly Figure[], figure: Figure, words: AmountInW
  * words stands in for a figure that OCR lost. Without any label, the result is the largest amount.
  */
 export function chooseTotal(figures: readonly Figure[], words: AmountInWords | null): Figure | null {
-	const candidates = figures.filter((figure) => figure.role in LABEL_SCORES || figure.magnitude === words?.magnitude);
+	const candidates = figures
+		.filter((figure) => figure.role in LABEL_SCORES || figure.magnitude === words?.magnitude)
+		.slice(-MAX_CANDIDATE_COUNT);
 	if (words) {
 		const rowIndex = candidates.at(-1)?.rowIndex ?? 0;
 		candidates.unshift({ ...words, role: "none", isLastInRow: true, rowIndex });

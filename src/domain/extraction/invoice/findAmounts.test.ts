@@ -30,6 +30,7 @@ test.each([
 	["the sum before a discount", "Tổng cộng: 80.000\nGiảm giá: 8.000\nThành tiền: 72.000"],
 	["the sum before a fee", "Tổng cộng: 60.000\nPhí giao hàng: 12.000\nThành tiền: 72.000"],
 	["a balance with an earlier debt", "Tổng cộng: 72.000\nNợ cũ: 500.000\nTổng thanh toán: 572.000"],
+	["the balance after a deposit", "Total  72,000\nDeposit  -50,000\nBalance due  22,000"],
 	["a hotline or an item count", "Total: 72.000\nTổng số lượng: 120\nTổng đài: 1900 6017"],
 ])("the total is not %s", (_, text) => {
 	expect(parseAmounts(text).total.value).toBe("72000");
@@ -57,6 +58,10 @@ test("a discount invoice keeps its negative amounts", () => {
 test("positive figures need review if the words say that they are a reduction", () => {
 	const words = "Bằng chữ: Giảm một triệu ba trăm năm mươi nghìn đồng";
 	expect(parseAmounts(createInvoiceText({ words })).total.confidence).toBe(0.45);
+});
+
+test("a number in a sentence about VAT is not an amount", () => {
+	expect(parseAmounts("Tổng cộng: 90.000\nXuất hóa đơn VAT trong 120 phút").vatAmount.value).toBe("");
 });
 
 test("a sales invoice has no VAT", () => {

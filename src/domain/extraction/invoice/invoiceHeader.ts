@@ -51,7 +51,7 @@ function rateInvoiceNumber(invoiceNumber: string, hasSeries: boolean): number {
 
 export function findInvoiceNumber(rows: readonly Row[], hasSeries: boolean): Field | null {
 	// "Số" also occurs in names and addresses, where it has neither a colon nor a gloss.
-	const numberSpans = findSpans(rows, INVOICE_NUMBER).filter((span) => /([:;)]\s*|(^|\t)so\t)$/.test(getPrefix(span)));
+	const numberSpans = findSpans(rows, INVOICE_NUMBER).filter((span) => /([:;)]\s*|(^|\t)so\s)$/.test(getPrefix(span)));
 	const labelledSpan = [...numberSpans, ...findSpans(rows, RECEIPT_NUMBER)].find(describesThisInvoice);
 	if (labelledSpan) {
 		const invoiceNumber = getFoldedText(labelledSpan).toUpperCase();

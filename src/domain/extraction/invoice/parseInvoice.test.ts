@@ -37,6 +37,11 @@ test("an illegible seller's tax code is not replaced by the buyer's", () => {
 	expect(parseLines({ sellerTaxCode: "Mã số thuế: [e] [s]" }).taxCode).toMatchObject({ value: "", confidence: 0 });
 });
 
+test("a company named after the seller's address is the buyer", () => {
+	const lines = { sellerTaxCode: "Địa chỉ: Hà Nội", buyer: "Tên đơn vị: Công ty Lam Giang" };
+	expect(parseLines(lines).buyerTaxCode.value).toBe("0109876532");
+});
+
 test("a seller printed below the buyer is found by its heading", () => {
 	const footer = "Đơn vị bán hàng: CÔNG TY TNHH GIẤY MẪU\nMã số thuế: 0101234565";
 	expect(parseLines({ seller: "", sellerTaxCode: "", footer })).toMatchObject({

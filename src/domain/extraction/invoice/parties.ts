@@ -1,5 +1,5 @@
 import { LEGAL_FORM } from "@/domain/extraction/organizationNames";
-import type { Row } from "@/domain/extraction/Row";
+import { hasMatch, type Row } from "@/domain/extraction/Row";
 
 export type Party = "seller" | "buyer";
 
@@ -32,11 +32,18 @@ export function isProviderNotice(rows: readonly Row[], row: Row): boolean {
 	});
 }
 
+/** "Tên đơn vị" can introduce either party. After the seller's address, it introduces the buyer. */
+function startsSecondParty(rows: readonly Row[], text: string): boolean {
+	if (!text.includes("ten don vi")) return false;
+	const rowIndex = rows.findIndex((row) => row.foldedText === text);
+	return hasMatch(rows.slice(0, rowIndex), /dia chi/);
+}
+
 /** Returns the party of the nearest heading. A row that names both is a pair of columns or the signatures. */
 export function findParty(rows: readonly Row[], row: Row): Party | null {
 	for (const text of listTextsUpTo(rows, row, MAX_SECTION_ROW_COUNT).reverse()) {
 		const isSeller = SELLER_HEADING.test(text);
-		const isBuyer = BUYER_HEADING.test(text);
+		const isBuyer = BUYER_HEADING.test(text) || (!isSeller && startsSecondParty(rows, text));
 		if (isSeller && isBuyer) return null;
 		if (isSeller || isBuyer) return isSeller ? "seller" : "buyer";
 	}

@@ -1,5 +1,6 @@
 import { findMaximum } from "@/domain/layout/sequences";
-import { type Figure, type FigureRole, filterByRole } from "./figures";
+import type { FigureRole } from "./figureRoles";
+import { type Figure, filterByRole } from "./figures";
 
 export type VatBreakdown = { amount: Figure; vat: Figure };
 

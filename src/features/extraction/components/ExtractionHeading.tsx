@@ -21,7 +21,8 @@ export function ExtractionHeading({ extraction, firstPage, batch }: ExtractionHe
 	function getDescription(): string {
 		if (extraction.status === "reviewed") return t("extraction.reviewed");
 		const fields = Object.values(extraction.fields);
-		if (fields.every((field) => field.region === null)) return t("extraction.nothingFound");
+		if (fields.every((field) => field.value === "" || field === extraction.fields.currency))
+			return t("extraction.nothingFound");
 		const doubtfulCount = fields.filter(needsReview).length;
 		return doubtfulCount > 0 ? t("extraction.doubtfulCount", { count: doubtfulCount }) : t("extraction.noDoubts");
 	}

@@ -8,9 +8,9 @@ import { useLayoutSize } from "@/components/ui/useLayoutSize";
 import type { Page } from "@/domain/document";
 import type { Rect } from "@/domain/geometry";
 import { PAPER_COLOR } from "@/theme/colors";
-import { RADIUS, TOUCH_TARGET_SIZE } from "@/theme/metrics";
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import { useAppTheme } from "@/theme/ThemeProvider";
-import { positionPage } from "../cropGeometry";
+import { layOutCrop } from "../cropGeometry";
 
 const LINE_HEIGHT_DP = 17;
 const WRAPPED_TEXT_HEIGHT_DP = 36;
@@ -23,7 +23,7 @@ export function FieldCrop({ label, page, box, canWrap }: FieldCropProps): ReactN
 	const { colors } = useAppTheme();
 	const navigation = useAppNavigation();
 	const [size, handleLayout] = useLayoutSize();
-	const pageRect = size && positionPage(box, canWrap ? WRAPPED_TEXT_HEIGHT_DP : LINE_HEIGHT_DP, page.size, size);
+	const layout = size && layOutCrop(box, canWrap ? WRAPPED_TEXT_HEIGHT_DP : LINE_HEIGHT_DP, page.size, size);
 	return (
 		<Touchable
 			aria-label={t("extraction.showOnPage", { label })}
@@ -32,12 +32,21 @@ export function FieldCrop({ label, page, box, canWrap }: FieldCropProps): ReactN
 				navigation.push("Document", { documentId: page.documentId, pageIndex: page.index, highlightRects: [box] })
 			}
 			pressedScale={0.985}
-			style={[styles.window, { borderColor: colors.outline }]}
+			style={[styles.window, { boxShadow: `0 0 0 1px ${colors.outline}` }]}
 		>
-			{pageRect && (
-				<View style={[styles.page, { left: pageRect.x, top: pageRect.y, width: pageRect.w, height: pageRect.h }]}>
-					<PageImage page={page} resolution="full" />
-				</View>
+			{layout && (
+				<>
+					<View
+						style={[
+							styles.page,
+							{ left: layout.pageRect.x, top: layout.pageRect.y, width: layout.pageRect.w, height: layout.pageRect.h },
+						]}
+					>
+						<PageImage page={page} resolution="full" />
+					</View>
+					<View style={[styles.contextMask, { top: 0, height: layout.contextHeight }]} />
+					<View style={[styles.contextMask, { bottom: 0, height: layout.contextHeight }]} />
+				</>
 			)}
 		</Touchable>
 	);
@@ -46,10 +55,11 @@ export function FieldCrop({ label, page, box, canWrap }: FieldCropProps): ReactN
 const styles = StyleSheet.create({
 	window: {
 		height: TOUCH_TARGET_SIZE,
+		marginVertical: SPACING.xs,
 		overflow: "hidden",
 		borderRadius: RADIUS.small,
-		borderWidth: 1,
 		backgroundColor: PAPER_COLOR,
 	},
+	contextMask: { position: "absolute", width: "100%", backgroundColor: PAPER_COLOR, opacity: 0.85 },
 	page: { position: "absolute", pointerEvents: "none" },
 });

@@ -122,6 +122,6 @@ const themedStyles = defineStyles(({ colors }) => ({
 	invalidRow: { backgroundColor: colors.errorContainer },
 	field: { minHeight: TOUCH_TARGET_SIZE, flexDirection: "row", alignItems: "center", gap: SPACING.sm },
 	text: { flex: 1, gap: 2 },
-	input: { minHeight: TEXT_STYLES.number.lineHeight, padding: 0, color: colors.textPrimary },
+	input: { lineHeight: TEXT_STYLES.number.lineHeight, padding: 0, color: colors.textPrimary },
 	unit: { position: "absolute", color: colors.textSecondary },
 }));

@@ -13,6 +13,27 @@ import { PagePreview } from "./PagePreview";
 
 const TILE_SIZE = { width: 112, height: 176 };
 
+function PageTile({ page, isStart, onPress }: { page: Page; isStart: boolean; onPress: () => void }): ReactNode {
+	const { t } = useTranslation();
+	const styles = useThemedStyles(themedStyles);
+	return (
+		<Touchable
+			role="checkbox"
+			aria-checked={isStart}
+			onPress={onPress}
+			style={[styles.tile, isStart && styles.startTile]}
+		>
+			<PagePreview page={page} />
+			<Typography variant="metadata" color="textSecondary">
+				{t("common.pageNumber", { pageNumber: page.index + 1 })}
+			</Typography>
+			<Typography variant="iconLabel" color={isStart ? "primary" : "textSecondary"} isCentered>
+				{t(isStart ? "extraction.startsInvoice" : "extraction.continuesInvoice")}
+			</Typography>
+		</Touchable>
+	);
+}
+
 type SplitSheetProps = { pages: Page[]; onSplit: (startPageIndexes: number[]) => void; onClose: () => void };
 
 /** Lets the user mark the pages that start an invoice, beginning with those that were detected. */
@@ -21,25 +42,10 @@ export function SplitSheet({ pages, onSplit, onClose }: SplitSheetProps): ReactN
 	const styles = useThemedStyles(themedStyles);
 	const [startIndexes, setStartIndexes] = useState(() => groupInvoicePages(pages).map(([page]) => page.index));
 
-	function renderTile(page: Page): ReactNode {
-		const isStart = startIndexes.includes(page.index);
-		const otherIndexes = startIndexes.filter((index) => index !== page.index);
-		return (
-			<Touchable
-				role="checkbox"
-				aria-checked={isStart}
-				onPress={() => setStartIndexes(isStart && page.index > 0 ? otherIndexes : [...otherIndexes, page.index])}
-				style={[styles.tile, isStart && styles.startTile]}
-			>
-				<PagePreview page={page} />
-				<Typography variant="metadata" color="textSecondary">
-					{t("common.pageNumber", { pageNumber: page.index + 1 })}
-				</Typography>
-				<Typography variant="iconLabel" color={isStart ? "primary" : "textSecondary"} isCentered>
-					{t(isStart ? "extraction.startsInvoice" : "extraction.continuesInvoice")}
-				</Typography>
-			</Touchable>
-		);
+	function toggleStart(pageIndex: number): void {
+		if (pageIndex === 0) return;
+		const otherIndexes = startIndexes.filter((index) => index !== pageIndex);
+		setStartIndexes(startIndexes.includes(pageIndex) ? otherIndexes : [...otherIndexes, pageIndex]);
 	}
 
 	return (
@@ -51,7 +57,9 @@ export function SplitSheet({ pages, onSplit, onClose }: SplitSheetProps): ReactN
 				extraData={startIndexes}
 				keyExtractor={(page) => page.id}
 				estimatedItemSize={TILE_SIZE.width + SPACING.sm}
-				renderItem={({ item }) => renderTile(item)}
+				renderItem={({ item }) => (
+					<PageTile page={item} isStart={startIndexes.includes(item.index)} onPress={() => toggleStart(item.index)} />
+				)}
 				style={styles.list}
 			/>
 			<ActionButton

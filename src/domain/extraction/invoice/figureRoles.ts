@@ -1,0 +1,42 @@
+/** The first pattern that matches a figure's folded label gives its role. */
+const ROLE_PATTERNS = [
+	["unrelated", /\bcon (lai|phai|thieu)|balance due|\bkm\b|quang duong|thoi gian|(trong|khoi) luong|so (mon|mat hang)/],
+	["vat", /^\W*(trong do.*|(da )?(bao )?gom |incl\w*\.? )(thue|vat)/],
+	["beforeVat", /(chua|truoc|khong) (co |gom |bao gom |tinh )?(thue|vat)|(before|excl\w*\.?|without) (vat|tax)/],
+	[
+		"payable",
+		/(sau|da co|gom|da tinh|tien co) (thue|vat)|(after|incl\w*\.?) (vat|tax)|(phai|can) (tra|thu|thanh toan)/,
+	],
+	["subtotal", /(sau|da tru) (giam|chiet khau|ck|khuyen mai)/],
+	["debt", /\bno (cu|truoc|dau|ky truoc)|previous balance/],
+	["change", /thoi lai|tien (thoi|thua|du)\b|tra lai|\bchange/],
+	["discount", /giam(?! (dinh|sat|doc))|chiet khau|khuyen mai|discount|voucher|coupon|tiet kiem/],
+	[
+		"tendered",
+		/tien mat|khach (dua|tra|thanh toan)|tien (nhan|khach)|da (thanh toan|tra|thu)|chuyen khoan|dat coc|tam ung|deposit|\b(cash|card|visa|momo|paid|tendered)\b/,
+	],
+	[
+		"unrelated",
+		/so luong|\b(sl|qty|items?|diem|points?|s?dt|tel|fax|mst|s?tk)\b|tich luy|so du|(con|tong|du|cong) no\b|t[iy] gia|exchange|tai khoan|dien thoai|hotline|ma so|dia chi|hinh thuc|cong ty|giam doc|tong dai|don gia|nghi quyet|quan thue/,
+	],
+	["payable", /thanh toan|t\. ?toan|grand total|(amount|total) (due|pay)/],
+	["rateSubtotal", /(chiu thue|thue suat|thue gtgt khac)(?!.*tien thue)/],
+	["vat", /tien thue(?! (phong|xe|nha|mat|bao))|thue (gtgt|gia tri|vat|\(?\d)|^\W*(tong )?thue\W*$|\b(vat|gtgt|tax)\b/],
+	["subtotal", /tien (hang|dich vu)|sub.?total|tam tinh|net (amount|total)/],
+	["fee", /\bphi\b(?<!(cuoc|muc|chi) phi)|phu thu|thu ho|service|\btip\b/],
+	["sum", /\bt?ong (cong|tien|so)|\btong\b|\btotal|^\W*cong\W*$/],
+	["price", /thanh tien|t\. ?tien|so tien|gia ve|menh gia|muc (thu|phi)|(tien|gia) cuoc|cuoc phi|\bamount|\bfare/],
+] as const;
+
+export type FigureRole = (typeof ROLE_PATTERNS)[number][0] | "none";
+
+function matchRole(label: string): FigureRole {
+	return ROLE_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0] ?? "none";
+}
+
+/** The nearest label decides. An English gloss counts last, because many invoices gloss the subtotal as "Total". */
+export function findRole(label: string): FigureRole {
+	const segments = label.split("\t").reverse();
+	const texts = [...segments.map((segment) => segment.replace(/\(.*/, "")), ...segments];
+	return texts.map(matchRole).find((role) => role !== "none") ?? "none";
+}
