@@ -5,6 +5,7 @@ import { ScreenErrorBoundary } from "@/components/ui/ScreenErrorBoundary";
 import { DocumentScreen } from "@/features/document/DocumentScreen";
 import { ExtractedDataScreen } from "@/features/extraction/ExtractedDataScreen";
 import { ExtractionScreen } from "@/features/extraction/ExtractionScreen";
+import { QuestionsScreen } from "@/features/qa/QuestionsScreen";
 import { ReviewScreen } from "@/features/review/ReviewScreen";
 import { CaptureScreen } from "@/features/scan/CaptureScreen";
 import { PrivacyNoticeScreen } from "@/features/settings/PrivacyNoticeScreen";
@@ -31,6 +32,7 @@ export function StackNavigator(): ReactNode {
 			<Stack.Screen name="ExtractedData" component={ExtractedDataScreen} />
 			<Stack.Screen name="Extraction" component={ExtractionScreen} />
 			<Stack.Screen name="Privacy" component={PrivacyNoticeScreen} />
+			<Stack.Screen name="Questions" component={QuestionsScreen} />
 			<Stack.Screen name="Review" component={ReviewScreen} options={{ gestureEnabled: false }} />
 			<Stack.Screen name="Signatures" component={SignaturesScreen} options={{ gestureEnabled: false }} />
 			<Stack.Screen name="Tabs" component={TabNavigator} />

@@ -30,6 +30,7 @@ export type StackParams = {
 	/** Steps through documentIds, starting at index. */
 	Extraction: { documentIds: string[]; index?: number };
 	Privacy: undefined;
+	Questions: { documentId: string };
 	/** With keepsDraft, Review returns to the screen that uses the draft instead of saving it. */
 	Review: { draftId: string; keepsDraft?: boolean };
 	Signatures: undefined;

@@ -9,6 +9,7 @@ export { optimizeTools } from "./optimizeTools";
 export { organizeTools } from "./organizeTools";
 export { protection } from "./protection";
 export { protectTools } from "./protectTools";
+export { qa } from "./qa";
 export { review } from "./review";
 export { scan } from "./scan";
 export { settings } from "./settings";

@@ -1,6 +1,7 @@
 import Copy from "lucide-react-native/icons/copy";
 import Crop from "lucide-react-native/icons/crop";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
+import MessageCircleQuestionMark from "lucide-react-native/icons/message-circle-question-mark";
 import Share from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -35,6 +36,11 @@ export function DocumentToolbar({ document, pages }: LoadedDocument): ReactNode 
 				onPress={() => getDocumentText(document, pages).then(copyText, showError)}
 			/>
 			{editScan && <ToolbarButton icon={Crop} label={t("document.editScan")} onPress={editScan} />}
+			<ToolbarButton
+				icon={MessageCircleQuestionMark}
+				label={t("qa.label")}
+				onPress={() => navigation.navigate("Questions", { documentId: document.id })}
+			/>
 			<ToolbarButton
 				icon={LayoutGrid}
 				label={t("common.tabs.Tools")}

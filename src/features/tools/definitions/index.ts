@@ -8,6 +8,7 @@ export { mergeTool } from "./mergeTool";
 export { metadataTool } from "./metadataTool";
 export { numbersTool } from "./numbersTool";
 export { passwordTool } from "./passwordTool";
+export { qaTool } from "./qaTool";
 export { reorderTool } from "./reorderTool";
 export { rotateTool } from "./rotateTool";
 export { searchableTool } from "./searchableTool";
