@@ -1,0 +1,29 @@
+import { randomBytes } from "node:crypto";
+import { MemoryFileStorage } from "@test/fakes/MemoryFileStorage";
+import { unzipSync } from "fflate";
+import { CancellationError } from "@/lib/cancellation";
+import { ZipFileWriter } from "./ZipFileWriter";
+
+async function writeAndUnzip(entries) {
+	const files = new MemoryFileStorage();
+	const writer = new ZipFileWriter(files, "archive.zip");
+	for (const [name, bytes] of Object.entries(entries)) await writer.addBytes(name, bytes);
+	await writer.finishArchive();
+	return unzipSync(await files.readBytes("archive.zip"));
+}
+
+test.each([0, 1, 65_535, 524_288, 1_300_000])("an entry of %i bytes is read back unchanged", async (byteCount) => {
+	const bytes = randomBytes(byteCount);
+	const entries = await writeAndUnzip({ entry: bytes });
+	expect(bytes.equals(entries.entry)).toBe(true);
+});
+
+test("entry names keep their order and diacritics", async () => {
+	const entries = await writeAndUnzip({ "Hợp đồng.pdf": Uint8Array.of(1), "Ảnh.jpg": Uint8Array.of(2) });
+	expect(Object.keys(entries)).toEqual(["Hợp đồng.pdf", "Ảnh.jpg"]);
+});
+
+test("an aborted signal stops the writer", async () => {
+	const writer = new ZipFileWriter(new MemoryFileStorage(), "archive.zip", AbortSignal.abort());
+	await expect(writer.addBytes("entry", Uint8Array.of(1))).rejects.toThrow(CancellationError);
+});
