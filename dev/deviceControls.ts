@@ -12,6 +12,7 @@ export type DeviceControls = {
 	hasChangedFingerprints: boolean;
 	isCameraDenied: boolean;
 	isDiskFull: boolean;
+	isMailAccountMissing: boolean;
 	isOffline: boolean;
 	/** File writes wait until this is false, which holds a job in its running state. */
 	isStoragePaused: boolean;
@@ -24,6 +25,7 @@ const DEFAULT_CONTROLS: DeviceControls = {
 	hasChangedFingerprints: false,
 	isCameraDenied: false,
 	isDiskFull: false,
+	isMailAccountMissing: false,
 	isOffline: false,
 	isStoragePaused: false,
 };

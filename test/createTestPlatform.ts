@@ -1,7 +1,6 @@
 import { readFile } from "node:fs/promises";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
 import type { ExternalFile } from "@/platform/FilePicker";
-import type { OutgoingFile } from "@/platform/ShareService";
 import { createFakeViewCapture } from "./fakes/createFakeViewCapture";
 import { FakeBiometrics } from "./fakes/FakeBiometrics";
 import { createFakeCamera } from "./fakes/FakeCamera";
@@ -12,6 +11,7 @@ import { FakeOcrEngine } from "./fakes/FakeOcrEngine";
 import { FakePdfView } from "./fakes/FakePdfView";
 import { FakeSandboxHost } from "./fakes/FakeSandboxHost";
 import { FakeScreenProtection } from "./fakes/FakeScreenProtection";
+import { FakeShareService } from "./fakes/FakeShareService";
 import { MemoryFileStorage } from "./fakes/MemoryFileStorage";
 import { MemoryKeyValueStores } from "./fakes/MemoryKeyValueStores";
 import { MemorySecureStore } from "./fakes/MemorySecureStore";
@@ -28,7 +28,7 @@ export async function createTestPlatform() {
 	const files = new MemoryFileStorage();
 	const fileTransfer = new FakeFileTransfer(files, skia);
 	const pickedFiles: ExternalFile[] = [];
-	const sharedFiles: OutgoingFile[] = [];
+	const share = new FakeShareService(files, fileTransfer);
 	const copiedTexts: string[] = [];
 	const platform = {
 		appearance: { getAccentColors: () => null, applyTheme: () => {} },
@@ -50,10 +50,10 @@ export async function createTestPlatform() {
 		sandboxHost: new FakeSandboxHost(),
 		screenProtection: new FakeScreenProtection(),
 		secureStore: new MemorySecureStore(files),
-		share: { shareFile: async (file) => void sharedFiles.push(file) },
+		share,
 		skia,
 		viewCapture: createFakeViewCapture(skia),
 		worker: { runWorklet: async (worklet, ...workletArguments) => worklet(...workletArguments) },
 	} satisfies DevicePlatform;
-	return { ...platform, pickedFiles, sharedFiles, copiedTexts };
+	return { ...platform, pickedFiles, sharedFiles: share.sharedFiles, copiedTexts };
 }

@@ -6,6 +6,7 @@ import { previewLifecycle } from "../standIns/previewLifecycle";
 const SWITCHES = [
 	["isCameraDenied", "Deny the camera"],
 	["isOffline", "Go offline"],
+	["isMailAccountMissing", "Remove the mail account"],
 	["isDiskFull", "Fill the disk"],
 	["isStoragePaused", "Pause file writes"],
 	["hasChangedFingerprints", "Change the fingerprints"],

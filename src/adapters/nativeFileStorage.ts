@@ -1,19 +1,7 @@
-import { Directory, type File, type FileHandle, FileMode, Paths } from "expo-file-system";
+import { Directory, FileMode, Paths } from "expo-file-system";
 import type { FileStorage } from "@/platform/FileStorage";
+import { runWithHandle } from "./runWithHandle";
 import { getStorageFile, getStorageUri, prepareStorageFile } from "./storageLocations";
-
-async function runWithHandle<Result>(
-	file: File,
-	mode: FileMode,
-	operation: (handle: FileHandle) => Promise<Result>,
-): Promise<Result> {
-	const handle = file.open(mode);
-	try {
-		return await operation(handle);
-	} finally {
-		handle.close();
-	}
-}
 
 export const nativeFileStorage: FileStorage = {
 	readBytes: async (path) => getStorageFile(path).bytes(),
