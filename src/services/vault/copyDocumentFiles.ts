@@ -11,6 +11,8 @@ import type { FileStreams } from "./FileStreams";
 
 /** Each source byte is read once to copy it and once to verify the copy. */
 const READ_PASS_COUNT = 2;
+/** Each report renders the progress sheet, and a large document has thousands of chunks. */
+const MAX_PROGRESS_REPORT_COUNT = 50;
 
 /** The library or the vault. */
 export type DocumentLocation = { services: AppServices; streams: FileStreams };
@@ -54,14 +56,22 @@ export async function copyDocumentFiles(
 
 	const totalBytes = READ_PASS_COUNT * sumNumbers(sourceFiles.map((file) => file.sizeBytes));
 	let completedBytes = 0;
+	let reportedBytes = 0;
+
+	function addProgress(byteCount: number): void {
+		completedBytes += byteCount;
+		if (completedBytes - reportedBytes < totalBytes / MAX_PROGRESS_REPORT_COUNT) return;
+		reportedBytes = completedBytes;
+		reportProgress(completedBytes, totalBytes);
+	}
+
 	function trackReads({ sizeBytes, readRange }: PlaintextSource): PlaintextSource {
 		return {
 			sizeBytes,
 			readRange: async (offset, byteCount) => {
 				throwIfCancelled(signal);
 				const bytes = await readRange(offset, byteCount);
-				completedBytes += bytes.length;
-				reportProgress(completedBytes, totalBytes);
+				addProgress(bytes.length);
 				return bytes;
 			},
 		};

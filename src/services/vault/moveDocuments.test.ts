@@ -19,7 +19,7 @@ import { createTemporaryPath } from "@/services/storage/temporaryFiles";
 
 const MARKER = "zqxmarker";
 /** Spans two chunks. */
-const PDF_BYTES = Buffer.alloc(300_000, MARKER);
+const PDF_BYTES = Buffer.alloc(70_000, MARKER);
 
 /** Adds a document with few files, so that a fault scenario has few steps. */
 function addSmallDocument({ documents, platform: { files } }) {

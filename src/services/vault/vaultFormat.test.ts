@@ -43,7 +43,7 @@ test("the independent decryptor opens what the app writes today", async () => {
 	const library = await createTestServices();
 	const vault = new Vault(library);
 	await vault.createVault(TEST_PIN);
-	const plaintext = Buffer.alloc(600_000, FIXTURE_TEXT);
+	const plaintext = Buffer.alloc(150_000, FIXTURE_TEXT);
 	await getSession(vault).services.platform.files.writeBytes("notes/long.txt", plaintext);
 
 	const masterKey = unwrapMasterKey(library.platform.secureStore.items.get("vault-key"), TEST_PIN);
