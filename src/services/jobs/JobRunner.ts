@@ -57,10 +57,6 @@ export class JobRunner {
 		await Promise.all([...this.activeJobs.keys()].map((key) => this.cancelJob(key)));
 	}
 
-	hasActiveJobs(): boolean {
-		return this.activeJobs.size > 0;
-	}
-
 	private async trackJob<Result>(request: JobRequest<Result>, signal: AbortSignal): Promise<Result> {
 		this.setJobState(request.key, { status: "queued" });
 		try {

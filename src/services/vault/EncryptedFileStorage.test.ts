@@ -57,6 +57,14 @@ test("appended bytes follow the existing ones", async () => {
 	expect(await files.readBytes("b")).toEqual(Uint8Array.of(1, 2, 3));
 });
 
+test("many appends rewrite the file once", async () => {
+	const { files, cipher } = await createStorage();
+	const writeFile = jest.spyOn(cipher, "writeFile");
+	for (let index = 0; index < 10; index++) await files.appendBytes("a.txt", Uint8Array.of(index));
+	expect(await files.getFileSize("a.txt")).toBe(34);
+	expect(writeFile).toHaveBeenCalledTimes(1);
+});
+
 test("a moved file is readable at its new path only", async () => {
 	const { files, deviceFiles } = await createStorage();
 	await files.moveFile("a.txt", "b.txt");

@@ -2,13 +2,18 @@ import { strFromU8, strToU8 } from "fflate";
 import { detectFileType, SIGNATURE_SEARCH_BYTES } from "@/domain/import/detectFileType";
 import type { Base64Codec } from "@/domain/sandbox/ChunkedChannel";
 import { concatBytes } from "@/lib/concatBytes";
+import { createSerialQueue, type SerialQueue } from "@/lib/createSerialQueue";
 import type { DirectoryEntry, FileStorage } from "@/platform/FileStorage";
 import { runWithTemporaryFile } from "@/services/storage/temporaryFiles";
-import type { FileCipher } from "./FileCipher";
+import type { FileCipher, PlaintextSource } from "./FileCipher";
 import { getStoredPath } from "./vaultPaths";
 
 /** FileStorage whose content is encrypted inside deviceFiles. Paths are not encrypted, so they must hold no user text. */
 export class EncryptedFileStorage implements FileStorage {
+	/** By path: appended bytes that are not on disk yet. */
+	private readonly pendingAppends = new Map<string, Uint8Array[]>();
+	private readonly enqueueTask: SerialQueue = createSerialQueue();
+
 	constructor(
 		private readonly deviceFiles: FileStorage,
 		private readonly cipher: FileCipher,
@@ -24,10 +29,11 @@ export class EncryptedFileStorage implements FileStorage {
 	}
 
 	async readRange(path: string, offset: number, byteCount: number): Promise<Uint8Array> {
-		return (await this.cipher.openFile(path)).readRange(offset, byteCount);
+		return (await this.openFile(path)).readRange(offset, byteCount);
 	}
 
 	writeBytes(path: string, bytes: Uint8Array): Promise<void> {
+		this.pendingAppends.delete(path);
 		return this.cipher.writeFile(path, {
 			sizeBytes: bytes.length,
 			readRange: async (offset, byteCount) => bytes.subarray(offset, offset + byteCount),
@@ -38,15 +44,18 @@ export class EncryptedFileStorage implements FileStorage {
 		return this.writeBytes(path, strToU8(text));
 	}
 
-	/** Rewrites the whole file, because its last chunk is authenticated as final. */
+	/**
+	 * Appending rewrites the whole file, because its last chunk is authenticated as final. To do that once and not for
+	 * each call, bytes stay in memory until the file is next read, measured, copied or moved.
+	 */
 	async appendBytes(path: string, bytes: Uint8Array): Promise<void> {
-		const currentBytes = (await this.hasFile(path)) ? await this.readBytes(path) : new Uint8Array();
-		await this.writeBytes(path, concatBytes([currentBytes, bytes]));
+		if (!(await this.hasFile(path))) return this.writeBytes(path, bytes);
+		this.pendingAppends.set(path, [...(this.pendingAppends.get(path) ?? []), new Uint8Array(bytes)]);
 	}
 
 	/** Encrypts again, because ciphertext is bound to its path. The target appears atomically. */
 	async copyFile(sourcePath: string, targetPath: string): Promise<void> {
-		const source = await this.cipher.openFile(sourcePath);
+		const source = await this.openFile(sourcePath);
 		await runWithTemporaryFile(this, "copy", async (stagingPath) => {
 			await this.cipher.writeFile(targetPath, source, getStoredPath(stagingPath));
 			await this.deviceFiles.moveFile(getStoredPath(stagingPath), getStoredPath(targetPath));
@@ -60,6 +69,9 @@ export class EncryptedFileStorage implements FileStorage {
 	}
 
 	deletePath(path: string): Promise<void> {
+		for (const pendingPath of this.pendingAppends.keys()) {
+			if (`${pendingPath}/`.startsWith(`${path}/`)) this.pendingAppends.delete(pendingPath);
+		}
 		return this.deviceFiles.deletePath(getStoredPath(path));
 	}
 
@@ -68,7 +80,7 @@ export class EncryptedFileStorage implements FileStorage {
 	}
 
 	async getFileSize(path: string): Promise<number | null> {
-		return (await this.hasFile(path)) ? (await this.cipher.openFile(path)).sizeBytes : null;
+		return (await this.hasFile(path)) ? (await this.openFile(path)).sizeBytes : null;
 	}
 
 	getFreeBytes(): Promise<number | null> {
@@ -82,6 +94,18 @@ export class EncryptedFileStorage implements FileStorage {
 			throw new Error(`path ${path} is encrypted and not an image, so it has no URI`);
 		}
 		return `data:image/${path.endsWith(".png") ? "png" : "jpeg"};base64,${this.base64.encodeBytes(bytes)}`;
+	}
+
+	private async openFile(path: string): Promise<PlaintextSource> {
+		await this.enqueueTask(() => this.flushAppends(path));
+		return this.cipher.openFile(path);
+	}
+
+	private async flushAppends(path: string): Promise<void> {
+		const appendedParts = this.pendingAppends.get(path);
+		if (!appendedParts) return;
+		const { sizeBytes, readRange } = await this.cipher.openFile(path);
+		await this.writeBytes(path, concatBytes([await readRange(0, sizeBytes), ...appendedParts]));
 	}
 
 	private async hasFile(path: string): Promise<boolean> {

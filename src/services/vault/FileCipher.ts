@@ -15,8 +15,8 @@ import type { GcmParameters } from "@/platform/CryptoProvider";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
 import { getStoredPath } from "./vaultPaths";
 
-/** Larger chunks need fewer file calls, but 256 KiB triples the peak memory that bench:vault measures. */
-export const CHUNK_BYTES = 64 * 1024;
+/** Larger chunks need fewer file calls, but raise the peak memory that bench:vault measures. */
+export const CHUNK_BYTES = 32 * 1024;
 
 export type PlaintextSource = {
 	sizeBytes: number;

@@ -2,7 +2,6 @@ import { listCaptures } from "@/domain/scan/captures";
 import type { AppServices } from "@/services/AppServices";
 import { deleteDocument } from "@/services/documents/deleteDocument";
 import { getDraftDirectory } from "@/services/scan/draftFiles";
-import { TEMPORARY_DIRECTORY } from "@/services/storage/temporaryFiles";
 
 /** A batch whose save was interrupted still holds the photos of the documents that it did save. */
 async function deleteDraftPhotos({ documents, drafts, platform }: AppServices, documentId: string): Promise<void> {
@@ -25,10 +24,7 @@ async function deleteDraftPhotos({ documents, drafts, platform }: AppServices, d
 
 /** Deletes a library document and every copy of it. The document goes last: while it exists, recoverMoves retries. */
 export async function deleteUnencryptedCopies(library: AppServices, documentId: string): Promise<void> {
-	const { files, fileTransfer } = library.platform;
 	await deleteDraftPhotos(library, documentId);
-	// An export of several documents is in no document's own temporary directory.
-	if (!library.jobs.hasActiveJobs()) await files.deletePath(TEMPORARY_DIRECTORY);
-	await fileTransfer.clearSystemCache();
+	await library.platform.fileTransfer.clearSystemCache();
 	await deleteDocument(library, documentId);
 }

@@ -15,11 +15,11 @@ import { concatBytes } from "@/lib/concatBytes";
 import { createDocumentFilePath } from "@/services/documents/documentFiles";
 import { shareDocument } from "@/services/documents/shareDocument";
 import { createEditDraft } from "@/services/scan/createEditDraft";
-import { createTemporaryPath } from "@/services/storage/temporaryFiles";
+import { createCombinedTemporaryPath } from "@/services/storage/temporaryFiles";
 
 const MARKER = "zqxmarker";
 /** Spans two chunks. */
-const PDF_BYTES = Buffer.alloc(70_000, MARKER);
+const PDF_BYTES = Buffer.alloc(40_000, MARKER);
 
 /** Adds a document with few files, so that a fault scenario has few steps. */
 function addSmallDocument({ documents, platform: { files } }) {
@@ -68,7 +68,7 @@ test("a marker in the title, text and image is in no stored byte after a move, a
 	const [document] = await saveTestDraft(library, (await addMarkedDraft(library)).id);
 	await shareDocument(library, document.id);
 	await createEditDraft(library, document.id);
-	await platform.files.writeText(createTemporaryPath("export.csv"), MARKER);
+	await platform.files.writeText(createCombinedTemporaryPath("export.csv"), MARKER);
 	platform.fileTransfer.bytesByUri.set("file:///cache/Camera/1.jpg", Buffer.from(MARKER));
 	const { photoPath } = (await library.documents.readPages(document.id))[0].captures[0];
 	expect(findStoredMarker(platform, MARKER)).toEqual(
