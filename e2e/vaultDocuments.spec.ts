@@ -34,6 +34,23 @@ test("a document moves from the Library's menu into the vault, is read there, an
 	await expect(getButton(page, /^Căn cước mẫu/)).toBeVisible();
 });
 
+test("an ID card moves to the vault from its Extraction, with the edited fields", async ({ page }) => {
+	await loadSampleDocuments(page, ["id-card"]);
+	await createSampleVault(page);
+	await getButton(page, /^Căn cước mẫu/).click();
+	await getButton(page, "More").click();
+	await getButton(page, /^Extract(ed)? details/).click();
+	await page.getByRole("textbox", { name: /Full name/ }).fill("TRẦN THỊ MẪU");
+	await captureScreen(page, "extraction-vaultOffer");
+	await getButton(page, /^Move to vault/).click();
+	await unlockVault(page);
+	await getButton(page, "Move 1 document").click();
+	await getButton(page, /^Căn cước mẫu/).click();
+	await getButton(page, "Details").click();
+	await expect(page.getByRole("dialog").getByText("TRẦN THỊ MẪU")).toBeVisible();
+	await captureScreen(page, "vault-fields");
+});
+
 test("adding from the Library offers the document's copy too", async ({ page }) => {
 	const [contract, letter] = await loadSampleDocuments(page, ["contract", "letter", "invoice"]);
 	await page.evaluate(

@@ -1,20 +1,27 @@
 import Crop from "lucide-react-native/icons/crop";
-import type { ReactNode } from "react";
+import ListChecks from "lucide-react-native/icons/list-checks";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { LoadedDocument } from "@/components/documents/DocumentLoader";
 import { Toolbar, ToolbarButton } from "@/components/ui/Toolbar";
 import { useMoveAction } from "@/components/vault/useMoveAction";
 import { useEditScan } from "../hooks/useEditScan";
+import { FieldsSheet } from "./FieldsSheet";
 
 /** Replaces DocumentToolbar in the vault, which offers no action that writes an unencrypted copy. */
 export function VaultToolbar({ document, pages }: LoadedDocument): ReactNode {
 	const { t } = useTranslation();
 	const editScan = useEditScan({ document, pages });
 	const moveAction = useMoveAction(document.id);
+	const [areFieldsOpen, setAreFieldsOpen] = useState(false);
 	return (
 		<Toolbar>
+			{document.extractionPath && (
+				<ToolbarButton icon={ListChecks} label={t("vault.details")} onPress={() => setAreFieldsOpen(true)} />
+			)}
 			{editScan && <ToolbarButton icon={Crop} label={t("document.editScan")} onPress={editScan} />}
 			<ToolbarButton {...moveAction} />
+			{areFieldsOpen && <FieldsSheet document={document} onClose={() => setAreFieldsOpen(false)} />}
 		</Toolbar>
 	);
 }

@@ -1,5 +1,6 @@
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import Sheet from "lucide-react-native/icons/sheet";
+import Shield from "lucide-react-native/icons/shield";
 import Split from "lucide-react-native/icons/split";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,6 +18,7 @@ import { RoundButton } from "@/components/ui/RoundButton";
 import { Screen, ScreenContent, ScreenFooter } from "@/components/ui/Screen";
 import { useShowToast } from "@/components/ui/ToastProvider";
 import { TopBar } from "@/components/ui/TopBar";
+import { useMoveToVault } from "@/components/vault/useMoveToVault";
 import type { Extraction, ExtractionType } from "@/domain/extraction/Extraction";
 import type { SpreadsheetFormat } from "@/services/extraction/exportExtractions";
 import { useServices } from "@/stores/ServicesContext";
@@ -48,6 +50,7 @@ export function ExtractionForm({
 	const { extraction, control, setFocus, isDirty, readIsDirty, isSaving, saveForm } =
 		useExtractionForm(initialExtraction);
 	const { guardAction, pendingAction, clearPendingAction } = useDiscardGuard(isDirty, readIsDirty);
+	const moveToVault = useMoveToVault();
 	const spreadsheetExport = useSpreadsheetExport();
 	// Stored fields are readable without the password of a protected PDF.
 	const outputConfirmation = useUnprotectedOutputConfirmation();
@@ -66,6 +69,11 @@ export function ExtractionForm({
 	function openNext(): void {
 		if (!batch.hasNext) showToast(t("extraction.saved"));
 		batch.openNext(extraction.type);
+	}
+
+	function openVault(): void {
+		if (readIsDirty()) saveThen(() => moveToVault([document.id]));
+		else moveToVault([document.id]);
 	}
 
 	async function exportBatch(format: SpreadsheetFormat): Promise<void> {
@@ -95,6 +103,18 @@ export function ExtractionForm({
 					</RowCard>
 				)}
 				<FieldCards extraction={extraction} pages={pages} control={control} setFocus={setFocus} />
+				{extraction.type === "idcard" && (
+					<RowCard>
+						<MenuRow
+							icon={Shield}
+							tone="primary"
+							label={t("vault.move.vault.action")}
+							description={t("vault.move.idCardHint")}
+							hasChevron
+							onPress={openVault}
+						/>
+					</RowCard>
+				)}
 			</ScreenContent>
 			<ScreenFooter>
 				<ButtonRow>

@@ -6,15 +6,17 @@ import { ExtractedDataLink } from "@/components/extraction/ExtractedDataLink";
 import { DraftBanner } from "@/components/scan/DraftBanner";
 import { Banner } from "@/components/ui/Banner";
 import { useDocumentStore } from "@/stores/documentHooks";
+import { useIsInVault } from "@/stores/vaultHooks";
 import { SPACING } from "@/theme/metrics";
 
 export function LibraryNotices({ search }: { search?: DocumentSearch | null }): ReactNode {
 	const { t } = useTranslation();
+	const isInVault = useIsInVault();
 	const unreadableCount = useDocumentStore((state) => state.unreadableIds.length);
 	return (
 		<View style={styles.notices}>
 			{!search && <DraftBanner />}
-			{!search && <ExtractedDataLink />}
+			{!search && !isInVault && <ExtractedDataLink />}
 			{unreadableCount > 0 && <Banner tone="warning" message={t("library.unreadable", { count: unreadableCount })} />}
 			{search && search.failedCount > 0 && (
 				<Banner tone="warning" message={t("library.unsearched", { count: search.failedCount })} />
