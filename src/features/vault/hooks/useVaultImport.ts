@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent } from "react";
+import { useTranslation } from "react-i18next";
 import { useShowError } from "@/components/errors/useShowError";
 import { type FileImport, useFileImport } from "@/components/import/useFileImport";
+import { useShowToast } from "@/components/ui/ToastProvider";
 import { useServices } from "@/stores/ServicesContext";
 import { useVault, useVaultStore } from "@/stores/vaultHooks";
 
@@ -8,10 +10,15 @@ export type VaultImport = FileImport & { pickPhotos: () => void };
 
 /** Imports picked files, including those whose picker locked the vault. */
 export function useVaultImport(): VaultImport {
+	const { t } = useTranslation();
 	const vault = useVault();
 	const { filePicker } = useServices().platform;
 	const showError = useShowError();
-	const fileImport = useFileImport();
+	const showToast = useShowToast();
+	// The default can open a Library screen, which would lock the vault.
+	const fileImport = useFileImport({
+		onImported: (documents) => showToast(t("fileImport.importedCount", { count: documents.length })),
+	});
 	const hasPendingFiles = useVaultStore((state) => state.pendingFiles.length > 0);
 	const importPendingFiles = useEffectEvent(() => fileImport.importFiles(vault.takePendingFiles()));
 	useEffect(() => {
