@@ -7,16 +7,15 @@ import { RowCard } from "@/components/ui/Card";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { ModalSheet } from "@/components/ui/ModalSheet";
-import { TextPromptSheet } from "@/components/ui/TextPromptSheet";
 import { useShowToast } from "@/components/ui/ToastProvider";
 import { useMoveAction } from "@/components/vault/useMoveAction";
 import type { DocumentRecord } from "@/domain/document";
-import { MAX_TITLE_LENGTH } from "@/domain/limits";
 import { formatFileSize } from "@/i18n/formatters";
 import { useUiLanguage } from "@/i18n/useUiLanguage";
 import { deleteDocument } from "@/services/documents/deleteDocument";
 import { useServices } from "@/stores/ServicesContext";
 import { useIsInVault } from "@/stores/vaultHooks";
+import { RenameDocumentSheet } from "./RenameDocumentSheet";
 
 type DocumentMenuProps = {
 	document: DocumentRecord;
@@ -38,18 +37,7 @@ export function DocumentMenu({ document, onClose, onDelete, children }: Document
 	const moveAction = useMoveAction(document.id);
 	const [step, setStep] = useState<"menu" | "rename" | "delete">("menu");
 
-	if (step === "rename") {
-		return (
-			<TextPromptSheet
-				title={t("common.rename")}
-				label={t("common.title")}
-				initialValue={document.title}
-				maxLength={MAX_TITLE_LENGTH}
-				onSubmit={(title) => services.documents.updateDocument(document.id, { title }).then(onClose, showError)}
-				onClose={onClose}
-			/>
-		);
-	}
+	if (step === "rename") return <RenameDocumentSheet document={document} onClose={onClose} />;
 	if (step === "delete") {
 		return (
 			<ConfirmSheet

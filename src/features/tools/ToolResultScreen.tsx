@@ -1,6 +1,7 @@
 import Share from "lucide-react-native/icons/share";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { DocumentLoader } from "@/components/documents/DocumentLoader";
 import { useShowError } from "@/components/errors/useShowError";
 import type { StackScreenProps } from "@/components/navigation/routes";
 import { ActionButton } from "@/components/ui/ActionButton";
@@ -23,6 +24,8 @@ export function ToolResultScreen({ route: { params }, navigation }: StackScreenP
 		shareDocument(services, documentId).catch(showError);
 	}
 
+	// After the user has deleted every new document, the loader shows its "not found" screen.
+	if (documents.length === 0) return <DocumentLoader documentId={params.documentIds[0]}>{() => null}</DocumentLoader>;
 	const summary = <ResultSummary documents={documents} result={params} />;
 	return (
 		<Screen>

@@ -11,7 +11,8 @@ async function pressText(text: string) {
 
 async function openTool(label: string, pageCount = 2) {
 	const services = await createTestServices();
-	for (const title of ["Biên bản", "Phụ lục"]) await addTestDocument(services, { title, pageTexts: Array(pageCount).fill("") });
+	for (const title of ["Biên bản", "Phụ lục"])
+		await addTestDocument(services, { title, pageTexts: Array(pageCount).fill("") });
 	const app = await renderApp(services.platform);
 	await fireEvent.press(screen.getByRole("tab", { name: "Tools" }));
 	await pressText(label);
@@ -37,6 +38,8 @@ test("a screen reader action moves a crop handle", async () => {
 	await openTool("Crop");
 	await pressText("Biên bản");
 	await pressText("Same on every page");
-	await fireEvent(screen.getByLabelText("Top edge"), "accessibilityAction", { nativeEvent: { actionName: "moveDown" } });
+	await fireEvent(screen.getByLabelText("Top edge"), "accessibilityAction", {
+		nativeEvent: { actionName: "moveDown" },
+	});
 	expect(screen.getByText("Crop 1 page")).toBeOnTheScreen();
 });

@@ -9,7 +9,7 @@ export const markTools = defineMessages({
 			keywords: "stamp draft confidential copy",
 			text: "Text",
 			defaultText: "COPY",
-			layouts: { diagonal: "Diagonal", horizontal: "Level", tiled: "Tiled" },
+			layouts: { diagonal: "Diagonal", horizontal: "Straight", tiled: "Tiled" },
 			color: "Colour",
 			colors: { error: "Red", primary: "Blue", textPrimary: "Black" },
 			size: "Size (%)",

@@ -131,7 +131,7 @@ export const organizeTools = defineMessages({
 			keywords: "chia",
 			modes: { ranges: "Theo khoảng", interval: "Chia đều" },
 			ranges: "Mỗi khoảng là một tài liệu",
-			hint: "Nhập khoảng trang hoặc chạm vào trang đầu của mỗi phần.",
+			hint: "Nhập khoảng hoặc chạm vào trang đầu mỗi phần.",
 			rangeLength: "Số trang mỗi phần",
 			action: "Tách thành {{count}} tài liệu",
 			done: "Đã tách tài liệu",

@@ -8,9 +8,9 @@ import { loadDocumentPdf } from "@/services/pdf/loadDocumentPdf";
 import type { OpenPdf } from "@/services/sandbox/PdfReader";
 import { getCompressionOptions } from "./compressDocument";
 
-/** The side of the magnified square, as a share of the page's shorter side. */
-const DETAIL_SIDE_SHARE = 0.3;
-const DETAIL_SIDE_PIXELS = 560;
+/** The width of the magnified area, as a share of the page's shorter side. The area is twice as high. */
+const DETAIL_WIDTH_SHARE = 0.25;
+const DETAIL_HEIGHT_PIXELS = 1040;
 /** Text is most likely in the upper part of a page. */
 const DETAIL_TOP_SHARE = 0.25;
 
@@ -35,9 +35,10 @@ export async function previewCompression(
 	const bytes = level ? await compressPdf(samplePdf, getCompressionOptions(services, level), context) : samplePdf;
 	async function renderDetail(pdf: OpenPdf): Promise<RenderedPage> {
 		const [{ width, height }] = await pdf.readPageSizes(signal);
-		const side = DETAIL_SIDE_SHARE * Math.min(width, height);
-		const cropRect = { x: width / 2 - side, y: DETAIL_TOP_SHARE * (height - side), w: side, h: side };
-		return pdf.renderPage(0, { format: "png", maxSidePixels: DETAIL_SIDE_PIXELS, cropRect }, signal);
+		const w = DETAIL_WIDTH_SHARE * Math.min(width, height);
+		const h = 2 * w;
+		const cropRect = { x: width / 2 - w, y: DETAIL_TOP_SHARE * (height - h), w, h };
+		return pdf.renderPage(0, { format: "png", maxSidePixels: DETAIL_HEIGHT_PIXELS, cropRect }, signal);
 	}
 	const image = await services.pdfReader.readPdf({ bytes }, renderDetail, signal);
 	return `data:image/png;base64,${services.platform.sandboxHost.base64.encodeBytes(image.bytes)}`;

@@ -36,11 +36,10 @@ function Detail({ document, label, level }: DetailProps): ReactNode {
 		isError || sample.isError ? <ThemedIcon icon={ImageOff} color="textSecondary" /> : <LoadingIndicator />;
 	return (
 		<View style={styles.detail}>
-			<LabeledSection label={label}>
-				<View style={styles.frame}>
-					{uri ? <Image source={uri} cachePolicy="none" style={StyleSheet.absoluteFill} /> : placeholder}
-				</View>
-			</LabeledSection>
+			<LabeledSection label={label} />
+			<View style={styles.frame}>
+				{uri ? <Image source={uri} cachePolicy="none" style={StyleSheet.absoluteFill} /> : placeholder}
+			</View>
 		</View>
 	);
 }
@@ -57,7 +56,7 @@ export function CompressionPreview({
 	const styles = useThemedStyles(themedStyles);
 	const size = formatFileSize(document.sizeBytes, useUiLanguage());
 	return (
-		<View>
+		<View style={styles.preview}>
 			<View style={styles.details}>
 				<Detail document={document} label={t("tools.result.before")} level={null} />
 				<Detail document={document} label={t("tools.result.after")} level={level} />
@@ -68,10 +67,11 @@ export function CompressionPreview({
 }
 
 const themedStyles = defineStyles(({ colors }) => ({
-	details: { flexDirection: "row", gap: SPACING.md },
-	detail: { flex: 1 },
+	preview: { flexGrow: 1 },
+	details: { flexGrow: 1, minHeight: 180, flexDirection: "row", gap: SPACING.md },
+	detail: { flex: 1, gap: SPACING.sm },
 	frame: {
-		aspectRatio: 1,
+		flex: 1,
 		alignItems: "center",
 		justifyContent: "center",
 		overflow: "hidden",

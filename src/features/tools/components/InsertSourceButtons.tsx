@@ -33,6 +33,8 @@ export function InsertSourceButtons({ draftTitle, onDraftCreated, onChoosePdf }:
 
 	async function openCamera(): Promise<void> {
 		const { id: draftId } = await drafts.createDraft({ mode: "document", title: draftTitle });
+		// After a double tap, the camera is already open with the first draft.
+		if (!navigation.isFocused()) return drafts.deleteDraft(draftId);
 		onDraftCreated(draftId);
 		navigation.navigate("Capture", { draftId });
 	}

@@ -5,21 +5,23 @@ import Animated from "react-native-reanimated";
 import { FittedPage } from "@/components/tools/FittedPage";
 import { ThemedIcon } from "@/components/ui/ThemedIcon";
 import type { DocumentRecord } from "@/domain/document";
-import { useStoredPages } from "@/stores/documentHooks";
+import { useLockedDocument, useStoredPages } from "@/stores/documentHooks";
 import { FADE_IN } from "@/theme/animations";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
 
 /** The first page of document with a success mark. */
-export function ResultPreview({ document, height }: { document: DocumentRecord; height: number }): ReactNode {
+export function ResultPreview({ document }: { document: DocumentRecord }): ReactNode {
 	const styles = useThemedStyles(themedStyles);
 	const { data: pages } = useStoredPages(document);
+	// A locked thumbnail shows only a lock; the full resolution adds a message that does not fit.
+	const isLocked = useLockedDocument([document.id]) !== undefined;
 	return (
-		<View style={[styles.frame, { height }]}>
+		<View style={styles.frame}>
 			{pages && (
 				<FittedPage
 					page={pages[0]}
-					resolution="full"
+					resolution={isLocked ? "thumbnail" : "full"}
 					renderOverlay={() => (
 						<Animated.View entering={FADE_IN} style={styles.mark}>
 							<ThemedIcon icon={Check} color="background" size="large" />
@@ -32,7 +34,7 @@ export function ResultPreview({ document, height }: { document: DocumentRecord; 
 }
 
 const themedStyles = defineStyles(({ colors }) => ({
-	frame: { marginHorizontal: SPACING.xxxl, marginVertical: SPACING.sm },
+	frame: { flexGrow: 1, minHeight: 120, maxHeight: 240, marginHorizontal: SPACING.xxxl, marginVertical: SPACING.sm },
 	mark: {
 		position: "absolute",
 		right: -SPACING.lg,

@@ -14,7 +14,7 @@ import { TOOL_GROUPS, type ToolDefinition } from "../ToolDefinition";
 import { useOpenTool } from "../useOpenTool";
 
 /** At a font scale of 1, four columns fit the longest one-word label from this width on. */
-const MIN_FOUR_COLUMN_WIDTH = 320;
+const MIN_FOUR_COLUMN_WIDTH = 328;
 
 type ToolButtonProps = { tool: ToolDefinition; tone: ToneName; columnCount: number; document?: DocumentRecord };
 
@@ -73,5 +73,5 @@ export function ToolGrid({
 const styles = StyleSheet.create({
 	groups: { gap: SPACING.xl },
 	card: { flexDirection: "row", flexWrap: "wrap", gap: 0, padding: SPACING.xs, paddingVertical: SPACING.sm },
-	button: { alignItems: "center", gap: SPACING.xs, paddingVertical: SPACING.sm },
+	button: { alignItems: "center", gap: SPACING.xs, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },
 });
