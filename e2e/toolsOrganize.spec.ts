@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { PDFDocument } from "@cantoo/pdf-lib";
 import { readPdfTexts } from "@test/inspectPdf";
+import { unzipSync } from "fflate";
 import { getButton, pickFiles, receiveSharedFile } from "./support/app";
 import { captureScreen } from "./support/captureScreen";
 import { takePhotos } from "./support/scan";
@@ -20,6 +21,19 @@ test("Split makes a document of every 2 pages", async ({ page }) => {
 	const { path } = await receiveSharedFile(getButton(page, "Share Report (p. 3-4)"));
 	await captureScreen(page, "tool-result-several");
 	expect(await readPdfTexts(new Uint8Array(readFileSync(path)))).toEqual(["Three", "Four"]);
+});
+
+test("all parts of a split are shared as one ZIP file", async ({ page }) => {
+	await openToolWithPdf(page, "Split", await createLabeledPdf(LABELS));
+	await page.getByRole("checkbox", { name: "Page 2" }).click();
+	await getButton(page, "Split into 3 documents").click();
+	const { path } = await receiveSharedFile(getButton(page, "Share all as ZIP"));
+	const parts = Object.values(unzipSync(new Uint8Array(readFileSync(path))));
+	expect(await Promise.all(parts.map((bytes) => readPdfTexts(bytes)))).toEqual([
+		["One"],
+		["Two", "Three"],
+		["Four", "Five"],
+	]);
 });
 
 test("Extract combines a typed range with tapped pages", async ({ page }) => {

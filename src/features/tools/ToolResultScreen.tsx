@@ -3,11 +3,14 @@ import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { DocumentLoader } from "@/components/documents/DocumentLoader";
 import { useShowError } from "@/components/errors/useShowError";
+import { JobSheet } from "@/components/jobs/JobSheet";
+import { useJob } from "@/components/jobs/useJob";
 import type { StackScreenProps } from "@/components/navigation/routes";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Screen, ScreenContent, ScreenFooter } from "@/components/ui/Screen";
 import { TopBar } from "@/components/ui/TopBar";
 import { shareDocument } from "@/services/documents/shareDocument";
+import { createDocumentArchive } from "@/services/tools/createDocumentArchive";
 import { useServices } from "@/stores/ServicesContext";
 import { ResultList } from "./components/ResultList";
 import { ResultSummary } from "./components/ResultSummary";
@@ -18,10 +21,19 @@ export function ToolResultScreen({ route: { params }, navigation }: StackScreenP
 	const services = useServices();
 	const showError = useShowError();
 	const documents = useDocuments(params.documentIds);
+	const archiveJob = useJob("createDocumentArchive");
 	useEffect(() => services.platform.haptics.playEffect("success"), [services]);
 
 	function shareResult(documentId: string): void {
 		shareDocument(services, documentId).catch(showError);
+	}
+
+	function shareArchive(): void {
+		archiveJob.startJob({
+			documentIds: params.documentIds,
+			runTask: (context) => createDocumentArchive(services, documents, context),
+			onSuccess: (file) => services.platform.share.shareFile(file).catch(showError),
+		});
 	}
 
 	// After the user has deleted every new document, the loader shows its "not found" screen.
@@ -47,10 +59,11 @@ export function ToolResultScreen({ route: { params }, navigation }: StackScreenP
 				<>
 					<ResultList documents={documents} header={summary} onShare={shareResult} />
 					<ScreenFooter>
-						<ActionButton label={t("common.done")} onPress={navigation.goBack} />
+						<ActionButton icon={Share} label={t("tools.result.shareAll")} onPress={shareArchive} />
 					</ScreenFooter>
 				</>
 			)}
+			<JobSheet job={archiveJob} title={t("tools.result.shareAll")} />
 		</Screen>
 	);
 }

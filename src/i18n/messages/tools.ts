@@ -47,6 +47,7 @@ export const tools = defineMessages({
 			after: "After",
 			open: "Open document",
 			shareDocument: "Share {{title}}",
+			shareAll: "Share all as ZIP",
 			deleteOriginal: "Delete the original",
 		},
 		recognition: {
@@ -99,6 +100,7 @@ export const tools = defineMessages({
 			after: "Sau",
 			open: "Mở tài liệu",
 			shareDocument: "Chia sẻ {{title}}",
+			shareAll: "Chia sẻ tất cả (ZIP)",
 			deleteOriginal: "Xóa bản gốc",
 		},
 		recognition: {
