@@ -1,10 +1,17 @@
 import { PDFString } from "@cantoo/pdf-lib";
 import { readPdfTexts } from "@test/inspectPdf";
-import { getButton, openTab } from "./support/app";
+import { getButton, openTab, receiveSharedFile } from "./support/app";
 import { captureScreen } from "./support/captureScreen";
 import { loadSampleDocuments } from "./support/samples";
 import { expect, test } from "./support/test";
-import { createLabeledPdf, importInPicker, openTool, openToolWithPdf, runTool } from "./support/tools";
+import {
+	createLabeledPdf,
+	importInPicker,
+	openTool,
+	openToolWithPdf,
+	readDocumentTitles,
+	runTool,
+} from "./support/tools";
 
 test("search finds a tool by a Vietnamese word typed without diacritics", async ({ page }) => {
 	await openTab(page, "Tools");
@@ -93,7 +100,15 @@ test("a failed tool names the cause and adds no document", async ({ page }) => {
 	await getButton(page, "Add watermark").click();
 	await expect(page.getByRole("alert")).toContainText("These characters cannot be written into a PDF");
 	await captureScreen(page, "tool-failed");
-	expect(
-		await page.evaluate(() => window.previewApi.instance.services.documents.store.getState().documents),
-	).toHaveLength(1);
+	expect(await readDocumentTitles(page)).toEqual(["Report"]);
+});
+
+test("a result that is renamed is shared under its new name", async ({ page }) => {
+	await openToolWithPdf(page, "Rotate", await createLabeledPdf(["One"]));
+	await getButton(page, "Rotate 1 page").click();
+	await getButton(page, "Rename").click();
+	await page.getByRole("textbox", { name: "Title" }).fill("Báo cáo");
+	await getButton(page, "Save").click();
+	await expect(page.getByRole("dialog")).toBeHidden();
+	expect((await receiveSharedFile(getButton(page, "Share"))).name).toBe("Báo cáo.pdf");
 });

@@ -4,7 +4,14 @@ import { readPdfTexts } from "@test/inspectPdf";
 import { getButton } from "./support/app";
 import { captureScreen } from "./support/captureScreen";
 import { expect, test } from "./support/test";
-import { createLabeledPdf, openTool, openToolWithPdf, openToolWithSample, runTool } from "./support/tools";
+import {
+	createLabeledPdf,
+	openTool,
+	openToolWithPdf,
+	openToolWithSample,
+	readDocumentTitles,
+	runTool,
+} from "./support/tools";
 
 function createImagePdf(imagePath: string) {
 	return createLabeledPdf([], async (pdf) => {
@@ -80,8 +87,7 @@ test("the unprotected original can be deleted from the result", async ({ page })
 	await getButton(page, /^Delete the original/).click();
 	await getButton(page.getByRole("dialog"), "Delete").click();
 	await expect(getButton(page, /^Delete the original/)).toBeHidden();
-	const documents = await page.evaluate(() => window.previewApi.instance.services.documents.store.getState().documents);
-	expect(documents.map(({ title }) => title)).toEqual(["Report (protected)"]);
+	expect(await readDocumentTitles(page)).toEqual(["Report (protected)"]);
 });
 
 test("Metadata shows the author and removes it", async ({ page }) => {
@@ -107,4 +113,26 @@ test("Make searchable adds the text of a scanned page", async ({ page }) => {
 	await page.getByText("Replace existing text").waitFor();
 	await captureScreen(page, "tool-searchable");
 	expect(await readPdfTexts(await runTool(page, "Make searchable"))).toEqual([expect.stringMatching(/Thu Hà/i)]);
+});
+
+test("cancelling a tool returns to its options and adds no document", async ({ page }) => {
+	await openToolWithSample(page, "Make searchable", "textbook");
+	await page.getByRole("switch", { name: "Replace existing text" }).click();
+	await getButton(page, "Make searchable").click();
+	await page.getByText("Page 1 of 3").waitFor();
+	await getButton(page, "Cancel").click();
+	await expect(page.getByRole("dialog")).toBeHidden({ timeout: 120_000 });
+	await expect(getButton(page, "Make searchable")).toBeVisible();
+	expect(await readDocumentTitles(page)).toEqual(["Giáo trình Kinh tế học"]);
+});
+
+test("Compress says so when a file cannot get smaller", async ({ page }) => {
+	await openToolWithPdf(page, "Compress", await createLabeledPdf(["One"]));
+	await runTool(page, "Compress PDF");
+	await getButton(page, "Close").click();
+	await openTool(page, "Compress");
+	await getButton(page, /^Report \(compressed\)/).click();
+	await getButton(page, "Compress PDF").click();
+	await expect(page.getByText("Already compact")).toBeVisible();
+	await captureScreen(page, "tool-result-not-smaller");
 });

@@ -44,3 +44,8 @@ export async function runTool(page: Page, actionLabel: string) {
 	await getButton(page, "Open document").waitFor({ timeout: 240_000 });
 	return new Uint8Array(readFileSync((await receiveSharedFile(getButton(page, "Share"))).path));
 }
+
+export async function readDocumentTitles(page: Page) {
+	const documents = await page.evaluate(() => window.previewApi.instance.services.documents.store.getState().documents);
+	return documents.map(({ title }) => title);
+}

@@ -1,4 +1,4 @@
-import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
+import { skipToken, useQuery } from "@tanstack/react-query";
 import { Image } from "expo-image";
 import ImageOff from "lucide-react-native/icons/image-off";
 import type { ReactNode } from "react";
@@ -30,7 +30,6 @@ function Detail({ document, label, level }: DetailProps): ReactNode {
 	const { data: uri, isError } = useQuery({
 		queryKey: ["compressionPreview", document.pdfPath, level],
 		queryFn: samplePdf ? ({ signal }) => previewCompression(services, samplePdf, level, signal) : skipToken,
-		placeholderData: keepPreviousData,
 	});
 	const placeholder =
 		isError || sample.isError ? <ThemedIcon icon={ImageOff} color="textSecondary" /> : <LoadingIndicator />;

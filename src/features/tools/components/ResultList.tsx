@@ -2,7 +2,7 @@ import { LegendList } from "@legendapp/list/react-native";
 import Share from "lucide-react-native/icons/share";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { DocumentRow } from "@/components/documents/DocumentRow";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { Card } from "@/components/ui/Card";
@@ -26,7 +26,7 @@ export function ResultList({ documents, header, onShare }: ResultListProps): Rea
 			data={documents}
 			extraData={t}
 			keyExtractor={(document) => document.id}
-			ListHeaderComponent={header}
+			ListHeaderComponent={<View style={styles.header}>{header}</View>}
 			renderItem={({ item: document }) => (
 				<Card style={styles.row}>
 					<DocumentRow
@@ -44,13 +44,12 @@ export function ResultList({ documents, header, onShare }: ResultListProps): Rea
 				</Card>
 			)}
 			style={styles.list}
-			contentContainerStyle={styles.content}
 		/>
 	);
 }
 
 const styles = StyleSheet.create({
 	list: { flex: 1 },
-	content: { paddingHorizontal: SPACING.lg },
-	row: { marginBottom: SPACING.sm, padding: 0 },
+	header: { paddingHorizontal: SPACING.lg },
+	row: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm, padding: 0 },
 });
