@@ -4,7 +4,7 @@ import { createFileName } from "@/domain/text/createFileName";
 import type { OutgoingFile } from "@/platform/ShareService";
 import type { AppServices } from "@/services/AppServices";
 import { createTemporaryPath } from "@/services/storage/temporaryFiles";
-import { writeZipFile } from "@/services/storage/writeZipFile";
+import { ZipFileWriter } from "@/services/storage/ZipFileWriter";
 
 /** Writes a temporary ZIP file of the PDFs of documents, numbered in order. */
 export async function createDocumentArchive(
@@ -15,10 +15,12 @@ export async function createDocumentArchive(
 	const { files } = services.platform;
 	const source = services.documents.findDocument(documents[0].sourceDocumentIds[0]) ?? documents[0];
 	const path = createTemporaryPath(createFileName(source.title, "zip"), source.id);
-	const entries = documents.map(({ title, pdfPath }, index) => ({
-		name: createFileName(`${index + 1} - ${title}`, "pdf"),
-		readBytes: () => files.readBytes(pdfPath),
-	}));
-	await writeZipFile(files, path, entries, context);
+	const archive = new ZipFileWriter(files, path, context.signal);
+	for (const [index, { title, pdfPath }] of documents.entries()) {
+		context.reportProgress(index, documents.length);
+		const name = createFileName(`${index + 1} - ${title}`, "pdf");
+		await archive.addEntry(name, (offset, byteCount) => files.readRange(pdfPath, offset, byteCount));
+	}
+	await archive.finishArchive();
 	return { path, mimeType: "application/zip" };
 }
