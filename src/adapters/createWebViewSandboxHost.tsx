@@ -5,11 +5,13 @@ import { WebView } from "react-native-webview";
 import { createStore, type StoreApi, useStore } from "zustand";
 import { createId } from "@/lib/createId";
 import type { SandboxAssetName, SandboxHost, SandboxPage, SandboxPageListeners } from "@/platform/SandboxHost";
+import officeAssetId from "../../assets/generated/office.zip";
 import pageAssetId from "../../assets/generated/page.html";
 import pdfAssetId from "../../assets/generated/pdf.zip";
 import { readAsset } from "./nativeAssets";
 
 const ASSET_IDS: Record<SandboxAssetName, number> = {
+	"office.zip": officeAssetId,
 	"page.html": pageAssetId,
 	"pdf.zip": pdfAssetId,
 };

@@ -11,6 +11,7 @@ export class FakeSandboxHost implements SandboxHost {
 		decodeText: (base64) => Buffer.from(base64, "base64"),
 	};
 	readonly engineFactories: Record<EngineName, () => Promise<object>> = {
+		office: () => Promise.reject(new Error("The office engine needs a DOM; set engineFactories.office")),
 		pdf: createNodePdfEngine,
 	};
 	readonly containerElement = null;

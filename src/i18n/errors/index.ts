@@ -1,3 +1,4 @@
+export * from "./conversionErrors";
 export * from "./importErrors";
 export * from "./pdfErrors";
 export * from "./sandboxErrors";
