@@ -4,19 +4,28 @@ import { logUnexpectedError, useShowError } from "@/components/errors/useShowErr
 import { type JobControls, useJob } from "@/components/jobs/useJob";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { useShowToast } from "@/components/ui/ToastProvider";
+import { OFFICE_MIME_TYPES } from "@/domain/conversion/officeFormats";
 import type { DocumentRecord } from "@/domain/document";
+import type { Omission } from "@/domain/sandbox/officeMethods";
+import { formatLocalizedText } from "@/i18n/LocalizedText";
 import type { ExternalFile } from "@/platform/FilePicker";
-import { FILE_CONVERTERS } from "@/services/import/fileConverters";
 import { type ImportItem, ImportQueue, type ImportResult } from "@/services/import/ImportQueue";
 import { useServices } from "@/stores/ServicesContext";
+import { describeOmissions } from "./describeOmissions";
+
+const DOCUMENT_MIME_TYPES = ["application/pdf", ...Object.values(OFFICE_MIME_TYPES).flat()];
 
 type FileImportOptions = {
 	/** Photos go to a scan draft, which Review opens. Defaults to true. */
 	acceptsPhotos?: boolean;
 	/** Defaults to true. */
 	allowsMultiple?: boolean;
+	/** What the picker offers besides photos. Defaults to PDF and Office files. */
+	documentMimeTypes?: readonly string[];
+	/** Names in a toast what the conversion of an Office file left out. Defaults to true. */
+	reportsOmissions?: boolean;
 	/** Receives at least one document. By default a single document is opened, and several are counted in a toast. */
-	onImported?: (documents: DocumentRecord[]) => void;
+	onImported?: (documents: DocumentRecord[], omissions: Omission[]) => void;
 };
 
 export type FileImport = {
@@ -32,10 +41,12 @@ function needsAttention({ state }: ImportItem): boolean {
 	return ["needsPassword", "needsSplit", "failed"].includes(state.status);
 }
 
-/** Imports PDFs, photos and convertible files. Render FileImportSheet in a component that stays mounted meanwhile. */
+/** Imports PDFs, photos and Office files. Render FileImportSheet in a component that stays mounted meanwhile. */
 export function useFileImport({
 	acceptsPhotos = true,
 	allowsMultiple = true,
+	documentMimeTypes = DOCUMENT_MIME_TYPES,
+	reportsOmissions = true,
 	onImported,
 }: FileImportOptions = {}): FileImport {
 	const { t } = useTranslation();
@@ -51,13 +62,16 @@ export function useFileImport({
 		return () => void services.jobs.cancelJob(jobKey).then(() => queue.finishImport());
 	}, [services, jobKey, queue]);
 
-	function showResult({ documents, draftId }: ImportResult): void {
+	function showResult({ documents, draftId, omissions }: ImportResult): void {
 		if (draftId) navigation.navigate("Review", { draftId });
 		if (documents.length === 0) return;
-		if (onImported) onImported(documents);
+		if (onImported) onImported(documents, omissions);
 		else if (documents.length === 1 && !draftId) navigation.navigate("Document", { documentId: documents[0].id });
 		else {
 			showToast(t("fileImport.importedCount", { count: documents.length }));
+			if (reportsOmissions && omissions.length > 0) {
+				showToast(formatLocalizedText(t, describeOmissions(t, omissions)), "error");
+			}
 			const hasOnlyInvoices = !draftId && documents.every((document) => document.extractionPath);
 			if (hasOnlyInvoices) navigation.navigate("ExtractedData", { type: "invoice" });
 		}
@@ -96,8 +110,7 @@ export function useFileImport({
 	}
 
 	function pickFiles(): void {
-		const convertibleTypes = FILE_CONVERTERS.flatMap((converter) => converter.mimeTypes);
-		const mimeTypes = ["application/pdf", ...convertibleTypes, ...(acceptsPhotos ? ["image/*"] : [])];
+		const mimeTypes = [...documentMimeTypes, ...(acceptsPhotos ? ["image/*"] : [])];
 		services.platform.filePicker.pickFiles({ mimeTypes, allowsMultiple }).then(importFiles, showError);
 	}
 

@@ -16,8 +16,13 @@ export type PhotoImport = {
 	dismissReport: () => void;
 };
 
+type PhotoSession = Partial<Pick<CaptureSession, "isRetake" | "cardChoice" | "finishSession">> & {
+	pageCount: number;
+	queuePhoto: (sourceUri: string, isBackSide: boolean) => Promise<unknown>;
+};
+
 /** Adds photos from the gallery to session, and finishes the session if any was added. */
-export function usePhotoImport(session: CaptureSession): PhotoImport {
+export function usePhotoImport(session: PhotoSession): PhotoImport {
 	const { filePicker } = useServices().platform;
 	const showError = useShowError();
 	const job = useJob(`importPhotos:${useId()}`);
@@ -34,14 +39,14 @@ export function usePhotoImport(session: CaptureSession): PhotoImport {
 			),
 			onSuccess: (results) => {
 				if (results.some((result) => result.skipReason)) setReport(results);
-				else session.finishSession();
+				else session.finishSession?.();
 			},
 		});
 	}
 
 	function dismissReport(): void {
 		setReport(null);
-		if (report?.some((result) => !result.skipReason)) session.finishSession();
+		if (report?.some((result) => !result.skipReason)) session.finishSession?.();
 	}
 
 	return {

@@ -1,4 +1,5 @@
 export { common } from "./common";
+export { conversion } from "./conversion";
 export { document } from "./document";
 export { extractedData } from "./extractedData";
 export { extraction } from "./extraction";

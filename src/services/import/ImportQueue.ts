@@ -3,6 +3,7 @@ import { AppError, hasErrorCode } from "@/domain/AppError";
 import type { DocumentRecord } from "@/domain/document";
 import { getFileTitle } from "@/domain/import/getFileTitle";
 import type { JobContext } from "@/domain/job";
+import type { Omission } from "@/domain/sandbox/officeMethods";
 import { throwIfCancelled } from "@/lib/cancellation";
 import type { ExternalFile } from "@/platform/FilePicker";
 import type { AppServices } from "@/services/AppServices";
@@ -27,10 +28,12 @@ export type ImportItem = {
 	state: ImportState;
 	password?: string;
 	isSplitAccepted?: boolean;
+	/** What the PDF of a converted Office file lacks. */
+	omissions?: Omission[];
 };
 
 /** draftId names the scan draft that holds the photos, if any was added. */
-export type ImportResult = { documents: DocumentRecord[]; draftId: string | null };
+export type ImportResult = { documents: DocumentRecord[]; draftId: string | null; omissions: Omission[] };
 
 /** Returns true if the cause of a failure is not the file itself. */
 export function canRetryImport({ state }: ImportItem): boolean {
@@ -67,8 +70,12 @@ export class ImportQueue {
 	async importQueuedFiles({ signal, reportProgress }: JobContext): Promise<void> {
 		for (let completedCount = 0; this.listQueuedItems().length > 0; completedCount++) {
 			const queuedItems = this.listQueuedItems();
-			const reportFileProgress = (stepCount: number, totalStepCount: number): void =>
-				reportProgress(completedCount + stepCount / totalStepCount, completedCount + queuedItems.length);
+			let fileFraction = 0;
+			// Conversion and import each count their own steps from 0.
+			const reportFileProgress = (stepCount: number, totalStepCount: number): void => {
+				fileFraction = Math.max(fileFraction, stepCount / totalStepCount);
+				reportProgress(completedCount + fileFraction, completedCount + queuedItems.length);
+			};
 			reportFileProgress(0, 1);
 			const state = await this.settleItem(queuedItems[0], { signal, reportProgress: reportFileProgress });
 			this.updateItem(queuedItems[0], { state });
@@ -106,7 +113,8 @@ export class ImportQueue {
 		await Promise.allSettled(items.map((item) => platform.files.deletePath(item.path)));
 		if (draftId && !hasPhotos) await Promise.allSettled([drafts.deleteDraft(draftId)]);
 		const documents = items.flatMap(({ state }) => (state.status === "imported" ? state.documents : []));
-		return { documents, draftId: hasPhotos ? draftId : null };
+		const omissions = items.flatMap((item) => (item.state.status === "imported" ? (item.omissions ?? []) : []));
+		return { documents, draftId: hasPhotos ? draftId : null, omissions: [...new Set(omissions)] };
 	}
 
 	private async settleItem(item: ImportItem, context: JobContext): Promise<ImportState> {
@@ -124,6 +132,7 @@ export class ImportQueue {
 	private async importItem(item: ImportItem, context: JobContext): Promise<ImportState> {
 		const prepared = await prepareImport(this.services, item, context);
 		if ("photoUri" in prepared) return this.importPhoto(item.file, prepared.photoUri);
+		if (prepared.omissions) this.updateItem(item, { omissions: prepared.omissions });
 		const input = { file: prepared.stagedFile, password: item.password };
 		if (item.isSplitAccepted)
 			return { status: "imported", documents: await importPdfParts(this.services, input, context) };

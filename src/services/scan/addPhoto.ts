@@ -25,7 +25,7 @@ type PhotoOptions = {
 	isBackSide?: boolean;
 };
 
-async function importPhoto(platform: DevicePlatform, sourceUri: string, photoPath: string): Promise<Size> {
+export async function importPhoto(platform: DevicePlatform, sourceUri: string, photoPath: string): Promise<Size> {
 	await assertFreeSpace(platform.files);
 	try {
 		return await platform.fileTransfer.importPhoto(sourceUri, photoPath, MAX_PHOTO_SIDE_PIXELS);

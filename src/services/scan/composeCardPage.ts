@@ -2,12 +2,15 @@ import { scaleRect } from "@/domain/geometry";
 import { mapOcrBoxes } from "@/domain/ocr";
 import { listCaptures } from "@/domain/scan/captures";
 import { layOutCardSides } from "@/domain/scan/layOutCardSides";
-import { PAPER_SIZES } from "@/domain/scan/paperSizes";
-import { renderCardPage } from "@/imaging/renderCardPage";
+import { PAPER_SIZES, POINTS_PER_INCH } from "@/domain/scan/paperSizes";
+import { renderImagesOnPage } from "@/imaging/renderImagesOnPage";
 import { runAndDispose } from "@/imaging/skiaImages";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
 import type { ScannedPage } from "./checkpointFiles";
 import { encodePage, writePageImages } from "./pageImageFiles";
+
+/** Cards have smaller print than documents, so their page has 300 dpi. */
+const CARD_PAGE = { pageSize: PAPER_SIZES.a4, pixelsPerPoint: 300 / POINTS_PER_INCH };
 
 /** Combines the separately scanned sides of a card, and their text, on one A4 page at true size. */
 export async function composeCardPage(
@@ -20,7 +23,7 @@ export async function composeCardPage(
 		sides.map(async (side, index) => ({ imageBytes: await files.readBytes(side.imagePath), rect: rects[index] })),
 	);
 	const captures = listCaptures(sides);
-	const encodedPage = runAndDispose(renderCardPage(skia, sideImages), (image) =>
+	const encodedPage = runAndDispose(renderImagesOnPage(skia, sideImages, CARD_PAGE), (image) =>
 		encodePage(skia, image, captures, "card"),
 	);
 	const ocrBlocks = sides.flatMap((side, index) =>

@@ -10,6 +10,8 @@ const OCR_TIMEOUT_MS = 120_000;
 
 export type PageText = Pick<Page, "ocrText" | "ocrBlocks">;
 
+export const NO_TEXT: PageText = { ocrText: "", ocrBlocks: [] };
+
 /** A stored image that covers a whole page. imageSize is in pixels and pageSize in PDF points. */
 type PageImageFile = { imagePath: string; imageSize: Size; pageSize: Size };
 

@@ -9,11 +9,9 @@ import type { ScannedPage } from "./checkpointFiles";
 import { measureCapture } from "./measureCapture";
 import { applyRotation, searchUprightRotation } from "./orientCapture";
 import { encodePage, writePageImages } from "./pageImageFiles";
-import { type PageText, recognizePageText } from "./recognizePageText";
+import { NO_TEXT, recognizePageText } from "./recognizePageText";
 
 type ScanOptions = { mode: CaptureMode; outputDirectory: string; signal: AbortSignal };
-
-const NO_TEXT: PageText = { ocrText: "", ocrBlocks: [] };
 
 async function scanPages(
 	platform: DevicePlatform,
