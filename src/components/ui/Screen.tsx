@@ -25,12 +25,18 @@ export function Screen({ children, background = "background" }: ScreenProps): Re
 	);
 }
 
+type ScreenContentProps = {
+	children: ReactNode;
+	/** The height of content below a focused input that must also stay visible. */
+	inputAttachmentHeight?: number;
+};
+
 /** Scrolling content with the standard margins. */
-export function ScreenContent({ children }: { children: ReactNode }): ReactNode {
+export function ScreenContent({ children, inputAttachmentHeight = 0 }: ScreenContentProps): ReactNode {
 	const insets = useSafeAreaInsets();
 	return (
 		<KeyboardAwareScrollView
-			bottomOffset={KEYBOARD_CLEARANCE}
+			bottomOffset={KEYBOARD_CLEARANCE + inputAttachmentHeight}
 			keyboardShouldPersistTaps="handled"
 			contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
 		>

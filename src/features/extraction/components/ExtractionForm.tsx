@@ -29,6 +29,7 @@ import { ExportConfirmSheet, useSpreadsheetExport } from "./ExportConfirmSheet";
 import { ExtractionHeading } from "./ExtractionHeading";
 import { ExtractionMenu } from "./ExtractionMenu";
 import { FieldCards } from "./FieldCards";
+import { FIELD_CROP_HEIGHT } from "./FieldCrop";
 import { SplitSheet } from "./SplitSheet";
 
 type ExtractionFormProps = LoadedDocument & {
@@ -88,7 +89,7 @@ export function ExtractionForm({
 			<TopBar>
 				<RoundButton icon={EllipsisVertical} label={t("common.more")} onPress={() => setOpenSheet("menu")} />
 			</TopBar>
-			<ScreenContent>
+			<ScreenContent inputAttachmentHeight={FIELD_CROP_HEIGHT}>
 				<ExtractionHeading extraction={extraction} firstPage={pages[0]} batch={batch} />
 				{extraction.hasFurtherInvoices && (
 					<RowCard>

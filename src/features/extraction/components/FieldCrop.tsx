@@ -12,6 +12,8 @@ import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import { useAppTheme } from "@/theme/ThemeProvider";
 import { layOutCrop } from "../cropGeometry";
 
+/** Includes the margins. */
+export const FIELD_CROP_HEIGHT = TOUCH_TARGET_SIZE + 2 * SPACING.xs;
 const LINE_HEIGHT_DP = 17;
 const WRAPPED_TEXT_HEIGHT_DP = 36;
 
