@@ -4,6 +4,7 @@ import path from "node:path";
 import { buildSync } from "esbuild";
 import { zipSync } from "fflate";
 import { ENGINE_GLOBAL_NAME, ENGINE_SCRIPT_NAME } from "../src/domain/sandbox/protocol";
+import { readGlueFunctionSource } from "./models/bergamotRuntime";
 
 const SOURCE_DIRECTORY = path.resolve(__dirname, "../src/sandbox");
 export const SANDBOX_OUTPUT_DIRECTORY = path.resolve(__dirname, "../assets/generated");
@@ -17,10 +18,13 @@ export function buildSandbox(): void {
 	mkdirSync(SANDBOX_OUTPUT_DIRECTORY, { recursive: true });
 	const pageScript = bundleScript("page.ts");
 	const scripts = [pageScript];
+	// The policy lets a worker import nothing, so its whole source is a string in the engine that starts it.
+	const workerScript = `${readGlueFunctionSource()}\n${bundleScript("translation/worker.ts")}`;
+	const constants = { TRANSLATION_WORKER_SCRIPT: JSON.stringify(workerScript) };
 	for (const fileName of readdirSync(path.join(SOURCE_DIRECTORY, "engines"))) {
 		const engineName = /^(\w+)\.ts$/.exec(fileName)?.[1];
 		if (!engineName) continue;
-		const script = bundleScript(`engines/${fileName}`, ENGINE_GLOBAL_NAME);
+		const script = bundleScript(`engines/${fileName}`, ENGINE_GLOBAL_NAME, constants);
 		const archive = zipSync({ [ENGINE_SCRIPT_NAME]: Buffer.from(script) }, { mtime: ARCHIVE_TIMESTAMP });
 		writeFileSync(path.join(SANDBOX_OUTPUT_DIRECTORY, `${engineName}.zip`), archive);
 		scripts.push(script);
@@ -37,7 +41,7 @@ export function buildSandbox(): void {
 	writeFileSync(path.join(SANDBOX_OUTPUT_DIRECTORY, "page.html"), html);
 }
 
-function bundleScript(entryPath: string, globalName?: string): string {
+function bundleScript(entryPath: string, globalName?: string, constants?: Record<string, string>): string {
 	const { outputFiles } = buildSync({
 		entryPoints: [path.join(SOURCE_DIRECTORY, entryPath)],
 		bundle: true,
@@ -46,7 +50,7 @@ function bundleScript(entryPath: string, globalName?: string): string {
 		target: BROWSER_TARGETS,
 		loader: { ".ttf": "binary", ".wasm": "binary" },
 		// Emscripten builds a URL from this value even when it is given the WebAssembly bytes. It never loads that URL.
-		define: { "import.meta.url": '"file:///"' },
+		define: { "import.meta.url": '"file:///"', ...constants },
 		minify: true,
 		write: false,
 	});

@@ -8,12 +8,14 @@ import type { SandboxAssetName, SandboxHost, SandboxPage, SandboxPageListeners }
 import officeAssetId from "../../assets/generated/office.zip";
 import pageAssetId from "../../assets/generated/page.html";
 import pdfAssetId from "../../assets/generated/pdf.zip";
+import translationAssetId from "../../assets/generated/translation.zip";
 import { readAsset } from "./nativeAssets";
 
 const ASSET_IDS: Record<SandboxAssetName, number> = {
 	"office.zip": officeAssetId,
 	"page.html": pageAssetId,
 	"pdf.zip": pdfAssetId,
+	"translation.zip": translationAssetId,
 };
 
 type ContainerState = { pageElement: ReactNode };

@@ -3,6 +3,7 @@ import type { Engine, EngineName } from "@/domain/sandbox/protocol";
 import type { SandboxAssetName, SandboxHost, SandboxPage, SandboxPageListeners } from "@/platform/SandboxHost";
 import { serveRequests } from "@/sandbox/serveRequests";
 import { createNodePdfEngine } from "./createNodePdfEngine";
+import { createNodeTranslationEngine } from "./createNodeTranslationEngine";
 
 /** Runs the real protocol and engines in this process. An asset's content is its name. */
 export class FakeSandboxHost implements SandboxHost {
@@ -13,6 +14,7 @@ export class FakeSandboxHost implements SandboxHost {
 	readonly engineFactories: Record<EngineName, () => Promise<object>> = {
 		office: () => Promise.reject(new Error("The office engine needs a DOM; set engineFactories.office")),
 		pdf: createNodePdfEngine,
+		translation: createNodeTranslationEngine,
 	};
 	readonly containerElement = null;
 	/** Short, because a pending timer delays the exit of the Node process. */

@@ -1,0 +1,11 @@
+import { convertToSentenceCase } from "./convertToSentenceCase";
+
+test("only the first letter stays a capital", () => {
+	expect(convertToSentenceCase("(HỢP ĐỒNG DỊCH VỤ)")).toBe("(Hợp đồng dịch vụ)");
+});
+
+test("acronyms, codes and addresses keep their capitals", () => {
+	expect(convertToSentenceCase("SEND VAT FORM A4 AS PDF TO WWW.EXAMPLE.COM")).toBe(
+		"Send VAT form A4 as PDF to WWW.EXAMPLE.COM",
+	);
+});
