@@ -9,7 +9,23 @@ const VARIANTS: Record<string, { nameSuffix: string; identifierSuffix: string }>
 	production: { nameSuffix: "", identifierSuffix: "" },
 };
 
-/** Completes app.json with the version, the default permission texts and the identity of APP_VARIANT. */
+/** Returns MODEL_HOST_URL without a trailing slash. Only a production build requires it. */
+function getModelHostUrl(variantName: string): string | undefined {
+	const url = process.env.MODEL_HOST_URL;
+	if (!url && variantName !== "production") return undefined;
+	if (!url?.startsWith("https://") || !URL.canParse(url)) {
+		throw new Error(
+			`MODEL_HOST_URL "${url ?? ""}" must be the https:// address of the translation models in a ${variantName} ` +
+				"build. See docs/translation.md, or set APP_VARIANT=development to build without it.",
+		);
+	}
+	if (new URL(url).hostname.endsWith("googleapis.com")) {
+		throw new Error(`MODEL_HOST_URL "${url}" must not be under googleapis.com, which the iOS app blocks`);
+	}
+	return url.replace(/\/+$/, "");
+}
+
+/** Completes app.json with the version, the default permission texts, the model host and the identity of APP_VARIANT. */
 export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
 	const variantName = process.env.APP_VARIANT ?? "production";
 	const variant = VARIANTS[variantName];
@@ -20,6 +36,7 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
 		name: `${config.name}${variant.nameSuffix}`,
 		scheme: `${config.scheme}${variant.identifierSuffix}`,
 		version: packageManifest.version,
+		extra: { ...config.extra, modelHostUrl: getModelHostUrl(variantName) },
 		android: { ...config.android, package: `${config.android?.package}${variant.identifierSuffix}` },
 		ios: {
 			...config.ios,

@@ -15,6 +15,7 @@ import { iframeSandboxHost } from "./standIns/iframeSandboxHost";
 import { localStorageSecureStore } from "./standIns/localStorageSecureStore";
 import { localStorageStores } from "./standIns/localStorageStores";
 import { previewLifecycle } from "./standIns/previewLifecycle";
+import { previewModelHost } from "./standIns/previewModelHost";
 import { rasterSkia } from "./standIns/rasterSkia";
 import { sampleCamera } from "./standIns/sampleCamera";
 import { simulatedBiometrics } from "./standIns/simulatedBiometrics";
@@ -49,6 +50,7 @@ export function createPreviewPlatform(): DevicePlatform {
 		htmlPrinter: createServerHtmlPrinter(files),
 		keyValueStores: localStorageStores,
 		lifecycle: previewLifecycle,
+		modelHost: previewModelHost,
 		ocr: createTesseractEngine(files, TESSERACT_OPTIONS),
 		PdfView: null,
 		sandboxHost: iframeSandboxHost,

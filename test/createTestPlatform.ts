@@ -45,6 +45,7 @@ export async function createTestPlatform() {
 		htmlPrinter: new FakeHtmlPrinter(files),
 		keyValueStores: new MemoryKeyValueStores(),
 		lifecycle: new FakeLifecycle(),
+		modelHost: { url: "https://models.example.com", getDownloadSizes: async () => ({}) },
 		ocr: new FakeOcrEngine(files),
 		PdfView: FakePdfView,
 		sandboxHost: new FakeSandboxHost(),

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { CameraSection } from "./CameraSection";
 import { DataSection } from "./DataSection";
 import { DeviceSection } from "./DeviceSection";
+import { ModelSection } from "./ModelSection";
 import { VaultSection } from "./VaultSection";
 import "./devPanel.css";
 
@@ -16,6 +17,7 @@ export function DevPanel(): ReactNode {
 			<DeviceSection />
 			<VaultSection />
 			<DataSection />
+			<ModelSection />
 		</aside>
 	);
 }

@@ -3,6 +3,7 @@ import path from "node:path";
 import connect from "connect";
 import serveStatic from "serve-static";
 import { SANDBOX_OUTPUT_DIRECTORY } from "../../scripts/buildSandbox";
+import { createModelHost } from "./createModelHost";
 import { handlePrintRequest } from "./printHtml";
 
 type Middleware = (request: IncomingMessage, response: ServerResponse, next: (error?: unknown) => void) => void;
@@ -24,6 +25,7 @@ export function addPreviewRoutes(metroMiddleware: Middleware): Middleware {
 	for (const [route, directory] of PACKAGE_DIRECTORIES) {
 		server.use(route, serveStatic(path.join(NODE_MODULES_DIRECTORY, directory)));
 	}
+	server.use("/models", createModelHost(process.env.MODEL_MIRROR_DIRECTORY));
 	server.use("/print", (request, response, next) => void handlePrintRequest(request, response).catch(next));
 	server.use("/sandbox", serveStatic(SANDBOX_OUTPUT_DIRECTORY));
 	return server.use(metroMiddleware);

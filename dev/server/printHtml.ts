@@ -2,9 +2,8 @@ import type { IncomingMessage, ServerResponse } from "node:http";
 import { json } from "node:stream/consumers";
 import { chromium } from "@playwright/test";
 import { getLaunchOptions } from "../../scripts/chromium";
+import { POINTS_PER_INCH } from "../../src/domain/scan/paperSizes";
 import type { PageSetup } from "../../src/platform/HtmlPrinter";
-
-const POINTS_PER_INCH = 72;
 
 /** Prints with Chromium, with scripts and the network off. */
 export async function printHtml(html: string, { width, height, margin = 0 }: PageSetup): Promise<Uint8Array> {

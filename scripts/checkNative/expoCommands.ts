@@ -7,7 +7,14 @@ const PREBUILD_INPUTS = ["app.config.ts", "app.json", "assets", "locales", "pack
 function runExpo(commandArguments: string[], workingDirectory: string): void {
 	execFileSync(process.execPath, [require.resolve("expo/bin/cli"), ...commandArguments], {
 		cwd: workingDirectory,
-		env: { ...process.env, APP_VARIANT: "production", CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+		env: {
+			...process.env,
+			APP_VARIANT: "production",
+			CI: "1",
+			EXPO_OFFLINE: "1",
+			EXPO_NO_TELEMETRY: "1",
+			MODEL_HOST_URL: "https://models.example.com",
+		},
 		stdio: "inherit",
 	});
 }

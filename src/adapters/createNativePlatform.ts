@@ -18,6 +18,7 @@ import { nativeFileTransfer } from "./nativeFileTransfer";
 import { nativeHaptics } from "./nativeHaptics";
 import { nativeHtmlPrinter } from "./nativeHtmlPrinter";
 import { nativeLifecycle } from "./nativeLifecycle";
+import { nativeModelHost } from "./nativeModelHost";
 import { nativeScreenProtection } from "./nativeScreenProtection";
 import { nativeSecureStore } from "./nativeSecureStore";
 import { nativeShareService } from "./nativeShareService";
@@ -39,6 +40,7 @@ export function createNativePlatform(): DevicePlatform {
 		htmlPrinter: nativeHtmlPrinter,
 		keyValueStores: createMmkvStores(),
 		lifecycle: nativeLifecycle,
+		modelHost: nativeModelHost,
 		ocr: mlKitOcrEngine,
 		PdfView: NativePdfView,
 		sandboxHost: createWebViewSandboxHost(),

@@ -13,6 +13,7 @@ import { SignaturesScreen } from "@/features/signatures/SignaturesScreen";
 import { DocumentToolsScreen } from "@/features/tools/DocumentToolsScreen";
 import { ToolResultScreen } from "@/features/tools/ToolResultScreen";
 import { ToolScreen } from "@/features/tools/ToolScreen";
+import { TranslateScreen } from "@/features/translate/TranslateScreen";
 import { VaultPinScreen } from "@/features/vault/VaultPinScreen";
 import { TabNavigator } from "./TabNavigator";
 
@@ -38,6 +39,7 @@ export function StackNavigator(): ReactNode {
 			<Stack.Screen name="Tabs" component={TabNavigator} />
 			<Stack.Screen name="Tool" component={ToolScreen} options={{ fullScreenGestureEnabled: false }} />
 			<Stack.Screen name="ToolResult" component={ToolResultScreen} />
+			<Stack.Screen name="Translate" component={TranslateScreen} />
 			<Stack.Screen name="VaultPin" component={VaultPinScreen} />
 		</Stack.Navigator>
 	);

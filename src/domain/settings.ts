@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { UI_LANGUAGES } from "@/i18n/languages";
 import { captureModeSchema } from "./document";
+import { languageSchema } from "./translation/languages";
 
 export const themeSettingSchema = z.enum(["system", "light", "dark", "amoled"]);
 export type ThemeSetting = z.infer<typeof themeSettingSchema>;
@@ -16,5 +17,7 @@ export const settingsSchema = z.object({
 	defaultMode: captureModeSchema.catch("document"),
 	autoCapture: z.boolean().catch(false),
 	sortOrder: sortOrderSchema.catch("newest"),
+	/** The most recently chosen target language. */
+	translationTarget: languageSchema.nullable().catch(null),
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -6,6 +6,7 @@ import type { FileStorage } from "./FileStorage";
 import type { FileTransfer } from "./FileTransfer";
 import type { HtmlPrinter } from "./HtmlPrinter";
 import type { KeyValueStores } from "./KeyValueStore";
+import type { ModelHost } from "./ModelHost";
 import type { OcrEngine } from "./OcrEngine";
 import type { PdfView } from "./PdfView";
 import type { SandboxHost } from "./SandboxHost";
@@ -30,6 +31,7 @@ export interface DevicePlatform {
 	htmlPrinter: HtmlPrinter;
 	keyValueStores: KeyValueStores;
 	lifecycle: Lifecycle;
+	modelHost: ModelHost;
 	ocr: OcrEngine;
 	/** Null where the system cannot read the stored files. The reader then shows page images. */
 	PdfView: PdfView | null;

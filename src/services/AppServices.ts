@@ -12,6 +12,10 @@ import { Sandbox } from "./sandbox/Sandbox";
 import { DraftRepository } from "./scan/DraftRepository";
 import { LightingCache } from "./scan/LightingCache";
 import { SearchTextCache } from "./search/SearchTextCache";
+import { assertEngineSupported } from "./translation/assertEngineSupported";
+import { BergamotTranslator } from "./translation/BergamotTranslator";
+import { ModelRepository } from "./translation/ModelRepository";
+import type { Translator } from "./translation/Translator";
 
 /** The stateful objects of one App instance. A use case is a function that takes this object first. */
 export type AppServices = {
@@ -28,6 +32,8 @@ export type AppServices = {
 	platform: DevicePlatform;
 	sandbox: Sandbox;
 	searchTexts: SearchTextCache;
+	translationModels: ModelRepository;
+	translator: Translator;
 };
 
 /** The vault passes the library's services as sharedServices, because only one sandbox page can be open. */
@@ -41,6 +47,7 @@ export function createServices(
 	const pdfReader = sharedServices?.pdfReader ?? new PdfReader(sandbox);
 	const passwords = new PasswordStore(documents, platform.lifecycle);
 	const openPdfs = new OpenPdfCache(platform.files, pdfReader, passwords);
+	const translationModels = new ModelRepository(platform, (signal) => assertEngineSupported(sandbox, signal));
 	return {
 		drafts: new DraftRepository(platform.files),
 		documents,
@@ -55,5 +62,7 @@ export function createServices(
 		platform,
 		sandbox,
 		searchTexts: new SearchTextCache(platform.files, documents),
+		translationModels,
+		translator: new BergamotTranslator(platform.files, sandbox, translationModels),
 	};
 }

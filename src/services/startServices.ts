@@ -6,7 +6,11 @@ import { TEMPORARY_DIRECTORY } from "./storage/temporaryFiles";
 export async function startServices(services: AppServices): Promise<void> {
 	const { files, fileTransfer } = services.platform;
 	// A file that cannot be deleted now is retried at the next launch and must not block the library.
-	await Promise.allSettled([files.deletePath(TEMPORARY_DIRECTORY), fileTransfer.clearSystemCache()]);
+	await Promise.allSettled([
+		files.deletePath(TEMPORARY_DIRECTORY),
+		fileTransfer.clearSystemCache(),
+		services.translationModels.loadModels(),
+	]);
 	await services.documents.reconcileIndex();
 	await recoverDrafts(services);
 	void services.pageTexts.storePendingTexts();

@@ -46,6 +46,7 @@ export type StackParams = {
 		/** Offers to delete this document. */
 		deletableOriginalId?: string;
 	};
+	Translate: { documentId: string };
 	VaultPin: { purpose: "changePin" | "enableBiometrics" };
 };
 

@@ -6,6 +6,7 @@ import { AboutSection } from "./components/AboutSection";
 import { AppearanceSection } from "./components/AppearanceSection";
 import { ScanSection } from "./components/ScanSection";
 import { SignatureSection } from "./components/SignatureSection";
+import { TranslationSection } from "./components/TranslationSection";
 import { VaultSection } from "./components/VaultSection";
 
 export function PreferencesScreen(): ReactNode {
@@ -17,6 +18,7 @@ export function PreferencesScreen(): ReactNode {
 				<AppearanceSection />
 				<ScanSection />
 				<SignatureSection />
+				<TranslationSection />
 				<VaultSection />
 				<AboutSection />
 			</ScreenContent>

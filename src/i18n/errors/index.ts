@@ -5,4 +5,5 @@ export * from "./sandboxErrors";
 export * from "./scanErrors";
 export * from "./storageErrors";
 export * from "./toolErrors";
+export * from "./translationErrors";
 export * from "./vaultErrors";

@@ -17,4 +17,5 @@ export { settings } from "./settings";
 export { signatures } from "./signatures";
 export { sortableGrid } from "./sortableGrid";
 export { tools } from "./tools";
+export { translate } from "./translate";
 export { vault } from "./vault";

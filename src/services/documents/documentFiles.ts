@@ -8,6 +8,7 @@ import { commitMetadata, getMetadataPath } from "@/services/storage/metadataFile
 
 export const DOCUMENTS_DIRECTORY = "documents";
 const FORMAT_VERSION = 1;
+const TEXT_CACHE_SUFFIX = ".cache";
 
 const metadataFileSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), document: documentSchema });
 const pagesFileSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), pages: z.array(pageSchema) });
@@ -20,6 +21,11 @@ export function getDocumentDirectory(documentId: string): string {
 /** Returns an unused path in the document's directory. Content that changes gets a new path. */
 export function createDocumentFilePath(documentId: string, extension: string): string {
 	return `${getDocumentDirectory(documentId)}/${createId()}.${extension}`;
+}
+
+/** Returns the directory for files derived from the document's current text. It is deleted when that text is replaced. */
+export function getTextCacheDirectory(document: DocumentRecord): string {
+	return `${document.pagesPath}${TEXT_CACHE_SUFFIX}`;
 }
 
 export async function readDocumentRecord(
@@ -82,10 +88,12 @@ export async function deleteUnreferencedFiles(
 	const directory = getDocumentDirectory(document.id);
 	const referencedPaths = new Set([
 		getMetadataPath(directory, document.revision),
+		getTextCacheDirectory(document),
 		...listContentPaths(document, pages),
 	]);
 	for (const entry of await files.listDirectory(directory)) {
 		const path = `${directory}/${entry.name}`;
-		if (!entry.isDirectory && !referencedPaths.has(path)) await files.deletePath(path);
+		const isRevisionContent = !entry.isDirectory || entry.name.endsWith(TEXT_CACHE_SUFFIX);
+		if (isRevisionContent && !referencedPaths.has(path)) await files.deletePath(path);
 	}
 }

@@ -106,6 +106,7 @@ export function createVaultPlatform(
 		haptics: device.haptics,
 		keyValueStores: NULL_STORES,
 		lifecycle: scopeLifecycle(device.lifecycle, lockSignal),
+		modelHost: device.modelHost,
 		ocr: {
 			recognizeText: (imagePath, script) =>
 				runWithPlaintextFile(async (plaintextPath) => {

@@ -15,5 +15,6 @@ export { reorderTool } from "./reorderTool";
 export { rotateTool } from "./rotateTool";
 export { searchableTool } from "./searchableTool";
 export { splitTool } from "./splitTool";
+export { translateTool } from "./translateTool";
 export { unlockTool } from "./unlockTool";
 export { watermarkTool } from "./watermarkTool";

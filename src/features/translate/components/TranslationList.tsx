@@ -1,0 +1,87 @@
+import { LegendList } from "@legendapp/list/react-native";
+import Copy from "lucide-react-native/icons/copy";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useCopyText } from "@/components/documents/useCopyText";
+import { CardSlice } from "@/components/ui/CardSlice";
+import { RoundButton } from "@/components/ui/RoundButton";
+import { Typography } from "@/components/ui/Typography";
+import type { LanguagePair } from "@/domain/translation/languages";
+import { getTranslatedText, isTranslated, type TranslationPage } from "@/domain/translation/TranslationPage";
+import { SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
+import { BlockRow } from "./BlockRow";
+
+const ESTIMATED_ROW_HEIGHT = 110;
+
+/** A page's header has a null blockIndex. */
+type ListItem = { page: TranslationPage; blockIndex: number | null };
+
+function PageHeader({ page }: { page: TranslationPage }): ReactNode {
+	const { t } = useTranslation();
+	const copyText = useCopyText();
+	const pageNumber = page.pageIndex + 1;
+	const isEmpty = page.blocks.length === 0;
+	return (
+		<CardSlice isFirst isLast={isEmpty}>
+			<View style={styles.header}>
+				<Typography role="heading" variant="metadata" color="textSecondary">
+					{t("common.pageNumber", { pageNumber })}
+				</Typography>
+				{isTranslated(page) && !isEmpty && (
+					<RoundButton
+						variant="plain"
+						icon={Copy}
+						label={t("translate.copyPage", { pageNumber })}
+						onPress={() => copyText(getTranslatedText([page]))}
+					/>
+				)}
+			</View>
+			{isEmpty && (
+				<Typography color="textSecondary" style={styles.emptyMessage}>
+					{t(page.status === "pending" ? "translate.unreadPage" : "document.noText")}
+				</Typography>
+			)}
+		</CardSlice>
+	);
+}
+
+/** One card per page. Each paragraph is a list item, so a long document mounts only what is visible. */
+export function TranslationList({ pages, pair }: { pages: readonly TranslationPage[]; pair: LanguagePair }): ReactNode {
+	const items = pages.flatMap((page): ListItem[] =>
+		[null, ...page.blocks.keys()].map((blockIndex) => ({ page, blockIndex })),
+	);
+	return (
+		<LegendList
+			recycleItems={false}
+			data={items}
+			extraData={pair}
+			keyExtractor={({ page, blockIndex }) => `${page.pageIndex}:${blockIndex}`}
+			estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+			renderItem={({ item: { page, blockIndex } }) =>
+				blockIndex === null ? (
+					<PageHeader page={page} />
+				) : (
+					<CardSlice isFirst={false} isLast={blockIndex === page.blocks.length - 1}>
+						<BlockRow block={page.blocks[blockIndex]} pair={pair} />
+					</CardSlice>
+				)
+			}
+			style={styles.list}
+			contentContainerStyle={styles.content}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	list: { flex: 1 },
+	content: { paddingTop: SPACING.xs },
+	header: {
+		minHeight: TOUCH_TARGET_SIZE,
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "space-between",
+		paddingLeft: SPACING.md,
+	},
+	emptyMessage: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.lg },
+});
