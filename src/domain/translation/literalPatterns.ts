@@ -17,9 +17,11 @@ const VIETNAMESE_NAME =
 export const NUMBER =
 	/\d+(?:[.,:/-]\d+)*(?![.,:/-]?\d| ?(?:[千万萬亿億兆천만억]|[MmBb]illi[oa]|mill[oó]n|thousand|nghìn|ngàn|triệu|t[ỷỉ]))/gu;
 
+const SYMBOLS_WITH_AMOUNT = new RegExp(`${SYMBOLS.source}(?:${NUMBER.source})?`, "u");
+
 /** Matches the literals of a text in sourceLanguage. The pattern has no capturing group. */
 export function createLiteralPattern(sourceLanguage: Language, options: { includesNumbers: boolean }): RegExp {
-	const patterns = [URL_WITH_PREFIX, EMAIL_ADDRESS, BARE_DOMAIN, CODE, SYMBOLS];
+	const patterns = [URL_WITH_PREFIX, EMAIL_ADDRESS, BARE_DOMAIN, CODE, SYMBOLS_WITH_AMOUNT];
 	if (sourceLanguage !== "vi") patterns.push(VIETNAMESE_NAME);
 	if (options.includesNumbers) patterns.push(NUMBER);
 	return new RegExp(patterns.map((pattern) => pattern.source).join("|"), "gu");

@@ -18,11 +18,16 @@ test.each([
 	"42/2026/HĐDV",
 	"Lê Văn Đức",
 	"✅",
+	"€1,234.56",
 ])("the model never sees the literal %s", async (literal) => {
 	expect(await translateSentence(`Ask about ${literal}.`)).toEqual({
 		translation: `Ask about ${literal}.`,
 		inputs: ["Ask about ZX1."],
 	});
+});
+
+test("a placeholder is separated from a following digit", async () => {
+	expect((await translateSentence("It costs €3 million.")).translation).toBe("It costs € 3 million.");
 });
 
 test("a sentence without words skips the model", async () => {

@@ -14,10 +14,11 @@ type MaskedSentence = { text: string; literalsByPlaceholder: Map<string, string>
 
 function maskLiterals(sentence: string, pattern: RegExp): MaskedSentence {
 	const literalsByPlaceholder = new Map<string, string>();
-	const text = sentence.replace(pattern, (literal) => {
+	const text = sentence.replace(pattern, (literal, offset: number) => {
 		const placeholder = `${PLACEHOLDER_PREFIX}${literalsByPlaceholder.size + 1}`;
 		literalsByPlaceholder.set(placeholder, literal);
-		return placeholder;
+		// An adjacent digit would become part of the placeholder.
+		return /\d/.test(sentence.charAt(offset + literal.length)) ? `${placeholder} ` : placeholder;
 	});
 	return { text, literalsByPlaceholder };
 }
