@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import type { StackParams } from "@/components/navigation/routes";
 import { ScreenErrorBoundary } from "@/components/ui/ScreenErrorBoundary";
 import { DocumentScreen } from "@/features/document/DocumentScreen";
+import { ExportScreen } from "@/features/export/ExportScreen";
 import { ExtractedDataScreen } from "@/features/extraction/ExtractedDataScreen";
 import { ExtractionScreen } from "@/features/extraction/ExtractionScreen";
 import { QuestionsScreen } from "@/features/qa/QuestionsScreen";
@@ -30,6 +31,7 @@ export function StackNavigator(): ReactNode {
 			<Stack.Screen name="Capture" component={CaptureScreen} options={{ gestureEnabled: false }} />
 			<Stack.Screen name="Document" component={DocumentScreen} options={{ fullScreenGestureEnabled: false }} />
 			<Stack.Screen name="DocumentTools" component={DocumentToolsScreen} />
+			<Stack.Screen name="Export" component={ExportScreen} />
 			<Stack.Screen name="ExtractedData" component={ExtractedDataScreen} />
 			<Stack.Screen name="Extraction" component={ExtractionScreen} />
 			<Stack.Screen name="Privacy" component={PrivacyNoticeScreen} />

@@ -1,6 +1,7 @@
 import { type NavigatorScreenParams, useNavigation } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { AnnotationTool } from "@/domain/annotation/Annotation";
+import type { ExportFormat } from "@/domain/export/ExportFormat";
 import type { ExtractionType } from "@/domain/extraction/Extraction";
 import type { Rect } from "@/domain/geometry";
 import type { LocalizedText } from "@/i18n/LocalizedText";
@@ -26,6 +27,7 @@ export type StackParams = {
 		highlightQuery?: string;
 	};
 	DocumentTools: { documentId: string };
+	Export: { documentId: string; format?: ExportFormat };
 	ExtractedData: { type?: ExtractionType } | undefined;
 	/** Steps through documentIds, starting at index. */
 	Extraction: { documentIds: string[]; index?: number };

@@ -8,23 +8,24 @@ export interface Word extends Bounds {
 	text: string;
 	/** The expected width of text in an average typeface. */
 	widthEm: number;
+	/** The clockwise rotation of the text on the page. */
+	textRotation: Rotation;
 	source: OcrWord;
 }
 
-/** textRotation is the clockwise rotation of the text on the page. */
 export function createWord(source: OcrWord, textRotation: Rotation): Word {
 	const { x, y, w, h } = source.box;
 	const text = source.text.trim();
 	const widthEm = estimateTextWidthEm(text);
 	switch (textRotation) {
 		case 0:
-			return { left: x, right: x + w, top: y, bottom: y + h, text, widthEm, source };
+			return { left: x, right: x + w, top: y, bottom: y + h, text, widthEm, textRotation, source };
 		case 90:
-			return { left: y, right: y + h, top: -x - w, bottom: -x, text, widthEm, source };
+			return { left: y, right: y + h, top: -x - w, bottom: -x, text, widthEm, textRotation, source };
 		case 180:
-			return { left: -x - w, right: -x, top: -y - h, bottom: -y, text, widthEm, source };
+			return { left: -x - w, right: -x, top: -y - h, bottom: -y, text, widthEm, textRotation, source };
 		case 270:
-			return { left: -y - h, right: -y, top: x, bottom: x + w, text, widthEm, source };
+			return { left: -y - h, right: -y, top: x, bottom: x + w, text, widthEm, textRotation, source };
 	}
 }
 

@@ -84,7 +84,7 @@ function estimateSkew(wordRuns: readonly Word[][]): number {
 }
 
 function removeSkew(word: Word, skew: number): Word {
-	const { left, right, top, bottom, text, widthEm, source } = word;
+	const { left, right, top, bottom, text, widthEm, textRotation, source } = word;
 	const shiftX = skew * bottom;
 	const shiftY = -skew * getCenterX(word);
 	return {
@@ -94,6 +94,7 @@ function removeSkew(word: Word, skew: number): Word {
 		bottom: bottom + shiftY,
 		text,
 		widthEm,
+		textRotation,
 		source,
 	};
 }

@@ -1,4 +1,5 @@
 export * from "./conversionErrors";
+export * from "./exportErrors";
 export * from "./importErrors";
 export * from "./pdfErrors";
 export * from "./sandboxErrors";

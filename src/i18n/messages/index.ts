@@ -3,6 +3,7 @@ export { conversion } from "./conversion";
 export { document } from "./document";
 export { extractedData } from "./extractedData";
 export { extraction } from "./extraction";
+export { fileExport } from "./fileExport";
 export { fileImport } from "./fileImport";
 export { library } from "./library";
 export { markTools } from "./markTools";

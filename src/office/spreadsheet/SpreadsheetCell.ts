@@ -2,7 +2,10 @@ export type CellValue =
 	| { type: "text"; value: string }
 	/** An identifier such as a tax code or phone number, whose leading zeros or plus sign must survive. */
 	| { type: "digits"; value: string }
-	| { type: "number"; value: number }
+	/** format is an Excel number format. The default groups thousands. */
+	| { type: "number"; value: number; format?: string }
+	/** value is 8 for 8%. */
+	| { type: "percent"; value: number; format: string }
 	/** value is yyyy-mm-dd. */
 	| { type: "date"; value: string };
 

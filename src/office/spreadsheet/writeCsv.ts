@@ -18,6 +18,7 @@ export function writeCsv(rows: readonly (readonly SpreadsheetCell[])[]): Uint8Ar
 function formatCell(cell: SpreadsheetCell): string {
 	if (cell === null) return "";
 	if (cell.type === "number") return String(cell.value);
+	if (cell.type === "percent") return `${cell.value}%`;
 	// Spreadsheets drop leading zeros even from a quoted field, but not from a string formula.
 	if (cell.type === "digits" && DIGIT_STRING.test(cell.value)) return `="${cell.value}"`;
 	return FORMULA_START.test(cell.value) ? `'${cell.value}` : cell.value;

@@ -28,16 +28,22 @@ function convertCell(cell: SpreadsheetCell): Cell {
 	return { ...convertValue(cell), fontWeight: isBold ? "bold" : undefined, alignVertical: "top", columnSpan, rowSpan };
 }
 
-function convertValue({ type, value }: CellValue): CellObject {
-	switch (type) {
+function convertValue(cell: CellValue): CellObject {
+	switch (cell.type) {
 		case "text":
-			return { type: String, value, wrap: true };
+			return { type: String, value: cell.value, wrap: true };
 		case "digits":
-			return { type: String, value, format: "@" };
+			return { type: String, value: cell.value, format: "@" };
 		case "number":
-			return { type: Number, value, format: Number.isInteger(value) ? "#,##0" : "#,##0.0#####" };
+			return {
+				type: Number,
+				value: cell.value,
+				format: cell.format ?? (Number.isInteger(cell.value) ? "#,##0" : "#,##0.0#####"),
+			};
+		case "percent":
+			return { type: Number, value: cell.value / 100, format: cell.format };
 		case "date":
-			return { type: Date, value: new Date(`${value}T00:00:00Z`), format: "dd/mm/yyyy" };
+			return { type: Date, value: new Date(`${cell.value}T00:00:00Z`), format: "dd/mm/yyyy" };
 	}
 }
 

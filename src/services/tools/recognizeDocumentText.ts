@@ -56,14 +56,21 @@ export async function recognizePages(
 /**
  * Returns all pages of the document, with recognized text. The text is stored with the document unless it is protected.
  * The PDF is not changed; makeDocumentSearchable writes a copy that has a text layer.
+ * pageIndexes limits recognition to those pages.
  */
 export async function recognizeDocumentText(
 	services: AppServices,
-	{ documentId, script, scope }: RecognitionOptions & { documentId: string },
+	{
+		documentId,
+		pageIndexes,
+		script,
+		scope,
+	}: RecognitionOptions & { documentId: string; pageIndexes?: readonly number[] },
 	context: JobContext,
 ): Promise<Page[]> {
 	const currentPages = await readDocumentPages(services, documentId, { signal: context.signal });
-	const selectedPages = currentPages.filter((page) => scope === "all" || page.ocrText === "");
+	const candidatePages = pageIndexes?.map((pageIndex) => currentPages[pageIndex]) ?? currentPages;
+	const selectedPages = candidatePages.filter((page) => scope === "all" || page.ocrText === "");
 	if (selectedPages.length === 0) return currentPages;
 
 	const recognizedPages = await recognizePages(services, { pages: selectedPages, script }, context);

@@ -1,6 +1,7 @@
 export { compressTool } from "./compressTool";
 export { cropTool } from "./cropTool";
 export { deleteTool } from "./deleteTool";
+export { pdfToExcelTool, pdfToJpgTool, pdfToPowerPointTool, pdfToWordTool } from "./exportTools";
 export { extractTool } from "./extractTool";
 export { flattenTool } from "./flattenTool";
 export { insertTool } from "./insertTool";

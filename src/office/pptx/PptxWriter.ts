@@ -1,0 +1,110 @@
+import PptxGenJS from "pptxgenjs";
+import type { Page } from "@/domain/document";
+import { fitSize, type Rect, type Size, scaleRect } from "@/domain/geometry";
+import { findMaximum } from "@/domain/layout/sequences";
+import { type Matrix, transformRect } from "@/domain/matrices";
+import type { OcrBlock } from "@/domain/ocr";
+import { clampNumber } from "@/lib/math";
+import { type DocumentStyle, matchDocumentStyle } from "@/office/fonts/matchFonts";
+import { layOutTextBoxes, type TextBox } from "./layOutTextBoxes";
+
+const POINTS_PER_INCH = 72;
+/** PowerPoint's limits: 1 to 56 inches, and 1 point. */
+const MIN_SLIDE_SIDE_POINTS = 72;
+const MAX_SLIDE_SIDE_POINTS = 4032;
+const MIN_FONT_SIZE = 1;
+const LINE_HEIGHT_EM = 1.2;
+/** pptxgenjs writes these unchanged, and XML forbids them. */
+const ILLEGAL_CHARACTERS = /[\p{Cc}\p{Cs}\ufffe\uffff]/gu;
+
+export type SlideContent = {
+	pageSize: Size;
+	/** A JPEG of the page without the text of textBoxes. */
+	imageBase64: string;
+	textBoxes: readonly TextBox[];
+	/** RRGGBB for each of textBoxes. */
+	textColors: readonly string[];
+};
+
+/** A presentation has one slide size, so it takes the most frequent page size. */
+function chooseSlideSize(sizes: readonly Size[]): Size {
+	const { width, height } = findMaximum(
+		sizes,
+		(size) => sizes.filter((other) => other.width === size.width && other.height === size.height).length,
+	);
+	const clampSide = (points: number): number => clampNumber(points, MIN_SLIDE_SIDE_POINTS, MAX_SLIDE_SIDE_POINTS);
+	return { width: clampSide(width), height: clampSide(height) };
+}
+
+/** Returns the frame before its rotation, which PowerPoint applies about the centre. */
+function getTextFrame({ box, width, font }: TextBox): Rect {
+	const height = LINE_HEIGHT_EM * font.size;
+	return { x: box.x + (box.w - width) / 2, y: box.y + (box.h - height) / 2, w: width, h: height };
+}
+
+/** Builds a presentation slide by slide. Import it dynamically: evaluating pptxgenjs would slow start-up. */
+export class PptxWriter {
+	private readonly presentation = new PptxGenJS();
+	private readonly slideSize: Size;
+	private readonly style: DocumentStyle;
+
+	/** pages determine the slide size, font and language. */
+	constructor(pages: readonly Pick<Page, "size" | "ocrText" | "ocrBlocks">[]) {
+		this.style = matchDocumentStyle(pages);
+		this.slideSize = chooseSlideSize(pages.map((page) => page.size));
+		const { width, height } = this.slideSize;
+		this.presentation.defineLayout({ name: "page", width: width / POINTS_PER_INCH, height: height / POINTS_PER_INCH });
+		this.presentation.layout = "page";
+		this.presentation.theme = { headFontFace: this.style.family, bodyFontFace: this.style.family };
+	}
+
+	layOutText(blocks: readonly OcrBlock[]): TextBox[] {
+		return layOutTextBoxes(blocks, this.style.family);
+	}
+
+	/** A page of another size is scaled to fit the slide and centred. */
+	addSlide({ pageSize, imageBase64, textBoxes, textColors }: SlideContent): void {
+		const { width, height } = fitSize(pageSize, this.slideSize);
+		const scale = width / pageSize.width;
+		const pageToSlide: Matrix = [
+			scale,
+			0,
+			0,
+			scale,
+			(this.slideSize.width - width) / 2,
+			(this.slideSize.height - height) / 2,
+		];
+		const convertToInches = (rect: Rect): Rect => scaleRect(transformRect(rect, pageToSlide), 1 / POINTS_PER_INCH);
+
+		const slide = this.presentation.addSlide();
+		slide.addImage({
+			data: `image/jpeg;base64,${imageBase64}`,
+			...convertToInches({ x: 0, y: 0, w: pageSize.width, h: pageSize.height }),
+		});
+		textBoxes.forEach((textBox, index) => {
+			slide.addText(textBox.text.replace(ILLEGAL_CHARACTERS, ""), {
+				...convertToInches(getTextFrame(textBox)),
+				rotate: textBox.rotation,
+				fontSize: Math.max(scale * textBox.font.size, MIN_FONT_SIZE),
+				bold: textBox.font.isBold,
+				charSpacing: scale * textBox.letterSpacing,
+				color: textColors[index],
+				lang: this.style.languageTag,
+				margin: 0,
+				valign: "middle",
+				wrap: false,
+			});
+		});
+	}
+
+	async writeFile(title: string): Promise<Uint8Array> {
+		Object.assign(this.presentation, {
+			title: title.replace(ILLEGAL_CHARACTERS, ""),
+			subject: "",
+			author: "Trang",
+			company: "",
+		});
+		// The other output types need Buffer or a Blob built from bytes.
+		return (await this.presentation.write({ outputType: "uint8array" })) as Uint8Array;
+	}
+}

@@ -1,0 +1,52 @@
+import { isLabelledForm } from "@/domain/export/isLabelledForm";
+import { isVietnamese } from "@/domain/export/isVietnamese";
+import { joinContinuedTables } from "@/domain/export/joinContinuedTables";
+import type { JobContext } from "@/domain/job";
+import { analyzeLayout } from "@/domain/layout/analyzeLayout";
+import type { LayoutElement, LayoutTable } from "@/domain/layout/LayoutElement";
+import { convertTableCells } from "@/office/spreadsheet/convertTableCells";
+import type { SpreadsheetCell, Worksheet } from "@/office/spreadsheet/SpreadsheetCell";
+import { writeCsv } from "@/office/spreadsheet/writeCsv";
+import { writeXlsx } from "@/office/spreadsheet/writeXlsx";
+import type { TextSource } from "./ExportInput";
+import { mapPages } from "./mapPages";
+
+type Rows = SpreadsheetCell[][];
+
+function isDataTable(element: LayoutElement): element is LayoutTable {
+	return element.kind === "table" && !isLabelledForm(element);
+}
+
+/** textRows has one row for each paragraph or form line outside the tables. */
+async function collectRows(
+	{ pages, layoutOptions }: TextSource,
+	context: JobContext,
+): Promise<{ tables: Rows[]; textRows: Rows }> {
+	const layouts = await mapPages(pages, context, (page) => analyzeLayout(page.ocrBlocks, layoutOptions));
+	const tablesByPage = layouts.map((elements) => elements.filter(isDataTable));
+	const otherElements: LayoutElement[] = layouts.flat().filter((element) => !isDataTable(element));
+	const hasVietnameseText = isVietnamese(pages);
+	return {
+		tables: joinContinuedTables(tablesByPage).map((rows) => convertTableCells(rows, hasVietnameseText)),
+		textRows: otherElements.flatMap(
+			(element): Rows =>
+				element.kind === "table"
+					? convertTableCells(element.rows, hasVietnameseText)
+					: [[{ type: "text", value: element.text }]],
+		),
+	};
+}
+
+/** Returns a workbook with one sheet per table, and a last sheet with the remaining text. */
+export async function createXlsxFile(source: TextSource, context: JobContext): Promise<Uint8Array> {
+	const { tables, textRows } = await collectRows(source, context);
+	const sheets: Worksheet[] = tables.map((rows, index) => ({ name: `${source.sheetNames.table} ${index + 1}`, rows }));
+	if (textRows.length > 0) sheets.push({ name: source.sheetNames.text, rows: textRows });
+	return writeXlsx(sheets);
+}
+
+/** Returns the tables with an empty row between them, or the text if there is no table. */
+export async function createCsvFile(source: TextSource, context: JobContext): Promise<Uint8Array> {
+	const { tables, textRows } = await collectRows(source, context);
+	return writeCsv(tables.length > 0 ? tables.flatMap((rows, index) => (index > 0 ? [[], ...rows] : rows)) : textRows);
+}
