@@ -1,8 +1,8 @@
 import { LegendList } from "@legendapp/list/react-native";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { renderSearchScrollView } from "@/components/ui/renderSearchScrollView";
+import { type ScrollViewProps, View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { Touchable } from "@/components/ui/Touchable";
 import { Typography } from "@/components/ui/Typography";
 import type { Page } from "@/domain/document";
@@ -15,6 +15,8 @@ import { SelectionMark, type SelectionStyle } from "./SelectionMark";
 
 const COLUMN_COUNT = 3;
 const CELL_HEIGHT = 172;
+/** Keeps a focused input above a footer of two rows that has moved up with the keyboard. */
+const KEYBOARD_CLEARANCE = 190;
 
 export type PageCellState = SelectionStyle & { isSelected: boolean; rotation?: Rotation };
 
@@ -45,6 +47,17 @@ function PageCell({ page, rotation, onPress, tone = "primary", ...markProps }: P
 	);
 }
 
+function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+	return (
+		<KeyboardAwareScrollView
+			{...props}
+			bottomOffset={KEYBOARD_CLEARANCE}
+			keyboardShouldPersistTaps="handled"
+			keyboardDismissMode="on-drag"
+		/>
+	);
+}
+
 type PageGridProps = {
 	pages: readonly Page[];
 	getCellState: (pageIndex: number) => PageCellState;
@@ -64,7 +77,7 @@ export function PageGrid({ pages, getCellState, onPressPage, children }: PageGri
 			numColumns={COLUMN_COUNT}
 			keyExtractor={(page) => String(page.index)}
 			estimatedItemSize={CELL_HEIGHT + 2 * SPACING.xs}
-			renderScrollComponent={renderSearchScrollView}
+			renderScrollComponent={renderScrollView}
 			ListHeaderComponent={<View style={styles.header}>{children}</View>}
 			renderItem={({ item: page }) => (
 				<PageCell page={page} {...getCellState(page.index)} onPress={() => onPressPage(page.index)} />
