@@ -36,3 +36,10 @@ export const annotationSchema = z.discriminatedUnion("kind", [
 ]);
 export type Annotation = z.infer<typeof annotationSchema>;
 export type AnnotationOf<Kind extends Annotation["kind"]> = Extract<Annotation, { kind: Kind }>;
+
+export function recolorAnnotation<Mark extends AnnotationOf<"highlight" | "text">>(
+	annotation: Mark,
+	color: string,
+): Mark {
+	return { ...annotation, payload: { ...annotation.payload, color } };
+}

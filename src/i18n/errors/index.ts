@@ -1,5 +1,6 @@
 export * from "./conversionErrors";
 export * from "./exportErrors";
+export * from "./annotationErrors";
 export * from "./importErrors";
 export * from "./pdfErrors";
 export * from "./sandboxErrors";

@@ -1,0 +1,99 @@
+import type { Page } from "@/domain/document";
+import type { Point } from "@/domain/geometry";
+import { padWordRect } from "@/domain/redaction/coveredWords";
+import type { Annotation, AnnotationTool } from "./Annotation";
+import { createHighlight, createInk, createRedaction } from "./createAnnotations";
+import type { Pen } from "./Drawing";
+import { isResizable, moveAnnotation, resizeAnnotation } from "./markGeometry";
+import { containsPoint, createRectFromCorners, getRectCenter, inflateRect } from "./rects";
+import { findNearestWord, getWordRangeRects } from "./selectWords";
+
+const HANDLE_RADIUS_DP = 28;
+const MARK_MARGIN_DP = 14;
+const WORD_MARGIN_DP = 6;
+/** A highlight that started on a word still snaps when the finger is this far beyond the text. */
+const END_WORD_MARGIN_DP = 48;
+const MIN_BOX_SIDE_DP = 3;
+
+export type TouchContext = {
+	page: Page;
+	/** Those of page, from bottom to top. */
+	annotations: readonly Annotation[];
+	selection: Annotation | undefined;
+	tool: AnnotationTool;
+	pen: Pen;
+	highlightColor: string;
+	/** The length in page points of one dp at the current zoom. */
+	pointsPerDp: number;
+};
+
+function isDrawingTool(tool: AnnotationTool): boolean {
+	return tool === "draw" || tool === "highlight" || tool === "redact";
+}
+
+/** Returns the smallest annotation that a touch at point selects. A drawing tool selects only the kind of box that it draws. */
+export function findAnnotationAt(
+	point: Point,
+	{ annotations, tool, pointsPerDp }: TouchContext,
+): Annotation | undefined {
+	const margin = isDrawingTool(tool) ? 0 : MARK_MARGIN_DP * pointsPerDp;
+	return annotations
+		.filter(
+			({ kind, rect }) => (!isDrawingTool(tool) || kind === tool) && containsPoint(inflateRect(rect, margin), point),
+		)
+		.sort((left, right) => right.rect.w * right.rect.h - left.rect.w * left.rect.h)
+		.at(-1);
+}
+
+/** The middle of a small mark is within the handle's radius, and must still move it. */
+function isOnHandle(point: Point, { rect }: Annotation, pointsPerDp: number): boolean {
+	const center = getRectCenter(rect);
+	const distance = Math.hypot(point.x - rect.x - rect.w, point.y - rect.y - rect.h);
+	return distance < Math.min(HANDLE_RADIUS_DP * pointsPerDp, Math.hypot(point.x - center.x, point.y - center.y));
+}
+
+function drawBox(
+	start: Point,
+	end: Point,
+	{ page, tool, highlightColor, pointsPerDp }: TouchContext,
+): Annotation | null {
+	const box = createRectFromCorners(start, end);
+	const hasArea = Math.min(box.w, box.h) >= MIN_BOX_SIDE_DP * pointsPerDp;
+	const startWord = findNearestWord(page.ocrBlocks, start, WORD_MARGIN_DP * pointsPerDp);
+	const endWord = findNearestWord(page.ocrBlocks, end, END_WORD_MARGIN_DP * pointsPerDp);
+	const wordRects = startWord && endWord ? getWordRangeRects(page.ocrBlocks, startWord, endWord) : [];
+	if (tool === "highlight") {
+		if (wordRects.length > 0) return createHighlight(page, wordRects, highlightColor);
+		return hasArea ? createHighlight(page, [box], highlightColor) : null;
+	}
+	// A stroke along a line would otherwise only strike its words through.
+	if (wordRects.length === 1 && box.h < wordRects[0].h) return createRedaction(page, padWordRect(wordRects[0]));
+	return hasArea ? createRedaction(page, box) : null;
+}
+
+/** Returns the annotation that a one-finger drag through points creates or changes, or null if it affects none. */
+export function interpretDrag(points: readonly Point[], context: TouchContext): Annotation | null {
+	const { page, selection, tool, pointsPerDp } = context;
+	const [start, end] = [points[0], points[points.length - 1]];
+	const offset = { x: end.x - start.x, y: end.y - start.y };
+	if (selection && isResizable(selection) && isOnHandle(start, selection, pointsPerDp)) {
+		return resizeAnnotation(selection, offset, page.size);
+	}
+	if (selection && containsPoint(inflateRect(selection.rect, MARK_MARGIN_DP * pointsPerDp), start)) {
+		return moveAnnotation(selection, offset, page.size);
+	}
+	if (tool === "draw") return createInk(page, points, context.pen);
+	if (isDrawingTool(tool)) return drawBox(start, end, context);
+	const touchedAnnotation = findAnnotationAt(start, context);
+	return touchedAnnotation ? moveAnnotation(touchedAnnotation, offset, page.size) : null;
+}
+
+/** Returns true if a drag through points scrolls the zoomed page. */
+export function isScrollDrag(points: readonly Point[], context: TouchContext): boolean {
+	return !isDrawingTool(context.tool) && interpretDrag(points, context) === null;
+}
+
+/** Returns the highlight or redaction of the word at point, or null if there is none or another tool is active. */
+export function markWordAt(point: Point, context: TouchContext): Annotation | null {
+	return context.tool === "highlight" || context.tool === "redact" ? drawBox(point, point, context) : null;
+}
