@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import type { StackParams } from "@/components/navigation/routes";
 import { ScreenErrorBoundary } from "@/components/ui/ScreenErrorBoundary";
+import { AnnotateScreen } from "@/features/annotate/AnnotateScreen";
 import { DocumentScreen } from "@/features/document/DocumentScreen";
 import { ExportScreen } from "@/features/export/ExportScreen";
 import { ExtractedDataScreen } from "@/features/extraction/ExtractedDataScreen";
@@ -28,6 +29,7 @@ export function StackNavigator(): ReactNode {
 			screenOptions={{ headerShown: false }}
 			screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
 		>
+			<Stack.Screen name="Annotate" component={AnnotateScreen} options={{ gestureEnabled: false }} />
 			<Stack.Screen name="Capture" component={CaptureScreen} options={{ gestureEnabled: false }} />
 			<Stack.Screen name="Document" component={DocumentScreen} options={{ fullScreenGestureEnabled: false }} />
 			<Stack.Screen name="DocumentTools" component={DocumentToolsScreen} />

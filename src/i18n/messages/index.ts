@@ -1,3 +1,5 @@
+export { annotate } from "./annotate";
+export { annotationTools } from "./annotationTools";
 export { common } from "./common";
 export { conversion } from "./conversion";
 export { document } from "./document";
@@ -12,6 +14,7 @@ export { organizeTools } from "./organizeTools";
 export { protection } from "./protection";
 export { protectTools } from "./protectTools";
 export { qa } from "./qa";
+export { redaction } from "./redaction";
 export { review } from "./review";
 export { scan } from "./scan";
 export { settings } from "./settings";

@@ -13,6 +13,7 @@ import { SPACING } from "@/theme/metrics";
 import { getRouteHighlights } from "../getRouteHighlights";
 import { useFindInText } from "../hooks/useFindInText";
 import type { ViewMode } from "../viewModes";
+import { DocumentNotes } from "./DocumentNotes";
 import { DocumentSummary } from "./DocumentSummary";
 import { DocumentToolbar } from "./DocumentToolbar";
 import { DocumentTopBar } from "./DocumentTopBar";
@@ -85,6 +86,9 @@ export function DocumentViewer({
 								activeMatch={activeMatch}
 								onShowPage={showPage}
 							/>
+						)}
+						{viewMode === "pages" && !find.isOpen && (
+							<DocumentNotes document={document} pages={pages} onShowPage={showPage} />
 						)}
 						<View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.sm }]}>
 							{viewMode === "pages" && !find.isOpen && <DocumentSummary document={document} />}

@@ -1,3 +1,4 @@
+export { drawTool, highlightTool, noteTool, redactTool, signTool, textTool } from "./annotationTools";
 export { compressTool } from "./compressTool";
 export { cropTool } from "./cropTool";
 export { deleteTool } from "./deleteTool";

@@ -1,0 +1,97 @@
+import { degrees } from "@cantoo/pdf-lib";
+import { findInkRect, getMaxSideDistance } from "@test/findInkRect";
+import { readPdfTexts, renderPdfPage } from "@test/inspectPdf";
+import { scaleRect } from "@/domain/geometry";
+import { getButton } from "./support/app";
+import { captureScreen } from "./support/captureScreen";
+import {
+	createLinePath,
+	getImage,
+	getScreenPoint,
+	getScreenRect,
+	moveFingers,
+	pinchOutward,
+	selectOption,
+} from "./support/editor";
+import { loadSampleDocuments } from "./support/samples";
+import { expect, test } from "./support/test";
+import { createLabeledPdf, openTool, openToolWithPdf, openToolWithSample, runTool } from "./support/tools";
+
+test("marks made before a restart are applied, and the note is readable in the new document", async ({ page }) => {
+	await openToolWithSample(page, "Highlight", "contract");
+	const paper = getImage(page, "Page 1");
+	await moveFingers(
+		page,
+		createLinePath(await getScreenPoint(paper, 0.3, 0.62), await getScreenPoint(paper, 0.6, 0.66)),
+	);
+	await captureScreen(page, "annotate-highlight");
+	await selectOption(page, "Note");
+	await page.touchscreen.tap(320, 280);
+	await page.getByRole("textbox").fill("Kiểm tra lại địa chỉ");
+	await captureScreen(page, "annotate-noteSheet");
+	await getButton(page, "Done").click();
+	await selectOption(page, "Text");
+	await getButton(page, "Text").click();
+	await page.getByRole("textbox").fill("Đã duyệt");
+	await getButton(page, "Done").click();
+	await getButton(page, "Date").click();
+	await expect(getImage(page, "Text")).toHaveCount(2);
+	await captureScreen(page, "annotate-text");
+	await selectOption(page, "Draw");
+	await moveFingers(
+		page,
+		createLinePath(await getScreenPoint(paper, 0.2, 0.9), await getScreenPoint(paper, 0.6, 0.88)),
+	);
+	await expect(getImage(page, "Drawing")).toHaveCount(1);
+	await captureScreen(page, "annotate-draw");
+
+	await page.reload();
+	await openTool(page, "Draw");
+	await getButton(page, /^Hợp đồng dịch vụ/).click();
+	expect((await readPdfTexts(await runTool(page, "Apply")))[0]).toContain("Đã duyệt");
+	await getButton(page, "Open document").click();
+	await getButton(page, "1 note").click();
+	await expect(page.getByText("Kiểm tra lại địa chỉ")).toBeVisible();
+	await captureScreen(page, "document-notes");
+});
+
+test("a box drawn on a zoomed, rotated and offset page is within 1 pt of the finger", async ({ page }) => {
+	const bytes = await createLabeledPdf([""], (pdf) => {
+		pdf.getPage(0).setCropBox(40, 70, 500, 400);
+		pdf.getPage(0).setRotation(degrees(90));
+	});
+	await openToolWithPdf(page, "Highlight", bytes);
+	const paper = getImage(page, "Page 1");
+	await pinchOutward(page, await getScreenPoint(paper, 0.7, 0.3));
+	await getButton(page, "Zoom out").waitFor();
+	await moveFingers(page, createLinePath({ x: 100, y: 250 }, { x: 260, y: 330 }));
+	const { x, y, w } = await getScreenRect(paper);
+	const expectedRect = scaleRect({ x: 100 - x, y: 250 - y, w: 160, h: 80 }, 400 / w);
+	const inkRect = findInkRect(await renderPdfPage(await runTool(page, "Apply"), 0));
+	expect(getMaxSideDistance(inkRect, expectedRect)).toBeLessThan(1);
+});
+
+test("redacted words are not found in the output's text, nor in the codes that repeat them", async ({ page }) => {
+	const [{ title }] = await loadSampleDocuments(page, ["id-card"]);
+	await openTool(page, "Redact");
+	await getButton(page, new RegExp(`^${title}`)).click();
+	await getButton(page, "Find private details").click();
+	const [idNumber] = (
+		await page
+			.getByRole("checkbox", { name: /ID number · Page/ })
+			.first()
+			.innerText()
+	).split("\n");
+	await captureScreen(page, "redact-suggestions");
+	await page.getByRole("textbox").fill(idNumber);
+	await page.getByRole("checkbox", { name: /Once · Page 2/ }).click();
+	await getButton(page, "Mark 1 place").click();
+	await captureScreen(page, "redact-marked");
+	await getButton(page, "Apply").click();
+	await expect(page.getByRole("checkbox", { checked: true })).toHaveText([/^QR code/, /^Machine-readable lines/]);
+	await captureScreen(page, "redact-review");
+	const text = (await readPdfTexts(await runTool(page, "Redact"))).join("\n");
+	await captureScreen(page, "redact-result");
+	expect(text).not.toContain(idNumber);
+	expect(text).toContain("VIỆT NAM");
+});

@@ -1,0 +1,42 @@
+import { useQuery } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { DocumentLoader } from "@/components/documents/DocumentLoader";
+import { ErrorMessage } from "@/components/errors/ErrorMessage";
+import type { StackParams, StackScreenProps } from "@/components/navigation/routes";
+import { LoadingIndicator } from "@/components/ui/LoadingIndicator";
+import { Screen } from "@/components/ui/Screen";
+import { TopBar } from "@/components/ui/TopBar";
+import type { Annotation } from "@/domain/annotation/Annotation";
+import { readAnnotationDraft } from "@/services/annotation/annotationDrafts";
+import { useServices } from "@/stores/ServicesContext";
+import { PageEditor } from "./components/PageEditor";
+import { useEditorState } from "./hooks/useEditorState";
+
+/** Holds the state above DocumentLoader, which unmounts its children when the document locks or its text changes. */
+function EditorSession({ params, draft }: { params: StackParams["Annotate"]; draft: Annotation[] }): ReactNode {
+	const editor = useEditorState(params, draft);
+	return (
+		<DocumentLoader allowsPendingText documentId={params.documentId}>
+			{(loadedDocument) => <PageEditor {...loadedDocument} editor={editor} />}
+		</DocumentLoader>
+	);
+}
+
+export function AnnotateScreen({ route: { key, params } }: StackScreenProps<"Annotate">): ReactNode {
+	const services = useServices();
+	const {
+		data: draft,
+		error,
+		refetch,
+	} = useQuery({
+		queryKey: ["annotationDraft", key],
+		queryFn: () => readAnnotationDraft(services, params.documentId),
+	});
+	if (draft) return <EditorSession params={params} draft={draft} />;
+	return (
+		<Screen background="recessedBackground">
+			<TopBar navigationAction="close" />
+			{error ? <ErrorMessage error={error} onRetry={refetch} /> : <LoadingIndicator />}
+		</Screen>
+	);
+}

@@ -1,0 +1,82 @@
+import MoveDiagonal2 from "lucide-react-native/icons/move-diagonal-2";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
+import type { Annotation } from "@/domain/annotation/Annotation";
+import { isResizable, moveAnnotation } from "@/domain/annotation/markGeometry";
+import { scaleRect } from "@/domain/geometry";
+import { PAPER_COLOR, THEME_COLORS } from "@/theme/colors";
+import { RADIUS, SPACING } from "@/theme/metrics";
+import type { CanvasProps } from "../hooks/useCanvasGestures";
+
+const HANDLE_SIZE = 22;
+const HANDLE_ICON_SIZE = 13;
+const ACCESSIBILITY_STEP_DP = 8;
+const MOVE_DIRECTIONS = [
+	{ name: "moveUp", x: 0, y: -1 },
+	{ name: "moveDown", x: 0, y: 1 },
+	{ name: "moveLeft", x: -1, y: 0 },
+	{ name: "moveRight", x: 1, y: 0 },
+] as const;
+
+type MarkFrameProps = Omit<CanvasProps, "onPlace"> & { annotation: Annotation };
+
+/** Lets a screen reader select and move annotation, and shows its outline and handle while it is selected. */
+export function MarkFrame({ annotation, editor, page, viewport }: MarkFrameProps): ReactNode {
+	const { t } = useTranslation();
+	const { contentSize, pointsPerDp, zoomScale } = viewport;
+	const { x, y, w, h } = scaleRect(annotation.rect, contentSize.width / page.size.width);
+	const isSelected = editor.selection?.id === annotation.id;
+	// The frame is inside the zoomed view, and keeps its size on the screen.
+	const gap = SPACING.xs / zoomScale;
+
+	function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
+		const direction = MOVE_DIRECTIONS.find(({ name }) => name === nativeEvent.actionName);
+		const step = ACCESSIBILITY_STEP_DP * pointsPerDp;
+		editor.selectAnnotation(annotation);
+		if (direction)
+			editor.saveAnnotations([moveAnnotation(annotation, { x: direction.x * step, y: direction.y * step }, page.size)]);
+	}
+
+	return (
+		<View
+			accessible
+			role="img"
+			aria-label={t(`annotate.kinds.${annotation.kind}`)}
+			aria-selected={isSelected}
+			accessibilityActions={[
+				{ name: "activate" },
+				...MOVE_DIRECTIONS.map(({ name }) => ({ name, label: t(`review.${name}`) })),
+			]}
+			onAccessibilityAction={handleAction}
+			style={[styles.frame, { left: x, top: y, width: w, height: h }]}
+		>
+			{isSelected && (
+				<View style={[styles.outline, { inset: -gap, borderRadius: gap, borderWidth: 1.5 / zoomScale }]}>
+					{isResizable(annotation) && (
+						<View style={[styles.handle, { transform: [{ scale: 1 / zoomScale }] }]}>
+							<MoveDiagonal2 color={PAPER_COLOR} size={HANDLE_ICON_SIZE} />
+						</View>
+					)}
+				</View>
+			)}
+		</View>
+	);
+}
+
+// The colours are those of the light theme, because the frame is drawn on paper.
+const styles = StyleSheet.create({
+	frame: { position: "absolute" },
+	outline: { position: "absolute", borderColor: THEME_COLORS.light.primary },
+	handle: {
+		position: "absolute",
+		right: -HANDLE_SIZE / 2,
+		bottom: -HANDLE_SIZE / 2,
+		width: HANDLE_SIZE,
+		height: HANDLE_SIZE,
+		alignItems: "center",
+		justifyContent: "center",
+		borderRadius: RADIUS.full,
+		backgroundColor: THEME_COLORS.light.primary,
+	},
+});
