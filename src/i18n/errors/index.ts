@@ -1,6 +1,7 @@
 export * from "./conversionErrors";
 export * from "./exportErrors";
 export * from "./annotationErrors";
+export * from "./conversionErrors";
 export * from "./importErrors";
 export * from "./pdfErrors";
 export * from "./sandboxErrors";

@@ -10,9 +10,10 @@ import { compactText, containsRedactedTerm, createRedactedTerms } from "@/domain
 import { createTimeSlicer } from "@/pdf/createTimeSlicer";
 import type { AppServices } from "@/services/AppServices";
 import { findQrCodes } from "./findQrCodes";
+import { readVisibleBlocks } from "./readVisibleBlocks";
 
-/** Decoding is slow, so only pages this close to a redaction are searched for QR codes. */
-const MAX_QR_PAGE_DISTANCE = 1;
+/** OCR and QR decoding are slow, so they run only on pages this close to a redaction. */
+const MAX_DECODED_PAGE_DISTANCE = 1;
 const MIN_REDACTED_AREA_SHARE = 0.95;
 const MIN_REPEATED_PHRASE_LENGTH = 3;
 
@@ -56,13 +57,21 @@ export function searchCandidates(
 	);
 }
 
+function isNearRedaction({ index }: Page, annotations: readonly Annotation[]): boolean {
+	return annotations.some(({ kind, page }) => kind === "redact" && Math.abs(page - index) <= MAX_DECODED_PAGE_DISTANCE);
+}
+
 /** Returns the QR codes, machine-readable zones and unmarked text that repeat a redacted value. */
-export function findRepetitions(
+export async function findRepetitions(
 	services: AppServices,
 	source: MarkedPages,
-	signal?: AbortSignal,
+	signal: AbortSignal,
 ): Promise<RedactionCandidate[]> {
-	const { pages, annotations } = source;
+	const { annotations } = source;
+	const pages = [...source.pages];
+	for (const page of source.pages.filter((candidate) => isNearRedaction(candidate, annotations))) {
+		pages[page.index] = { ...page, ocrBlocks: await readVisibleBlocks(services, page, signal) };
+	}
 	const phrases = pages.flatMap((page) =>
 		listCoveredPhrases(page.ocrBlocks, getRedactionRects(annotations, page.index)),
 	);
@@ -73,10 +82,8 @@ export function findRepetitions(
 	const phrasesByCompactText = new Map(phraseTexts.map((text) => [compactText(text), text]));
 
 	async function findOnPage(page: Page): Promise<RedactionCandidate[]> {
-		const isNearRedaction = annotations.some(
-			(annotation) => annotation.kind === "redact" && Math.abs(annotation.page - page.index) <= MAX_QR_PAGE_DISTANCE,
-		);
-		const qrCodes = isNearRedaction && terms.length > 0 ? await findQrCodes(services, page, signal) : [];
+		const qrCodes =
+			isNearRedaction(page, annotations) && terms.length > 0 ? await findQrCodes(services, page, signal) : [];
 		const codes = [...qrCodes, ...findMachineReadableZones(page)].filter(({ text }) =>
 			containsRedactedTerm(text, terms),
 		);
@@ -85,5 +92,5 @@ export function findRepetitions(
 		const matches = findTextCandidates({ index: page.index, ocrBlocks }, [...phrasesByCompactText.values()]);
 		return [...codes, ...matches.filter(({ text }) => phrasesByCompactText.has(compactText(text)))];
 	}
-	return collectCandidates(source, findOnPage, signal);
+	return collectCandidates({ pages, annotations }, findOnPage, signal);
 }

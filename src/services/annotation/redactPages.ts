@@ -1,11 +1,10 @@
-import { AppError, hasErrorCode } from "@/domain/AppError";
+import { AppError } from "@/domain/AppError";
 import type { Annotation } from "@/domain/annotation/Annotation";
 import type { Page } from "@/domain/document";
 import { filterOcrWords } from "@/domain/filterOcrWords";
 import type { Rect } from "@/domain/geometry";
 import type { JobContext } from "@/domain/job";
 import { getReadingOrderText } from "@/domain/layout/getReadingOrderText";
-import type { OcrBlock } from "@/domain/ocr";
 import { getRedactionRects, isWordCovered, listCoveredPhrases } from "@/domain/redaction/coveredWords";
 import { createRedactedTerms } from "@/domain/redaction/redactedTerms";
 import type { PageReplacement } from "@/pdf/replacePagesWithImages";
@@ -13,7 +12,7 @@ import type { AppServices } from "@/services/AppServices";
 import { readDocumentPages } from "@/services/pdf/readDocumentPages";
 import { renderDocumentPage } from "@/services/pdf/renderDocumentPage";
 import type { PageText } from "@/services/scan/recognizePageText";
-import { recognizePages } from "@/services/tools/recognizeDocumentText";
+import { readVisibleBlocks } from "./readVisibleBlocks";
 
 /** 240 dpi for A4. A larger page keeps that resolution up to the renderer's limit. */
 const MIN_SIDE_PIXELS = 2800;
@@ -43,18 +42,6 @@ async function renderRedactedPage(
 	throw new AppError("redactionFontMissing", `The render of pageIndex ${page.index} lacks glyphs`, {
 		values: { pageNumber: page.index + 1 },
 	});
-}
-
-/** A page without text is recognized, because the title or an outline item may repeat what its boxes cover. */
-async function readVisibleBlocks(services: AppServices, page: Page, signal: AbortSignal): Promise<OcrBlock[]> {
-	if (page.ocrText !== "") return page.ocrBlocks;
-	try {
-		const recognizedPages = await recognizePages(services, { pages: [page] }, { signal, reportProgress: () => {} });
-		return recognizedPages.flatMap(({ ocrBlocks }) => ocrBlocks);
-	} catch (error) {
-		if (hasErrorCode(error, "noTextRecognized")) return [];
-		throw error;
-	}
 }
 
 /** Renders each page that has a redaction with its boxes painted in, and separates its kept words from the removed ones. */

@@ -107,7 +107,7 @@ describe("repetitions of a redacted number", () => {
 	async function findNumberRepetitions(bytes) {
 		const services = await createTestServices();
 		const pages = await importPdfBytes(services, bytes);
-		return findRepetitions(services, { pages, annotations: redactPhrase("079190001234")(pages) });
+		return findRepetitions(services, { pages, annotations: redactPhrase("079190001234")(pages) }, JOB_CONTEXT.signal);
 	}
 
 	function createQrPdf(qrText) {

@@ -8,8 +8,8 @@ import { layOutTextLines } from "@/domain/annotation/textLayout";
 import type { Rect, Size } from "@/domain/geometry";
 import { TEXT_STYLES } from "@/theme/typography";
 
-/** Approximates the PDF's multiply blending. */
-const HIGHLIGHT_OPACITY = 0.5;
+/** Keeps text legible before Android 10, which has no blend modes. */
+const HIGHLIGHT_OPACITY = 0.7;
 /** Lets the user check what a box covers before applying it. */
 const REDACTION_OPACITY = 0.78;
 

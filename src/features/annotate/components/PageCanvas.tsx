@@ -3,12 +3,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import Svg from "react-native-svg";
 import { PageImage } from "@/components/documents/PageImage";
 import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
 import { type CanvasProps, useCanvasGestures } from "../hooks/useCanvasGestures";
 import { MarkFrame } from "./MarkFrame";
-import { MarkShape } from "./MarkShape";
+import { MarkLayers } from "./MarkLayers";
 
 export function PageCanvas(props: CanvasProps): ReactNode {
 	const { editor, page, viewport } = props;
@@ -16,7 +15,10 @@ export function PageCanvas(props: CanvasProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useThemedStyles(themedStyles);
 	const { gesture, pendingAnnotation } = useCanvasGestures(props);
-	const pageAnnotations = editor.annotations.filter((annotation) => annotation.page === page.index);
+	const savedAnnotations = editor.annotations
+		.filter((annotation) => annotation.page === page.index)
+		.map((annotation) => (annotation.id === pendingAnnotation?.id ? pendingAnnotation : annotation));
+	const isDrawing = pendingAnnotation !== null && !savedAnnotations.includes(pendingAnnotation);
 	const zoomStyle = useAnimatedStyle(() => {
 		const { x, y, scale } = transform.get();
 		return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
@@ -34,29 +36,12 @@ export function PageCanvas(props: CanvasProps): ReactNode {
 					>
 						<PageImage page={page} resolution="full" />
 					</View>
-					<View aria-hidden style={StyleSheet.absoluteFill}>
-						<Svg
-							width="100%"
-							height="100%"
-							preserveAspectRatio="none"
-							viewBox={`0 0 ${page.size.width} ${page.size.height}`}
-						>
-							{pageAnnotations
-								.filter(({ id }) => id !== pendingAnnotation?.id)
-								.map((annotation) => (
-									<MarkShape key={annotation.id} annotation={annotation} />
-								))}
-							{pendingAnnotation && <MarkShape annotation={pendingAnnotation} />}
-						</Svg>
-					</View>
-					{pageAnnotations.map((annotation) => (
-						<MarkFrame
-							key={annotation.id}
-							annotation={annotation.id === pendingAnnotation?.id ? pendingAnnotation : annotation}
-							editor={editor}
-							page={page}
-							viewport={viewport}
-						/>
+					<MarkLayers
+						annotations={isDrawing ? [...savedAnnotations, pendingAnnotation] : savedAnnotations}
+						pageSize={page.size}
+					/>
+					{savedAnnotations.map((annotation) => (
+						<MarkFrame key={annotation.id} annotation={annotation} editor={editor} page={page} viewport={viewport} />
 					))}
 				</Animated.View>
 			</View>
@@ -66,5 +51,5 @@ export function PageCanvas(props: CanvasProps): ReactNode {
 
 const themedStyles = defineStyles(({ shadows }) => ({
 	viewport: { flex: 1, alignItems: "center", justifyContent: "center", overflow: "hidden" },
-	paper: { position: "absolute", boxShadow: shadows.low },
+	paper: { position: "absolute", isolation: "isolate", boxShadow: shadows.low },
 }));
