@@ -58,6 +58,7 @@ test("Copy text copies every page", async ({ page }) => {
 	await openSample(page, "contract");
 	await page.getByRole("radio", { name: "Text" }).click();
 	await captureScreen(page, "document-text");
+	await getButton(page, "More").click();
 	await getButton(page, "Copy text").click();
 	await expect.poll(() => readClipboard(page)).toMatch(/Nội dung công việc.*Điều khoản chung/s);
 });

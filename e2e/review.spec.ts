@@ -169,6 +169,7 @@ test("Edit scan adds a page to the saved document", async ({ page }) => {
 	await captureScreen(page, "review-title");
 	await getButton(page, "Save").click();
 	await saveReview(page);
+	await getButton(page, "More").click();
 	await getButton(page, "Edit scan").click();
 	await getButton(page, "Add").click();
 	await takePhotos(page, ["letter"]);

@@ -10,7 +10,7 @@ async function openDocument(pageTexts: string[]) {
 	const app = await renderApp(services.platform);
 	await fireLayoutEvents();
 	await fireEvent.press(await screen.findByText("Biên bản"));
-	await screen.findByText("Copy text");
+	await screen.findByText("Annotate");
 	await fireLayoutEvents();
 	return app;
 }
@@ -47,5 +47,7 @@ test("the back button closes the reader", async () => {
 
 test("an imported PDF does not offer Edit scan", async () => {
 	await openDocument(["Điều 1"]);
+	await fireEvent.press(screen.getByLabelText("More"));
+	await screen.findByText("Rename");
 	expect(screen.queryByText("Edit scan")).toBeNull();
 });

@@ -9,6 +9,7 @@ export const document = defineMessages({
 		deleteDescription: "“{{title}}” will be deleted from this phone. This cannot be undone.",
 		deleted: "Document deleted",
 		views: { pages: "Pages", text: "Text" },
+		actions: { annotate: "Annotate", sign: "Sign", translate: "Translate", export: "Export" },
 		searchable: "Searchable",
 		passwordProtected: "Password",
 		copyText: "Copy text",
@@ -37,6 +38,7 @@ export const document = defineMessages({
 	vi: {
 		today: "Hôm nay",
 		yesterday: "Hôm qua",
+		actions: { annotate: "Chú thích", sign: "Ký tên", translate: "Dịch", export: "Xuất" },
 		moreFor: "Tùy chọn cho {{title}}",
 		deleteTitle: "Xóa tài liệu này?",
 		deleteDescription: "“{{title}}” sẽ bị xóa khỏi điện thoại và không thể khôi phục.",

@@ -8,19 +8,25 @@ import { formatDate, formatFileSize } from "@/i18n/formatters";
 import { useUiLanguage } from "@/i18n/useUiLanguage";
 import { SPACING } from "@/theme/metrics";
 
-export function DocumentSummary({ document }: { document: DocumentRecord }): ReactNode {
+export function DocumentSummary({ document, action }: { document: DocumentRecord; action: ReactNode }): ReactNode {
 	const { t } = useTranslation();
 	const language = useUiLanguage();
 	return (
 		<View style={styles.summary}>
-			<Typography variant="metadata" color="textSecondary" numberOfLines={1}>
-				{[t(`common.scanModes.${document.scanMode}`), formatDate(new Date(document.updatedAt), "date", language)].join(
-					" · ",
-				)}
-			</Typography>
-			<Typography variant="title" numberOfLines={2} maxFontSizeMultiplier={1}>
-				{document.title}
-			</Typography>
+			<View style={styles.headingRow}>
+				<View style={styles.heading}>
+					<Typography variant="metadata" color="textSecondary" numberOfLines={1}>
+						{[
+							t(`common.scanModes.${document.scanMode}`),
+							formatDate(new Date(document.updatedAt), "date", language),
+						].join(" · ")}
+					</Typography>
+					<Typography variant="title" numberOfLines={2} maxFontSizeMultiplier={1}>
+						{document.title}
+					</Typography>
+				</View>
+				{action}
+			</View>
 			<ScrollView
 				horizontal
 				alwaysBounceHorizontal={false}
@@ -39,6 +45,8 @@ export function DocumentSummary({ document }: { document: DocumentRecord }): Rea
 
 const styles = StyleSheet.create({
 	summary: { gap: SPACING.xs, paddingHorizontal: SPACING.xs },
+	headingRow: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+	heading: { flex: 1, gap: SPACING.xs },
 	tagScroller: { marginHorizontal: -SPACING.xl },
 	tags: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingTop: SPACING.xs },
 });

@@ -1,50 +1,48 @@
-import Copy from "lucide-react-native/icons/copy";
-import Crop from "lucide-react-native/icons/crop";
+import FileOutput from "lucide-react-native/icons/file-output";
+import Highlighter from "lucide-react-native/icons/highlighter";
+import Languages from "lucide-react-native/icons/languages";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import MessageCircleQuestionMark from "lucide-react-native/icons/message-circle-question-mark";
-import Share from "lucide-react-native/icons/share";
+import Signature from "lucide-react-native/icons/signature";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { LoadedDocument } from "@/components/documents/DocumentLoader";
-import { useCopyText } from "@/components/documents/useCopyText";
-import { useShowError } from "@/components/errors/useShowError";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { Toolbar, ToolbarButton } from "@/components/ui/Toolbar";
-import { shareDocument } from "@/services/documents/shareDocument";
-import { getDocumentText } from "@/services/search/documentText";
-import { useServices } from "@/stores/ServicesContext";
-import { useEditScan } from "../hooks/useEditScan";
 
-export function DocumentToolbar({ document, pages }: LoadedDocument): ReactNode {
+export function DocumentToolbar({ documentId, pageIndex }: { documentId: string; pageIndex: number }): ReactNode {
 	const { t } = useTranslation();
-	const navigation = useAppNavigation();
-	const services = useServices();
-	const showError = useShowError();
-	const copyText = useCopyText();
-	const editScan = useEditScan({ document, pages });
+	const { navigate } = useAppNavigation();
 	return (
 		<Toolbar>
 			<ToolbarButton
-				icon={Share}
-				label={t("common.share")}
-				onPress={() => shareDocument(services, document.id).catch(showError)}
+				icon={Highlighter}
+				label={t("document.actions.annotate")}
+				onPress={() => navigate("Annotate", { documentId, pageIndex })}
 			/>
 			<ToolbarButton
-				icon={Copy}
-				label={t("document.copyText")}
-				isDisabled={pages.every((page) => page.ocrText === "") || pages.some((page) => page.isTextPending)}
-				onPress={() => getDocumentText(document, pages).then(copyText, showError)}
+				icon={Signature}
+				label={t("document.actions.sign")}
+				onPress={() => navigate("Annotate", { documentId, pageIndex, tool: "sign" })}
 			/>
-			{editScan && <ToolbarButton icon={Crop} label={t("document.editScan")} onPress={editScan} />}
+			<ToolbarButton
+				icon={Languages}
+				label={t("document.actions.translate")}
+				onPress={() => navigate("Translate", { documentId })}
+			/>
 			<ToolbarButton
 				icon={MessageCircleQuestionMark}
 				label={t("qa.label")}
-				onPress={() => navigation.navigate("Questions", { documentId: document.id })}
+				onPress={() => navigate("Questions", { documentId })}
+			/>
+			<ToolbarButton
+				icon={FileOutput}
+				label={t("document.actions.export")}
+				onPress={() => navigate("Export", { documentId })}
 			/>
 			<ToolbarButton
 				icon={LayoutGrid}
 				label={t("common.tabs.Tools")}
-				onPress={() => navigation.navigate("DocumentTools", { documentId: document.id })}
+				onPress={() => navigate("DocumentTools", { documentId })}
 			/>
 		</Toolbar>
 	);

@@ -20,6 +20,7 @@ import { DocumentTopBar } from "./DocumentTopBar";
 import { FindField } from "./FindField";
 import { FindNavigator } from "./FindNavigator";
 import { MoreButton } from "./MoreButton";
+import { ShareButton } from "./ShareButton";
 import { VaultToolbar } from "./VaultToolbar";
 
 export function DocumentViewer({
@@ -28,7 +29,7 @@ export function DocumentViewer({
 	params,
 }: LoadedDocument & { params: StackParams["Document"] }): ReactNode {
 	const insets = useSafeAreaInsets();
-	const ActionToolbar = useIsInVault() ? VaultToolbar : DocumentToolbar;
+	const isInVault = useIsInVault();
 	const [viewMode, setViewMode] = useState<ViewMode>("pages");
 	const [isReaderOpen, setIsReaderOpen] = useState(false);
 	const [requestedPageIndex, setPageIndex] = useState(params.pageIndex ?? 0);
@@ -54,6 +55,11 @@ export function DocumentViewer({
 		setViewMode("pages");
 	}
 
+	const toolbar = isInVault ? (
+		<VaultToolbar document={document} pages={pages} />
+	) : (
+		<DocumentToolbar documentId={document.id} pageIndex={pageIndex} />
+	);
 	return (
 		<>
 			<View aria-hidden={isReaderOpen} style={styles.fill}>
@@ -91,12 +97,10 @@ export function DocumentViewer({
 							<DocumentNotes document={document} pages={pages} onShowPage={showPage} />
 						)}
 						<View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.sm }]}>
-							{viewMode === "pages" && !find.isOpen && <DocumentSummary document={document} />}
-							{find.isOpen ? (
-								<FindNavigator find={find} viewMode={viewMode} onViewModeChange={setViewMode} />
-							) : (
-								<ActionToolbar document={document} pages={pages} />
+							{viewMode === "pages" && !find.isOpen && (
+								<DocumentSummary document={document} action={!isInVault && <ShareButton documentId={document.id} />} />
 							)}
+							{find.isOpen ? <FindNavigator find={find} viewMode={viewMode} onViewModeChange={setViewMode} /> : toolbar}
 						</View>
 					</KeyboardAvoidingView>
 				</Screen>

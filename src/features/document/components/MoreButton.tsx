@@ -1,3 +1,4 @@
+import Copy from "lucide-react-native/icons/copy";
 import Crop from "lucide-react-native/icons/crop";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import ScanText from "lucide-react-native/icons/scan-text";
@@ -8,18 +9,30 @@ import { DocumentMenu } from "@/components/documents/DocumentMenu";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { RoundButton } from "@/components/ui/RoundButton";
+import { useCopyDocumentText } from "../hooks/useCopyDocumentText";
 import { useEditScan } from "../hooks/useEditScan";
 
 export function MoreButton({ document, pages }: LoadedDocument): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
 	const editScan = useEditScan({ document, pages });
+	const copyDocumentText = useCopyDocumentText({ document, pages });
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
 	return (
 		<>
 			<RoundButton icon={EllipsisVertical} label={t("common.more")} onPress={() => setIsMenuOpen(true)} />
 			{isMenuOpen && (
 				<DocumentMenu document={document} onDelete={navigation.goBack} onClose={() => setIsMenuOpen(false)}>
+					{copyDocumentText && (
+						<MenuRow
+							icon={Copy}
+							label={t("document.copyText")}
+							onPress={() => {
+								setIsMenuOpen(false);
+								copyDocumentText();
+							}}
+						/>
+					)}
 					{editScan && (
 						<MenuRow
 							icon={Crop}
