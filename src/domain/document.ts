@@ -75,6 +75,9 @@ export const documentSchema = z.object({
 	passwordProtected: z.boolean(),
 	/** True if a page has isTextPending. */
 	isTextPending: z.boolean().optional(),
+	/** The document has no category if this is absent or names a deleted one. */
+	categoryId: z.uuid().optional(),
+	isPinned: z.boolean().optional(),
 	sourceDocumentIds: z.array(z.uuid()),
 	pdfPath: z.string(),
 	pagesPath: z.string(),

@@ -1,4 +1,5 @@
 import type { DevicePlatform } from "@/platform/DevicePlatform";
+import { CategoryRepository } from "./categories/CategoryRepository";
 import { DocumentRepository } from "./documents/DocumentRepository";
 import { createDocumentIndex } from "./documents/documentIndex";
 import { ExtractionCache } from "./extraction/ExtractionCache";
@@ -19,6 +20,7 @@ import type { Translator } from "./translation/Translator";
 
 /** The stateful objects of one App instance. A use case is a function that takes this object first. */
 export type AppServices = {
+	categories: CategoryRepository;
 	documents: DocumentRepository;
 	drafts: DraftRepository;
 	extractions: ExtractionCache;
@@ -49,6 +51,7 @@ export function createServices(
 	const openPdfs = new OpenPdfCache(platform.files, pdfReader, passwords);
 	const translationModels = new ModelRepository(platform, (signal) => assertEngineSupported(sandbox, signal));
 	return {
+		categories: new CategoryRepository(platform.files),
 		drafts: new DraftRepository(platform.files),
 		documents,
 		extractions: new ExtractionCache(platform.files, documents),

@@ -11,6 +11,8 @@ export async function startServices(services: AppServices): Promise<void> {
 		fileTransfer.clearSystemCache(),
 		services.translationModels.loadModels(),
 	]);
+	// Without its categories, the library still lists every document.
+	await Promise.allSettled([services.categories.loadCategories()]);
 	await services.documents.reconcileIndex();
 	await recoverDrafts(services);
 	void services.pageTexts.storePendingTexts();

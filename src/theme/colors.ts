@@ -18,6 +18,9 @@ const LIGHT_COLORS = {
 	warningContainer: "#FFF1D6",
 	error: "#C4281C",
 	errorContainer: "#FCE8EC",
+	/** Unlike primary, this does not follow dynamic colour. */
+	blue: "#2A44FF",
+	blueContainer: "#E9ECFF",
 	violet: "#6538C0",
 	violetContainer: "#EFE8FB",
 	teal: "#0B6E7A",
@@ -28,7 +31,7 @@ export type ThemeColors = typeof LIGHT_COLORS;
 export type ColorName = keyof ThemeColors;
 
 /** A colour that has a matching `${name}Container` background. */
-export type ToneName = "primary" | "success" | "warning" | "error" | "violet" | "teal";
+export type ToneName = "primary" | "success" | "warning" | "error" | "blue" | "violet" | "teal";
 
 const DARK_COLORS: ThemeColors = {
 	background: "#1C1D1F",
@@ -50,6 +53,8 @@ const DARK_COLORS: ThemeColors = {
 	warningContainer: "#3A2D16",
 	error: "#FF6B5E",
 	errorContainer: "#3A2226",
+	blue: "#8C9BFF",
+	blueContainer: "#262C55",
 	violet: "#BFA3F7",
 	violetContainer: "#32284A",
 	teal: "#62C9D6",

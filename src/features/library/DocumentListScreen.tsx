@@ -17,13 +17,15 @@ export function DocumentListScreen(): ReactNode {
 	const isReconciled = useDocumentStore((state) => state.isReconciled);
 	const fileImport = useFileImport();
 	const hasDocuments = documents.length > 0;
-	return (
-		<Screen>
+	const titleBar = (
 			<TabTitleBar title={t("common.tabs.Library")}>
 				{hasDocuments && <SortButton />}
 				<AddDocumentButton onImport={fileImport.pickFiles} />
 			</TabTitleBar>
-			{hasDocuments && <DocumentBrowser documents={documents} />}
+	);
+	return (
+		<Screen>
+			{hasDocuments ? <DocumentBrowser documents={documents} titleBar={titleBar} /> : titleBar}
 			{!hasDocuments && (isReconciled ? <EmptyLibrary onImport={fileImport.pickFiles} /> : <LoadingIndicator />)}
 			<FileImportSheet fileImport={fileImport} />
 		</Screen>

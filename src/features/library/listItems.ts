@@ -27,9 +27,9 @@ export function groupByMonth(
 	return [...sectionsByMonth.values()];
 }
 
-/** Flattens sections for a virtualized list. isFirst and isLast mark the rows at the ends of a section. */
+/** Flattens the non-empty sections for a virtualized list. isFirst and isLast mark the rows at the ends of a section. */
 export function createListItems(sections: readonly DocumentSection[]): ListItem[] {
-	return sections.flatMap(({ label, documents }): ListItem[] => [
+	return sections.filter(({ documents }) => documents.length > 0).flatMap(({ label, documents }): ListItem[] => [
 		{ type: "heading", key: label, label },
 		...documents.map(
 			(document, index): DocumentItem => ({

@@ -2,6 +2,7 @@ export * from "./annotationErrors";
 export * from "./conversionErrors";
 export * from "./conversionErrors";
 export * from "./exportErrors";
+export * from "./libraryErrors";
 export * from "./importErrors";
 export * from "./pdfErrors";
 export * from "./sandboxErrors";

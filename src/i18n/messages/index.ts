@@ -1,5 +1,6 @@
 export { annotate } from "./annotate";
 export { annotationTools } from "./annotationTools";
+export { categories } from "./categories";
 export { common } from "./common";
 export { conversion } from "./conversion";
 export { document } from "./document";

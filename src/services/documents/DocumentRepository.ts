@@ -33,7 +33,7 @@ export type ContentWriter = (documentId: string) => Promise<DocumentContent>;
 export type NewDocument = Pick<DocumentRecord, "title" | "scanMode"> &
 	Partial<Pick<DocumentRecord, "id" | "sourceDocumentIds">>;
 
-export type DocumentChanges = Partial<Pick<DocumentRecord, "title">>;
+export type DocumentChanges = Partial<Pick<DocumentRecord, "title" | "isPinned">>;
 
 export type RepositoryState = {
 	documents: readonly DocumentRecord[];
@@ -142,6 +142,22 @@ export class DocumentRepository {
 		});
 	}
 
+	/** Commits each document separately and writes the index once. An undefined categoryId removes the category. */
+	setCategory(documentIds: readonly string[], categoryId: string | undefined): Promise<void> {
+		return this.enqueueTask(async () => {
+			const documentsById = this.mapDocumentsById();
+			try {
+				for (const current of documentIds.flatMap((id) => documentsById.get(id) ?? [])) {
+					const document = { ...current, categoryId, revision: current.revision + 1 };
+					await commitDocumentRecord(this.files, document);
+					documentsById.set(document.id, document);
+				}
+			} finally {
+				this.publishDocuments([...documentsById.values()]);
+			}
+		});
+	}
+
 	/** Replaces the document's extraction, or removes it if extraction is null. A failure keeps the current revision. */
 	replaceExtraction(documentId: string, extraction: Extraction | null): Promise<DocumentRecord> {
 		return this.enqueueTask(async () => {
@@ -159,11 +175,23 @@ export class DocumentRepository {
 
 	/** Deletes the document's files without needing free space. Screens call deleteDocument, which first cancels its jobs. */
 	removeDocument(documentId: string): Promise<void> {
+		return this.removeDocuments([documentId]);
+	}
+
+	/** Writes the index once, so the cost is linear in the number of documents. */
+	removeDocuments(documentIds: readonly string[]): Promise<void> {
 		return this.enqueueTask(async () => {
-			await deleteCommittedDirectory(this.files, getDocumentDirectory(documentId));
-			this.index.eraseIndex();
-			this.publishDocuments(this.listOtherDocuments(documentId));
-			await this.files.deletePath(getTemporaryDirectory(documentId));
+			const documentsById = this.mapDocumentsById();
+			try {
+				for (const documentId of documentIds) {
+					await deleteCommittedDirectory(this.files, getDocumentDirectory(documentId));
+					documentsById.delete(documentId);
+					await this.files.deletePath(getTemporaryDirectory(documentId));
+				}
+			} finally {
+				this.index.eraseIndex();
+				this.publishDocuments([...documentsById.values()]);
+			}
 			await this.files.deletePath(COMBINED_TEMPORARY_DIRECTORY);
 		});
 	}
@@ -216,6 +244,10 @@ export class DocumentRepository {
 		await commitDocumentRecord(this.files, document);
 		this.publishDocuments([document, ...this.listOtherDocuments(document.id)]);
 		return document;
+	}
+
+	private mapDocumentsById(): Map<string, DocumentRecord> {
+		return new Map(this.store.getState().documents.map((document) => [document.id, document]));
 	}
 
 	private listOtherDocuments(documentId: string): DocumentRecord[] {

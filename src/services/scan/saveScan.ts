@@ -4,6 +4,7 @@ import type { JobContext } from "@/domain/job";
 import { assertPageCount } from "@/domain/limits";
 import { countPages, listCaptures } from "@/domain/scan/captures";
 import { splitIntoDocuments } from "@/domain/scan/splitIntoDocuments";
+import { suggestTitle } from "@/domain/scan/suggestTitle";
 import type { AppServices } from "@/services/AppServices";
 import type { ContentWriter, DocumentRepository } from "@/services/documents/DocumentRepository";
 import { storeScanExtraction } from "@/services/extraction/automaticExtraction";
@@ -40,10 +41,13 @@ export async function saveScan(services: AppServices, draftId: string, context: 
 	const allPages = await prepareDraftPages(services, draft, context);
 	const pagesByDocument = draft.editedDocumentId ? [allPages] : splitIntoDocuments(allPages, draft.mode);
 	const keepsTitle = draft.editedDocumentId !== null || (draft.isTitleCustom === true && pagesByDocument.length === 1);
+	// Invoices share one heading, so storeScanExtraction names them after their seller and number instead.
+	const suggestsTitles = !draft.editedDocumentId && !draft.isTitleCustom && draft.mode !== "invoice";
 	const records: DocumentRecord[] = [];
 	for (const [index, pages] of pagesByDocument.entries()) {
 		const id = draft.editedDocumentId ?? getDocumentId(documents, pages);
-		const title = pagesByDocument.length > 1 ? `${draft.title} (${index + 1})` : draft.title;
+		const draftTitle = pagesByDocument.length > 1 ? `${draft.title} (${index + 1})` : draft.title;
+		const title = (suggestsTitles ? suggestTitle(pages[0]) : null) ?? draftTitle;
 		const writeContent = createScanWriter(platform, pages, context.signal);
 		const record = await upsertDocument(documents, { id, title, scanMode: draft.mode }, writeContent);
 		records.push(await storeScanExtraction(services, record, { keepsTitle }));

@@ -15,17 +15,42 @@ import { type DocumentSection, groupByMonth } from "../listItems";
 import { DocumentList } from "./DocumentList";
 import { LibraryNotices } from "./LibraryNotices";
 import { NoResults } from "./NoResults";
+import { useCategoryFilter } from "../categories";
+import { useSelection } from "../useSelection";
+import { CategoryChips } from "./CategoryChips";
+import { EmptyCategory } from "./EmptyCategory";
+import { SelectionBar } from "./SelectionBar";
+import { SelectionHeader } from "./SelectionHeader";
 
-/** The search field and the sorted or matching documents. */
-export function DocumentBrowser({ documents }: { documents: readonly DocumentRecord[] }): ReactNode {
+type DocumentBrowserProps = {
+	documents: readonly DocumentRecord[];
+	/** Shown outside selection mode. */
+	titleBar: ReactNode;
+};
+
+/** The search field, the category filter and the sorted or matching documents. */
+export function DocumentBrowser({ documents, titleBar }: DocumentBrowserProps): ReactNode {
 	const { t } = useTranslation();
 	const language = useUiLanguage();
 	const isFocused = useIsFocused();
 	const [sortOrder] = useSetting("sortOrder");
 	const [searchInput, setSearchInput] = useState("");
-	const sortedDocuments = sortDocuments(documents, sortOrder);
+	const [category, setCategoryId] = useCategoryFilter();
+	const selection = useSelection(documents);
+	const filteredDocuments = category ? documents.filter(({ categoryId }) => categoryId === category.id) : documents;
+	const sortedDocuments = sortDocuments(filteredDocuments, sortOrder);
 	const search = useDocumentSearch(sortedDocuments, searchInput);
-	useBackButton(isFocused && searchInput !== "", () => setSearchInput(""));
+
+	useBackButton(isFocused && (selection.isActive || searchInput !== "" || category !== undefined), () => {
+		if (selection.isActive) selection.endSelection();
+		else if (searchInput !== "") setSearchInput("");
+		else setCategoryId(undefined);
+	});
+
+	function selectFromAllDocuments(): void {
+		setCategoryId(undefined);
+		selection.selectDocuments(selection.documents);
+	}
 
 	function createSections(): DocumentSection[] {
 		if (search) {
@@ -34,29 +59,45 @@ export function DocumentBrowser({ documents }: { documents: readonly DocumentRec
 				: t("library.resultCount", { count: search.results.length });
 			return [{ label, documents: search.results }];
 		}
+		const pinnedSection = { label: t("library.pinned"), documents: sortedDocuments.filter(({ isPinned }) => isPinned) };
+		const otherDocuments = sortedDocuments.filter(({ isPinned }) => !isPinned);
 		if (sortOrder === "newest" || sortOrder === "oldest") {
-			return groupByMonth(sortedDocuments, (date) => formatDate(date, "monthYear", language));
+			return [pinnedSection, ...groupByMonth(otherDocuments, (date) => formatDate(date, "monthYear", language))];
 		}
-		return [{ label: t("library.documentCount", { count: documents.length }), documents: sortedDocuments }];
+		return [pinnedSection, { label: t("library.documentCount", { count: otherDocuments.length }), documents: otherDocuments }];
+	}
+
+	function renderDocuments(): ReactNode {
+		if (category && filteredDocuments.length === 0) {
+			return <EmptyCategory category={category} onSelectDocuments={selectFromAllDocuments} />;
+		}
+		if (search?.results.length === 0 && !search.isLoading) {
+			return (
+				<>
+					<LibraryNotices search={search} />
+					<NoResults onClear={() => setSearchInput("")} onSearchAll={category && (() => setCategoryId(undefined))} />
+				</>
+			);
+		}
+		return (
+			<DocumentList
+				sections={createSections()}
+				search={search}
+				selection={selection}
+				dataKey={`${sortOrder}:${category?.id}:${search?.query.phrase}`}
+			/>
+		);
 	}
 
 	return (
 		<>
+			{selection.isActive ? <SelectionHeader selection={selection} listedDocuments={search?.results ?? sortedDocuments} /> : titleBar}
 			<View style={styles.search}>
 				<SearchInput placeholder={t("library.searchPlaceholder")} value={searchInput} onChangeText={setSearchInput} />
 			</View>
-			{search?.results.length === 0 && !search.isLoading ? (
-				<>
-					<LibraryNotices search={search} />
-					<NoResults onClear={() => setSearchInput("")} />
-				</>
-			) : (
-				<DocumentList
-					sections={createSections()}
-					search={search}
-					dataKey={`${sortOrder}:${search?.query.phrase ?? ""}`}
-				/>
-			)}
+			<CategoryChips documentCount={documents.length} categoryId={category?.id} onChange={setCategoryId} />
+			{renderDocuments()}
+			{selection.isActive && <SelectionBar selection={selection} />}
 		</>
 	);
 }

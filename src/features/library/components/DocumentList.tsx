@@ -7,6 +7,8 @@ import { renderSearchScrollView } from "@/components/ui/renderSearchScrollView";
 import type { DocumentRecord } from "@/domain/document";
 import { SPACING } from "@/theme/metrics";
 import { createListItems, type DocumentSection } from "../listItems";
+import type { Selection } from "../useSelection";
+import { SELECTION_BAR_CLEARANCE } from "./SelectionBar";
 import { LibraryNotices } from "./LibraryNotices";
 import { LibraryRow } from "./LibraryRow";
 import { LibraryRowMenu } from "./LibraryRowMenu";
@@ -16,11 +18,12 @@ const ESTIMATED_ROW_HEIGHT = 105;
 type DocumentListProps = {
 	sections: readonly DocumentSection[];
 	search: DocumentSearch | null;
+	selection: Selection;
 	/** Identifies the order and filter. The list returns to the top when it changes. */
 	dataKey: string;
 };
 
-export function DocumentList({ sections, search, dataKey }: DocumentListProps): ReactNode {
+export function DocumentList({ sections, search, selection, dataKey }: DocumentListProps): ReactNode {
 	const [menuDocument, setMenuDocument] = useState<DocumentRecord | null>(null);
 	return (
 		<>
@@ -28,7 +31,7 @@ export function DocumentList({ sections, search, dataKey }: DocumentListProps): 
 				recycleItems
 				data={createListItems(sections)}
 				dataKey={dataKey}
-				extraData={search}
+				extraData={[search, selection]}
 				keyExtractor={(item) => item.key}
 				getItemType={(item) => item.type}
 				estimatedItemSize={ESTIMATED_ROW_HEIGHT}
@@ -40,19 +43,18 @@ export function DocumentList({ sections, search, dataKey }: DocumentListProps): 
 							<LabeledSection label={item.label} />
 						</View>
 					) : (
-						<LibraryRow item={item} search={search} onOpenMenu={setMenuDocument} />
+						<LibraryRow item={item} search={search} selection={selection} onOpenMenu={setMenuDocument} />
 					)
 				}
 				style={styles.list}
-				contentContainerStyle={styles.content}
+				contentContainerStyle={{ paddingBottom: selection.isActive ? SELECTION_BAR_CLEARANCE : SPACING.xl }}
 			/>
-			{menuDocument && <LibraryRowMenu document={menuDocument} onClose={() => setMenuDocument(null)} />}
+			{menuDocument && <LibraryRowMenu document={menuDocument} onSelect={() => selection.selectDocuments([menuDocument])} onClose={() => setMenuDocument(null)} />}
 		</>
 	);
 }
 
 const styles = StyleSheet.create({
 	list: { flex: 1 },
-	content: { paddingBottom: SPACING.xl },
 	heading: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
 });

@@ -1,10 +1,13 @@
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { Keyboard, Pressable, StyleSheet } from "react-native";
 import { DocumentRow } from "@/components/documents/DocumentRow";
 import type { DocumentSearch } from "@/components/documents/useDocumentSearch";
-import { AmountTag } from "@/components/extraction/AmountTag";
+import { SelectionMark } from "@/components/tools/SelectionMark";
+import type { Selection } from "../useSelection";
+import { RowTags } from "./RowTags";
+import { TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { CardSlice } from "@/components/ui/CardSlice";
 import { RoundButton } from "@/components/ui/RoundButton";
@@ -18,10 +21,11 @@ import { SearchSnippet } from "./SearchSnippet";
 type LibraryRowProps = {
 	item: DocumentItem;
 	search: DocumentSearch | null;
+	selection: Selection;
 	onOpenMenu: (document: DocumentRecord) => void;
 };
 
-export function LibraryRow({ item: { document, isFirst, isLast }, search, onOpenMenu }: LibraryRowProps): ReactNode {
+export function LibraryRow({ item: { document, isFirst, isLast }, search, selection, onOpenMenu }: LibraryRowProps): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
 	const { haptics } = useServices().platform;
@@ -36,26 +40,44 @@ export function LibraryRow({ item: { document, isFirst, isLast }, search, onOpen
 		});
 	}
 
+	function openMenuWithHaptics(): void {
+		haptics.playEffect("impact");
+		onOpenMenu(document);
+	}
+
+	const isSelected = selection.ids.has(document.id);
+	const toggleDocument = (): void => selection.toggleDocument(document.id);
+	const selectionProps = {
+		role: "checkbox",
+		"aria-checked": isSelected,
+		onPress: toggleDocument,
+		accessory: (
+			<Pressable aria-hidden focusable={false} onPress={toggleDocument} style={styles.selectionMark}>
+				<SelectionMark isSelected={isSelected} />
+			</Pressable>
+		),
+	} as const;
+	const browsingProps = {
+		onPress: openDocument,
+		onLongPress: openMenuWithHaptics,
+		accessory: (
+			<RoundButton
+				variant="plain"
+				icon={EllipsisVertical}
+				label={t("document.moreFor", { title: document.title })}
+				onPress={() => onOpenMenu(document)}
+			/>
+		),
+	};
+
 	return (
 		<CardSlice isFirst={isFirst} isLast={isLast}>
 			<DocumentRow
 				document={document}
 				titleRanges={search ? findQueryRanges(document.title, search.query) : []}
-				onPress={openDocument}
-				onLongPress={() => {
-					haptics.playEffect("impact");
-					onOpenMenu(document);
-				}}
-				accessory={
-					<RoundButton
-						variant="plain"
-						icon={EllipsisVertical}
-						label={t("document.moreFor", { title: document.title })}
-						onPress={() => onOpenMenu(document)}
-					/>
-				}
+{...(selection.isActive ? selectionProps : browsingProps)}
 			>
-				{document.extractionPath && <AmountTag document={document} />}
+				<RowTags document={document} />
 				{search && pageIndex !== null && (
 					<SearchSnippet document={document} pageIndex={pageIndex} query={search.query} />
 				)}
@@ -63,3 +85,7 @@ export function LibraryRow({ item: { document, isFirst, isLast }, search, onOpen
 		</CardSlice>
 	);
 }
+
+const styles = StyleSheet.create({
+	selectionMark: { width: TOUCH_TARGET_SIZE, alignSelf: "stretch", alignItems: "center", justifyContent: "center" },
+});

@@ -6,7 +6,13 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 
-export function NoResults({ onClear }: { onClear: () => void }): ReactNode {
+type NoResultsProps = {
+	onClear: () => void;
+	/** Present while a category limits the search. */
+	onSearchAll?: () => void;
+};
+
+export function NoResults({ onClear, onSearchAll }: NoResultsProps): ReactNode {
 	const { t } = useTranslation();
 	return (
 		<KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
@@ -15,7 +21,8 @@ export function NoResults({ onClear }: { onClear: () => void }): ReactNode {
 				title={t("library.noResultsTitle")}
 				description={t("library.noResultsDescription")}
 			>
-				<ActionButton variant="outlined" label={t("library.clearSearch")} onPress={onClear} />
+				{onSearchAll && <ActionButton label={t("categories.searchAll")} onPress={onSearchAll} />}
+<ActionButton variant="outlined" label={t("library.clearSearch")} onPress={onClear} />
 			</StatusMessage>
 		</KeyboardAvoidingView>
 	);

@@ -1,0 +1,44 @@
+import type { Page } from "@/domain/document";
+import { analyzeLayout } from "@/domain/layout/analyzeLayout";
+import type { LayoutParagraph } from "@/domain/layout/LayoutElement";
+import { foldText } from "@/domain/text/foldText";
+
+/** A heading that starts below this fraction of the page's height names a section. */
+const MAX_TOP_FRACTION = 0.45;
+/** Size estimates are noisy, so the first heading within this ratio of the largest is taken. */
+const MIN_SIZE_RATIO = 0.9;
+const MIN_LETTER_COUNT = 4;
+/** Rejects amounts, codes and most OCR noise. */
+const MIN_LETTER_FRACTION = 0.6;
+const MAX_SUGGESTION_LENGTH = 80;
+/** The folded national name and motto, which head every Vietnamese official document. */
+const NATIONAL_HEADER = /xa hoi chu nghia viet nam|doc lap\W+tu do|socialist republic of/;
+/** A Roman numeral, a code with a digit, or an abbreviation without vowels such as TNHH. */
+const UPPERCASE_WORD = /^[IVX]+$|\d|^[B-DĐF-HJ-NP-TV-XZ]+$/;
+
+function isTitleText(text: string): boolean {
+	const letterCount = text.match(/\p{L}/gu)?.length ?? 0;
+	return (
+		letterCount >= MIN_LETTER_COUNT &&
+		letterCount >= text.replace(/\s/g, "").length * MIN_LETTER_FRACTION &&
+		text.length <= MAX_SUGGESTION_LENGTH &&
+		!NATIONAL_HEADER.test(foldText(text))
+	);
+}
+
+function convertToSentenceCase(uppercaseText: string): string {
+	return uppercaseText
+		.replace(/[\p{L}\d]+/gu, (word) => (UPPERCASE_WORD.test(word) ? word : word.toLowerCase()))
+		.replace(/(^|[.:] )\p{L}/gu, (sentenceStart) => sentenceStart.toUpperCase());
+}
+
+/** Returns the most prominent heading in the upper part of page, or null if it has none. */
+export function suggestTitle(page: Pick<Page, "ocrBlocks" | "size">): string | null {
+	const headings = analyzeLayout(page.ocrBlocks)
+		.filter((element): element is LayoutParagraph => element.kind === "paragraph" && element.isHeading)
+		.filter(({ box, text }) => box.y < page.size.height * MAX_TOP_FRACTION && isTitleText(text));
+	const maxFontSize = Math.max(...headings.map(({ fontSize }) => fontSize));
+	const text = headings.find(({ fontSize }) => fontSize >= maxFontSize * MIN_SIZE_RATIO)?.text;
+	if (!text) return null;
+	return text === text.toUpperCase() ? convertToSentenceCase(text) : text;
+}
