@@ -25,15 +25,39 @@ function getModelHostUrl(variantName: string): string | undefined {
 	return url.replace(/\/+$/, "");
 }
 
-/** Completes app.json with the version, the default permission texts, the model host and the identity of APP_VARIANT. */
+/** The Android MIME type and iOS type identifier of each file type that other apps can share. No text or URL is listed. */
+const SHARED_FILE_TYPES = {
+	"image/*": "public.image",
+	"application/pdf": "com.adobe.pdf",
+	"application/vnd.openxmlformats-officedocument.wordprocessingml.document":
+		"org.openxmlformats.wordprocessingml.document",
+	"application/vnd.openxmlformats-officedocument.spreadsheetml.sheet": "org.openxmlformats.spreadsheetml.sheet",
+	"application/vnd.openxmlformats-officedocument.presentationml.presentation":
+		"org.openxmlformats.presentationml.presentation",
+	"application/vnd.ms-excel": "com.microsoft.excel.xls",
+};
+
+const IOS_TYPE_CONDITION = Object.values(SHARED_FILE_TYPES)
+	.map((identifier) => `ANY $attachment.registeredTypeIdentifiers UTI-CONFORMS-TO "${identifier}"`)
+	.join(" OR ");
+
+/** Completes app.json with the version, share target, permission texts, model host and identity of APP_VARIANT. */
 export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
 	const variantName = process.env.APP_VARIANT ?? "production";
 	const variant = VARIANTS[variantName];
 	if (!variant) throw new Error(`APP_VARIANT "${variantName}" must be one of ${Object.keys(VARIANTS).join(", ")}`);
 
+	const name = `${config.name}${variant.nameSuffix}`;
+	const shareIntentOptions = {
+		androidIntentFilters: Object.keys(SHARED_FILE_TYPES),
+		androidMultiIntentFilters: Object.keys(SHARED_FILE_TYPES),
+		iosActivationRules: `SUBQUERY(extensionItems, $item, SUBQUERY($item.attachments, $attachment, ${IOS_TYPE_CONDITION}).@count > 0).@count > 0`,
+		iosShareExtensionDisplayName: name,
+	};
 	return {
 		...config,
-		name: `${config.name}${variant.nameSuffix}`,
+		name,
+		plugins: [...(config.plugins ?? []), ["expo-share-intent", shareIntentOptions]],
 		scheme: `${config.scheme}${variant.identifierSuffix}`,
 		version: packageManifest.version,
 		extra: { ...config.extra, modelHostUrl: getModelHostUrl(variantName) },

@@ -6,6 +6,7 @@ import type { DevicePlatform } from "@/platform/DevicePlatform";
 import { version } from "../package.json";
 import { BrowserFileStorage } from "./standIns/BrowserFileStorage";
 import { browserCrypto } from "./standIns/browserCrypto";
+import { browserExternalStorage } from "./standIns/browserExternalStorage";
 import { browserFilePicker } from "./standIns/browserFilePicker";
 import { createBrowserFileTransfer } from "./standIns/createBrowserFileTransfer";
 import { createDownloadShareService } from "./standIns/createDownloadShareService";
@@ -14,6 +15,7 @@ import { createTesseractEngine } from "./standIns/createTesseractEngine";
 import { iframeSandboxHost } from "./standIns/iframeSandboxHost";
 import { localStorageSecureStore } from "./standIns/localStorageSecureStore";
 import { localStorageStores } from "./standIns/localStorageStores";
+import { previewIncomingShare } from "./standIns/previewIncomingShare";
 import { previewLifecycle } from "./standIns/previewLifecycle";
 import { previewModelHost } from "./standIns/previewModelHost";
 import { rasterSkia } from "./standIns/rasterSkia";
@@ -43,11 +45,13 @@ export function createPreviewPlatform(): DevicePlatform {
 		camera: sampleCamera,
 		clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
 		crypto: browserCrypto,
+		externalStorage: browserExternalStorage,
 		filePicker: browserFilePicker,
 		files,
 		fileTransfer: createBrowserFileTransfer(files),
 		haptics: { playEffect: () => {} },
 		htmlPrinter: createServerHtmlPrinter(files),
+		incomingShare: previewIncomingShare,
 		keyValueStores: localStorageStores,
 		lifecycle: previewLifecycle,
 		modelHost: previewModelHost,

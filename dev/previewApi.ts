@@ -5,6 +5,7 @@ import { deviceControls } from "./deviceControls";
 import { loadSampleDocuments } from "./samples/loadSampleDocuments";
 import type { SampleName } from "./samples/sampleDocuments";
 import { SAMPLE_PIN } from "./samples/samplePin";
+import { shareFilesWithApp } from "./standIns/previewIncomingShare";
 import { previewLifecycle } from "./standIns/previewLifecycle";
 
 const instance = createAppInstance(createPreviewPlatform());
@@ -20,6 +21,7 @@ export const previewApi = {
 	lifecycle: previewLifecycle,
 	loadSampleDocuments: (names?: SampleName[]): Promise<DocumentRecord[]> =>
 		loadSampleDocuments(instance.services, names),
+	shareFilesWithApp,
 };
 
 declare global {

@@ -33,11 +33,11 @@ test("a camera that fails to start can be tried again", async ({ page }) => {
 	await expect(getButton(page, "Take photo")).toBeEnabled();
 });
 
-test("three captured pages become one three-page document in the Library", async ({ page }) => {
+test("three captured pages become one three-page document, named after its heading", async ({ page }) => {
 	await scanPhotos(page, ["notice", "contract-2", "letter"]);
 	await saveReview(page);
 	await getButton(page, "Back").click();
-	await expect(getButton(page, /^Document \d/)).toHaveText([/3 pages/]);
+	await expect(getButton(page, /^Thông báo/)).toHaveText([/3 pages/]);
 });
 
 test("a scanned page's text keeps its Vietnamese diacritics", async ({ page }) => {

@@ -1,11 +1,13 @@
 import { readFile } from "node:fs/promises";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
 import type { ExternalFile } from "@/platform/FilePicker";
+import { createFakeExternalStorage } from "./fakes/createFakeExternalStorage";
 import { createFakeViewCapture } from "./fakes/createFakeViewCapture";
 import { FakeBiometrics } from "./fakes/FakeBiometrics";
 import { createFakeCamera } from "./fakes/FakeCamera";
 import { FakeFileTransfer } from "./fakes/FakeFileTransfer";
 import { FakeHtmlPrinter } from "./fakes/FakeHtmlPrinter";
+import { FakeIncomingShare } from "./fakes/FakeIncomingShare";
 import { FakeLifecycle } from "./fakes/FakeLifecycle";
 import { FakeOcrEngine } from "./fakes/FakeOcrEngine";
 import { FakePdfView } from "./fakes/FakePdfView";
@@ -38,11 +40,13 @@ export async function createTestPlatform() {
 		camera: createFakeCamera(fileTransfer),
 		clipboard: { copyText: async (text) => void copiedTexts.push(text) },
 		crypto: nodeCrypto,
+		externalStorage: createFakeExternalStorage(new MemoryFileStorage()),
 		filePicker: { pickPhotos: async () => pickedFiles.splice(0), pickFiles: async () => pickedFiles.splice(0) },
 		files,
 		fileTransfer,
 		haptics: { playEffect: () => {} },
 		htmlPrinter: new FakeHtmlPrinter(files),
+		incomingShare: new FakeIncomingShare(),
 		keyValueStores: new MemoryKeyValueStores(),
 		lifecycle: new FakeLifecycle(),
 		modelHost: { url: "https://models.example.com", getDownloadSizes: async () => ({}) },

@@ -3,6 +3,7 @@ import { CameraSection } from "./CameraSection";
 import { DataSection } from "./DataSection";
 import { DeviceSection } from "./DeviceSection";
 import { ModelSection } from "./ModelSection";
+import { IncomingShareSection } from "./IncomingShareSection";
 import { VaultSection } from "./VaultSection";
 import "./devPanel.css";
 
@@ -15,6 +16,7 @@ export function DevPanel(): ReactNode {
 			</header>
 			<CameraSection />
 			<DeviceSection />
+			<IncomingShareSection />
 			<VaultSection />
 			<DataSection />
 			<ModelSection />

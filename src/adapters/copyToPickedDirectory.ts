@@ -7,7 +7,7 @@ import { getStorageFile } from "./storageLocations";
 
 const CHUNK_BYTES = 1024 * 1024;
 
-function findUnusedFile(directory: Directory, fileName: string): File {
+export function findUnusedFile(directory: Directory, fileName: string): File {
 	let file = new File(directory, fileName);
 	for (let copyNumber = 1; file.exists; copyNumber++) {
 		file = new File(directory, fileName.replace(/(\.[^.]*)?$/, ` (${copyNumber})$1`));

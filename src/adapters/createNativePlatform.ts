@@ -12,11 +12,13 @@ import { nativeBiometrics } from "./nativeBiometrics";
 import { nativeCamera } from "./nativeCamera";
 import { nativeClipboard } from "./nativeClipboard";
 import { nativeCrypto } from "./nativeCrypto";
+import { nativeExternalStorage } from "./nativeExternalStorage";
 import { nativeFilePicker } from "./nativeFilePicker";
 import { nativeFileStorage } from "./nativeFileStorage";
 import { nativeFileTransfer } from "./nativeFileTransfer";
 import { nativeHaptics } from "./nativeHaptics";
 import { nativeHtmlPrinter } from "./nativeHtmlPrinter";
+import { nativeIncomingShare } from "./nativeIncomingShare";
 import { nativeLifecycle } from "./nativeLifecycle";
 import { nativeModelHost } from "./nativeModelHost";
 import { nativeScreenProtection } from "./nativeScreenProtection";
@@ -33,11 +35,13 @@ export function createNativePlatform(): DevicePlatform {
 		camera: nativeCamera,
 		clipboard: nativeClipboard,
 		crypto: nativeCrypto,
+		externalStorage: nativeExternalStorage,
 		filePicker: nativeFilePicker,
 		files: nativeFileStorage,
 		fileTransfer: nativeFileTransfer,
 		haptics: nativeHaptics,
 		htmlPrinter: nativeHtmlPrinter,
+		incomingShare: nativeIncomingShare,
 		keyValueStores: createMmkvStores(),
 		lifecycle: nativeLifecycle,
 		modelHost: nativeModelHost,

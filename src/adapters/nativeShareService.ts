@@ -4,15 +4,8 @@ import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import type { ShareService } from "@/platform/ShareService";
 import { copyToPickedDirectory } from "./copyToPickedDirectory";
+import { ignoreDismissal } from "./ignoreDismissal";
 import { getStorageUri } from "./storageLocations";
-
-/** The directory picker on Android and on iOS, and the iOS print dialog, reject with these codes when dismissed. */
-const DISMISSAL_CODES = ["ERR_PICKER_CANCELLED", "ERR_FILE_PICKING_CANCELLED", "ERR_PRINT_INCOMPLETE"];
-
-function ignoreDismissal(error: { code?: string }): null {
-	if (error.code && DISMISSAL_CODES.includes(error.code)) return null;
-	throw error;
-}
 
 export const nativeShareService: ShareService = {
 	shareFile: ({ path, mimeType }) => shareAsync(getStorageUri(path), { mimeType }),

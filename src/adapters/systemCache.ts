@@ -1,8 +1,16 @@
 import { Directory, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 
+export const SHARE_CACHE_DIRECTORY_NAME = "expo-share-intent";
 /** The directories in which Expo modules write the user's content. The cache also holds fonts, which must stay. */
-const CACHE_DIRECTORY_NAMES = ["Camera", "ImageManipulator", "ImagePicker", "Print", "expo-sharing-tmp"];
+const CACHE_DIRECTORY_NAMES = [
+	"Camera",
+	"ImageManipulator",
+	"ImagePicker",
+	"Print",
+	"expo-sharing-tmp",
+	SHARE_CACHE_DIRECTORY_NAME,
+];
 /** The iOS document picker copies each picked file to tmp/BUNDLE_IDENTIFIER-Inbox in the app's container. */
 const PICKER_INBOX_URI = /^file:.*\/tmp\/[^/]+-Inbox(\/|$)/;
 

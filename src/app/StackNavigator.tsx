@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import type { StackParams } from "@/components/navigation/routes";
 import { ScreenErrorBoundary } from "@/components/ui/ScreenErrorBoundary";
 import { AnnotateScreen } from "@/features/annotate/AnnotateScreen";
+import { BackupScreen } from "@/features/backup/BackupScreen";
 import { DocumentScreen } from "@/features/document/DocumentScreen";
 import { ExportScreen } from "@/features/export/ExportScreen";
 import { ExtractedDataScreen } from "@/features/extraction/ExtractedDataScreen";
@@ -10,6 +11,8 @@ import { ExtractionScreen } from "@/features/extraction/ExtractionScreen";
 import { QuestionsScreen } from "@/features/qa/QuestionsScreen";
 import { ReviewScreen } from "@/features/review/ReviewScreen";
 import { CaptureScreen } from "@/features/scan/CaptureScreen";
+import { LicenseListScreen } from "@/features/settings/LicenseListScreen";
+import { LicenseScreen } from "@/features/settings/LicenseScreen";
 import { PrivacyNoticeScreen } from "@/features/settings/PrivacyNoticeScreen";
 import { SignaturesScreen } from "@/features/signatures/SignaturesScreen";
 import { DocumentToolsScreen } from "@/features/tools/DocumentToolsScreen";
@@ -30,12 +33,15 @@ export function StackNavigator(): ReactNode {
 			screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
 		>
 			<Stack.Screen name="Annotate" component={AnnotateScreen} options={{ gestureEnabled: false }} />
+			<Stack.Screen name="Backup" component={BackupScreen} />
 			<Stack.Screen name="Capture" component={CaptureScreen} options={{ gestureEnabled: false }} />
 			<Stack.Screen name="Document" component={DocumentScreen} options={{ fullScreenGestureEnabled: false }} />
 			<Stack.Screen name="DocumentTools" component={DocumentToolsScreen} />
 			<Stack.Screen name="Export" component={ExportScreen} />
 			<Stack.Screen name="ExtractedData" component={ExtractedDataScreen} />
 			<Stack.Screen name="Extraction" component={ExtractionScreen} />
+			<Stack.Screen name="License" component={LicenseScreen} />
+			<Stack.Screen name="Licenses" component={LicenseListScreen} />
 			<Stack.Screen name="Privacy" component={PrivacyNoticeScreen} />
 			<Stack.Screen name="Questions" component={QuestionsScreen} />
 			<Stack.Screen name="Review" component={ReviewScreen} options={{ gestureEnabled: false }} />

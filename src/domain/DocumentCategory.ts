@@ -15,6 +15,9 @@ export const categorySchema = z.object({
 export type DocumentCategory = z.infer<typeof categorySchema>;
 
 /** Ignores case but not diacritics, which distinguish Vietnamese words. */
-export function findCategoryByName(categories: readonly DocumentCategory[], name: string): DocumentCategory | undefined {
+export function findCategoryByName(
+	categories: readonly DocumentCategory[],
+	name: string,
+): DocumentCategory | undefined {
 	return categories.find((category) => category.name.toLowerCase() === normalizeTitle(name).toLowerCase());
 }

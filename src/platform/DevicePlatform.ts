@@ -1,10 +1,12 @@
 import type { SkiaApi } from "@/imaging/SkiaApi";
 import type { Camera } from "./Camera";
 import type { CryptoProvider } from "./CryptoProvider";
+import type { ExternalStorage } from "./ExternalStorage";
 import type { FilePicker } from "./FilePicker";
 import type { FileStorage } from "./FileStorage";
 import type { FileTransfer } from "./FileTransfer";
 import type { HtmlPrinter } from "./HtmlPrinter";
+import type { IncomingShare } from "./IncomingShare";
 import type { KeyValueStores } from "./KeyValueStore";
 import type { ModelHost } from "./ModelHost";
 import type { OcrEngine } from "./OcrEngine";
@@ -24,11 +26,13 @@ export interface DevicePlatform {
 	camera: Camera;
 	clipboard: Clipboard;
 	crypto: CryptoProvider;
+	externalStorage: ExternalStorage;
 	filePicker: FilePicker;
 	files: FileStorage;
 	fileTransfer: FileTransfer;
 	haptics: Haptics;
 	htmlPrinter: HtmlPrinter;
+	incomingShare: IncomingShare;
 	keyValueStores: KeyValueStores;
 	lifecycle: Lifecycle;
 	modelHost: ModelHost;

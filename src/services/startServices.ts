@@ -1,5 +1,6 @@
 import type { AppServices } from "./AppServices";
 import { recoverDrafts } from "./scan/recoverDrafts";
+import { deleteUncommittedSignatures } from "./signatures/signatureFiles";
 import { TEMPORARY_DIRECTORY } from "./storage/temporaryFiles";
 
 /** Recovers from an interrupted previous run. Screens render from the cached index meanwhile. */
@@ -10,6 +11,7 @@ export async function startServices(services: AppServices): Promise<void> {
 		files.deletePath(TEMPORARY_DIRECTORY),
 		fileTransfer.clearSystemCache(),
 		services.translationModels.loadModels(),
+		deleteUncommittedSignatures(files),
 	]);
 	// Without its categories, the library still lists every document.
 	await Promise.allSettled([services.categories.loadCategories()]);

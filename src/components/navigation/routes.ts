@@ -17,6 +17,7 @@ export type TabParams = {
 /** Features open each other's screens through these routes only. */
 export type StackParams = {
 	Annotate: { documentId: string; tool?: AnnotationTool; pageIndex?: number };
+	Backup: undefined;
 	Capture: { draftId: string; replacedCaptureId?: string };
 	Document: {
 		documentId: string;
@@ -31,13 +32,16 @@ export type StackParams = {
 	ExtractedData: { type?: ExtractionType } | undefined;
 	/** Steps through documentIds, starting at index. */
 	Extraction: { documentIds: string[]; index?: number };
+	License: { componentIndex: number };
+	Licenses: undefined;
 	Privacy: undefined;
 	Questions: { documentId: string };
 	/** With keepsDraft, Review returns to the screen that uses the draft instead of saving it. */
 	Review: { draftId: string; keepsDraft?: boolean };
 	Signatures: undefined;
 	Tabs: NavigatorScreenParams<TabParams> | undefined;
-	Tool: { toolId: string; documentId?: string };
+	/** selectedIds replaces the picker of a tool that takes several documents. */
+	Tool: { toolId: string; documentId?: string; selectedIds?: string[] };
 	/** Opened through useShowToolResult. */
 	ToolResult: {
 		documentIds: string[];

@@ -1,6 +1,8 @@
 import { addTestDocument } from "@test/addTestDocument";
+import { createTestPlatform } from "@test/createTestPlatform";
 import { createTestServices } from "@test/createTestServices";
 import { fireLayoutEvents } from "@test/fireLayoutEvents";
+import { createTextPdf } from "@test/importTestPdf";
 import { renderApp } from "@test/renderApp";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
@@ -39,4 +41,20 @@ test("the back button clears the search", async () => {
 	await screen.findByText("No results");
 	await act(() => platform.lifecycle.pressBackButton());
 	expect(screen.getByLabelText("Search titles and text")).toHaveDisplayValue("");
+});
+
+test("the back button leaves selection mode", async () => {
+	const { platform } = await renderLibrary();
+	await fireEvent(await screen.findByText("Biên bản"), "longPress");
+	await fireEvent.press(await screen.findByText("Select"));
+	await screen.findByText("1 selected");
+	await act(() => platform.lifecycle.pressBackButton());
+	expect(screen.queryByText("1 selected")).not.toBeOnTheScreen();
+});
+
+test("a PDF whose share launched the app is imported", async () => {
+	const platform = await createTestPlatform();
+	platform.incomingShare.sendFiles([platform.fileTransfer.addExternalFile("Báo giá.pdf", await createTextPdf())]);
+	await renderApp(platform);
+	expect(await screen.findByText("Báo giá", {}, { timeout: 20_000 })).toBeOnTheScreen();
 });

@@ -10,18 +10,21 @@ import { AddDocumentButton } from "./components/AddDocumentButton";
 import { DocumentBrowser } from "./components/DocumentBrowser";
 import { EmptyLibrary } from "./components/EmptyLibrary";
 import { SortButton } from "./components/SortButton";
+import { useIncomingShare } from "./useIncomingShare";
 
 export function DocumentListScreen(): ReactNode {
 	const { t } = useTranslation();
 	const documents = useDocumentStore((state) => state.documents);
 	const isReconciled = useDocumentStore((state) => state.isReconciled);
 	const fileImport = useFileImport();
+	// This is the first tab, so it stays mounted under every other screen.
+	useIncomingShare(fileImport.importFiles);
 	const hasDocuments = documents.length > 0;
 	const titleBar = (
-			<TabTitleBar title={t("common.tabs.Library")}>
-				{hasDocuments && <SortButton />}
-				<AddDocumentButton onImport={fileImport.pickFiles} />
-			</TabTitleBar>
+		<TabTitleBar title={t("common.tabs.Library")}>
+			{hasDocuments && <SortButton />}
+			<AddDocumentButton onImport={fileImport.pickFiles} />
+		</TabTitleBar>
 	);
 	return (
 		<Screen>

@@ -29,16 +29,18 @@ export function groupByMonth(
 
 /** Flattens the non-empty sections for a virtualized list. isFirst and isLast mark the rows at the ends of a section. */
 export function createListItems(sections: readonly DocumentSection[]): ListItem[] {
-	return sections.filter(({ documents }) => documents.length > 0).flatMap(({ label, documents }): ListItem[] => [
-		{ type: "heading", key: label, label },
-		...documents.map(
-			(document, index): DocumentItem => ({
-				type: "document",
-				key: document.id,
-				document,
-				isFirst: index === 0,
-				isLast: index === documents.length - 1,
-			}),
-		),
-	]);
+	return sections
+		.filter(({ documents }) => documents.length > 0)
+		.flatMap(({ label, documents }): ListItem[] => [
+			{ type: "heading", key: label, label },
+			...documents.map(
+				(document, index): DocumentItem => ({
+					type: "document",
+					key: document.id,
+					document,
+					isFirst: index === 0,
+					isLast: index === documents.length - 1,
+				}),
+			),
+		]);
 }

@@ -4,6 +4,7 @@ import { Screen, ScreenContent } from "@/components/ui/Screen";
 import { TabTitleBar } from "@/components/ui/TopBar";
 import { AboutSection } from "./components/AboutSection";
 import { AppearanceSection } from "./components/AppearanceSection";
+import { BackupSection } from "./components/BackupSection";
 import { ScanSection } from "./components/ScanSection";
 import { SignatureSection } from "./components/SignatureSection";
 import { TranslationSection } from "./components/TranslationSection";
@@ -20,6 +21,7 @@ export function PreferencesScreen(): ReactNode {
 				<SignatureSection />
 				<TranslationSection />
 				<VaultSection />
+				<BackupSection />
 				<AboutSection />
 			</ScreenContent>
 		</Screen>

@@ -27,8 +27,8 @@ type ToolSummary = {
 
 export type ToolOptionsProps = LoadedDocument & { tool: ToolDefinition };
 
-/** documentId is present if the tool was opened from a document. */
-export type StandaloneToolProps = { tool: ToolDefinition; documentId?: string };
+/** documentId is present if the tool was opened from a document, and selectedIds if from a Library selection. */
+export type StandaloneToolProps = { tool: ToolDefinition; documentId?: string; selectedIds?: string[] };
 
 type DocumentTool = {
 	/** Limits the picker's list, and disables the tool for a preselected document. */

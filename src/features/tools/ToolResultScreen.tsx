@@ -31,7 +31,7 @@ export function ToolResultScreen({ route: { params }, navigation }: StackScreenP
 	function shareArchive(): void {
 		archiveJob.startJob({
 			documentIds: params.documentIds,
-			runTask: (context) => createDocumentArchive(services, documents, context),
+			runTask: (context) => createDocumentArchive(services, { documents }, context),
 			onSuccess: (file) => services.platform.share.shareFile(file).catch(showError),
 		});
 	}

@@ -10,10 +10,10 @@ import { useOpenTool } from "./useOpenTool";
 export function ToolScreen({ route }: StackScreenProps<"Tool">): ReactNode {
 	const { t } = useTranslation();
 	const openTool = useOpenTool();
-	const { toolId, documentId } = route.params;
+	const { toolId, documentId, selectedIds } = route.params;
 	const tool = getTool(toolId);
 
-	if (tool.kind === "standalone") return <tool.Flow tool={tool} documentId={documentId} />;
+	if (tool.kind === "standalone") return <tool.Flow tool={tool} documentId={documentId} selectedIds={selectedIds} />;
 	if (tool.kind === "options" && documentId) {
 		return (
 			<DocumentLoader allowsPendingText documentId={documentId}>

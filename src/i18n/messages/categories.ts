@@ -20,7 +20,7 @@ export const categories = defineMessages({
 		emptyTitle: "This folder is empty",
 		emptyDescription: "Select some documents, then tap Move to put them here.",
 		selectDocuments: "Select documents",
-searchAll: "Search all documents",
+		searchAll: "Search all documents",
 	},
 	vi: {
 		title: "Thư mục",
@@ -41,6 +41,6 @@ searchAll: "Search all documents",
 		emptyTitle: "Thư mục trống",
 		emptyDescription: "Chọn tài liệu rồi nhấn Chuyển để đưa vào đây.",
 		selectDocuments: "Chọn tài liệu",
-searchAll: "Tìm trong mọi tài liệu",
+		searchAll: "Tìm trong mọi tài liệu",
 	},
 });

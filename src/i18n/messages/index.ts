@@ -1,5 +1,6 @@
 export { annotate } from "./annotate";
 export { annotationTools } from "./annotationTools";
+export { backup } from "./backup";
 export { categories } from "./categories";
 export { common } from "./common";
 export { conversion } from "./conversion";
@@ -9,6 +10,7 @@ export { extraction } from "./extraction";
 export { fileExport } from "./fileExport";
 export { fileImport } from "./fileImport";
 export { library } from "./library";
+export { licenses } from "./licenses";
 export { markTools } from "./markTools";
 export { optimizeTools } from "./optimizeTools";
 export { organizeTools } from "./organizeTools";

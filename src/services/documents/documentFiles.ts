@@ -47,7 +47,7 @@ export function commitDocumentRecord(files: FileStorage, document: DocumentRecor
 	);
 }
 
-export async function readPagesFile(files: FileStorage, pagesPath: string): Promise<Page[]> {
+export async function readPagesFile(files: Pick<FileStorage, "readText">, pagesPath: string): Promise<Page[]> {
 	return pagesFileSchema.parse(JSON.parse(await files.readText(pagesPath))).pages;
 }
 
@@ -58,7 +58,10 @@ export async function writePageFiles(files: FileStorage, document: DocumentRecor
 	await files.writeText(document.searchTextPath, searchText);
 }
 
-export async function readExtractionFile(files: FileStorage, extractionPath: string): Promise<Extraction> {
+export async function readExtractionFile(
+	files: Pick<FileStorage, "readText">,
+	extractionPath: string,
+): Promise<Extraction> {
 	return extractionFileSchema.parse(JSON.parse(await files.readText(extractionPath))).extraction;
 }
 
@@ -73,6 +76,7 @@ export function listContentPaths(document: DocumentRecord, pages: readonly Page[
 		document.pagesPath,
 		document.searchTextPath,
 		document.extractionPath ?? null,
+		document.thumbnailPath,
 		...pages.flatMap((page) => [page.imagePath, page.thumbnailPath]),
 		...pages.flatMap((page) => page.captures.map((capture) => capture.photoPath)),
 	];

@@ -1,3 +1,4 @@
+import { createOcrBlocks } from "@test/createOcrBlocks";
 import { createTestServices, type TestServices } from "@test/createTestServices";
 import checkpointFixture from "@test/fixtures/draft-checkpoint-v1.json";
 import { forEachStorageFault } from "@test/forEachStorageFault";
@@ -92,3 +93,18 @@ test("a checkpoint of format version 1 opens", async () => {
 	await files.writeText("checkpoint/metadata-1.json", JSON.stringify(checkpointFixture));
 	expect(await readCheckpoint(files, "checkpoint")).toMatchObject({ pages: [{ ocrText: "Hóa đơn" }] });
 });
+
+test.each([
+	{ isTitleCustom: false, expectedTitle: "Biên bản họp" },
+	{ isTitleCustom: true, expectedTitle: "Bản quét" },
+])(
+	"a scan with a heading is titled $expectedTitle when isTitleCustom is $isTitleCustom",
+	async ({ isTitleCustom, expectedTitle }) => {
+		const services = await createTestServices();
+		services.platform.ocr.recognizeText = async () =>
+			createOcrBlocks("BIÊN BẢN HỌP\n\n\nCuộc họp bắt đầu lúc tám giờ.");
+		const draft = await addTestDraft(services);
+		await services.drafts.updateDraft(draft.id, () => ({ isTitleCustom }));
+		expect(await saveTestDraft(services, draft.id)).toMatchObject([{ title: expectedTitle }]);
+	},
+);

@@ -13,12 +13,12 @@ import {
 	listRevisions,
 } from "@/services/storage/metadataFiles";
 
-export const SIGNATURES_DIRECTORY = "signatures";
+const SIGNATURES_DIRECTORY = "signatures";
 const FORMAT_VERSION = 1;
 
 const metadataFileSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), signature: signatureSchema });
 
-function getSignatureDirectory(signatureId: string): string {
+export function getSignatureDirectory(signatureId: string): string {
 	return `${SIGNATURES_DIRECTORY}/${signatureId}`;
 }
 
@@ -52,13 +52,30 @@ export async function createSignature(
 	const id = createId();
 	const pngPath = `${getSignatureDirectory(id)}/signature.png`;
 	const signature = { ...drawing, id, name: normalizeTitle(name), pngPath, createdAt: new Date().toISOString() };
+	await insertSignature(files, signature, () => files.writeBytes(pngPath, pngBytes));
+	return signature;
+}
+
+/** Commits a new signature after writePng has written its pngPath. A failure leaves no file behind. */
+export async function insertSignature(
+	files: FileStorage,
+	signature: Signature,
+	writePng: () => Promise<void>,
+): Promise<void> {
 	try {
-		await files.writeBytes(pngPath, pngBytes);
+		await writePng();
 		await commitSignature(files, signature);
-		return signature;
 	} catch (error) {
-		await files.deletePath(getSignatureDirectory(id));
+		await files.deletePath(getSignatureDirectory(signature.id));
 		throw error;
+	}
+}
+
+/** Deletes the directories that a crash left without metadata. */
+export async function deleteUncommittedSignatures(files: FileStorage): Promise<void> {
+	for (const { name } of await files.listDirectory(SIGNATURES_DIRECTORY)) {
+		const directory = getSignatureDirectory(name);
+		if ((await listRevisions(files, directory)).length === 0) await files.deletePath(directory);
 	}
 }
 

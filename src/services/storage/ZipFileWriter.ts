@@ -4,9 +4,6 @@ import { concatBytes } from "@/lib/concatBytes";
 import type { FileStorage } from "@/platform/FileStorage";
 
 const CHUNK_BYTES = 512 * 1024;
-/** fflate does not write ZIP64. */
-const MAX_ARCHIVE_BYTES = 2 ** 32 - 1;
-const MAX_ENTRY_COUNT = 2 ** 16 - 1;
 
 /**
  * Appends a zip archive to a new file at path, with one chunk in memory. Await each call before the next.
@@ -18,11 +15,9 @@ export class ZipFileWriter {
 		if (error) throw error;
 		this.pendingChunks.push(chunk);
 	});
-	private byteCount = 0;
-	private entryCount = 0;
 
 	constructor(
-		private readonly files: FileStorage,
+		private readonly files: Pick<FileStorage, "appendBytes">,
 		private readonly path: string,
 		private readonly signal?: AbortSignal,
 	) {}
@@ -36,7 +31,6 @@ export class ZipFileWriter {
 		// Android's ZipInputStream rejects a stored entry without a size in its header, but accepts deflate level 0.
 		const entry = new ZipDeflate(name, { level: 0 });
 		this.zip.add(entry);
-		this.entryCount++;
 		let isLastChunk = false;
 		for (let offset = 0; !isLastChunk; offset += CHUNK_BYTES) {
 			throwIfCancelled(this.signal);
@@ -54,11 +48,6 @@ export class ZipFileWriter {
 	}
 
 	private async flushChunks(): Promise<void> {
-		const bytes = concatBytes(this.pendingChunks.splice(0));
-		this.byteCount += bytes.length;
-		if (this.byteCount > MAX_ARCHIVE_BYTES || this.entryCount > MAX_ENTRY_COUNT) {
-			throw new RangeError(`byteCount ${this.byteCount} or entryCount ${this.entryCount} requires ZIP64`);
-		}
-		await this.files.appendBytes(this.path, bytes);
+		await this.files.appendBytes(this.path, concatBytes(this.pendingChunks.splice(0)));
 	}
 }

@@ -3,18 +3,18 @@ import type { JobContext } from "@/domain/job";
 import { createFileName } from "@/domain/text/createFileName";
 import type { OutgoingFile } from "@/platform/ShareService";
 import type { AppServices } from "@/services/AppServices";
-import { createTemporaryPath } from "@/services/storage/temporaryFiles";
+import { createCombinedTemporaryPath } from "@/services/storage/temporaryFiles";
 import { ZipFileWriter } from "@/services/storage/ZipFileWriter";
 
-/** Writes a temporary ZIP file of the PDFs of documents, numbered in order. */
+/** Writes a temporary ZIP file of the PDFs of documents, numbered in order. archiveTitle defaults to their source's. */
 export async function createDocumentArchive(
 	services: AppServices,
-	documents: readonly DocumentRecord[],
+	{ documents, archiveTitle }: { documents: readonly DocumentRecord[]; archiveTitle?: string },
 	context: JobContext,
 ): Promise<OutgoingFile> {
 	const { files } = services.platform;
 	const source = services.documents.findDocument(documents[0].sourceDocumentIds[0]) ?? documents[0];
-	const path = createTemporaryPath(createFileName(source.title, "zip"), source.id);
+	const path = createCombinedTemporaryPath(createFileName(archiveTitle ?? source.title, "zip"));
 	const archive = new ZipFileWriter(files, path, context.signal);
 	for (const [index, { title, pdfPath }] of documents.entries()) {
 		context.reportProgress(index, documents.length);

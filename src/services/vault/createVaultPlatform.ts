@@ -84,6 +84,11 @@ export function createVaultPlatform(
 		camera: device.camera,
 		clipboard: device.clipboard,
 		crypto: device.crypto,
+		externalStorage: {
+			pickDirectory: rejectUnsupportedCall,
+			createFile: rejectUnsupportedCall,
+			openFile: rejectUnsupportedCall,
+		},
 		filePicker: {
 			pickPhotos: () => device.filePicker.pickPhotos().then(routePickedFiles),
 			pickFiles: (options) => device.filePicker.pickFiles(options).then(routePickedFiles),
@@ -104,6 +109,7 @@ export function createVaultPlatform(
 				importEncrypted(targetPath, (path) => device.htmlPrinter.printToPdf(html, pageSetup, path)),
 		},
 		haptics: device.haptics,
+		incomingShare: device.incomingShare,
 		keyValueStores: NULL_STORES,
 		lifecycle: scopeLifecycle(device.lifecycle, lockSignal),
 		modelHost: device.modelHost,

@@ -23,7 +23,12 @@ export function CategoryChips({ documentCount, categoryId, onChange }: CategoryC
 	const hasCategories = categories.length > 0;
 	return (
 		<View>
-			<ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+			<ScrollView
+				horizontal
+				keyboardShouldPersistTaps="handled"
+				showsHorizontalScrollIndicator={false}
+				contentContainerStyle={styles.chips}
+			>
 				<FilterChip
 					label={t("categories.all", { documentCount })}
 					isSelected={categoryId === undefined}

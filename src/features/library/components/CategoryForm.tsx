@@ -7,7 +7,12 @@ import { getErrorMessage } from "@/components/errors/getErrorMessage";
 import { Swatch } from "@/components/signatures/ColorSwatches";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { LabeledInput } from "@/components/ui/LabeledInput";
-import { categoryColorSchema, categorySchema, type DocumentCategory, MAX_CATEGORY_NAME_LENGTH } from "@/domain/DocumentCategory";
+import {
+	categoryColorSchema,
+	categorySchema,
+	type DocumentCategory,
+	MAX_CATEGORY_NAME_LENGTH,
+} from "@/domain/DocumentCategory";
 import { useServices } from "@/stores/ServicesContext";
 import { useAppTheme } from "@/theme/ThemeProvider";
 import { CATEGORY_TONES } from "../categories";
@@ -18,8 +23,14 @@ export function CategoryForm({ initialCategory, onSaved }: CategoryFormProps): R
 	const { t } = useTranslation();
 	const { colors } = useAppTheme();
 	const { categories } = useServices();
-	const { control, handleSubmit, setError } = useForm({ resolver: zodResolver(categorySchema), defaultValues: initialCategory });
-	const { field: nameField, fieldState: { error: nameError } } = useController({ control, name: "name" });
+	const { control, handleSubmit, setError } = useForm({
+		resolver: zodResolver(categorySchema),
+		defaultValues: initialCategory,
+	});
+	const {
+		field: nameField,
+		fieldState: { error: nameError },
+	} = useController({ control, name: "name" });
 	const { field: colorField } = useController({ control, name: "color" });
 	const submitForm = handleSubmit((category) =>
 		categories.saveCategory(category).then(

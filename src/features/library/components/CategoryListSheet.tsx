@@ -37,7 +37,12 @@ export function CategoryListSheet({ onClose }: { onClose: () => void }): ReactNo
 					/>
 				))}
 			</RowCard>
-			<ActionButton variant="dashed" icon={FolderPlus} label={t("categories.create")} onPress={() => setIsCreating(true)} />
+			<ActionButton
+				variant="dashed"
+				icon={FolderPlus}
+				label={t("categories.create")}
+				onPress={() => setIsCreating(true)}
+			/>
 		</ModalSheet>
 	);
 }

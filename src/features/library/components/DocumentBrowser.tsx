@@ -10,29 +10,31 @@ import { sortDocuments } from "@/domain/search/sortDocuments";
 import { formatDate } from "@/i18n/formatters";
 import { useUiLanguage } from "@/i18n/useUiLanguage";
 import { useSetting } from "@/stores/settingsStore";
+import { useIsInVault } from "@/stores/vaultHooks";
 import { SPACING } from "@/theme/metrics";
-import { type DocumentSection, groupByMonth } from "../listItems";
-import { DocumentList } from "./DocumentList";
-import { LibraryNotices } from "./LibraryNotices";
-import { NoResults } from "./NoResults";
 import { useCategoryFilter } from "../categories";
+import { type DocumentSection, groupByMonth } from "../listItems";
 import { useSelection } from "../useSelection";
 import { CategoryChips } from "./CategoryChips";
+import { DocumentList } from "./DocumentList";
 import { EmptyCategory } from "./EmptyCategory";
+import { LibraryNotices } from "./LibraryNotices";
+import { NoResults } from "./NoResults";
 import { SelectionBar } from "./SelectionBar";
 import { SelectionHeader } from "./SelectionHeader";
 
 type DocumentBrowserProps = {
 	documents: readonly DocumentRecord[];
 	/** Shown outside selection mode. */
-	titleBar: ReactNode;
+	titleBar?: ReactNode;
 };
 
-/** The search field, the category filter and the sorted or matching documents. */
+/** The search field, the category filter and the sorted or matching documents. The vault has no categories or pins. */
 export function DocumentBrowser({ documents, titleBar }: DocumentBrowserProps): ReactNode {
 	const { t } = useTranslation();
 	const language = useUiLanguage();
 	const isFocused = useIsFocused();
+	const isInVault = useIsInVault();
 	const [sortOrder] = useSetting("sortOrder");
 	const [searchInput, setSearchInput] = useState("");
 	const [category, setCategoryId] = useCategoryFilter();
@@ -59,12 +61,16 @@ export function DocumentBrowser({ documents, titleBar }: DocumentBrowserProps): 
 				: t("library.resultCount", { count: search.results.length });
 			return [{ label, documents: search.results }];
 		}
-		const pinnedSection = { label: t("library.pinned"), documents: sortedDocuments.filter(({ isPinned }) => isPinned) };
-		const otherDocuments = sortedDocuments.filter(({ isPinned }) => !isPinned);
+		const isPinned = (document: DocumentRecord): boolean => !isInVault && document.isPinned === true;
+		const pinnedSection = { label: t("library.pinned"), documents: sortedDocuments.filter(isPinned) };
+		const otherDocuments = sortedDocuments.filter((document) => !isPinned(document));
 		if (sortOrder === "newest" || sortOrder === "oldest") {
 			return [pinnedSection, ...groupByMonth(otherDocuments, (date) => formatDate(date, "monthYear", language))];
 		}
-		return [pinnedSection, { label: t("library.documentCount", { count: otherDocuments.length }), documents: otherDocuments }];
+		return [
+			pinnedSection,
+			{ label: t("library.documentCount", { count: otherDocuments.length }), documents: otherDocuments },
+		];
 	}
 
 	function renderDocuments(): ReactNode {
@@ -91,11 +97,17 @@ export function DocumentBrowser({ documents, titleBar }: DocumentBrowserProps): 
 
 	return (
 		<>
-			{selection.isActive ? <SelectionHeader selection={selection} listedDocuments={search?.results ?? sortedDocuments} /> : titleBar}
+			{selection.isActive ? (
+				<SelectionHeader selection={selection} listedDocuments={search?.results ?? sortedDocuments} />
+			) : (
+				titleBar
+			)}
 			<View style={styles.search}>
 				<SearchInput placeholder={t("library.searchPlaceholder")} value={searchInput} onChangeText={setSearchInput} />
 			</View>
-			<CategoryChips documentCount={documents.length} categoryId={category?.id} onChange={setCategoryId} />
+			{!isInVault && (
+				<CategoryChips documentCount={documents.length} categoryId={category?.id} onChange={setCategoryId} />
+			)}
 			{renderDocuments()}
 			{selection.isActive && <SelectionBar selection={selection} />}
 		</>

@@ -8,10 +8,10 @@ import type { DocumentRecord } from "@/domain/document";
 import { SPACING } from "@/theme/metrics";
 import { createListItems, type DocumentSection } from "../listItems";
 import type { Selection } from "../useSelection";
-import { SELECTION_BAR_CLEARANCE } from "./SelectionBar";
 import { LibraryNotices } from "./LibraryNotices";
 import { LibraryRow } from "./LibraryRow";
 import { LibraryRowMenu } from "./LibraryRowMenu";
+import { SELECTION_BAR_CLEARANCE } from "./SelectionBar";
 
 const ESTIMATED_ROW_HEIGHT = 105;
 
@@ -49,7 +49,13 @@ export function DocumentList({ sections, search, selection, dataKey }: DocumentL
 				style={styles.list}
 				contentContainerStyle={{ paddingBottom: selection.isActive ? SELECTION_BAR_CLEARANCE : SPACING.xl }}
 			/>
-			{menuDocument && <LibraryRowMenu document={menuDocument} onSelect={() => selection.selectDocuments([menuDocument])} onClose={() => setMenuDocument(null)} />}
+			{menuDocument && (
+				<LibraryRowMenu
+					document={menuDocument}
+					onSelect={() => selection.selectDocuments([menuDocument])}
+					onClose={() => setMenuDocument(null)}
+				/>
+			)}
 		</>
 	);
 }

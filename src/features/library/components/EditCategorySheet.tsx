@@ -31,7 +31,11 @@ export function EditCategorySheet({ category, onClose }: EditCategorySheetProps)
 	return (
 		<ModalSheet title={t("categories.edit")} onClose={onClose}>
 			<CategoryForm initialCategory={category} onSaved={onClose} />
-			<ActionButton variant="destructive" label={t("categories.delete")} onPress={() => setIsConfirmingDeletion(true)} />
+			<ActionButton
+				variant="destructive"
+				label={t("categories.delete")}
+				onPress={() => setIsConfirmingDeletion(true)}
+			/>
 		</ModalSheet>
 	);
 }

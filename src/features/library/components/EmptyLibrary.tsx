@@ -11,7 +11,7 @@ import { LibraryNotices } from "./LibraryNotices";
 import { PageStackIllustration } from "./PageStackIllustration";
 
 /** Below this height the illustration shrinks, so that the buttons stay visible. */
-const COMPACT_HEIGHT_DP = 560;
+const COMPACT_HEIGHT_DP = 620;
 const COMPACT_SCALE = 0.45;
 
 export function EmptyLibrary({ onImport }: { onImport: () => void }): ReactNode {
@@ -34,6 +34,7 @@ export function EmptyLibrary({ onImport }: { onImport: () => void }): ReactNode 
 						onPress={() => navigation.navigate("Tabs", { screen: "Scan" })}
 					/>
 					<ActionButton variant="outlined" icon={FileInput} label={t("fileImport.action")} onPress={onImport} />
+					<ActionButton variant="text" label={t("backup.restore")} onPress={() => navigation.navigate("Backup")} />
 				</StatusMessage>
 			</View>
 		</>

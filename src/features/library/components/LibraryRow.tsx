@@ -4,18 +4,18 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, Pressable, StyleSheet } from "react-native";
 import { DocumentRow } from "@/components/documents/DocumentRow";
 import type { DocumentSearch } from "@/components/documents/useDocumentSearch";
-import { SelectionMark } from "@/components/tools/SelectionMark";
-import type { Selection } from "../useSelection";
-import { RowTags } from "./RowTags";
-import { TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import { useAppNavigation } from "@/components/navigation/routes";
+import { SelectionMark } from "@/components/tools/SelectionMark";
 import { CardSlice } from "@/components/ui/CardSlice";
 import { RoundButton } from "@/components/ui/RoundButton";
 import type { DocumentRecord } from "@/domain/document";
 import { findMatchingPageIndex } from "@/domain/search/snippets";
 import { findQueryRanges } from "@/domain/search/textRanges";
 import { useServices } from "@/stores/ServicesContext";
+import { TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import type { DocumentItem } from "../listItems";
+import type { Selection } from "../useSelection";
+import { RowTags } from "./RowTags";
 import { SearchSnippet } from "./SearchSnippet";
 
 type LibraryRowProps = {
@@ -25,7 +25,12 @@ type LibraryRowProps = {
 	onOpenMenu: (document: DocumentRecord) => void;
 };
 
-export function LibraryRow({ item: { document, isFirst, isLast }, search, selection, onOpenMenu }: LibraryRowProps): ReactNode {
+export function LibraryRow({
+	item: { document, isFirst, isLast },
+	search,
+	selection,
+	onOpenMenu,
+}: LibraryRowProps): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
 	const { haptics } = useServices().platform;
@@ -75,7 +80,7 @@ export function LibraryRow({ item: { document, isFirst, isLast }, search, select
 			<DocumentRow
 				document={document}
 				titleRanges={search ? findQueryRanges(document.title, search.query) : []}
-{...(selection.isActive ? selectionProps : browsingProps)}
+				{...(selection.isActive ? selectionProps : browsingProps)}
 			>
 				<RowTags document={document} />
 				{search && pageIndex !== null && (

@@ -41,7 +41,11 @@ export function LibraryRowMenu({ document, onSelect, onClose }: LibraryRowMenuPr
 		<DocumentMenu document={document} onClose={onClose}>
 			<MenuRow icon={CircleCheck} label={t("library.selection.start")} onPress={selectDocument} />
 			<MenuRow icon={Share} label={t("common.share")} onPress={sharePdf} />
-			<MenuRow icon={document.isPinned ? PinOff : Pin} label={t(document.isPinned ? "library.unpin" : "library.pin")} onPress={togglePin} />
+			<MenuRow
+				icon={document.isPinned ? PinOff : Pin}
+				label={t(document.isPinned ? "library.unpin" : "library.pin")}
+				onPress={togglePin}
+			/>
 			<MenuRow icon={FolderInput} label={t("categories.move")} onPress={() => setIsMoving(true)} />
 		</DocumentMenu>
 	);

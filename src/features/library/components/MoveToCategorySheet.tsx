@@ -37,7 +37,11 @@ export function MoveToCategorySheet({ documents, onMoved, onClose }: MoveToCateg
 
 	if (isCreating) return <NewCategorySheet onSaved={moveDocuments} onClose={onClose} />;
 	return (
-		<ModalSheet title={t("categories.move")} description={t("library.documentCount", { count: documents.length })} onClose={onClose}>
+		<ModalSheet
+			title={t("categories.move")}
+			description={t("library.documentCount", { count: documents.length })}
+			onClose={onClose}
+		>
 			<RowCard>
 				{categories.map((category) => (
 					<RadioRow
@@ -53,7 +57,12 @@ export function MoveToCategorySheet({ documents, onMoved, onClose }: MoveToCateg
 					<MenuRow icon={FolderMinus} label={t("categories.remove")} onPress={() => moveDocuments()} />
 				)}
 			</RowCard>
-			<ActionButton variant="dashed" icon={FolderPlus} label={t("categories.create")} onPress={() => setIsCreating(true)} />
+			<ActionButton
+				variant="dashed"
+				icon={FolderPlus}
+				label={t("categories.create")}
+				onPress={() => setIsCreating(true)}
+			/>
 		</ModalSheet>
 	);
 }

@@ -22,7 +22,7 @@ export function NoResults({ onClear, onSearchAll }: NoResultsProps): ReactNode {
 				description={t("library.noResultsDescription")}
 			>
 				{onSearchAll && <ActionButton label={t("categories.searchAll")} onPress={onSearchAll} />}
-<ActionButton variant="outlined" label={t("library.clearSearch")} onPress={onClear} />
+				<ActionButton variant="outlined" label={t("library.clearSearch")} onPress={onClear} />
 			</StatusMessage>
 		</KeyboardAvoidingView>
 	);

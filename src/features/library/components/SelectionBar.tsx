@@ -43,10 +43,10 @@ export function SelectionBar({ selection: { documents, endSelection } }: { selec
 			shareDocument(services, documentIds[0]).catch(showError);
 			return;
 		}
-		const title = t("library.documentCount", { count });
+		const archiveTitle = t("library.documentCount", { count });
 		archiveJob.startJob({
 			documentIds,
-			runTask: (context) => createDocumentArchive(services, { documents, title }, context),
+			runTask: (context) => createDocumentArchive(services, { documents, archiveTitle }, context),
 			onSuccess: (file) => services.platform.share.shareFile(file).catch(showError),
 		});
 	}
@@ -72,13 +72,31 @@ export function SelectionBar({ selection: { documents, endSelection } }: { selec
 			<Animated.View entering={SLIDE_UP} exiting={FADE_OUT} style={styles.bar}>
 				<Toolbar>
 					<ToolbarButton icon={Share} label={t("common.share")} isDisabled={count === 0} onPress={shareSelection} />
-					<ToolbarButton icon={Combine} label={t("library.selection.merge")} isDisabled={count < 2} onPress={mergeSelection} />
-					<ToolbarButton icon={FolderInput} label={t("library.selection.move")} isDisabled={count === 0} onPress={() => setOpenSheet("move")} />
-					<ToolbarButton isDestructive icon={Trash} label={t("common.delete")} isDisabled={count === 0} onPress={() => setOpenSheet("delete")} />
+					<ToolbarButton
+						icon={Combine}
+						label={t("library.selection.merge")}
+						isDisabled={count < 2}
+						onPress={mergeSelection}
+					/>
+					<ToolbarButton
+						icon={FolderInput}
+						label={t("library.selection.move")}
+						isDisabled={count === 0}
+						onPress={() => setOpenSheet("move")}
+					/>
+					<ToolbarButton
+						isDestructive
+						icon={Trash}
+						label={t("common.delete")}
+						isDisabled={count === 0}
+						onPress={() => setOpenSheet("delete")}
+					/>
 				</Toolbar>
 			</Animated.View>
 			<JobSheet job={archiveJob} title={t("library.selection.archiving")} />
-			{openSheet === "move" && <MoveToCategorySheet documents={documents} onMoved={endSelection} onClose={() => setOpenSheet(null)} />}
+			{openSheet === "move" && (
+				<MoveToCategorySheet documents={documents} onMoved={endSelection} onClose={() => setOpenSheet(null)} />
+			)}
 			{openSheet === "delete" && (
 				<ConfirmSheet
 					isDestructive
@@ -93,4 +111,6 @@ export function SelectionBar({ selection: { documents, endSelection } }: { selec
 	);
 }
 
-const styles = StyleSheet.create({ bar: { position: "absolute", left: SPACING.lg, right: SPACING.lg, bottom: SPACING.md } });
+const styles = StyleSheet.create({
+	bar: { position: "absolute", left: SPACING.lg, right: SPACING.lg, bottom: SPACING.md },
+});

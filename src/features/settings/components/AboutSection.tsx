@@ -1,3 +1,4 @@
+import Scale from "lucide-react-native/icons/scale";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,6 +25,7 @@ export function AboutSection(): ReactNode {
 					hasChevron
 					onPress={() => navigation.navigate("Privacy")}
 				/>
+				<MenuRow icon={Scale} label={t("licenses.title")} hasChevron onPress={() => navigation.navigate("Licenses")} />
 			</RowCard>
 			<View style={styles.footer}>
 				<TrangLogo size={44} />

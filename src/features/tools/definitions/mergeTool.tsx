@@ -17,11 +17,11 @@ import { useDocuments } from "../useDocuments";
 
 const MIN_DOCUMENT_COUNT = 2;
 
-function MergeFlow({ tool, documentId }: StandaloneToolProps): ReactNode {
+function MergeFlow({ tool, documentId, selectedIds }: StandaloneToolProps): ReactNode {
 	const { t } = useTranslation();
 	const services = useServices();
-	const [documentIds, setDocumentIds] = useState(documentId ? [documentId] : []);
-	const [isPicking, setIsPicking] = useState(true);
+	const [documentIds, setDocumentIds] = useState(selectedIds ?? (documentId ? [documentId] : []));
+	const [isPicking, setIsPicking] = useState(!selectedIds);
 	const documents = useDocuments(documentIds);
 	useBackButton(useIsFocused() && !isPicking, () => setIsPicking(true));
 

@@ -1,0 +1,46 @@
+import { Directory, File, FileMode } from "expo-file-system";
+import type { ExternalStorage } from "@/platform/ExternalStorage";
+import { findUnusedFile } from "./copyToPickedDirectory";
+import { ignoreDismissal } from "./ignoreDismissal";
+
+function createEmptyFile(directory: Directory, fileName: string, mimeType: string): File {
+	// Android's document provider numbers the name itself.
+	const unusedName = directory.uri.startsWith("content:") ? fileName : findUnusedFile(directory, fileName).name;
+	return directory.createFile(unusedName, mimeType);
+}
+
+export const nativeExternalStorage: ExternalStorage = {
+	pickDirectory: () => Directory.pickDirectoryAsync().then(({ uri }) => uri, ignoreDismissal),
+	createFile: async (directoryUri, fileName, mimeType) => {
+		const file = createEmptyFile(new Directory(directoryUri), fileName, mimeType);
+		// One handle stays open, because a document provider need not support the append mode.
+		const handle = file.open(FileMode.WriteOnly);
+		return {
+			appendBytes: (bytes) => handle.writeBytes(bytes),
+			closeFile: async () => {
+				handle.close();
+				return file.uri;
+			},
+			deleteFile: async () => {
+				handle.close();
+				file.delete();
+			},
+		};
+	},
+	openFile: async (uri) => {
+		const handle = new File(uri).open(FileMode.ReadOnly);
+		const sizeBytes = handle.size;
+		if (sizeBytes === null) {
+			handle.close();
+			throw new Error(`uri ${uri} does not support random access`);
+		}
+		return {
+			sizeBytes,
+			readRange: async (offset, byteCount) => {
+				handle.offset = offset;
+				return handle.readBytes(byteCount);
+			},
+			closeFile: () => handle.close(),
+		};
+	},
+};

@@ -1,0 +1,29 @@
+import { z } from "zod";
+import { AppError } from "@/domain/AppError";
+import { signatureSchema } from "@/domain/annotation/Signature";
+import { categorySchema } from "@/domain/DocumentCategory";
+import { documentSchema } from "@/domain/document";
+
+export const MANIFEST_ENTRY_NAME = "trang-backup.json";
+export const BACKUP_FORMAT_VERSION = 1;
+
+function hasUniqueIds(items: readonly { id: string }[]): boolean {
+	return new Set(items.map(({ id }) => id)).size === items.length;
+}
+
+const manifestSchema = z.object({
+	formatVersion: z.literal(BACKUP_FORMAT_VERSION),
+	createdAt: z.iso.datetime(),
+	categories: z.array(categorySchema).refine(hasUniqueIds),
+	documents: z.array(documentSchema).refine(hasUniqueIds),
+	signatures: z.array(signatureSchema).refine(hasUniqueIds),
+});
+export type BackupManifest = z.infer<typeof manifestSchema>;
+
+export function parseManifest(json: string): BackupManifest {
+	const manifest = z.looseObject({ formatVersion: z.int() }).parse(JSON.parse(json));
+	if (manifest.formatVersion > BACKUP_FORMAT_VERSION) {
+		throw new AppError("backupTooNew", `formatVersion ${manifest.formatVersion} exceeds ${BACKUP_FORMAT_VERSION}`);
+	}
+	return manifestSchema.parse(manifest);
+}

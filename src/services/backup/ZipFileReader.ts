@@ -1,0 +1,68 @@
+import { buf as updateCrc32 } from "crc-32";
+import { Inflate, strFromU8 } from "fflate";
+import { readDataOffset, readZipEntries, type ZipEntry, type ZipSource } from "@/domain/backup/zipDirectory";
+import { concatBytes } from "@/lib/concatBytes";
+
+/** Deflate expands data at most 1,032 times, so this also bounds the memory that a zip bomb can take. */
+const CHUNK_BYTES = 128 * 1024;
+const MAX_TEXT_BYTES = 100_000_000;
+
+/** Streams the entries of a zip archive. Await each call before the next. */
+export class ZipFileReader {
+	private constructor(
+		private readonly source: ZipSource,
+		readonly entriesByName: ReadonlyMap<string, ZipEntry>,
+	) {}
+
+	static async openArchive(source: ZipSource): Promise<ZipFileReader> {
+		const entries = await readZipEntries(source);
+		const entriesByName = new Map(entries.map((entry) => [entry.name, entry]));
+		if (entriesByName.size < entries.length) throw new Error("The archive has duplicate entry names");
+		return new ZipFileReader(source, entriesByName);
+	}
+
+	/** Returns null for a missing entry. */
+	async getFileSize(name: string): Promise<number | null> {
+		return this.entriesByName.get(name)?.sizeBytes ?? null;
+	}
+
+	async readText(name: string): Promise<string> {
+		const { sizeBytes } = this.getEntry(name);
+		if (sizeBytes > MAX_TEXT_BYTES) throw new RangeError(`sizeBytes ${sizeBytes} of ${name} exceeds MAX_TEXT_BYTES`);
+		const chunks: Uint8Array[] = [];
+		await this.readChunks(name, async (chunk) => void chunks.push(chunk));
+		return strFromU8(concatBytes(chunks));
+	}
+
+	/** Calls onChunk at least once, then rejects if the content's size or CRC-32 differs from the directory's. */
+	async readChunks(name: string, onChunk: (chunk: Uint8Array) => Promise<void>): Promise<void> {
+		const entry = this.getEntry(name);
+		const dataOffset = await readDataOffset(this.source, entry);
+		const endOffset = dataOffset + entry.compressedBytes;
+		if (endOffset > this.source.sizeBytes)
+			throw new RangeError(`endOffset ${endOffset} of ${name} is outside the archive`);
+		const inflatedChunks: Uint8Array[] = [];
+		const inflater = new Inflate((chunk) => inflatedChunks.push(chunk));
+		let crc32 = 0;
+		let sizeBytes = 0;
+		for (let offset = dataOffset, isLastChunk = false; !isLastChunk; offset += CHUNK_BYTES) {
+			isLastChunk = offset + CHUNK_BYTES >= endOffset;
+			const bytes = await this.source.readRange(offset, Math.min(CHUNK_BYTES, endOffset - offset));
+			if (entry.isCompressed) inflater.push(bytes, isLastChunk);
+			const chunk = entry.isCompressed ? concatBytes(inflatedChunks.splice(0)) : bytes;
+			sizeBytes += chunk.length;
+			if (sizeBytes > entry.sizeBytes) break;
+			crc32 = updateCrc32(chunk, crc32);
+			await onChunk(chunk);
+		}
+		if (sizeBytes !== entry.sizeBytes || crc32 !== entry.crc32) {
+			throw new Error(`sizeBytes ${sizeBytes} or crc32 ${crc32} of ${name} differs from the central directory`);
+		}
+	}
+
+	private getEntry(name: string): ZipEntry {
+		const entry = this.entriesByName.get(name);
+		if (!entry) throw new Error(`The archive has no entry with name ${name}`);
+		return entry;
+	}
+}
