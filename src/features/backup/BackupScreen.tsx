@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useSignatures } from "@/components/signatures/useSignatures";
+import { Banner } from "@/components/ui/Banner";
 import { RowCard } from "@/components/ui/Card";
 import { LabeledSection } from "@/components/ui/LabeledSection";
 import { StaticRow } from "@/components/ui/MenuRow";
@@ -27,6 +28,7 @@ export function BackupScreen(): ReactNode {
 			<TopBar />
 			<ScreenContent>
 				<ScreenHeading title={t("backup.title")} description={t("backup.description")} />
+				{!hasContent && <Banner tone="primary" message={t("backup.empty")} />}
 				<RowCard>
 					<StaticRow
 						icon={LockOpen}

@@ -6,12 +6,10 @@ import { ScreenHeading } from "@/components/ui/ScreenHeading";
 import { TopBar } from "@/components/ui/TopBar";
 import { Typography } from "@/components/ui/Typography";
 import { createIndexes } from "@/lib/math";
-import { useLicenseCatalog } from "./useLicenseCatalog";
+import { loadLicenseCatalog } from "./licenseCatalog";
 
-/** Opens above LicenseListScreen, which has loaded the catalog. */
 export function LicenseScreen({ route }: StackScreenProps<"License">): ReactNode {
-	const { data: catalog } = useLicenseCatalog();
-	if (!catalog) return null;
+	const catalog = loadLicenseCatalog();
 	const { name, license, paragraphIndexes } = catalog.components[route.params.componentIndex];
 	return (
 		<Screen>

@@ -1,4 +1,3 @@
-import { createOcrBlocks } from "@test/createOcrBlocks";
 import { createTestServices, type TestServices } from "@test/createTestServices";
 import checkpointFixture from "@test/fixtures/draft-checkpoint-v1.json";
 import { forEachStorageFault } from "@test/forEachStorageFault";
@@ -101,8 +100,7 @@ test.each([
 	"a scan with a heading is titled $expectedTitle when isTitleCustom is $isTitleCustom",
 	async ({ isTitleCustom, expectedTitle }) => {
 		const services = await createTestServices();
-		services.platform.ocr.recognizeText = async () =>
-			createOcrBlocks("BIÊN BẢN HỌP\n\n\nCuộc họp bắt đầu lúc tám giờ.");
+		services.platform.ocr.text = "BIÊN BẢN HỌP\n\n\nCuộc họp bắt đầu lúc tám giờ.";
 		const draft = await addTestDraft(services);
 		await services.drafts.updateDraft(draft.id, () => ({ isTitleCustom }));
 		expect(await saveTestDraft(services, draft.id)).toMatchObject([{ title: expectedTitle }]);
