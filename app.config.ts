@@ -34,7 +34,9 @@ const SHARED_FILE_TYPES = {
 	"application/vnd.openxmlformats-officedocument.spreadsheetml.sheet": "org.openxmlformats.spreadsheetml.sheet",
 	"application/vnd.openxmlformats-officedocument.presentationml.presentation":
 		"org.openxmlformats.presentationml.presentation",
+	"application/msword": "com.microsoft.word.doc",
 	"application/vnd.ms-excel": "com.microsoft.excel.xls",
+	"application/vnd.ms-powerpoint": "com.microsoft.powerpoint.ppt",
 };
 
 const IOS_TYPE_CONDITION = Object.values(SHARED_FILE_TYPES)

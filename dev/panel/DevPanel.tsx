@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { CameraSection } from "./CameraSection";
 import { DataSection } from "./DataSection";
 import { DeviceSection } from "./DeviceSection";
-import { ModelSection } from "./ModelSection";
 import { IncomingShareSection } from "./IncomingShareSection";
+import { ModelSection } from "./ModelSection";
 import { VaultSection } from "./VaultSection";
 import "./devPanel.css";
 
