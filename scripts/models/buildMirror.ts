@@ -6,7 +6,7 @@ import { detectLanguage } from "../../src/domain/translation/detectLanguage";
 import type { Language, LanguagePair } from "../../src/domain/translation/languages";
 import type { ModelCatalog } from "../../src/domain/translation/modelCatalog";
 import { MANIFEST_FILE_NAME } from "../../src/domain/translation/modelManifest";
-import { loadBergamotModel } from "../../src/sandbox/translation/loadBergamotModel";
+import { type BergamotModel, loadBergamotModel } from "../../src/sandbox/translation/loadBergamotModel";
 import { createNodeRuntime } from "./bergamotRuntime";
 import { computeSha256, createHostIndex, getDirectionName, readMirrorFiles } from "./hostIndex";
 
@@ -38,10 +38,14 @@ async function mirrorFile(url: string, outputPath: string, expectedSha256: strin
 	writeFileAtomically(outputPath, archive);
 }
 
-async function translateTestSentence(outputDirectory: string, direction: LanguagePair): Promise<string> {
-	const files = readMirrorFiles(outputDirectory, direction);
+export function loadMirroredModel(mirrorDirectory: string, direction: LanguagePair): Promise<BergamotModel> {
+	const files = readMirrorFiles(mirrorDirectory, direction);
 	const archives = Object.fromEntries(files.map(({ role, bytes }) => [role, bytes])) as ModelArchives;
-	const model = await loadBergamotModel(createNodeRuntime(), archives);
+	return loadBergamotModel(createNodeRuntime(), archives);
+}
+
+async function translateTestSentence(outputDirectory: string, direction: LanguagePair): Promise<string> {
+	const model = await loadMirroredModel(outputDirectory, direction);
 	const [translation] = model.translateSentences([TEST_SENTENCES[direction.from]]);
 	if (detectLanguage(translation) !== direction.to) {
 		throw new Error(

@@ -17,7 +17,7 @@ test.each([
 	"example.com/help",
 	"42/2026/HĐDV",
 	"Lê Văn Đức",
-	"✅",
+	"✅😀",
 	"€1,234.56",
 ])("the model never sees the literal %s", async (literal) => {
 	expect(await translateSentence(`Ask about ${literal}.`)).toEqual({

@@ -20,21 +20,38 @@ function TextSkeleton({ textLength }: { textLength: number }): ReactNode {
 	));
 }
 
+type BlockRowProps = {
+	block: TranslationBlock;
+	pair: LanguagePair;
+	/** Reserves space for a translation that has not arrived. */
+	isTranslating: boolean;
+	/** Puts the translation below the original. */
+	isStacked: boolean;
+};
+
 /** A paragraph beside its translation. A table needs the full width, so its translation is below it. */
-export function BlockRow({ block, pair }: { block: TranslationBlock; pair: LanguagePair }): ReactNode {
+export function BlockRow({ block, pair, isTranslating, isStacked }: BlockRowProps): ReactNode {
 	const styles = useThemedStyles(themedStyles);
 	const { kind, original, translation } = block;
 	if (kind === "table") {
 		return (
-			<View style={styles.tables}>
+			<View style={styles.stack}>
 				<TextTable rows={parseTableRows(original)} ranges={[]} />
 				{translation !== null && <TextTable rows={parseTableRows(translation)} ranges={[]} />}
 			</View>
 		);
 	}
+	const mainVariant = kind === "heading" ? "labelStrong" : "body";
+	if (translation === null && !isTranslating) {
+		return (
+			<Typography selectable accessibilityLanguage={pair.from} variant={mainVariant} style={styles.stack}>
+				{original}
+			</Typography>
+		);
+	}
 	return (
-		<View style={styles.row}>
-			<View style={styles.original}>
+		<View style={isStacked ? styles.stack : styles.row}>
+			<View style={!isStacked && styles.original}>
 				<Typography
 					selectable
 					accessibilityLanguage={pair.from}
@@ -44,11 +61,11 @@ export function BlockRow({ block, pair }: { block: TranslationBlock; pair: Langu
 					{original}
 				</Typography>
 			</View>
-			<View style={styles.translation}>
+			<View style={!isStacked && styles.translation}>
 				{translation === null ? (
 					<TextSkeleton textLength={original.length} />
 				) : (
-					<Typography selectable accessibilityLanguage={pair.to} variant={kind === "heading" ? "labelStrong" : "body"}>
+					<Typography selectable accessibilityLanguage={pair.to} variant={mainVariant}>
 						{translation}
 					</Typography>
 				)}
@@ -61,7 +78,7 @@ const themedStyles = defineStyles(({ colors }) => ({
 	row: { flexDirection: "row" },
 	original: { flex: 4, padding: SPACING.md },
 	translation: { flex: 5, padding: SPACING.md, borderLeftWidth: 1, borderLeftColor: colors.separator },
-	tables: { gap: SPACING.md, padding: SPACING.md },
+	stack: { gap: SPACING.sm, padding: SPACING.md },
 	skeletonLine: { height: 9, marginVertical: 5, borderRadius: RADIUS.full, backgroundColor: colors.iconBackground },
 	lastSkeletonLine: { width: "60%" },
 }));

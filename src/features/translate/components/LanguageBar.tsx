@@ -1,4 +1,5 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,6 +7,7 @@ import { formatModelState } from "@/components/translation/formatModelState";
 import { useModelLabels } from "@/components/translation/useModelLabels";
 import { OptionSheet } from "@/components/ui/OptionSheet";
 import { RoundButton } from "@/components/ui/RoundButton";
+import { ThemedIcon } from "@/components/ui/ThemedIcon";
 import { Touchable } from "@/components/ui/Touchable";
 import { Typography } from "@/components/ui/Typography";
 import { changeLanguage, LANGUAGES, type LanguagePair, swapLanguages } from "@/domain/translation/languages";
@@ -42,9 +44,12 @@ function LanguagePicker({
 				<Typography variant="labelStrong" isCentered>
 					{languageName}
 				</Typography>
-				<Typography variant="iconLabel" color={STATE_COLORS[model.state]} isCentered>
-					{stateLabel}
-				</Typography>
+				<View style={styles.state}>
+					<Typography variant="iconLabel" color={STATE_COLORS[model.state]} isCentered style={styles.stateLabel}>
+						{stateLabel}
+					</Typography>
+					<ThemedIcon icon={ChevronDown} color="textSecondary" size="small" />
+				</View>
 			</Touchable>
 			{isOpen && (
 				<OptionSheet
@@ -79,6 +84,8 @@ export function LanguageBar(props: LanguageBarProps): ReactNode {
 
 const themedStyles = defineStyles(({ colors }) => ({
 	bar: { flexDirection: "row", alignItems: "center", paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+	state: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACING.xs },
+	stateLabel: { flexShrink: 1 },
 	picker: {
 		flex: 1,
 		alignSelf: "stretch",

@@ -2,17 +2,20 @@ import { LegendList } from "@legendapp/list/react-native";
 import Copy from "lucide-react-native/icons/copy";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 import { useCopyText } from "@/components/documents/useCopyText";
 import { CardSlice } from "@/components/ui/CardSlice";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Typography } from "@/components/ui/Typography";
+import { useLayoutSize } from "@/components/ui/useLayoutSize";
 import type { LanguagePair } from "@/domain/translation/languages";
 import { getTranslatedText, isTranslated, type TranslationPage } from "@/domain/translation/TranslationPage";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import { BlockRow } from "./BlockRow";
 
 const ESTIMATED_ROW_HEIGHT = 110;
+/** At a font scale of 1. Narrower columns break words. */
+const MIN_SIDE_BY_SIDE_WIDTH_DP = 330;
 
 /** A page's header has a null blockIndex. */
 type ListItem = { page: TranslationPage; blockIndex: number | null };
@@ -46,8 +49,13 @@ function PageHeader({ page }: { page: TranslationPage }): ReactNode {
 	);
 }
 
+type TranslationListProps = { pages: readonly TranslationPage[]; pair: LanguagePair; isTranslating: boolean };
+
 /** One card per page. Each paragraph is a list item, so a long document mounts only what is visible. */
-export function TranslationList({ pages, pair }: { pages: readonly TranslationPage[]; pair: LanguagePair }): ReactNode {
+export function TranslationList({ pages, pair, isTranslating }: TranslationListProps): ReactNode {
+	const [size, handleLayout] = useLayoutSize();
+	const isStacked = size !== null && size.width / PixelRatio.getFontScale() < MIN_SIDE_BY_SIDE_WIDTH_DP;
+	const rowProps = { pair, isTranslating, isStacked };
 	const items = pages.flatMap((page): ListItem[] =>
 		[null, ...page.blocks.keys()].map((blockIndex) => ({ page, blockIndex })),
 	);
@@ -55,7 +63,8 @@ export function TranslationList({ pages, pair }: { pages: readonly TranslationPa
 		<LegendList
 			recycleItems={false}
 			data={items}
-			extraData={pair}
+			extraData={rowProps}
+			onLayout={handleLayout}
 			keyExtractor={({ page, blockIndex }) => `${page.pageIndex}:${blockIndex}`}
 			estimatedItemSize={ESTIMATED_ROW_HEIGHT}
 			renderItem={({ item: { page, blockIndex } }) =>
@@ -63,7 +72,7 @@ export function TranslationList({ pages, pair }: { pages: readonly TranslationPa
 					<PageHeader page={page} />
 				) : (
 					<CardSlice isFirst={false} isLast={blockIndex === page.blocks.length - 1}>
-						<BlockRow block={page.blocks[blockIndex]} pair={pair} />
+						<BlockRow block={page.blocks[blockIndex]} {...rowProps} />
 					</CardSlice>
 				)
 			}

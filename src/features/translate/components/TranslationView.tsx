@@ -46,7 +46,7 @@ export function TranslationView(loadedDocument: LoadedDocument): ReactNode {
 				/>
 			</TopBar>
 			<LanguageBar pair={pair} isDisabled={job.isActive} onChange={changePair} />
-			{pages ? <TranslationList pages={pages} pair={pair} /> : <LoadingIndicator />}
+			{pages ? <TranslationList pages={pages} pair={pair} isTranslating={job.isActive} /> : <LoadingIndicator />}
 			<ScreenFooter>
 				{job.state?.status === "failed" && <Banner tone="error" message={getErrorMessage(t, job.state.error)} />}
 				{job.isActive ? (
