@@ -8,12 +8,12 @@ import { parseTableRows, type TranslationBlock, type TranslationPage } from "./T
 const MAX_PAGE_COUNT_WITH_BREAKS = MAX_PAGE_COUNT / 2;
 
 const CSS = `
-main { font: 11pt/1.5 sans-serif; overflow-wrap: break-word }
+main { font: 10.5pt/1.4 sans-serif; overflow-wrap: break-word }
 h2 { margin: 14pt 0 6pt; font-size: 13pt; page-break-after: avoid }
 p, table { margin: 0 0 8pt }
 table { width: 99.8%; border-collapse: collapse; font-size: 9.5pt }
 tr { page-break-inside: avoid }
-td { min-width: 2em; padding: 3pt 5pt; border: 0.5pt solid #888; overflow-wrap: anywhere }
+td { padding: 3pt 5pt; border: 0.5pt solid #888 }
 .centered { text-align: center }
 .number { text-align: right }`;
 const PAGE_BREAK_CSS = "section + section { page-break-before: always }";

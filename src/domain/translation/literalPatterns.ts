@@ -9,7 +9,7 @@ const BARE_DOMAIN = String.raw`(?:[\w-]+\.)+(?:com|net|org|edu|gov|info|io|vn|cn
 /** Capitals mixed with digits, as in "1C26TSM" or "42/2026/HĐDV". */
 const CODE = String.raw`(?=[\p{Lu}./-]*\d)(?=[\d./-]*\p{Lu})[\p{Lu}\d]+(?:[./-][\p{Lu}\d]+)*(?![\p{Ll}\p{Lu}\d])`;
 /** Emoji, fractions, operators and most currency signs are missing from the models' vocabularies. */
-const SYMBOLS = String.raw`(?:(?!\$)[\p{S}\p{No}\p{Co}](?:\ufe0f|\u200d)*)+`;
+const SYMBOLS = String.raw`(?:(?!\$)[\p{S}\p{No}](?:\ufe0f|\u200d)*)+`;
 /** A word with a letter that only Vietnamese has, and the adjacent words of the same name. */
 const VIETNAMESE_NAME = String.raw`(?:\p{Lu}[a-z]*[à-ý][a-z]* )*[\p{Lu}\p{Ll}]*[ĂăĐđĩũƠơƯưẠ-ỹ][\p{Lu}\p{Ll}]*(?: \p{Lu}\p{Ll}+)*`;
 

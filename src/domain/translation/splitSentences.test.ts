@@ -29,6 +29,10 @@ test("a list marker becomes the prefix", () => {
 	expect(splitSentences("a) Sign here", new Set())).toEqual([{ prefix: "a) ", text: "Sign here" }]);
 });
 
+test("private-use characters become a bullet or a space", () => {
+	expect(splitSentences("\uf0b7Sign\ue020here", new Set())).toEqual([{ prefix: "• ", text: "Sign here" }]);
+});
+
 test("a sentence past the engine's limit is cut at a clause end", () => {
 	const clause = "word ".repeat(50).trim();
 	expect(getTexts(`${clause}, ${clause}.`)).toEqual([`${clause},`, `${clause}.`]);

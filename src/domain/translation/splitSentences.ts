@@ -11,6 +11,8 @@ const CLAUSE_END = /[,;:] |[，、；]/g;
 /** The last word, without opening punctuation and its full stop. */
 const WORD_BEFORE_FULL_STOP = /([^ ("“‘]+)\. $/;
 const INITIALS = /^(?:\p{Lu}\.)*\p{L}$/u;
+/** Symbol fonts map bullets and spaces to these code points, which no other font can draw. */
+const PRIVATE_USE_CHARACTER = /[\ue000-\uf8ff]/g;
 const SPACE_AFTER_FULL_WIDTH_PUNCTUATION = /([。！？，、；」』]”?) /g;
 
 /** prefix is copied to the translation unchanged. It holds the preceding separator and any list marker. */
@@ -44,7 +46,8 @@ function splitLongSentence(sentence: string): string[] {
 }
 
 function splitCell(separator: string, cell: string, abbreviations: ReadonlySet<string>): Sentence[] {
-	const words = cell.trim().split(/\s+/);
+	const drawableText = cell.replace(PRIVATE_USE_CHARACTER, (_, offset) => (offset === 0 ? "• " : " "));
+	const words = drawableText.trim().split(/\s+/);
 	const listMarker = words.length > 1 && isListMarker(words[0]) ? `${words.shift()} ` : "";
 	return splitAtSentenceEnds(words.join(" "), abbreviations)
 		.flatMap((sentence) => splitLongSentence(sentence.trim()))

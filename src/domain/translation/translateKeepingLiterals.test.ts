@@ -56,6 +56,11 @@ test.each([
 	});
 });
 
+test("a stray part of a placeholder never reaches the translation", async () => {
+	const { translation } = await translateSentence("Ask an@example.com.", (input) => input.replace("ZX1", "ZX1 ZX"));
+	expect(translation).toBe("Ask an@example.com.");
+});
+
 test("literals survive a model that drops placeholders", async () => {
 	const dropPlaceholders = (input: string) => input.replace(/ZX\d/g, "").toUpperCase();
 	const { translation } = await translateSentence("Send 500 to an@example.com today.", dropPlaceholders);

@@ -4,7 +4,7 @@ import { createLiteralPattern, NUMBER } from "./literalPatterns";
 
 /** The models copy a short unknown code and place it like a noun. */
 const PLACEHOLDER_PREFIX = "ZX";
-const PLACEHOLDER_OR_NUMBER = new RegExp(`${PLACEHOLDER_PREFIX}\\d+|${NUMBER}`, "gu");
+const PLACEHOLDER_OR_NUMBER = new RegExp(`${PLACEHOLDER_PREFIX}\\d*|${NUMBER}`, "gu");
 /** A count or month up to 12 may be translated as a word. */
 const SPELLABLE_NUMBER = /^(?:0?\d|1[0-2])$/;
 
