@@ -178,3 +178,24 @@ Prices  . . . . . 7`;
 		],
 	]);
 });
+
+test("tables side by side with the same header are two tables", () => {
+	const text = `
+Item     Price        Item     Price
+Paper    90           Tape     15
+Ink      45           Glue     20
+Pens     30           Clips    10`;
+	expect(getContents(text).map((rows) => rows[1])).toEqual([
+		["Paper", "90"],
+		["Tape", "15"],
+	]);
+});
+
+test("repeated number columns without their own labels are one table", () => {
+	const text = `
+Item     Qty    Price      Qty    Price
+Paper    2      90         3      15
+Ink      4      45         5      20
+Pens     6      30         7      10`;
+	expect(getContents(text)).toHaveLength(1);
+});

@@ -11,6 +11,7 @@ import { findTableExtent, type TableExtent } from "./findTableExtent";
 import type { LayoutElement, LayoutOptions, LayoutTable } from "./LayoutElement";
 import { groupLines, type Line } from "./Line";
 import { estimateFontSize } from "./Segment";
+import { splitAdjacentTables } from "./splitAdjacentTables";
 import { splitTextColumns } from "./splitTextColumns";
 
 const MIN_FILLED_ROW_COUNT = 2;
@@ -31,11 +32,13 @@ function hasEnoughCells({ rows }: LayoutTable): boolean {
 function analyzeGrid(
 	lines: readonly Line[],
 	grid: ColumnGrid,
-	{ bodyFontSize }: TextColumn,
+	column: TextColumn,
 	options: LayoutOptions,
 ): LayoutElement[] | undefined {
 	const blocks = options.isTable ? undefined : findSideBySideBlocks(lines, grid);
-	if (blocks) return blocks.flatMap((block) => buildParagraphs(block, { ...mergeBounds(block), bodyFontSize }));
+	if (blocks) return blocks.flatMap((block) => buildParagraphs(block, { ...column, ...mergeBounds(block) }));
+	const adjacentTables = options.isTable ? undefined : splitAdjacentTables(lines, grid);
+	if (adjacentTables) return adjacentTables.flatMap((tableLines) => analyzeLines(tableLines, column, options));
 	const table = buildTable(lines, grid);
 	return hasEnoughCells(table) ? [table] : undefined;
 }

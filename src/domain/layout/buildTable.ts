@@ -8,6 +8,7 @@ import type { HorizontalRange, LayoutTable } from "./LayoutElement";
 import type { Line } from "./Line";
 import { convertToOcrLine, estimateFontSize } from "./Segment";
 import { splitBetween } from "./sequences";
+import { startsWithLowercase } from "./textPatterns";
 
 const MAX_GROUP_HEADER_LINE_INDEX = 3;
 
@@ -28,10 +29,17 @@ function findGroupHeaders(cellLines: readonly CellLine[]): CellLine[] {
 			isMerged(header) &&
 			topCellLines.slice(0, index).every((earlier) => isMerged(earlier) || getHorizontalOverlap(earlier, header) <= 0),
 	);
+	const isWrapped = (header: CellLine): boolean => {
+		const next = topCellLines.find(
+			(other) => other.lineIndex > header.lineIndex && other.firstColumn === header.firstColumn,
+		);
+		return next !== undefined && startsWithLowercase(next.text);
+	};
 	// A short header over an odd number of columns fits inside the middle one, with an empty column on each side.
 	const isShortHeader = (header: CellLine): boolean =>
 		header.firstColumn > 0 &&
 		header.lineIndex === mergedHeaders[0]?.lineIndex &&
+		!isWrapped(header) &&
 		!topCellLines.some(
 			(other) =>
 				other.lineIndex === header.lineIndex &&

@@ -4,7 +4,7 @@ import { type ColumnGrid, isExactSpace, measureWordGap, startsAt } from "./Colum
 import type { HorizontalRange } from "./LayoutElement";
 import type { Line } from "./Line";
 import { mapAdjacent, splitBetween } from "./sequences";
-import { hasLetter, startsWithLowercase } from "./textPatterns";
+import { hasLetter, isNumeric, startsWithLowercase } from "./textPatterns";
 import type { Word } from "./Word";
 
 /** A gap may separate two cells when it exceeds a space by this ratio, plus a multiple of the spaces' deviation. */
@@ -14,6 +14,8 @@ const MIN_SPACE_WIDTH_LINES = 0.17;
 const MONOSPACE_WIDTH_LINES = 0.5;
 /** A gap between segments has weight 1. One narrow gap alone does not make a column. */
 const NARROW_GAP_WEIGHT = 0.5;
+/** Other text has weight -1. A header often covers a gutter, but a number seldom does. */
+const NUMBER_WEIGHT = -2;
 const MIN_GUTTER_SCORE = 1;
 /** A header, a body and a totals row can alternate between the sides of one column; more runs are two columns. */
 const MIN_STAGGERED_RUN_COUNT = 5;
@@ -51,7 +53,7 @@ function collectVotes(line: Line, isNarrowGap: (previous: Word, next: Word) => b
 		const texts = splitBetween(segment.words, isNarrowGap).map((words) => ({
 			left: words[0].left,
 			right: words[words.length - 1].right,
-			weight: -1,
+			weight: words.length === 1 && isNumeric(words[0].text) ? NUMBER_WEIGHT : -1,
 		}));
 		votes.push(...texts, ...getGaps(texts, NARROW_GAP_WEIGHT));
 	}

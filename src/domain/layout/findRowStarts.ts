@@ -20,6 +20,8 @@ const WRAP_MARGIN_EM = 0.6;
 const TOP_ALIGNMENT_BONUS_LINES = 0.1;
 const CONTINUATION_PENALTY_LINES = 0.5;
 const MAX_WORD_LIST_EXCEPTION_SHARE = 0.2;
+/** Of all lines of a number column, its header included. A column of text can wrap just before a number. */
+const MIN_NUMBER_SHARE = 0.15;
 const UNFINISHED_ENDING = /.[,&/(–-]$/;
 
 /** Two consecutive cell lines of one column. */
@@ -47,7 +49,8 @@ function usesSentenceCase(column: readonly CellLine[], lines: readonly Line[]): 
 function collectPairs(column: readonly CellLine[], columnWidth: number, lines: readonly Line[]): StackedPair[] {
 	const isCaseSignificant = usesSentenceCase(column, lines);
 	const body = column.slice(column.findIndex((cellLine) => cellLine.isNumber));
-	const isNumberColumn = 2 * body.filter((cellLine) => cellLine.isNumber).length > body.length;
+	const numberCount = body.filter((cellLine) => cellLine.isNumber).length;
+	const isNumberColumn = 2 * numberCount > body.length && numberCount >= MIN_NUMBER_SHARE * column.length;
 	return mapAdjacent(column, (upper, lower): StackedPair => {
 		const pitch = getPitch(upper, lower);
 		const isDistant = pitch > MAX_WRAP_PITCH_LINES * Math.max(getHeight(upper), getHeight(lower));
@@ -65,10 +68,24 @@ function collectPairs(column: readonly CellLine[], columnWidth: number, lines: r
 	}).filter(({ upper, lower }) => upper.lineIndex < lower.lineIndex);
 }
 
+/** Returns the pitches across row boundaries. If every row wraps, these are the largest between two numbers. */
+function listRowPitches(pairs: readonly StackedPair[], lines: readonly Line[]): number[] {
+	const lineRuns = pairs
+		.filter((pair) => pair.startsNumber && pair.upper.isNumber)
+		.map(({ upper, lower, pitch }) => ({ pitch, run: lines.slice(upper.lineIndex, lower.lineIndex + 1) }));
+	const adjacentPitches = lineRuns.filter(({ run }) => run.length === 2).map(({ pitch }) => pitch);
+	return adjacentPitches.length > 0
+		? adjacentPitches
+		: lineRuns.map(({ run }) => Math.max(...mapAdjacent(run, getPitch)));
+}
+
 /** Returns the pitch below which a pair is certainly wrapped, and the pitch above which it is certainly not. */
-function measureSpacing(pairs: readonly StackedPair[]): { tightPitch: number; loosePitch: number } {
+function measureSpacing(
+	pairs: readonly StackedPair[],
+	lines: readonly Line[],
+): { tightPitch: number; loosePitch: number } {
 	const numberPairs = pairs.filter((pair) => pair.startsNumber && pair.lower.lineIndex === pair.upper.lineIndex + 1);
-	const rowPitches = numberPairs.filter((pair) => pair.upper.isNumber).map((pair) => pair.pitch);
+	const rowPitches = listRowPitches(pairs, lines);
 	const medianRowPitch = getMedian(rowPitches);
 	const tightPitch = WRAP_TO_ROW_PITCH_RATIO * getMedian(rowPitches.filter((pitch) => pitch <= medianRowPitch));
 	const numberLineIndexes = new Set(numberPairs.map((pair) => pair.lower.lineIndex));
@@ -90,7 +107,7 @@ function measureSpacing(pairs: readonly StackedPair[]): { tightPitch: number; lo
 
 /** Returns the pairs whose two lines are in different rows. The rules run from the strongest evidence to the weakest. */
 function findSeparatedPairs(pairs: readonly StackedPair[], lines: readonly Line[]): StackedPair[] {
-	const { tightPitch, loosePitch } = measureSpacing(pairs);
+	const { tightPitch, loosePitch } = measureSpacing(pairs, lines);
 	const continuedLineIndexes = new Set(pairs.filter((pair) => pair.continuesText).map((pair) => pair.lower.lineIndex));
 	return pairs.filter((pair) => {
 		const { upper, lower, pitch } = pair;

@@ -1,5 +1,5 @@
 import { clampNumber, getMedian } from "@/lib/math";
-import { getCenterX, getHeight, getPitch } from "./bounds";
+import { containsRange, getCenterX, getHeight, getPitch } from "./bounds";
 import { type ColumnGrid, findSpanningSegments, getColumnSpan } from "./ColumnGrid";
 import { findColumnGrid } from "./findColumnGrid";
 import type { Line } from "./Line";
@@ -20,6 +20,7 @@ const MAX_EDGE_PITCH_LINES = 2.2;
 const MAX_WRAP_PITCH_LINES = 1.4;
 /** Vertically centred cells with different line counts put their lines about half a line apart. */
 const MAX_STAGGERED_PITCH_LINES = 0.8;
+const MAX_HALF_ROW_PITCH_RATIO = 0.55;
 const MAX_HEADER_SIZE_RATIO = 1.25;
 
 export interface TableExtent {
@@ -61,7 +62,9 @@ function startsNextTable(lines: readonly Line[], seed: Line): boolean {
 		(upper, lower) => getPitch(upper, lower) > MIN_BLANK_STRIP_PITCH_LINES * getHeight(seed),
 	);
 	const hasNumber = ({ segments }: Line): boolean => segments.some((segment) => isNumeric(segment.text));
-	const repeatsHeader = [0, 1].every((index) => line.segments[index].text === seed.segments[index].text);
+	const repeatsHeader = hasNumber(line)
+		? line.text === seed.text
+		: [0, 1].every((index) => line.segments[index].text === seed.segments[index].text);
 	if (repeatsHeader) return blankStripFlags.includes(true);
 	return (
 		!blankStripFlags.slice(-2).includes(false) &&
@@ -117,7 +120,18 @@ function findOutermostRow(lines: readonly Line[], seedIndex: number, step: 1 | -
 /** Matches the upper line of a wrapped header, or a header over a group of columns. A caption starts further left. */
 function extendsHeader(line: Line, topLine: Line, grid: ColumnGrid, maxPitch: number): boolean {
 	const pitch = getPitch(line, topLine);
-	if (line.left < grid.gutters[0].left) {
+	const [firstGutter] = grid.gutters;
+	const fillsEmptyCorner = topLine.left > firstGutter.left && line.segments[0].right < firstGutter.right;
+	const isUpperHeaderRow =
+		line.segments.length > 1 &&
+		!line.text.includes(":") &&
+		findSpanningSegments(line, grid).every((segment) => containsRange(topLine, segment));
+	if (fillsEmptyCorner && isUpperHeaderRow) {
+		return pitch <= MAX_ROW_PITCH_LINES * getHeight(topLine);
+	}
+	// A heading that is centred over two header rows is half a row above the lower one.
+	if (fillsEmptyCorner && pitch <= MAX_HALF_ROW_PITCH_RATIO * maxPitch) return true;
+	if (line.left < firstGutter.left) {
 		return pitch < MAX_STAGGERED_PITCH_LINES * getHeight(topLine) && findSpanningSegments(line, grid).length === 0;
 	}
 	return pitch <= maxPitch && getHeight(line) <= MAX_HEADER_SIZE_RATIO * getHeight(topLine);
@@ -149,5 +163,9 @@ export function findTableExtent(lines: readonly Line[], seedIndex: number): Tabl
 		getPitch(bottomLine, line) <= maxPitch && fitsGrid(line) && isAlignedWith(line.segments[0], rowLines);
 	while (startIndex > 0 && extendsHeader(lines[startIndex - 1], lines[startIndex], seedGrid, maxPitch)) startIndex--;
 	while (endIndex < lines.length && extendsLastRow(lines[endIndex], lines[endIndex - 1])) endIndex++;
-	return { startIndex, endIndex, grid: findColumnGrid(lines.slice(startIndex, endIndex).filter(fitsGrid)) };
+	// A number that covers a gutter of seedGrid is evidence against that gutter, and not a merged cell.
+	const unmergedLines = lines
+		.slice(startIndex, endIndex)
+		.filter((line) => findSpanningSegments(line, seedGrid).every((segment) => isNumeric(segment.text)));
+	return { startIndex, endIndex, grid: findColumnGrid(unmergedLines) };
 }
