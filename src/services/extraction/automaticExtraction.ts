@@ -4,6 +4,7 @@ import { type Extraction, FIELD_NAMES } from "@/domain/extraction/Extraction";
 import { createInvoiceTitle } from "@/domain/extraction/invoice/createInvoiceTitle";
 import type { AppServices } from "@/services/AppServices";
 import { extractDocument } from "./extractDocument";
+import { applyTypedValues, NO_EDITS, type UserEdits } from "./userEdits";
 
 /** Returns reviewed with the page regions of current, which was read after the pages changed. */
 function updateRegions(reviewed: Extraction, current: Extraction): Extraction {
@@ -14,11 +15,15 @@ function updateRegions(reviewed: Extraction, current: Extraction): Extraction {
 	return { ...reviewed, fields: Object.fromEntries(entries) };
 }
 
-/** Stores an invoice's fields as read from its pages, and names the document after its seller and number. */
-export async function storeInvoiceExtraction(services: AppServices, documentId: string): Promise<DocumentRecord> {
-	const extraction = await extractDocument(services, documentId, "invoice");
+/** Stores an invoice's fields as read from its pages and names it after its seller and number, except as in edits. */
+export async function storeInvoiceExtraction(
+	services: AppServices,
+	documentId: string,
+	edits: UserEdits = NO_EDITS,
+): Promise<DocumentRecord> {
+	const extraction = applyTypedValues(await extractDocument(services, documentId, "invoice"), edits.typedValues);
 	const document = await services.documents.replaceExtraction(documentId, extraction);
-	const title = createInvoiceTitle(extraction.fields);
+	const title = edits.title ?? createInvoiceTitle(extraction.fields);
 	return title ? services.documents.updateDocument(documentId, { title }) : document;
 }
 

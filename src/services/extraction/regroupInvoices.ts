@@ -10,6 +10,7 @@ import { readDocumentPages } from "@/services/pdf/readDocumentPages";
 import { scannedPageSchema } from "@/services/scan/checkpointFiles";
 import { createScanWriter } from "@/services/scan/createScanWriter";
 import { storeInvoiceExtraction } from "./automaticExtraction";
+import { NO_EDITS, readUserEdits } from "./userEdits";
 
 type PartWriter = (pages: Page[], title: string) => Promise<DocumentRecord>;
 
@@ -50,13 +51,14 @@ export async function joinInvoices(
 	{ documentId, targetDocumentId }: { documentId: string; targetDocumentId: string },
 	{ signal }: JobContext,
 ): Promise<void> {
+	const edits = await readUserEdits(services, targetDocumentId);
 	const targetPages = await services.documents.readPages(targetDocumentId);
 	// After a failure, the target may already have the pages.
 	const addedPages = (await services.documents.readPages(documentId)).filter((page) =>
 		targetPages.every((targetPage) => targetPage.captures[0].id !== page.captures[0].id),
 	);
 	await replaceScanPages(services, targetDocumentId, [...targetPages, ...addedPages], signal);
-	await storeInvoiceExtraction(services, targetDocumentId);
+	await storeInvoiceExtraction(services, targetDocumentId, edits);
 	await deleteDocument(services, documentId);
 }
 
@@ -99,6 +101,7 @@ export async function splitInvoices(
 	const { documents } = services;
 	const pages = await readDocumentPages(services, documentId, context);
 	const source = documents.getDocument(documentId);
+	const edits = await readUserEdits(services, documentId);
 	const parts = splitBetween(pages, (_, page) => startPageIndexes.includes(page.index));
 	const keptIds = isOriginalScan(source) ? [documentId] : [];
 	const writePart = await createPartWriter(services, source, context);
@@ -108,7 +111,8 @@ export async function splitInvoices(
 			context.reportProgress(index, parts.length);
 			const { id, passwordProtected } = await writePart(parts[index], `${source.title} (${index + 1})`);
 			createdIds.push(id);
-			if (!passwordProtected) await storeInvoiceExtraction(services, id);
+			if (!passwordProtected)
+				await storeInvoiceExtraction(services, id, index === 0 ? { ...edits, title: null } : NO_EDITS);
 		}
 		if (isOriginalScan(source)) await replaceScanPages(services, documentId, parts[0], context.signal);
 		else await documents.replaceExtraction(documentId, null);
@@ -119,6 +123,6 @@ export async function splitInvoices(
 		}
 		throw error;
 	}
-	for (const id of keptIds) await storeInvoiceExtraction(services, id);
+	for (const id of keptIds) await storeInvoiceExtraction(services, id, edits);
 	return [...keptIds, ...createdIds];
 }
