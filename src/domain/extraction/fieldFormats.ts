@@ -7,14 +7,24 @@ import { formatDayFirst } from "./findDates";
 import { normalizeTaxCode } from "./identifiers";
 
 export const MAX_FIELD_LENGTH = 300;
+/** Text pasted from chats and contacts contains zero-width spaces and direction marks. */
+const INVISIBLE_CHARACTER = /[\u200b\u200e\u200f\u202a-\u202e]/g;
+const TIME_OF_DAY = /\b\d{1,2}:\d{2}(:\d{2})?( ?[ap]m)?/i;
 
 function keepIfMatching(text: string, pattern: RegExp): string | null {
 	return pattern.test(text) ? text : null;
 }
 
 function normalizeDate(text: string): string | null {
-	const isoDate = parseDate(text);
+	const isoDate = parseDate(text.replace(TIME_OF_DAY, ""));
 	return isoDate && formatDayFirst(isoDate);
+}
+
+/** Money has at most two decimals, so "1250.000" is an amount with a misplaced separator and not 1250. */
+function normalizeMoney(text: string): string | null {
+	const value = keepIfMatching(String(parseNumber(text)), /^-?\d+(\.\d{1,2})?$/);
+	const endsInDigitGroup = /[.,]\d{3,}\D*$/.test(text);
+	return endsInDigitGroup && value?.replace("-", "") !== text.replace(/\D/g, "") ? null : value;
 }
 
 /** Each converts typed text to its stored form, or returns null if the text is invalid. */
@@ -23,7 +33,7 @@ const NORMALIZERS = {
 	date: normalizeDate,
 	email: (text) => keepIfMatching(text.toLowerCase(), z.regexes.email),
 	idNumber: (text) => keepIfMatching(text.replaceAll(" ", ""), /^(\d{9}|\d{12})$/),
-	money: (text) => keepIfMatching(String(parseNumber(text)), /^-?\d+(\.\d{1,2})?$/),
+	money: normalizeMoney,
 	phone: (text) => keepIfMatching(normalizePhone(text), /^\+?\d{7,15}$/),
 	reference: (text) => text.toUpperCase(),
 	taxCode: normalizeTaxCode,
@@ -56,7 +66,7 @@ export const FIELD_FORMATS: Record<FieldName, FieldFormat> = {
 
 /** Returns the stored form of typedText, or null if it is invalid. Every field may be empty. */
 export function normalizeFieldValue(name: FieldName, typedText: string): string | null {
-	const text = typedText.normalize("NFC").replace(/\s+/g, " ").trim();
+	const text = typedText.normalize("NFC").replace(INVISIBLE_CHARACTER, "").replace(/\s+/g, " ").trim();
 	return text === "" ? "" : NORMALIZERS[FIELD_FORMATS[name]](text);
 }
 

@@ -5,7 +5,7 @@ const ENGLISH_MONTHS = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", 
 
 const YEAR_FIRST = /^(\d{4}) (\d{1,2}) (\d{1,2})$/;
 const MONTH_NAME_FIRST = /^([a-z]{3,9}) (\d{1,2}) (\d{4})$/;
-const DIGITS_ONLY = /^(\d{2})(\d{2})(\d{4})$/;
+const DIGITS_ONLY = /^(\d{2})(\d{2})(\d{4}|\d{2})$/;
 const DAY_FIRST = /^(\d{1,2}) (\d{1,2}|[a-z]{3,9}) ((?:19|20)?\d{2})$/;
 
 /**
@@ -14,7 +14,7 @@ const DAY_FIRST = /^(\d{1,2}) (\d{1,2}|[a-z]{3,9}) ((?:19|20)?\d{2})$/;
  */
 export function parseDate(text: string): string | null {
 	const dayFirstText = foldText(text)
-		.replace(/ngay|thang|nam|[/.,–-]/g, " ")
+		.replace(/ngay|thang|thg|nam|[/.,–-]/g, " ")
 		.replace(/\s+/g, " ")
 		.trim()
 		.replace(YEAR_FIRST, "$3 $2 $1")
