@@ -23,12 +23,16 @@ export type Span = { row: Row; start: number; end: number };
 
 /** Borders and watermarks are recognized as rows of one- and two-letter fragments. */
 const LEGIBLE_TEXT = /[a-z\d]{3}|\d[.,/ ]\d|:\s?\d/;
-const DIGIT_LIKE_TOKEN = /(?<![a-z\d])[\doil][\doil.,/]{3,}(?![a-ce-z\d])/g;
+const DIGIT_LIKE_TOKEN = /(?<![a-z\d])[\doil](?:[\doil.,/]|-(?=[\do]\d)){2,}(?![a-ce-z\d])/g;
+/** Short codes such as "12B5" are common, so "S" and "B" count as digits only inside a long number. */
+const NUMBER_WITH_LETTER = /(?<![a-z\d])(?=[\dsb.,/]{6})\d[\d.,/]*[sb][.,/]?\d[\d.,/]*(?![a-ce-z\d])/g;
 
 function repairDigits(foldedText: string): string {
-	return foldedText.replace(DIGIT_LIKE_TOKEN, (token) =>
-		/\d.*\d/.test(token) ? token.replace(/o/g, "0").replace(/[il](?=.*\d)/g, "1") : token,
-	);
+	return foldedText
+		.replace(NUMBER_WITH_LETTER, (token) => token.replace("s", "5").replace("b", "8"))
+		.replace(DIGIT_LIKE_TOKEN, (token) =>
+			/\d.*\d/.test(token) ? token.replace(/o/g, "0").replace(/[il](?=.*\d)/g, "1") : token,
+		);
 }
 
 /** Drops the combining marks that have no precomposed form, which would shift the offsets of the folded text. */
@@ -114,11 +118,14 @@ export function getPrefix({ row, start }: Span): string {
 	return row.foldedText.slice(0, start);
 }
 
+/** Returns the boxes of the words that span covers, which plain text does not have. */
+export function listBoxes({ row, start, end }: Span): Rect[] {
+	return row.words.filter((word) => word.start < end && word.end > start).map((word) => word.box);
+}
+
 /** Returns a field whose region covers the words of spans, which must be on one page. */
 export function createField(value: string, confidence: number, ...spans: Span[]): Field {
-	const boxes = spans.flatMap(({ row, start, end }) =>
-		row.words.filter((word) => word.start < end && word.end > start).map((word) => word.box),
-	);
+	const boxes = spans.flatMap(listBoxes);
 	const region = boxes.length > 0 ? { pageIndex: spans[0].row.pageIndex, box: getBoundingRect(boxes) } : null;
 	return { value, confidence, region };
 }

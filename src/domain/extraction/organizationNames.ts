@@ -6,7 +6,7 @@ export const LEGAL_FORM =
 
 /** Matches folded text that names a shop, office or institution. */
 export const ESTABLISHMENT =
-	/^\W*(cua hang|sieu thi|nha (hang|thuoc|sach|khoa)|khach san|trung tam|van phong|benh vien|phong kham|ngan hang|truong (dai hoc|cao dang|trung|tieu|mam)|dai hoc|hoc vien|xi nghiep|dien luc|buu dien|tiem|dai ly)\b|\b(group|bank|studio|agency|hotel|university|solutions|logistics|travel|shop|store|mart|coffee|spa)\b/;
+	/^\W*(cua hang|sieu thi|nha (hang|thuoc|sach|khoa)|khach san|trung tam|van phong|benh vien|phong kham|ngan hang|truong (dai hoc|cao dang|trung|tieu|mam)|dai hoc|hoc vien|xi nghiep|dien luc|buu dien|tiem|gara|garage|salon|dai ly)\b|\b(group|bank|studio|agency|hotel|university|solutions|logistics|travel|shop|store|mart|coffee|spa)\b/;
 
 const GENERIC_PREFIX =
 	/^(?:(?:chi nhanh|tong cong ty|cong ty|cty|ctcp|tnhh|trach nhiem huu han|co phan|cp|mot thanh vien|mtv|doanh nghiep tu nhan|dntn|ho kinh doanh|thuong mai|dich vu|san xuat|tm|dv|sx|va|&)[ ,.-]+)+/;

@@ -8,7 +8,8 @@ const ADDRESS_LABEL = /(?:(?:thuong|cu) tru(?:[^:]{0,26}:|.{0,16}resid[a-z]*)?|o
 const EXPIRY_NOTE = /^.*(gia tri den|of ?exp[a-z]*|thoi han|\d{2}\/\d{2}\/\d{4})\W*/;
 const NEXT_SECTION =
 	/khai sinh|of birth|(que|nguyen) quan|dac diem|dan toc|ton giao|ngay,? thang|of issue|cong an|cong hoa xa/;
-const MAX_ADDRESS_LINE_COUNT = 2;
+/** A further line belongs to the address only if it has a comma or follows one. */
+const USUAL_ADDRESS_LINE_COUNT = 2;
 const MAX_WRAPPED_ROW_COUNT = 3;
 /** A complete address names at least a street or hamlet, a ward and a province. */
 const MIN_ADDRESS_PART_COUNT = 3;
@@ -23,10 +24,15 @@ export function findAddress(rows: readonly Row[]): Field {
 		if (isHeading || NEXT_SECTION.test(row.foldedText)) break;
 		lines.push({ row, start: EXPIRY_NOTE.exec(row.foldedText)?.[0].length ?? 0, end: row.text.length });
 	}
-	const spans = lines.filter((span) => /[\p{L}\d]{2}/u.test(getText(span))).slice(0, MAX_ADDRESS_LINE_COUNT);
+	const legibleLines = lines.filter((span) => /[\p{L}\d]{2}/u.test(getText(span)));
+	const spans = legibleLines.filter(
+		(span, index) =>
+			index < USUAL_ADDRESS_LINE_COUNT || getText(span).includes(",") || getText(legibleLines[index - 1]).endsWith(","),
+	);
 	if (spans.length === 0) return createField("", CONFIDENCE.missing, label);
 	const address = spans.map((span) => getText(span).replace(/[ ,.]+$/, "")).join(", ");
 	const isWellFormed =
+		spans.length <= USUAL_ADDRESS_LINE_COUNT &&
 		address.split(",").length >= MIN_ADDRESS_PART_COUNT &&
 		/^[\p{L}\d ,./'()-]+$/u.test(address) &&
 		foldText(address) !== address.toLowerCase();

@@ -15,17 +15,23 @@ const PHONE_PATTERNS = [
 	String.raw`(?<!\d)1[89]00(?:${matchDigits("6")}|${matchDigits("4")})`,
 	String.raw`\+(?!84)\d${matchDigits("7,13")}`,
 ].map((pattern) => new RegExp(pattern, "g"));
-const LABELLED_DIGITS = /\b(?:dien thoai|di dong|s?dt|dd|tel|phone|mobile|hotline)\W+?([+(]*\d[\d .()-]{6,}\d)/g;
+const PHONE_LABEL = String.raw`\b(?:dien thoai|di dong|s?dt|dd|tel|phone|mobile|hotline)`;
+const PHONE_LABEL_END = new RegExp(`${PHONE_LABEL}[^a-z]*$`);
+const LABELLED_DIGITS = new RegExp(String.raw`${PHONE_LABEL}\W+?([+(]*\d[\d .()-]{6,}\d)`, "g");
 /** A line shared by telephone and fax ("Tel/Fax") counts as a telephone. */
 const OTHER_NUMBER_LABEL =
-	/(?<!(tel|dt|thoai) ?[/&-] ?)\b(fax|f|mst|msdn|ma so[a-z ]*|tax[a-z ]*|s?tk|tai khoan|account[a-z ]*|a\/c)\b[^a-z]*$/;
+	/(?<!(tel|dt|thoai) ?[/&-] ?)\b(fax|f|mst|msdn|ma so[a-z ]*|tax ?(code|id|no|number)?|(s?tk|tai khoan)[a-z ]*|account( no| number)?|a\/c)\b[^a-z]*$/;
+const STANDALONE_LABEL = /^(fax|mst|ma so thue|tax code|s?tk|(so )?tai khoan)\W*$/;
 
 /** Excludes fax, tax and account numbers, and a match that starts inside a longer number. */
-function isPhoneNumber(span: Span): boolean {
-	const prefix = getPrefix(span);
+function isPhoneNumber(rows: readonly Row[], span: Span): boolean {
+	const textAbove = rows[rows.indexOf(span.row) - 1]?.foldedText ?? "";
+	// A label can be alone on the row above its number.
+	const prefix = getPrefix(span) || (STANDALONE_LABEL.test(textAbove) ? textAbove : "");
 	const precedingDigits = /[\d .()]*$/.exec(prefix)?.[0].replace(/\D/g, "") ?? "";
 	const startsInsideNumber = precedingDigits.length >= 2 && precedingDigits.length < 8;
-	return !OTHER_NUMBER_LABEL.test(prefix.replace(/^.*\d\t/, "")) && !startsInsideNumber;
+	const label = prefix.replace(/^.*\d\t/, "");
+	return (PHONE_LABEL_END.test(label) || !OTHER_NUMBER_LABEL.test(label)) && !startsInsideNumber;
 }
 
 /** Returns the digits of text, with a Vietnamese number in its national form. */
@@ -34,7 +40,9 @@ export function normalizePhone(text: string): string {
 }
 
 export function findPhone(rows: readonly Row[]): Field {
-	const wellFormedSpan = PHONE_PATTERNS.flatMap((pattern) => findSpans(rows, pattern)).find(isPhoneNumber);
+	const wellFormedSpan = PHONE_PATTERNS.flatMap((pattern) => findSpans(rows, pattern)).find((span) =>
+		isPhoneNumber(rows, span),
+	);
 	const span = wellFormedSpan ?? findSpans(rows, LABELLED_DIGITS).at(0);
 	if (!span) return MISSING_FIELD;
 	return createField(

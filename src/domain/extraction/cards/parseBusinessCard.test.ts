@@ -19,6 +19,9 @@ test("a card without labels is read", () => {
 
 test.each([
 	["the mobile precedes the landline", "Tel: (024) 3555 0100\nM: +84 (0) 903 555 018", "0903555018"],
+	["a tax code below its label is skipped", "Mã số thuế\n0309876543\nTel: 024 3555 0100", "02435550100"],
+	["an account at a named bank is skipped", "TK Sacombank: 0501234567\nTel: 024 3555 0100", "02435550100"],
+	["a job title is not an account label", "Account Manager  0903 555 018", "0903555018"],
 	["a fax number is skipped", "Fax: 024 3555 0101 - Tel: 024 3555 0100", "02435550100"],
 	["a shared telephone and fax line counts", "Tel/Fax: 024 3555 0100", "02435550100"],
 	["a tax code is skipped", "MST: 0317654322\nHotline: 1900 5550", "19005550"],
@@ -32,4 +35,8 @@ test("the domain of an email address is not a website", () => {
 
 test("nearly equal domains need review", () => {
 	expect(extractFields("bizcard", ["ha@example.com\nwww.exampIe.com"]).website.confidence).toBe(0.45);
+});
+
+test.each(["E.ha@example.com", "thu. ha@example.com"])("the email address in %j needs review", (text) => {
+	expect(extractFields("bizcard", [text]).email.confidence).toBe(0.45);
 });

@@ -53,6 +53,11 @@ function rateDomains(email: string, website: string): number {
 	return isSimilar ? CONFIDENCE.doubtful : CONFIDENCE.likely;
 }
 
+/** True if the label "E." may be attached to the mailbox, or OCR may have split a word off its start. */
+function hasUncertainStart(emailSpan: Span): boolean {
+	return /^E[.-]/.test(getText(emailSpan)) || /[a-z]{2}(?<!mail|\.vn|\.com)[._]? $/.test(getPrefix(emailSpan));
+}
+
 function findInternetAddresses(rows: readonly Row[]): Pick<FieldsOf<"bizcard">, "email" | "website"> {
 	const emailSpan = findSpans(rows, EMAIL).at(0);
 	const websiteSpan = [...findSpans(rows, PREFIXED_WEBSITE), ...findSpans(rows, BARE_WEBSITE)].find(
@@ -64,7 +69,9 @@ function findInternetAddresses(rows: readonly Row[]): Pick<FieldsOf<"bizcard">, 
 	const confidence = rateDomains(email, website);
 	const getAbsentField = (hint: RegExp): Field => (hasMatch(rows, hint) ? MISSING_FIELD : OMITTED_FIELD);
 	return {
-		email: emailSpan ? createField(email, confidence, emailSpan) : getAbsentField(/@|mail/),
+		email: emailSpan
+			? createField(email, hasUncertainStart(emailSpan) ? CONFIDENCE.doubtful : confidence, emailSpan)
+			: getAbsentField(/@|mail/),
 		website: websiteSpan ? createField(website, confidence, websiteSpan) : getAbsentField(/www|\bweb|http/),
 	};
 }

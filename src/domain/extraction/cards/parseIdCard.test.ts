@@ -59,3 +59,15 @@ test("the QR code replaces recognized values", () => {
 test("an unrelated QR code is ignored", () => {
 	expect(getFieldValues(extractFields("idcard", [CHIP_CARD], "https://example.com"))).toEqual(VALUES);
 });
+
+test("a name that wraps is read whole", () => {
+	expect(extractFields("idcard", ["Họ và tên: CÔNG TẰNG TÔN NỮ\nNGỌC ÁNH"]).name.value).toBe(
+		"CÔNG TẰNG TÔN NỮ NGỌC ÁNH",
+	);
+});
+
+test("an address of three lines is read whole", () => {
+	expect(extractFields("idcard", ["Nơi cư trú: Lô B,\nKhu phố 5,\nAn Phú, Thủ Đức"]).address.value).toBe(
+		"Lô B, Khu phố 5, An Phú, Thủ Đức",
+	);
+});

@@ -64,16 +64,23 @@ function findLabelledName(rows: readonly Row[]): Span | undefined {
 	);
 }
 
+/** A long name continues on a row that has nothing else. */
+function findWrappedName(rows: readonly Row[], firstLine: Span): Span[] {
+	const span = findCapitalizedWords(listRowsAfter(rows, firstLine.row, 1));
+	return span && getText(span) === span.row.text ? [span] : [];
+}
+
 function findName(rows: readonly Row[], zone: MachineReadableZone): Field {
 	const labelledSpan = findLabelledName(rows);
 	const span = labelledSpan ?? findCapitalizedWords(rows);
 	if (!span) return zone.name ?? MISSING_FIELD;
-	const name = getText(span).toUpperCase();
+	const spans = [span, ...findWrappedName(rows, span)];
+	const name = spans.map(getText).join(" ").toUpperCase();
 	// Nearly every Vietnamese name has a diacritic, and the machine-readable zone cannot confirm them.
 	const isWellFormed = !/\d/.test(name) && foldText(name) !== name.toLowerCase();
-	if (!isWellFormed) return createField(name, CONFIDENCE.doubtful, span);
-	if (zone.name) return createField(name, getCheckConfidence(foldText(zone.name.value) === foldText(name)), span);
-	return createField(name, labelledSpan ? CONFIDENCE.likely : CONFIDENCE.doubtful, span);
+	if (!isWellFormed) return createField(name, CONFIDENCE.doubtful, ...spans);
+	if (zone.name) return createField(name, getCheckConfidence(foldText(zone.name.value) === foldText(name)), ...spans);
+	return createField(name, labelledSpan && spans.length === 1 ? CONFIDENCE.likely : CONFIDENCE.doubtful, ...spans);
 }
 
 function findDateOfBirth(rows: readonly Row[], zone: MachineReadableZone): Field {

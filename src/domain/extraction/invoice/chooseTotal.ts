@@ -32,6 +32,16 @@ export function matchesReceiptArithmetic(figures: readonly Figure[], figure: Fig
 	);
 }
 
+/** True if total is followed by a discount, a fee, or cash and change. OCR may have lost the line of their result. */
+export function hasLaterAdjustment(figures: readonly Figure[], total: Figure): boolean {
+	return filterByRole(figures, "discount", "fee", "change").some(
+		(figure) =>
+			figure.rowIndex > total.rowIndex &&
+			figure.magnitude >= SMALL_INTEGER_LIMIT &&
+			(figure.role !== "change" || filterByRole(figures, "tendered").length > 0),
+	);
+}
+
 /** A balance that includes earlier purchases is not this invoice's total. */
 function includesDebt(figures: readonly Figure[], figure: Figure): boolean {
 	const debts = filterByRole(figures, "debt");

@@ -13,7 +13,7 @@ const ROLE_PATTERNS = [
 	["discount", /giam(?! (dinh|sat|doc))|chiet khau|khuyen mai|discount|voucher|coupon|tiet kiem/],
 	[
 		"tendered",
-		/tien mat|khach (dua|tra|thanh toan)|tien (nhan|khach)|da (thanh toan|tra|thu)|chuyen khoan|dat coc|tam ung|deposit|\b(cash|card|visa|momo|paid|tendered)\b/,
+		/tien mat|khach (dua|tra|thanh toan)|tien (nhan|khach)|da (thanh toan|tra|thu)|chuyen khoan|dat coc|tam ung|deposit|thanh toan (bang |qua )?(the|qr|vi)\b|\b(cash|card|visa|momo|vnpay|zalopay|paid|tendered)\b/,
 	],
 	[
 		"unrelated",
@@ -21,12 +21,18 @@ const ROLE_PATTERNS = [
 	],
 	["payable", /thanh toan|t\. ?toan|grand total|(amount|total) (due|pay)/],
 	["rateSubtotal", /(chiu thue|thue suat|thue gtgt khac)(?!.*tien thue)/],
-	["vat", /tien thue(?! (phong|xe|nha|mat|bao))|thue (gtgt|gia tri|vat|\(?\d)|^\W*(tong )?thue\W*$|\b(vat|gtgt|tax)\b/],
+	[
+		"vat",
+		/tien thue(?! (phong|xe|nha|mat|bao|kho|van|may|dat|can|cho)\b)|thue (gtgt|gia tri|vat|\(?\d)|^\W*(tong )?thue\W*$|\b(vat|gtgt|tax)\b/,
+	],
 	["subtotal", /tien (hang|dich vu)|sub.?total|tam tinh|net (amount|total)/],
 	["fee", /\bphi\b(?<!(cuoc|muc|chi) phi)|phu thu|thu ho|service|\btip\b/],
 	["sum", /\bt?ong (cong|tien|so)|\btong\b|\btotal|^\W*cong\W*$/],
 	["price", /thanh tien|t\. ?tien|so tien|gia ve|menh gia|muc (thu|phi)|(tien|gia) cuoc|cuoc phi|\bamount|\bfare/],
 ] as const;
+
+/** Without diacritics, words such as "vật tư" and "ăn vặt" contain "vat". */
+const VAT_HOMOGRAPH = /\bvat (tu|lieu|pham|dung|nuoi|ly|chat)\b|\b(an|thuc|hien|sinh|linh) vat\b/g;
 
 export type FigureRole = (typeof ROLE_PATTERNS)[number][0] | "none";
 
@@ -36,7 +42,7 @@ function matchRole(label: string): FigureRole {
 
 /** The nearest label decides. An English gloss counts last, because many invoices gloss the subtotal as "Total". */
 export function findRole(label: string): FigureRole {
-	const segments = label.split("\t").reverse();
+	const segments = label.replace(VAT_HOMOGRAPH, "").split("\t").reverse();
 	const texts = [...segments.map((segment) => segment.replace(/\(.*/, "")), ...segments];
 	return texts.map(matchRole).find((role) => role !== "none") ?? "none";
 }

@@ -1,5 +1,6 @@
 import { findSpans, getFoldedText, getPrefix, type Row, type Span } from "@/domain/extraction/Row";
 import { parseNumber } from "@/domain/text/parseNumber";
+import { sumNumbers } from "@/lib/math";
 import { type FigureRole, findRole } from "./figureRoles";
 
 /** A number that could be an amount of money. */
@@ -66,4 +67,8 @@ export function listFigures(rows: readonly Row[]): Figure[] {
 
 export function filterByRole(figures: readonly Figure[], ...roles: FigureRole[]): Figure[] {
 	return figures.filter((figure) => roles.includes(figure.role));
+}
+
+export function sumMagnitudes(figures: readonly Figure[]): number {
+	return sumNumbers(figures.map((figure) => figure.magnitude));
 }

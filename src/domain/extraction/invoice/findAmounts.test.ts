@@ -18,6 +18,10 @@ test.each([
 	["commas and decimals", "Subtotal 500,000.00\nVAT 8% 40,000.00\nTotal 540,000.00"],
 	["spaces between digit groups", "Tiền hàng  500 000\nVAT  40 000\nTổng cộng  540 000"],
 	["VAT printed per rate", "Giá chưa thuế: 500.000\nVAT 5%: 10.000\nVAT 10%: 30.000\nTổng cộng: 540.000"],
+	[
+		"amounts printed per rate",
+		"Tiền chịu thuế 5%: 200.000  Tiền thuế: 10.000\nTiền chịu thuế 10%: 300.000  Tiền thuế: 30.000\nTổng cộng: 540.000",
+	],
 	["VAT included in the total", "Tổng cộng: 540.000\nTrong đó đã gồm VAT: 40.000"],
 	["a discount before VAT", "Cộng tiền hàng: 600.000\nChiết khấu: 100.000\nTiền thuế: 40.000\nTổng cộng: 540.000"],
 ])("amount, VAT and total are read from %s", (_, text) => {
@@ -92,4 +96,24 @@ test("a foreign invoice keeps its cents and currency", () => {
 
 test("a foreign currency that only a column heading names is not taken for đồng", () => {
 	expect(parseAmounts("Description  Amount (USD)\nTotal  1,200.00").currency.value).toBe("USD");
+});
+
+test("an untaxed fee is part of the total but not of the amount or the VAT", () => {
+	const text = "Tổng cộng:  500.000  40.000  540.000\nPhí sân bay:  20.000\nTổng tiền thanh toán:  560.000";
+	expect(listValues(text)).toEqual(["500000", "40000", "560000"]);
+});
+
+test.each(["Vật tư", "Tiền thuê kho"])("the price of %j is not VAT", (item) => {
+	expect(listValues(`${item}  1  500.000\nTổng cộng: 500.000`)).toEqual(["500000", "", "500000"]);
+});
+
+test("a partial payment by card is not the total", () => {
+	expect(parseAmounts("Tổng tiền: 108.000\nThanh toán thẻ: 58.000").total.value).toBe("108000");
+});
+
+test.each([
+	["a discount", "Tổng cộng: 200.000\nGiảm giá: 20.000"],
+	["another amount to pay", "Tiền hàng: 500.000\nVAT: 40.000\nTổng cộng: 540.000\nPhải trả: 490.000"],
+])("a total that is followed by %s needs review", (_, text) => {
+	expect(parseAmounts(text).total.confidence).toBe(0.45);
 });

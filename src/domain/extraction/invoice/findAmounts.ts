@@ -7,10 +7,9 @@ import {
 	OMITTED_FIELD,
 } from "@/domain/extraction/Extraction";
 import { createField, hasMatch, type Row } from "@/domain/extraction/Row";
-import { sumNumbers } from "@/lib/math";
 import { type AmountInWords, findAmountInWords } from "./amountInWords";
-import { chooseTotal, matchesReceiptArithmetic } from "./chooseTotal";
-import { type Figure, filterByRole, listFigures } from "./figures";
+import { chooseTotal, hasLaterAdjustment, matchesReceiptArithmetic } from "./chooseTotal";
+import { type Figure, filterByRole, listFigures, sumMagnitudes } from "./figures";
 import { findCurrency } from "./findCurrency";
 import { VAT_INVOICE_TITLE } from "./invoiceHeader";
 import { findVatBreakdown, matchesVatRate, type VatBreakdown } from "./vatArithmetic";
@@ -31,13 +30,21 @@ function matchesWords(total: Figure, words: AmountInWords): boolean {
 	return words.magnitude === Math.round(total.magnitude) && (total.isNegative || !words.isNegative);
 }
 
-function readBreakdown({ amount, vat }: VatBreakdown, total: Figure, words: AmountInWords | null): Amounts {
+function readBreakdown(
+	figures: readonly Figure[],
+	{ amount, vat }: VatBreakdown,
+	total: Figure,
+	words: AmountInWords | null,
+): Amounts {
 	const hasOneSign = amount.isNegative === total.isNegative && (vat.isNegative === total.isNegative || !vat.magnitude);
 	const confidence = getCheckConfidence(hasOneSign && (!words || matchesWords(total, words)));
+	// A voucher or surcharge can change the total after VAT.
+	const lastPayable = filterByRole(figures, "payable").findLast(({ magnitude }) => magnitude >= CASH_UNIT) ?? total;
+	const isSuperseded = !words && lastPayable.rowIndex > total.rowIndex && lastPayable.magnitude !== total.magnitude;
 	return {
 		amount: convertToField(amount, confidence),
 		vatAmount: convertToField(vat, confidence),
-		total: convertToField(total, confidence),
+		total: convertToField(total, isSuperseded ? CONFIDENCE.doubtful : confidence),
 	};
 }
 
@@ -49,7 +56,7 @@ function rateTotal(figures: readonly Figure[], total: Figure, words: AmountInWor
 	const hasRival = filterByRole(figures, "payable", "sum").some(
 		({ magnitude }) => magnitude !== total.magnitude && magnitude >= CASH_UNIT,
 	);
-	if (hasVat || hasRival || total.role === "subtotal") return CONFIDENCE.doubtful;
+	if (hasVat || hasRival || total.role === "subtotal" || hasLaterAdjustment(figures, total)) return CONFIDENCE.doubtful;
 	const isRepeated = figures.some((figure) => figure !== total && figure.magnitude === total.magnitude);
 	const isCashPrice = total.magnitude >= 10 * CASH_UNIT && total.magnitude % CASH_UNIT === 0;
 	return isRepeated || isCashPrice ? CONFIDENCE.likely : CONFIDENCE.doubtful;
@@ -58,7 +65,7 @@ function rateTotal(figures: readonly Figure[], total: Figure, words: AmountInWor
 /** A receipt can print the VAT of each rate without their sum, which is then expectedMagnitude. */
 function findLabelledVat(figures: readonly Figure[], expectedMagnitude: number): Figure | undefined {
 	const vatFigures = filterByRole(figures, "vat").filter((figure) => figure.isLastInRow);
-	const magnitude = sumNumbers(vatFigures.map((figure) => figure.magnitude));
+	const magnitude = sumMagnitudes(vatFigures);
 	return vatFigures.length > 1 && magnitude === expectedMagnitude ? { ...vatFigures[0], magnitude } : vatFigures.at(-1);
 }
 
@@ -95,7 +102,11 @@ function readUnbalancedAmounts(
 		filterByRole(figures, "subtotal").at(-1) ??
 		figures.find((figure) => figure.span.row === total.span.row && figure !== total);
 	const vat = findLabelledVat(figures, total.magnitude - (amount?.magnitude ?? 0));
-	const hasVat = vat !== undefined || hasMatch(rows, VAT_INVOICE_TITLE);
+	const isVatLineLost =
+		amount !== undefined &&
+		matchesVatRate(amount.magnitude, total.magnitude - amount.magnitude) &&
+		filterByRole(figures, "fee").length === 0;
+	const hasVat = vat !== undefined || isVatLineLost || hasMatch(rows, VAT_INVOICE_TITLE);
 	const confidence = rateTotal(figures, total, words, hasVat);
 	const totalField = convertToField(total, confidence);
 	if (!hasVat) {
@@ -131,7 +142,7 @@ export function findAmounts(rows: readonly Row[]): Amounts & { currency: Field }
 	if (!total) return { amount: MISSING_FIELD, vatAmount: MISSING_FIELD, total: MISSING_FIELD, currency };
 	const breakdown = findVatBreakdown(figures, total);
 	const amounts = breakdown
-		? readBreakdown(breakdown, total, words)
+		? readBreakdown(figures, breakdown, total, words)
 		: readUnbalancedAmounts(rows, figures, total, words);
 	return { ...amounts, currency };
 }

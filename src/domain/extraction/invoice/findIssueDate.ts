@@ -1,3 +1,4 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { CONFIDENCE, type Field, getCheckConfidence, MISSING_FIELD } from "@/domain/extraction/Extraction";
 import { findDates, formatDayFirst, type PrintedDate } from "@/domain/extraction/findDates";
 import { createField, getPrefix, type Row } from "@/domain/extraction/Row";
@@ -9,6 +10,11 @@ const SIGNING_LABEL = /\bky (ngay|boi|dien tu)|ngay ky|\bsign(ed|ing)|\bky\s*$/;
 const OTHER_EVENT =
 	/hop dong|bang ke|thong tu|nghi (dinh|quyet)|quyet dinh|thay the|dieu chinh|chuyen doi|giao hang|\b(han|hsd|exp|due|valid|theo|vao|arrival|departure|check.?in)\b\D*$|\b(tu|den)( ngay)?\W*$|ngay (den|di|sinh|dat)\b/;
 
+/** A till with United States settings prints the month first, and then a 12-hour time. */
+const POSSIBLY_MONTH_FIRST = /^(0?\d|1[0-2])\/(?!\1\/)\d+\/\d+\s[\d:]+ ?[ap]m\b/;
+/** An invoice is signed within one working day, which holidays can postpone. */
+const MAX_SIGNING_DELAY_DAYS = 10;
+
 const SCORES = { otherEvent: -2, signing: -1, unlabelled: 0, labelled: 1, issue: 2 };
 
 function scoreDate({ isWorded, span }: PrintedDate): number {
@@ -17,6 +23,16 @@ function scoreDate({ isWorded, span }: PrintedDate): number {
 	if (SIGNING_LABEL.test(label)) return SCORES.signing;
 	if (ISSUE_LABEL.test(label) || isWorded) return SCORES.issue;
 	return DATE_LABEL.test(label) ? SCORES.labelled : SCORES.unlabelled;
+}
+
+function isPossiblyMonthFirst({ span }: PrintedDate): boolean {
+	return !getPrefix(span).includes("ngay") && POSSIBLY_MONTH_FIRST.test(span.row.foldedText.slice(span.start));
+}
+
+function contradictsSigningDate(date: PrintedDate, signingDate: PrintedDate | undefined): boolean {
+	if (!signingDate) return false;
+	const delayDays = differenceInCalendarDays(signingDate.isoDate, date.isoDate);
+	return delayDays < 0 || delayDays > MAX_SIGNING_DELAY_DAYS;
 }
 
 function rateYear(date: PrintedDate, series: string): number {
@@ -38,6 +54,11 @@ export function findIssueDate(rows: readonly Row[], series: string): Field {
 	const signedCandidate = candidates.find((candidate) => candidate.isoDate === signingDate?.isoDate);
 	const date = signedCandidate ?? candidates[0];
 	const isAmbiguous = !signedCandidate && candidates.some((candidate) => candidate.isoDate !== date.isoDate);
-	const confidence = isAmbiguous || bestScore < SCORES.unlabelled ? CONFIDENCE.doubtful : rateYear(date, series);
+	const isDoubtful =
+		isAmbiguous ||
+		bestScore < SCORES.unlabelled ||
+		isPossiblyMonthFirst(date) ||
+		contradictsSigningDate(date, signingDate);
+	const confidence = isDoubtful ? CONFIDENCE.doubtful : rateYear(date, series);
 	return createField(formatDayFirst(date.isoDate), confidence, date.span);
 }

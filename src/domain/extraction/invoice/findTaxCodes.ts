@@ -1,7 +1,15 @@
 import { CONFIDENCE, type Field, getCheckConfidence } from "@/domain/extraction/Extraction";
 import { isValidTaxCode, normalizeTaxCode } from "@/domain/extraction/identifiers";
-import { createField, findSpans, getFoldedText, getPrefix, type Row, type Span } from "@/domain/extraction/Row";
-import { findParty, isProviderNotice, type Party } from "./parties";
+import {
+	createField,
+	findSpans,
+	getFoldedText,
+	getPrefix,
+	listBoxes,
+	type Row,
+	type Span,
+} from "@/domain/extraction/Row";
+import { findParty, findPartyColumns, isProviderNotice, type Party } from "./parties";
 
 /** taxCode is null when the digits after the label are illegible. */
 type LabelledCode = { taxCode: string | null; span: Span; party: Party | null };
@@ -50,6 +58,25 @@ function listLabelledCodes(rows: readonly Row[], unlabelledCodes: readonly Label
 		});
 }
 
+/** If the first two codes are below headings side by side, their columns decide their parties. */
+function assignColumnParties(rows: readonly Row[], codes: LabelledCode[]): LabelledCode[] {
+	const pair = codes.slice(0, 2);
+	const [parties, secondParties] = pair.map(({ span }) => findPartyColumns(rows, span.row));
+	if (!parties || !secondParties) return codes;
+	const getLeft = ({ span }: LabelledCode): number => listBoxes(span).at(0)?.x ?? span.start;
+	pair.sort((first, second) => getLeft(first) - getLeft(second));
+	return [...pair.map((code, index) => ({ ...code, party: parties[index] })), ...codes.slice(2)];
+}
+
+/** True if another code before the buyer's, such as that of a branch or an agent, could equally be the seller's. */
+function hasRivalCode(codes: readonly LabelledCode[], seller: LabelledCode): boolean {
+	const buyerIndex = codes.findIndex((code) => code.party === "buyer");
+	return codes.some(
+		({ taxCode, party }, index) =>
+			index < buyerIndex && party === seller.party && taxCode && taxCode !== seller.taxCode,
+	);
+}
+
 function convertToField({ taxCode, span }: LabelledCode): Field {
 	if (taxCode === null) return createField("", CONFIDENCE.missing, span);
 	return createField(taxCode, getCheckConfidence(isValidTaxCode(taxCode)), span);
@@ -58,7 +85,7 @@ function convertToField({ taxCode, span }: LabelledCode): Field {
 /** Returns the seller's and the buyer's tax code. Unless headings say otherwise, the seller's is printed first. */
 export function findTaxCodes(rows: readonly Row[]): Record<Party, Field | null> {
 	const unlabelledCodes = listUnlabelledCodes(rows);
-	const codes = listLabelledCodes(rows, unlabelledCodes);
+	const codes = assignColumnParties(rows, listLabelledCodes(rows, unlabelledCodes));
 	const seller = codes.find((code) => code.party === "seller") ?? codes.find((code) => code.party === null);
 	const otherCodes = codes.filter((code) => code !== seller && code.taxCode !== seller?.taxCode);
 	const buyer = otherCodes.find((code) => code.party === "buyer") ?? otherCodes.at(0);
@@ -68,6 +95,10 @@ export function findTaxCodes(rows: readonly Row[]): Record<Party, Field | null> 
 	const guess = unlabelledCodes.find((code) => code.party !== "buyer" && code.taxCode !== buyer?.taxCode);
 	if (!seller?.taxCode && guess?.taxCode && codes.length > 0) {
 		return { seller: createField(guess.taxCode, CONFIDENCE.doubtful, guess.span), buyer: buyerField };
+	}
+	const isInUnknownColumn = seller?.party === null && !buyer && findPartyColumns(rows, seller.span.row) !== null;
+	if (seller?.taxCode && (isInUnknownColumn || hasRivalCode(codes, seller))) {
+		return { seller: createField(seller.taxCode, CONFIDENCE.doubtful, seller.span), buyer: buyerField };
 	}
 	return { seller: seller ? convertToField(seller) : null, buyer: buyerField };
 }

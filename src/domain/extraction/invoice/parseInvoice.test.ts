@@ -20,6 +20,7 @@ test.each([
 	["MST: 0101234565 - 001", "0101234565-001"],
 	["Mã số thuế: 001090012345", "001090012345"],
 	["MST: O1O1234565", "0101234565"],
+	["MST: 0101234S65", "0101234565"],
 ])("the seller's tax code is read from %j", (sellerTaxCode, expected) => {
 	expect(parseLines({ sellerTaxCode }).taxCode.value).toBe(expected);
 });
@@ -87,4 +88,25 @@ test("a field's region is the box of its value", () => {
 test("the order of the recognized lines does not matter", () => {
 	const ocrBlocks = createOcrBlocks(createInvoiceText()).reverse();
 	expect(parseInvoice(readRows([{ ocrBlocks }])).taxCode.value).toBe("0101234565");
+});
+
+test("the seller's tax code is read from the column below the seller's heading", () => {
+	const rows = readRows(["Bên mua    Bên bán\nMST: 0109876532    MST: 0101234565"]);
+	expect(parseInvoice(rows).taxCode.value).toBe("0101234565");
+});
+
+test("a second tax code before the buyer's makes the seller's doubtful", () => {
+	expect(parseLines({ sellerTaxCode: "MST: 0101234565\nMST chi nhánh: 0101234565-001" }).taxCode.confidence).toBe(0.45);
+});
+
+test("an issue date after the signing date needs review", () => {
+	expect(parseLines({ footer: "Ký ngày: 03/01/2026" }).date.confidence).toBe(0.45);
+});
+
+test("a date that may have its month first needs review", () => {
+	expect(parseInvoice(readRows(["11/07/2026 1:15 PM"])).date.confidence).toBe(0.45);
+});
+
+test("the number of a shop is not the invoice number", () => {
+	expect(parseLines({ title: "Cửa hàng xăng dầu số: 14" }).invoiceNumber.value).toBe("00000313");
 });

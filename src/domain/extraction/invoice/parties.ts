@@ -7,7 +7,7 @@ const PROVIDER_NOTICE =
 	/(cung cap|giai phap|phan mem|khoi tao|truyen nhan).*(hoa don|hddt|invoice)|(phat hanh|cung cap|khoi tao|phat trien) boi\b|tu (phan mem|he thong)|(provided|powered) by|don dien tu.{40}/;
 const SELLER_HEADING = /(don vi|nguoi|ben) ban\b|\bseller|\bsupplier/;
 const BUYER_HEADING =
-	/(?<!giao (cho )?)(don vi|nguoi|ben) mua\b|(^|\t|ten |tin |thue |mst )khach hang|\bbuyer|customer('?s)?( name|:)|(bill|sold) to/;
+	/(?<!giao (cho )?)(don vi|nguoi|ben) mua\b|(^|\t|ten |tin |thue |mst )khach hang|\bbuyer|customer('?s)?( name|:)|(bill|sold) to|kinh gui|nguoi nop tien|\bten kh\b/;
 /** A party's details are at most this many rows below its heading. */
 const MAX_SECTION_ROW_COUNT = 7;
 const MAX_WRAPPED_NOTICE_ROW_COUNT = 2;
@@ -48,4 +48,13 @@ export function findParty(rows: readonly Row[], row: Row): Party | null {
 		if (isSeller || isBuyer) return isSeller ? "seller" : "buyer";
 	}
 	return null;
+}
+
+/** Returns the parties from left to right, or null unless the nearest heading above row names both. */
+export function findPartyColumns(rows: readonly Row[], row: Row): Party[] | null {
+	const heading = listTextsUpTo(rows, row, MAX_SECTION_ROW_COUNT).findLast(
+		(text) => SELLER_HEADING.test(text) || BUYER_HEADING.test(text),
+	);
+	if (!heading || !SELLER_HEADING.test(heading) || !BUYER_HEADING.test(heading)) return null;
+	return heading.search(SELLER_HEADING) < heading.search(BUYER_HEADING) ? ["seller", "buyer"] : ["buyer", "seller"];
 }

@@ -1,6 +1,6 @@
 import { findMaximum } from "@/domain/layout/sequences";
 import type { FigureRole } from "./figureRoles";
-import { type Figure, filterByRole } from "./figures";
+import { type Figure, filterByRole, sumMagnitudes } from "./figures";
 
 export type VatBreakdown = { amount: Figure; vat: Figure };
 
@@ -26,6 +26,8 @@ export function matchesVatRate(amount: number, vat: number): boolean {
 
 /** Two unrelated prices can add up to the total by chance, so a pair needs labels or a common row as evidence. */
 function countEvidence({ amount, vat }: VatBreakdown, total: Figure): number {
+	// A quantity of 1 would otherwise pass as VAT that was lost in rounding.
+	if (vat.magnitude > 0 && amount.magnitude === total.magnitude) return 0;
 	const isAmountLabelled = amount.role === "beforeVat" || amount.role === "subtotal";
 	const isVatLabelled = vat.role === "vat";
 	if (vat.magnitude > amount.magnitude * MAX_VAT_RATE) return Number(isAmountLabelled && isVatLabelled);
@@ -37,7 +39,7 @@ function countEvidence({ amount, vat }: VatBreakdown, total: Figure): number {
 }
 
 /** Returns the printed amount and VAT that add up to total. */
-export function findVatBreakdown(figures: readonly Figure[], total: Figure): VatBreakdown | null {
+function findPrintedPair(figures: readonly Figure[], total: Figure): VatBreakdown | null {
 	const candidates = filterByRole(figures, ...SUMMARY_ROLES).filter(
 		(figure) =>
 			figure !== total &&
@@ -53,4 +55,25 @@ export function findVatBreakdown(figures: readonly Figure[], total: Figure): Vat
 		.filter((breakdown) => countEvidence(breakdown, total) > 0);
 	if (breakdowns.length === 0) return null;
 	return findMaximum(breakdowns.reverse(), (breakdown) => countEvidence(breakdown, total));
+}
+
+/** Returns the amount and VAT of a total that also has untaxed fees, such as the airport charges of a ticket. */
+function findPairWithoutFees(figures: readonly Figure[], total: Figure): VatBreakdown | null {
+	const feeSum = sumMagnitudes(filterByRole(figures, "fee").filter((fee) => fee.isLastInRow));
+	if (feeSum === 0) return null;
+	const breakdown = findPrintedPair(figures, { ...total, magnitude: total.magnitude - feeSum });
+	return breakdown && matchesVatRate(breakdown.amount.magnitude, breakdown.vat.magnitude) ? breakdown : null;
+}
+
+/** Returns the sums of the amounts and the VAT that are printed per rate, if they add up to total. */
+function sumRateSubtotals(figures: readonly Figure[], total: Figure): VatBreakdown | null {
+	const amounts = filterByRole(figures, "rateSubtotal", "beforeVat");
+	const vats = filterByRole(figures, "vat");
+	if (amounts.length < 2 || vats.length === 0) return null;
+	const [amount, vat] = [amounts, vats].map((parts) => ({ ...parts[0], magnitude: sumMagnitudes(parts) }));
+	return isSumEqual(amount.magnitude, vat.magnitude, total.magnitude) ? { amount, vat } : null;
+}
+
+export function findVatBreakdown(figures: readonly Figure[], total: Figure): VatBreakdown | null {
+	return findPrintedPair(figures, total) ?? sumRateSubtotals(figures, total) ?? findPairWithoutFees(figures, total);
 }
