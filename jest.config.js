@@ -1,6 +1,10 @@
 const UNTRANSPILED_PACKAGES =
-	"react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom|@legendapp|lucide-react-native|@noble|fast-check|pure-rand|qr/";
-const BABEL_TRANSFORM = ["babel-jest", { presets: ["babel-preset-expo"] }];
+	"react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom|@legendapp|lucide-react-native|@noble|fast-check|pptxgenjs|pure-rand|qr/";
+// Metro handles import() itself, so the preset keeps it. Jest's module loader rejects it.
+const BABEL_TRANSFORM = [
+	"babel-jest",
+	{ presets: ["babel-preset-expo"], plugins: ["@babel/plugin-transform-dynamic-import"] },
+];
 
 const sharedConfig = {
 	roots: ["<rootDir>/src", "<rootDir>/test"],

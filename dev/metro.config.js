@@ -9,6 +9,7 @@ buildSandbox();
 
 const config = getDefaultConfig(__dirname);
 // Without the repository root in watchFolders, Metro never serves edits to src/.
+// It cannot serve a lazy bundle from there either, so the dev script sets EXPO_NO_METRO_LAZY.
 config.watchFolders = [path.resolve(__dirname, "..")];
 config.server.enhanceMiddleware = addPreviewRoutes;
 
