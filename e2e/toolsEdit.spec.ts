@@ -1,4 +1,3 @@
-import { readFileSync } from "node:fs";
 import { PDFDocument } from "@cantoo/pdf-lib";
 import { readPdfTexts } from "@test/inspectPdf";
 import { getButton } from "./support/app";
@@ -12,14 +11,6 @@ import {
 	readDocumentTitles,
 	runTool,
 } from "./support/tools";
-
-function createImagePdf(imagePath: string) {
-	return createLabeledPdf([], async (pdf) => {
-		const image = await pdf.embedJpg(new Uint8Array(readFileSync(imagePath)));
-		const size = image.scaleToFit(595, 842);
-		pdf.addPage([size.width, size.height]).drawImage(image, size);
-	});
-}
 
 test("Watermark writes Vietnamese text on every page", async ({ page }) => {
 	await openToolWithSample(page, "Watermark", "contract");

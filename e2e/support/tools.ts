@@ -38,6 +38,14 @@ export async function createLabeledPdf(labels: string[], editPdf?: (pdf: PDFDocu
 	return pdf.save();
 }
 
+export function createImagePdf(imagePath: string) {
+	return createLabeledPdf([], async (pdf) => {
+		const image = await pdf.embedJpg(new Uint8Array(readFileSync(imagePath)));
+		const size = image.scaleToFit(595, 842);
+		pdf.addPage([size.width, size.height]).drawImage(image, size);
+	});
+}
+
 /** Presses the tool's action button and returns the PDF that its result screen shares. */
 export async function runTool(page: Page, actionLabel: string) {
 	await getButton(page, actionLabel).click();

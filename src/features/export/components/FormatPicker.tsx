@@ -62,7 +62,7 @@ const themedStyles = defineStyles(({ colors }) => ({
 		borderColor: colors.outline,
 		backgroundColor: colors.cardBackground,
 	},
-	quarterWidth: { flexBasis: "21%", gap: SPACING.xs, paddingVertical: SPACING.md },
+	quarterWidth: { flexBasis: "21%", gap: SPACING.xs, paddingVertical: SPACING.sm },
 	halfWidth: { flexBasis: "45%", flexDirection: "row", gap: SPACING.sm, paddingLeft: SPACING.md },
 	selected: {
 		borderColor: colors.primary,
