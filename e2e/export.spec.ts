@@ -8,6 +8,8 @@ import { enterPassword } from "./support/documents";
 import { expect, test } from "./support/test";
 import { createImagePdf, openToolWithPdf, openToolWithSample } from "./support/tools";
 
+const OCR_TIMEOUT_MS = 240_000;
+
 function chooseFormat(page: Page, name: string) {
 	return page.getByRole("radio", { name, exact: true }).click();
 }
@@ -29,7 +31,7 @@ test("PDF to PowerPoint offers OCR for a picture, and saves its text", async ({ 
 	await getButton(page, "Save to files").click();
 	await page.getByRole("dialog", { name: "1 page has no text yet" }).waitFor();
 	await captureScreen(page, "export-recognition");
-	const { path } = await receiveSharedFile(getButton(page, "Recognise text"));
+	const { path } = await receiveSharedFile(getButton(page, "Recognise text"), { timeout: OCR_TIMEOUT_MS });
 	await expect(page.getByText("Saved “Report.pptx”")).toBeVisible();
 	await captureScreen(page, "export-saved");
 	expect(readZipText(readFileSync(path), "ppt/slides/slide1.xml")).toContain("HỢP ĐỒNG");

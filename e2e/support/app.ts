@@ -26,8 +26,8 @@ export async function pickFiles(button: Locator, files: Parameters<Locator["setI
 }
 
 /** Presses button and returns the file that the app shares. */
-export async function receiveSharedFile(button: Locator) {
-	const downloadEvent = button.page().waitForEvent("download");
+export async function receiveSharedFile(button: Locator, options?: { timeout: number }) {
+	const downloadEvent = button.page().waitForEvent("download", options);
 	await button.click();
 	const download = await downloadEvent;
 	return { name: download.suggestedFilename(), path: await download.path() };

@@ -37,9 +37,9 @@ function chooseSlideSize(sizes: readonly Size[]): Size {
 }
 
 /** Returns the frame before its rotation, which PowerPoint applies about the centre. */
-function getTextFrame({ box, width, font }: TextBox): Rect {
+function getTextFrame({ center, width, font }: TextBox): Rect {
 	const height = LINE_HEIGHT_EM * font.size;
-	return { x: box.x + (box.w - width) / 2, y: box.y + (box.h - height) / 2, w: width, h: height };
+	return { x: center.x - width / 2, y: center.y - height / 2, w: width, h: height };
 }
 
 /** Builds a presentation slide by slide. Import it dynamically: evaluating pptxgenjs would slow start-up. */

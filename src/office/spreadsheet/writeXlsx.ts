@@ -7,25 +7,47 @@ const MIN_COLUMN_CHARACTERS = 8;
 const MAX_COLUMN_CHARACTERS = 60;
 /** Leaves room for bold capitals and thousands separators. */
 const COLUMN_WIDTH_FACTOR = 1.35;
+/** Leaves room for the unused end of each line. */
+const WRAPPED_WIDTH_FACTOR = 1.1;
+const LINE_HEIGHT_POINTS = 15;
+/** Excel's limit. */
+const MAX_ROW_HEIGHT_POINTS = 409;
 
 /** Returns a workbook with typed cells. sheets must not be empty. */
 export async function writeXlsx(sheets: readonly Worksheet[]): Promise<Uint8Array> {
 	const workbook = writeXlsxFile(
-		sheets.map(({ name, rows, frozenRowCount }) => ({
-			sheet: name,
-			data: rows.map((row) => row.map(convertCell)),
-			columns: measureColumns(rows).map((width) => ({ width })),
-			stickyRowsCount: frozenRowCount,
-		})),
+		sheets.map(({ name, rows, frozenRowCount }) => {
+			const widths = measureColumns(rows);
+			return {
+				sheet: name,
+				data: rows.map((row) => row.map((cell, columnIndex) => convertCell(cell, widths[columnIndex]))),
+				columns: widths.map((width) => ({ width })),
+				stickyRowsCount: frozenRowCount,
+			};
+		}),
 	);
 	// toBlob fails on the phone, where a Blob cannot be built from bytes.
 	return new Uint8Array(await workbook.toArrayBuffer());
 }
 
-function convertCell(cell: SpreadsheetCell): Cell {
+/** Returns the height of text that wraps, in points. Not every reader fits a row to its content. */
+function measureHeight(cell: NonNullable<SpreadsheetCell>, columnWidth: number): number | undefined {
+	const textWidth = String(cell.value).length * WRAPPED_WIDTH_FACTOR;
+	const lineCount = Math.ceil(textWidth / (columnWidth * (cell.columnSpan ?? 1)));
+	return lineCount > 1 ? Math.min(lineCount * LINE_HEIGHT_POINTS, MAX_ROW_HEIGHT_POINTS) : undefined;
+}
+
+function convertCell(cell: SpreadsheetCell, columnWidth: number): Cell {
 	if (cell === null) return null;
 	const { isBold, columnSpan, rowSpan } = cell;
-	return { ...convertValue(cell), fontWeight: isBold ? "bold" : undefined, alignVertical: "top", columnSpan, rowSpan };
+	return {
+		...convertValue(cell),
+		fontWeight: isBold ? "bold" : undefined,
+		alignVertical: "top",
+		height: measureHeight(cell, columnWidth),
+		columnSpan,
+		rowSpan,
+	};
 }
 
 function convertValue(cell: CellValue): CellObject {
