@@ -18,9 +18,9 @@ export function groupIntoPages(indexes: readonly number[], rules: PagingRules): 
 			if (freeLength < 0) break;
 			end++;
 		}
+		const isPageFull = freeLength < 0;
 		let preferredEnd = end;
-		while (end < indexes.length && preferredEnd > start && rules.avoidsBreakBefore?.(indexes[preferredEnd]))
-			preferredEnd--;
+		while (isPageFull && preferredEnd > start && rules.avoidsBreakBefore?.(indexes[preferredEnd])) preferredEnd--;
 		if (preferredEnd > start) end = preferredEnd;
 		pages.push(indexes.slice(start, end));
 		start = end;
