@@ -49,6 +49,11 @@ export function createImagePdf(imagePath: string) {
 /** Presses the tool's action button and returns the PDF that its result screen shares. */
 export async function runTool(page: Page, actionLabel: string) {
 	await getButton(page, actionLabel).click();
+	return shareToolResult(page);
+}
+
+/** Waits for the result screen and returns the PDF that it shares. */
+export async function shareToolResult(page: Page) {
 	await getButton(page, "Open document").waitFor({ timeout: 240_000 });
 	return new Uint8Array(readFileSync((await receiveSharedFile(getButton(page, "Share"))).path));
 }
