@@ -24,7 +24,7 @@ test("an archive at the limit is unpacked", () => {
 test.each([
 	["an archive past the limit", createArchive(MAX_BYTES + 1), "officeUnpackedTooLarge"],
 	["an archive that understates its size", createArchive(MAX_BYTES + 1, 100), "officeUnpackedTooLarge"],
-	["an archive that overstates its size", createArchive(100, 2_000_000_000), "officeUnpackedTooLarge"],
+	["an archive that overstates its size", createArchive(MAX_BYTES, MAX_BYTES + 1), "officeUnpackedTooLarge"],
 	["an encrypted file", createCompoundFile("EncryptedPackage"), "officeEncrypted"],
 	["a Word 97 file", createCompoundFile("WordDocument"), "officeLegacyFormat"],
 	["rich text", Buffer.from("{\\rtf1}"), "officeMislabelled"],
