@@ -69,11 +69,11 @@ export function useFileImport({
 		else if (documents.length === 1 && !draftId) navigation.navigate("Document", { documentId: documents[0].id });
 		else {
 			showToast(t("fileImport.importedCount", { count: documents.length }));
-			if (reportsOmissions && omissions.length > 0) {
-				showToast(formatLocalizedText(t, describeOmissions(t, omissions)), "error");
-			}
 			const hasOnlyInvoices = !draftId && documents.every((document) => document.extractionPath);
 			if (hasOnlyInvoices) navigation.navigate("ExtractedData", { type: "invoice" });
+		}
+		if (reportsOmissions && omissions.length > 0) {
+			showToast(formatLocalizedText(t, describeOmissions(t, omissions)), "error");
 		}
 	}
 
