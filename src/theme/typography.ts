@@ -19,7 +19,8 @@ export const TEXT_STYLES = {
 	keypad: { fontFamily: MEDIUM, fontSize: 28, lineHeight: 36 },
 	button: { fontFamily: SEMIBOLD, fontSize: 17, lineHeight: 24 },
 	rowTitle: { fontFamily: MEDIUM, fontSize: 16, lineHeight: 22 },
-	input: { fontFamily: REGULAR, fontSize: 16 },
+	// An input clips to its line whatever its padding, so stacked diacritics must fit inside the line.
+	input: { fontFamily: REGULAR, fontSize: 16, lineHeight: 26 },
 	body: { fontFamily: REGULAR, fontSize: 15, lineHeight: 22 },
 	label: { fontFamily: MEDIUM, fontSize: 15, lineHeight: 21 },
 	labelStrong: { fontFamily: SEMIBOLD, fontSize: 15, lineHeight: 21 },

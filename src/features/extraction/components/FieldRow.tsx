@@ -122,13 +122,6 @@ const themedStyles = defineStyles(({ colors }) => ({
 	invalidRow: { backgroundColor: colors.errorContainer },
 	field: { minHeight: TOUCH_TARGET_SIZE, flexDirection: "row", alignItems: "center", gap: SPACING.sm },
 	text: { flex: 1, gap: 2 },
-	input: {
-		lineHeight: TEXT_STYLES.number.lineHeight,
-		paddingHorizontal: 0,
-		// An input clips at its padding box, and stacked diacritics such as "Ầ" extend above the line.
-		paddingVertical: SPACING.xs,
-		marginVertical: -SPACING.xs,
-		color: colors.textPrimary,
-	},
+	input: { padding: 0, color: colors.textPrimary },
 	unit: { position: "absolute", color: colors.textSecondary },
 }));
