@@ -17,7 +17,7 @@ const ROLE_PATTERNS = [
 	],
 	[
 		"unrelated",
-		/so luong|\b(sl|qty|items?|diem|points?|s?dt|tel|fax|mst|s?tk)\b|tich luy|so du|(con|tong|du|cong) no\b|t[iy] gia|exchange|tai khoan|dien thoai|hotline|ma so|dia chi|hinh thuc|cong ty|giam doc|tong dai|don gia|nghi quyet|quan thue/,
+		/so luong|\b(sl|qty|items?|diem|points?|s?dt|tel|fax|mst|s?tk)\b|tich luy|so du|(con|tong|du|cong) no\b|t[iy] gia|quy doi|exchange|tai khoan|dien thoai|hotline|ma so|dia chi|hinh thuc|cong ty|giam doc|tong dai|don gia|nghi quyet|quan thue/,
 	],
 	["payable", /thanh toan|t\. ?toan|grand total|(amount|total) (due|pay)/],
 	["rateSubtotal", /(chiu thue|thue suat|thue gtgt khac)(?!.*tien thue)/],

@@ -117,3 +117,7 @@ test.each([
 ])("a total that is followed by %s needs review", (_, text) => {
 	expect(parseAmounts(text).total.confidence).toBe(0.45);
 });
+
+test("a total with a misread last digit needs review", () => {
+	expect(parseAmounts("Tiền hàng: 500.000\nVAT: 40.000\nTổng cộng: 540.008").total.confidence).toBe(0.45);
+});

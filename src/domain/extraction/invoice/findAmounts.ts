@@ -82,6 +82,8 @@ function deriveThirdFigure(amount: Figure | undefined, vat: Figure | undefined, 
 		span: (misread ?? total).span,
 	});
 	if (amount && vat && amount.magnitude + vat.magnitude === total.magnitude) return createAmounts(amount, vat);
+	// An error in the last digit is within the rounding of VAT, so it could be in any of the three figures.
+	if (amount && vat && matchesVatRate(amount.magnitude, vat.magnitude)) return null;
 	if (amount && matchesVatRate(amount.magnitude, total.magnitude - amount.magnitude)) {
 		return createAmounts(amount, subtractFromTotal(amount, vat));
 	}
