@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useImperativeHandle } from "react";
 import type { Camera, CameraPermissionStatus, CameraPreviewProps } from "@/platform/Camera";
 import type { FakeFileTransfer } from "./FakeFileTransfer";
 
-export type FakeCamera = Camera & { permissionStatus: CameraPermissionStatus; photo: Uint8Array };
+export type FakeCamera = Camera & { permissionStatus: CameraPermissionStatus; photo: Uint8Array | Promise<Uint8Array> };
 
 export function createFakeCamera(fileTransfer: FakeFileTransfer): FakeCamera {
 	// biome-ignore lint/correctness/noComponentHookFactories: created once per platform, so its identity is stable.
@@ -11,7 +11,8 @@ export function createFakeCamera(fileTransfer: FakeFileTransfer): FakeCamera {
 			sampleFrame: async () => null,
 			takePhoto: async () => {
 				const uri = `file:///cache/Camera/${crypto.randomUUID()}.jpg`;
-				fileTransfer.bytesByUri.set(uri, camera.photo);
+				const photo = await camera.photo;
+				fileTransfer.bytesByUri.set(uri, photo);
 				return uri;
 			},
 		}));

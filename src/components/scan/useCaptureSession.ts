@@ -5,6 +5,7 @@ import { countPages } from "@/domain/scan/captures";
 import type { ScanDraft } from "@/domain/scan/ScanDraft";
 import { formatDate } from "@/i18n/formatters";
 import { useUiLanguage } from "@/i18n/useUiLanguage";
+import { CancellationError } from "@/lib/cancellation";
 import { createSerialQueue } from "@/lib/createSerialQueue";
 import { addPhoto } from "@/services/scan/addPhoto";
 import { useDraft } from "@/stores/draftHooks";
@@ -77,9 +78,16 @@ export function useCaptureSession({ initialDraftId, replacedCaptureId, onDone }:
 		return `${modeLabel} ${formatDate(date, "dateTime", language)}`;
 	}
 
+	function createDraft(): Promise<ScanDraft> {
+		return services.drafts.createDraft({ mode, title: createTitle(mode, new Date()) }).catch(async (error) => {
+			// The vault locked while the camera was writing the photo to the system cache, where it is not encrypted.
+			if (error instanceof CancellationError) await services.platform.fileTransfer.clearSystemCache();
+			throw error;
+		});
+	}
+
 	async function storePhoto(sourceUri: string, isBackSide: boolean): Promise<void> {
-		const { id } =
-			findCurrentDraft() ?? (await services.drafts.createDraft({ mode, title: createTitle(mode, new Date()) }));
+		const { id } = findCurrentDraft() ?? (await createDraft());
 		selectDraft(id);
 		await addPhoto(services, id, sourceUri, { replacedCaptureId, isBackSide });
 	}

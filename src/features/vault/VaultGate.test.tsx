@@ -1,6 +1,6 @@
 import { addTestDocument } from "@test/addTestDocument";
 import { renderApp } from "@test/renderApp";
-import { createTestVault, TEST_PIN, WRONG_PIN } from "@test/testVault";
+import { createTestVault, findStoredMarker, TEST_PIN, WRONG_PIN } from "@test/testVault";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 const SEARCH_PLACEHOLDER = "Search titles and text";
@@ -18,6 +18,12 @@ async function openVaultTab({ promptOutcome = null } = {}) {
 
 async function enterPin(pin) {
 	for (const digit of pin) await fireEvent.press(await screen.findByText(digit));
+}
+
+async function openVaultCamera() {
+	await enterPin(TEST_PIN);
+	await fireEvent.press(await screen.findByLabelText("Add to the vault"));
+	await fireEvent.press(await screen.findByText("Each photo is encrypted at once"));
 }
 
 test("a wrong PIN shows the remaining attempts", async () => {
@@ -57,4 +63,32 @@ test("a dismissed prompt does not reappear when the app becomes active", async (
 	await act(async () => lifecycle.setState("inactive"));
 	await act(async () => lifecycle.setState("active"));
 	expect(biometrics.promptCount).toBe(1);
+});
+
+test("the camera opens again after its permission prompt locked the vault", async () => {
+	const { camera, lifecycle } = await openVaultTab();
+	camera.permissionStatus = "undetermined";
+	camera.requestPermission = async () => {
+		lifecycle.setState("background");
+		camera.permissionStatus = "granted";
+		return "granted";
+	};
+	await openVaultCamera();
+	await fireEvent.press(await screen.findByText("Turn on camera"));
+	await act(async () => lifecycle.setState("active"));
+	await enterPin(TEST_PIN);
+	expect(await screen.findByLabelText("Take photo")).toBeOnTheScreen();
+});
+
+test("a photo that the camera delivers after the lock is deleted", async () => {
+	const platform = await openVaultTab();
+	const photo = Promise.withResolvers();
+	platform.camera.photo = photo.promise;
+	await openVaultCamera();
+	await fireEvent.press(await screen.findByLabelText("Take photo"));
+	await act(async () => platform.lifecycle.setState("background"));
+	const writeCacheFile = jest.spyOn(platform.fileTransfer.bytesByUri, "set");
+	await act(async () => photo.resolve(Buffer.from("zqxmarker")));
+	expect(writeCacheFile).toHaveBeenCalledTimes(1);
+	await waitFor(() => expect(findStoredMarker(platform, "zqxmarker")).toEqual([]));
 });

@@ -14,6 +14,7 @@ import { useVault, useVaultStore } from "@/stores/vaultHooks";
 import { AddToVaultSheet } from "./components/AddToVaultSheet";
 import { MoveFlow } from "./components/MoveFlow";
 import { VaultIllustration } from "./components/VaultIllustration";
+import { usePendingScan } from "./hooks/usePendingScan";
 import { useVaultImport } from "./hooks/useVaultImport";
 
 /** Both come from the Library feature, and here they read the vault's services. */
@@ -29,6 +30,7 @@ export function VaultListScreen({ DocumentBrowser, notices }: VaultListScreenPro
 	const documents = useDocumentStore((state) => state.documents);
 	const pendingMove = useVaultStore((state) => state.pendingMove);
 	const vaultImport = useVaultImport();
+	usePendingScan();
 	const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
 	const openAddSheet = (): void => setIsAddSheetOpen(true);
 	return (

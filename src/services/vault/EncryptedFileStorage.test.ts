@@ -11,6 +11,7 @@ const HEADER_BYTES = 28;
 const STORED_CHUNK_BYTES = 36;
 const THREE_CHUNK_TEXT = "aaaaaaaabbbbbbbbcccccccc";
 const STORED_PATH = "vault/files/a.txt";
+const SEEDED = { seed: 7 };
 const DAMAGED = { code: "vaultFileDamaged" };
 
 async function createStorage() {
@@ -41,7 +42,20 @@ test("any range of any file reads back as written", async () => {
 				expect(await files.readRange("b", offset, byteCount)).toEqual(bytes.slice(offset, offset + byteCount));
 			},
 		),
+		SEEDED,
 	);
+});
+
+test("any file with any flipped bit is rejected", async () => {
+	const { files, deviceFiles } = await createStorage();
+	const content = fc.uint8Array({ maxLength: 40, size: "max" });
+	const property = fc.asyncProperty(content, fc.nat(), fc.nat(7), async (bytes, position, bitIndex) => {
+		await files.writeBytes("a.txt", bytes);
+		const storedBytes = deviceFiles.bytesByPath.get(STORED_PATH);
+		storedBytes[position % storedBytes.length] ^= 1 << bitIndex;
+		await expect(files.readBytes("a.txt")).rejects.toMatchObject(DAMAGED);
+	});
+	await fc.assert(property, SEEDED);
 });
 
 test.each([0, 7, 8, 9, 16])("getFileSize returns the plaintext size %i", async (sizeBytes) => {
@@ -63,6 +77,13 @@ test("many appends rewrite the file once", async () => {
 	for (let index = 0; index < 10; index++) await files.appendBytes("a.txt", Uint8Array.of(index));
 	expect(await files.getFileSize("a.txt")).toBe(34);
 	expect(writeFile).toHaveBeenCalledTimes(1);
+});
+
+test("bytes appended during a read are kept", async () => {
+	const { files } = await createStorage();
+	await files.appendBytes("a.txt", Uint8Array.of(1));
+	await Promise.allSettled([files.readBytes("a.txt"), files.appendBytes("a.txt", Uint8Array.of(2))]);
+	expect(await files.getFileSize("a.txt")).toBe(26);
 });
 
 test("a moved file is readable at its new path only", async () => {

@@ -48,9 +48,13 @@ export class EncryptedFileStorage implements FileStorage {
 	 * Appending rewrites the whole file, because its last chunk is authenticated as final. To do that once and not for
 	 * each call, bytes stay in memory until the file is next read, measured, copied or moved.
 	 */
-	async appendBytes(path: string, bytes: Uint8Array): Promise<void> {
-		if (!(await this.hasFile(path))) return this.writeBytes(path, bytes);
-		this.pendingAppends.set(path, [...(this.pendingAppends.get(path) ?? []), new Uint8Array(bytes)]);
+	appendBytes(path: string, bytes: Uint8Array): Promise<void> {
+		return this.enqueueTask(async () => {
+			const appendedParts = this.pendingAppends.get(path);
+			if (appendedParts) appendedParts.push(new Uint8Array(bytes));
+			else if (await this.hasFile(path)) this.pendingAppends.set(path, [new Uint8Array(bytes)]);
+			else await this.writeBytes(path, bytes);
+		});
 	}
 
 	/** Encrypts again, because ciphertext is bound to its path. The target appears atomically. */

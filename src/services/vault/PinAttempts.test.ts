@@ -84,6 +84,20 @@ test("a restart resumes the lockout where the app was closed", async () => {
 	expect((await restartVault(platform)).keys.attempts.getRemainingLockoutMs()).toBe(18_000);
 });
 
+test("the lockout elapses while the app is closed", async () => {
+	const { platform } = await createLockedVault(5);
+	jest.advanceTimersByTime(20_000);
+	expect((await restartVault(platform)).keys.attempts.getRemainingLockoutMs()).toBe(10_000);
+});
+
+test("a reboot does not change the lockout", async () => {
+	jest.advanceTimersByTime(HOUR_MS);
+	const { platform } = await createLockedVault(5);
+	const clockSpy = jest.spyOn(performance, "now").mockReturnValue(5_000);
+	expect((await restartVault(platform)).keys.attempts.getRemainingLockoutMs()).toBe(30_000);
+	clockSpy.mockRestore();
+});
+
 describe.each([
 	["forward", HOUR_MS],
 	["back", -HOUR_MS],

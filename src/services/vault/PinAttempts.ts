@@ -12,12 +12,19 @@ const attemptsSchema = z.object({
 	formatVersion: z.literal(FORMAT_VERSION),
 	failedAttemptCount: z.int().nonnegative(),
 	remainingLockoutMs: z.number().nonnegative(),
+	/** The value of performance.now() at the write. */
+	uptimeMs: z.number().nonnegative().optional(),
 });
 
 /** lockoutEndMs is a value of performance.now(), which the device's date and time settings do not affect. */
 type AttemptState = { failedAttemptCount: number; lockoutEndMs: number };
 
-/** Limits PIN guesses. The remaining lockout is stored as a duration, so only time in a running app reduces it. */
+/** React Native counts performance.now() from system boot. After a reboot the result is too small, never too large. */
+function getElapsedMs(uptimeMs: number | undefined): number {
+	return uptimeMs === undefined ? 0 : Math.max(0, performance.now() - uptimeMs);
+}
+
+/** Limits PIN guesses. */
 export class PinAttempts {
 	readonly store: StoreApi<AttemptState> = createStore(() => ({ failedAttemptCount: 0, lockoutEndMs: 0 }));
 	private readonly enqueueTask: SerialQueue = createSerialQueue();
@@ -36,8 +43,9 @@ export class PinAttempts {
 	loadAttempts(): Promise<void> {
 		return this.enqueueTask(async () => {
 			const json = await this.secureStore.readItem(ITEM_KEY);
-			const stored = json === null ? null : attemptsSchema.parse(JSON.parse(json));
-			this.publishState(stored?.failedAttemptCount ?? 0, stored?.remainingLockoutMs ?? 0);
+			if (json === null) return this.publishState(0, 0);
+			const { failedAttemptCount, remainingLockoutMs, uptimeMs } = attemptsSchema.parse(JSON.parse(json));
+			this.publishState(failedAttemptCount, remainingLockoutMs - getElapsedMs(uptimeMs));
 		});
 	}
 
@@ -74,7 +82,8 @@ export class PinAttempts {
 	}
 
 	private writeState(failedAttemptCount: number, remainingLockoutMs: number): Promise<void> {
-		const json = JSON.stringify({ formatVersion: FORMAT_VERSION, failedAttemptCount, remainingLockoutMs });
+		const uptimeMs = performance.now();
+		const json = JSON.stringify({ formatVersion: FORMAT_VERSION, failedAttemptCount, remainingLockoutMs, uptimeMs });
 		return this.secureStore.writeItem(ITEM_KEY, json);
 	}
 

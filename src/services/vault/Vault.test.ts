@@ -1,6 +1,8 @@
+import { createTextPdf, JOB_CONTEXT } from "@test/importTestPdf";
 import { createTestPhoto, saveTestDraft } from "@test/scanDrafts";
 import { createTestVault, findStoredMarker, getSession, restartVault, TEST_PIN } from "@test/testVault";
 import { CancellationError, yieldToEventLoop } from "@/lib/cancellation";
+import { ImportQueue } from "@/services/import/ImportQueue";
 import { addPhoto } from "@/services/scan/addPhoto";
 
 /** Every JPEG that the app writes starts with these bytes. */
@@ -33,6 +35,30 @@ function pickPhotoInBackground({ services, platform }) {
 		return [PICKED_FILE];
 	};
 	return services.platform.filePicker.pickPhotos();
+}
+
+/** Returns a locked vault whose biometric prompt calls onPrompt before it reports a match. */
+async function createBiometricVault(onPrompt) {
+	const testVault = await createTestVault();
+	const { vault, platform } = testVault;
+	await vault.keys.enableBiometrics(TEST_PIN, "Prompt");
+	await vault.lockVault();
+	platform.biometrics.readSecret = async () => {
+		await onPrompt(testVault);
+		return platform.biometrics.secret;
+	};
+	return testVault;
+}
+
+/** Imports open.pdf, and stops at the password of protected.pdf. */
+async function startUnfinishedImport({ vault, services, platform }) {
+	const queue = new ImportQueue(services, { acceptsPhotos: true });
+	vault.deferImportOnLock(queue);
+	queue.addFiles([
+		platform.fileTransfer.addExternalFile("open.pdf", await createTextPdf()),
+		platform.fileTransfer.addExternalFile("protected.pdf", await createTextPdf({ password: "mật khẩu" })),
+	]);
+	await queue.importQueuedFiles(JOB_CONTEXT);
 }
 
 test("the background locks the vault", async () => {
@@ -69,6 +95,34 @@ test("an unlock that the background interrupts does not complete", async () => {
 	platform.lifecycle.setState("active");
 	await expect(unlocking).rejects.toThrow(CancellationError);
 	expect(vault.store.getState().session).toBeNull();
+});
+
+test("a biometric match after leaving the vault does not unlock it", async () => {
+	const { vault } = await createBiometricVault((testVault) => testVault.vault.leaveVault());
+	await expect(vault.unlockWithBiometrics("Prompt")).rejects.toThrow(CancellationError);
+	expect(vault.store.getState().session).toBeNull();
+});
+
+test("a biometric prompt that moves the app to the background still unlocks", async () => {
+	const { vault } = await createBiometricVault(({ platform }) => {
+		platform.lifecycle.setState("background");
+		platform.lifecycle.setState("active");
+	});
+	await vault.unlockWithBiometrics("Prompt");
+	expect(vault.store.getState().session).not.toBeNull();
+});
+
+test("a second unlock keeps the open session", async () => {
+	const { vault, services } = await createTestVault();
+	await vault.unlockWithPin(TEST_PIN);
+	expect(getSession(vault).services).toBe(services);
+});
+
+test("leaving during an unlock allows screenshots again", async () => {
+	const { vault, platform } = await createTestVault();
+	await vault.lockVault();
+	await Promise.allSettled([vault.unlockWithPin(TEST_PIN), vault.leaveVault()]);
+	expect(platform.screenProtection.isProtected).toBe(false);
 });
 
 test("screenshots are blocked before the session is published", async () => {
@@ -114,6 +168,20 @@ test("leaving without unlocking deletes the picker's copy", async () => {
 	await pickPhotoInBackground(testVault);
 	await testVault.vault.leaveVault();
 	expect(findStoredMarker(testVault.platform, JPEG_SIGNATURE)).toEqual([]);
+});
+
+test("the unfinished files of an import wait for the next unlock", async () => {
+	const testVault = await createTestVault();
+	await startUnfinishedImport(testVault);
+	await testVault.vault.lockVault();
+	expect(testVault.vault.takePendingFiles().map((file) => file.name)).toEqual(["protected.pdf"]);
+});
+
+test("leaving the vault discards an unfinished import", async () => {
+	const testVault = await createTestVault();
+	await startUnfinishedImport(testVault);
+	await testVault.vault.leaveVault();
+	expect(testVault.vault.takePendingFiles()).toEqual([]);
 });
 
 test("a capture is encrypted at once", async () => {

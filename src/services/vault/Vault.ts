@@ -4,6 +4,7 @@ import { throwIfCancelled } from "@/lib/cancellation";
 import { createSerialQueue, type SerialQueue } from "@/lib/createSerialQueue";
 import type { ExternalFile } from "@/platform/FilePicker";
 import type { AppServices } from "@/services/AppServices";
+import type { ImportQueue } from "@/services/import/ImportQueue";
 import { startServices } from "@/services/startServices";
 import type { DocumentMove } from "./moveDocuments";
 import { recoverMoves } from "./recoverMoves";
@@ -19,9 +20,12 @@ export type VaultState = {
 	pendingMove: DocumentMove | null;
 	/** Picked files that wait for the unlock. */
 	pendingFiles: readonly ExternalFile[];
+	/** True if the camera's permission prompt locked the vault. The camera opens again after the unlock. */
+	isScanPending: boolean;
 };
 
-const NO_PENDING_ITEMS = { pendingMove: null, pendingFiles: [] };
+const NO_PENDING_ITEMS = { pendingMove: null, pendingFiles: [], isScanPending: false };
+const UNFINISHED_IMPORT_STATUSES = ["queued", "needsPassword", "needsSplit"];
 
 /** Locks and unlocks the vault. */
 export class Vault {
@@ -34,6 +38,7 @@ export class Vault {
 	/** Orders the clean-up of one session before the start of the next. */
 	private readonly enqueueTask: SerialQueue = createSerialQueue();
 	private lockController = new AbortController();
+	private leaveController = new AbortController();
 
 	constructor(readonly library: AppServices) {
 		this.keys = new VaultKeys(library.platform);
@@ -71,9 +76,10 @@ export class Vault {
 
 	async unlockWithBiometrics(promptMessage: string): Promise<void> {
 		this.keys.attempts.assertNotLockedOut();
+		const leaveSignal = this.leaveController.signal;
 		const masterKey = await this.keys.biometricKey.readKey(promptMessage);
-		// The signal is read after the prompt, because some Android prompts move the app to the background.
-		await this.openSession(masterKey, this.lockController.signal);
+		// Some Android prompts move the app to the background, so only leaving the vault cancels the prompt's result.
+		await this.openSession(masterKey, leaveSignal.aborted ? leaveSignal : this.lockController.signal);
 	}
 
 	/** Drops the key and the session synchronously, and cancels an unlock in progress. Resolves after the clean-up. */
@@ -88,9 +94,11 @@ export class Vault {
 
 	/** Locks, discards pending items and allows screenshots. A lock alone keeps them blocked for the app switcher. */
 	async leaveVault(): Promise<void> {
+		this.leaveController.abort();
+		this.leaveController = new AbortController();
+		void this.lockVault();
 		const hasPendingFiles = this.store.getState().pendingFiles.length > 0;
 		this.store.setState(NO_PENDING_ITEMS);
-		void this.lockVault();
 		await this.enqueueTask(async () => {
 			if (hasPendingFiles) await this.deletePlaintextFiles();
 			await this.library.platform.screenProtection.setProtected(false);
@@ -109,10 +117,29 @@ export class Vault {
 		this.store.setState({ pendingMove });
 	}
 
+	setScanPending(isScanPending: boolean): void {
+		this.store.setState({ isScanPending });
+	}
+
+	/** Makes the unfinished files of queue pending at the next lock. Returns a function that cancels this. */
+	deferImportOnLock(queue: ImportQueue): () => void {
+		const { signal } = this.lockController;
+		const deferImport = (): void => {
+			const items = queue.store.getState().filter(({ state }) => UNFINISHED_IMPORT_STATUSES.includes(state.status));
+			this.addPendingFiles(items.map((item) => item.file));
+		};
+		signal.addEventListener("abort", deferImport);
+		return () => signal.removeEventListener("abort", deferImport);
+	}
+
 	takePendingFiles(): readonly ExternalFile[] {
 		const { pendingFiles } = this.store.getState();
 		this.store.setState({ pendingFiles: [] });
 		return pendingFiles;
+	}
+
+	private addPendingFiles(files: readonly ExternalFile[]): void {
+		this.store.setState(({ pendingFiles }) => ({ pendingFiles: [...pendingFiles, ...files] }));
 	}
 
 	/** Rejects with CancellationError if the vault was locked after lockSignal was read. */
@@ -128,12 +155,21 @@ export class Vault {
 
 	private async startSession(masterKey: Uint8Array, lockSignal: AbortSignal): Promise<void> {
 		const { lifecycle, screenProtection } = this.library.platform;
+		throwIfCancelled(lockSignal);
+		// The PIN and a biometric prompt can both succeed. A second session would delete the first one's uncommitted files.
+		if (this.store.getState().session) {
+			masterKey.fill(0);
+			return;
+		}
 		await screenProtection.setProtected(true).catch((cause) => {
 			throw new AppError("vaultScreenUnprotected", "setProtected(true) failed", { cause });
 		});
 		throwIfCancelled(lockSignal);
-		const onPickedAfterLock = (pendingFiles: ExternalFile[]): void => this.store.setState({ pendingFiles });
-		const session = createVaultSession(this.library, masterKey, { lockSignal, onPickedAfterLock });
+		const session = createVaultSession(this.library, masterKey, {
+			lockSignal,
+			onPickedAfterLock: (files) => this.addPendingFiles(files),
+			onCameraAllowedAfterLock: () => this.setScanPending(true),
+		});
 		await startServices(session.services);
 		if (lifecycle.getState() === "background") void this.lockVault();
 		throwIfCancelled(lockSignal);

@@ -1,4 +1,5 @@
 import { createId } from "@/lib/createId";
+import type { Camera } from "@/platform/Camera";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
 import type { ExternalFile } from "@/platform/FilePicker";
 import type { KeyValueStores } from "@/platform/KeyValueStore";
@@ -13,6 +14,8 @@ export type SessionOptions = {
 	lockSignal: AbortSignal;
 	/** Receives the result of a picker that outlived the session, as every picker does on Android. */
 	onPickedAfterLock: (files: ExternalFile[]) => void;
+	/** On Android the permission prompt also moves the app to the background. */
+	onCameraAllowedAfterLock: () => void;
 };
 
 /** Discards every write. The document index is a cache, so the vault rebuilds it in memory at each unlock. */
@@ -40,12 +43,26 @@ function scopeLifecycle(lifecycle: Lifecycle, lockSignal: AbortSignal): Lifecycl
 	};
 }
 
+function scopeCamera(camera: Camera, { lockSignal, onCameraAllowedAfterLock }: SessionOptions): Camera {
+	return {
+		getPermissionStatus: () => camera.getPermissionStatus(),
+		requestPermission: async () => {
+			const status = await camera.requestPermission();
+			if (status === "granted" && lockSignal.aborted) onCameraAllowedAfterLock();
+			return status;
+		},
+		openSystemSettings: () => camera.openSystemSettings(),
+		Preview: camera.Preview,
+	};
+}
+
 /** Returns a platform on which the app's ordinary services store nothing but ciphertext. */
 export function createVaultPlatform(
 	device: DevicePlatform,
 	cipher: FileCipher,
-	{ lockSignal, onPickedAfterLock }: SessionOptions,
+	options: SessionOptions,
 ): DevicePlatform {
+	const { lockSignal, onPickedAfterLock } = options;
 	const plaintextStreams = createPlaintextStreams(device.files);
 
 	/** Locking and the next launch delete the file too, in case operation never settles. */
@@ -81,7 +98,7 @@ export function createVaultPlatform(
 		appInfo: device.appInfo,
 		assets: device.assets,
 		biometrics: device.biometrics,
-		camera: device.camera,
+		camera: scopeCamera(device.camera, options),
 		clipboard: device.clipboard,
 		crypto: device.crypto,
 		externalStorage: {
@@ -102,7 +119,9 @@ export function createVaultPlatform(
 			downloadFile: rejectUnsupportedCall,
 			isOnline: () => device.fileTransfer.isOnline(),
 			// At an unlock the cache can hold picked files that await import. Vault clears it at the lock.
-			clearSystemCache: async () => {},
+			clearSystemCache: async () => {
+				if (lockSignal.aborted) await device.fileTransfer.clearSystemCache();
+			},
 		},
 		htmlPrinter: {
 			printToPdf: (html, pageSetup, targetPath) =>

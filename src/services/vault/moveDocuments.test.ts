@@ -1,5 +1,6 @@
 import { addTestDocument } from "@test/addTestDocument";
 import { forEachStorageFault } from "@test/forEachStorageFault";
+import { JOB_CONTEXT } from "@test/importTestPdf";
 import { addTestDraft, addTestPhoto, createTestPhoto, saveTestDraft } from "@test/scanDrafts";
 import {
 	createTestVault,
@@ -16,6 +17,7 @@ import { createDocumentFilePath } from "@/services/documents/documentFiles";
 import { shareDocument } from "@/services/documents/shareDocument";
 import { createEditDraft } from "@/services/scan/createEditDraft";
 import { createCombinedTemporaryPath } from "@/services/storage/temporaryFiles";
+import { createDocumentArchive } from "@/services/tools/createDocumentArchive";
 
 const MARKER = "zqxmarker";
 /** Spans two chunks. */
@@ -84,6 +86,17 @@ test("a marker in the title, text and image is in no stored byte after a move, a
 
 	expect(findStoredMarker(platform, MARKER)).toEqual([]);
 	expect((await platform.files.listPaths()).filter((path) => !path.startsWith("vault/"))).toEqual([]);
+});
+
+test("moving one document of a shared archive deletes the archive", async () => {
+	const { vault, library, platform, id } = await prepareMove("vault");
+	await createDocumentArchive(
+		library,
+		[await addTestDocument(library), library.documents.getDocument(id)],
+		JOB_CONTEXT,
+	);
+	await moveTestDocument(vault, "vault", id);
+	expect(findStoredMarker(platform, MARKER)).toEqual([]);
 });
 
 test("a move in and out preserves the dates and every file", async () => {

@@ -8,7 +8,7 @@ import { useVault, useVaultStore } from "@/stores/vaultHooks";
 
 export type VaultImport = FileImport & { pickPhotos: () => void };
 
-/** Imports picked files, including those whose picker locked the vault. */
+/** Imports picked files, including those whose picker locked the vault and those that a lock interrupted. */
 export function useVaultImport(): VaultImport {
 	const { t } = useTranslation();
 	const vault = useVault();
@@ -19,6 +19,8 @@ export function useVaultImport(): VaultImport {
 	const fileImport = useFileImport({
 		onImported: (documents) => showToast(t("fileImport.importedCount", { count: documents.length })),
 	});
+	const { queue } = fileImport.sheetControls;
+	useEffect(() => vault.deferImportOnLock(queue), [vault, queue]);
 	const hasPendingFiles = useVaultStore((state) => state.pendingFiles.length > 0);
 	const importPendingFiles = useEffectEvent(() => fileImport.importFiles(vault.takePendingFiles()));
 	useEffect(() => {

@@ -1,0 +1,15 @@
+import { useEffect } from "react";
+import { useVaultNavigation } from "@/components/navigation/vaultRoutes";
+import { useVault, useVaultStore } from "@/stores/vaultHooks";
+
+/** Opens the camera again if its permission prompt locked the vault. */
+export function usePendingScan(): void {
+	const vault = useVault();
+	const navigation = useVaultNavigation();
+	const isScanPending = useVaultStore((state) => state.isScanPending);
+	useEffect(() => {
+		if (!isScanPending) return;
+		vault.setScanPending(false);
+		navigation.navigate("VaultScan");
+	}, [isScanPending, vault, navigation]);
+}
