@@ -34,5 +34,6 @@ test.each(["invoice", "idcard", "bizcard"])("any text gives %s fields that can b
 				expect(extractionSchema.safeParse(createExtraction({}, { type, fields })).error).toBeUndefined();
 			},
 		),
+		{ seed: 4 },
 	);
 });

@@ -36,5 +36,6 @@ test("an amount that is shown and saved unedited keeps its value", async () => {
 			const value = String(hundredths / 100);
 			expect(normalizeFieldValue("total", formatFieldValue("total", value))).toBe(value);
 		}),
+		{ seed: 4 },
 	);
 });

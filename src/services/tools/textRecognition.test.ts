@@ -33,6 +33,23 @@ test("a protected document's recognized text is returned but not stored", async 
 	expect(await readStoredTexts(input)).toEqual(["", ""]);
 });
 
+test.each([
+	["succeeds", async () => {}],
+	["fails", () => Promise.reject(new Error("The OCR engine failed"))],
+	["is cancelled", async (controller: AbortController) => controller.abort()],
+])("no page image of a protected document remains after recognition %s", async (_outcome, onRecognize) => {
+	const input = await importMixedPdf("mật khẩu");
+	const expectedPaths = await services.platform.files.listPaths();
+	const controller = new AbortController();
+	const engineSpy = jest.spyOn(services.platform.ocr, "recognizeText").mockImplementation(async () => {
+		await onRecognize(controller);
+		return { text: "", blocks: [] };
+	});
+	await Promise.allSettled([recognizeDocumentText(services, input, { ...JOB_CONTEXT, signal: controller.signal })]);
+	expect(engineSpy).toHaveBeenCalledTimes(1);
+	expect(await services.platform.files.listPaths()).toEqual(expectedPaths);
+});
+
 test("recognition passes the script to the engine", async () => {
 	const engineSpy = jest.spyOn(services.platform.ocr, "recognizeText");
 	await recognizeDocumentText(services, { ...(await importMixedPdf()), script: "korean" }, JOB_CONTEXT);
