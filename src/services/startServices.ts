@@ -18,4 +18,6 @@ export async function startServices(services: AppServices): Promise<void> {
 	await services.documents.reconcileIndex();
 	await recoverDrafts(services);
 	void services.pageTexts.storePendingTexts();
+	// After a failure here, a document is still verified before its next change.
+	services.documents.verifyDocuments().catch(() => undefined);
 }

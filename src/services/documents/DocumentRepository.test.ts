@@ -1,6 +1,7 @@
 import { addTestDocument, createTextWriter } from "@test/addTestDocument";
 import { createTestServices, type TestServices } from "@test/createTestServices";
 import { forEachStorageFault } from "@test/forEachStorageFault";
+import { listUnreferencedPaths } from "@test/listUnreferencedPaths";
 
 function listTitles(services: TestServices) {
 	return services.documents.store.getState().documents.map((document) => document.title);
@@ -71,13 +72,14 @@ describe.each(["crash", "fullDisk"] as const)("%s at each storage change", (faul
 		});
 	});
 
-	test("replacement leaves the old or the new pages", async () => {
+	test("replacement leaves only the old or the new pages", async () => {
 		await forEachStorageFault(fault, {
 			prepareState: (services) => addTestDocument(services, { pageTexts: ["old"] }),
 			runOperation: (services, { id }) => services.documents.replaceContent(id, createTextWriter(services, ["new"])),
 			verifyState: async (services, { id }) => {
 				const [page] = await services.documents.readPages(id);
 				expect(["old", "new"]).toContain(page.ocrText);
+				expect(await listUnreferencedPaths(services)).toEqual([]);
 			},
 		});
 	});

@@ -9,16 +9,18 @@ import type { FileStorage } from "@/platform/FileStorage";
 import { deleteCommittedDirectory } from "@/services/storage/metadataFiles";
 import { COMBINED_TEMPORARY_DIRECTORY, getTemporaryDirectory } from "@/services/storage/temporaryFiles";
 import {
+	beginChange,
 	commitDocumentRecord,
 	createDocumentFilePath,
-	deleteUnreferencedFiles,
+	finishChange,
+	getChangeMarkerPath,
 	getDocumentDirectory,
 	readPagesFile,
 	writeExtractionFile,
 	writePageFiles,
 } from "./documentFiles";
 import type { DocumentIndex } from "./documentIndex";
-import { scanDocumentDirectories } from "./scanDocumentDirectories";
+import { IndexReconciler } from "./IndexReconciler";
 
 export type PageContent = Omit<Page, "id" | "documentId" | "index">;
 
@@ -52,6 +54,7 @@ export class DocumentRepository {
 	private readonly enqueueTask: SerialQueue = createSerialQueue();
 	/** Documents whose content is being written; their directories have no metadata yet. */
 	private readonly pendingIds = new Set<string>();
+	private readonly reconciler: IndexReconciler;
 
 	constructor(
 		private readonly files: FileStorage,
@@ -62,6 +65,8 @@ export class DocumentRepository {
 			unreadableIds: [],
 			isReconciled: false,
 		}));
+		const { enqueueTask, pendingIds, store } = this;
+		this.reconciler = new IndexReconciler({ enqueueTask, files, index, pendingIds, store });
 	}
 
 	findDocument(documentId: string): DocumentRecord | undefined {
@@ -79,19 +84,14 @@ export class DocumentRepository {
 		return readPagesFile(this.files, this.getDocument(documentId).pagesPath);
 	}
 
-	/** Replaces the cached records with the committed ones and deletes directories that have no metadata. */
+	/** Adds the documents that the index lacks, and deletes directories that have no metadata. */
 	reconcileIndex(): Promise<void> {
-		return this.enqueueTask(async () => {
-			const scan = await scanDocumentDirectories(this.files, this.store.getState().documents);
-			for (const documentId of scan.uncommittedIds) {
-				if (!this.pendingIds.has(documentId)) await this.files.deletePath(getDocumentDirectory(documentId));
-			}
-			// An interrupted removal leaves the document's title in the index.
-			const committedIds = new Set(scan.documents.map((document) => document.id));
-			if (this.store.getState().documents.some(({ id }) => !committedIds.has(id))) this.index.eraseIndex();
-			this.publishDocuments(scan.documents);
-			this.store.setState({ unreadableIds: scan.unreadableIds, isReconciled: true });
-		});
+		return this.reconciler.reconcileIndex();
+	}
+
+	/** Replaces cached records with the committed ones, by default all. Each change does this for its own document. */
+	verifyDocuments(documentIds?: readonly string[]): Promise<void> {
+		return this.reconciler.verifyDocuments(documentIds);
 	}
 
 	/** Creates a document, or leaves no file behind if writeContent or the commit fails. */
@@ -120,21 +120,21 @@ export class DocumentRepository {
 
 	/** Replaces the PDF and pages. writeContent may reuse current paths. A failure keeps the current revision. */
 	async replaceContent(documentId: string, writeContent: ContentWriter): Promise<DocumentRecord> {
+		await this.verifyDocuments([documentId]);
 		try {
+			await beginChange(this.files, this.getDocument(documentId).id);
 			const content = await writeContent(documentId);
 			return await this.enqueueTask(() => {
 				const current = this.getDocument(documentId);
 				return this.commitContent({ ...current, revision: current.revision + 1 }, content);
 			});
 		} finally {
-			await this.enqueueTask(async () =>
-				deleteUnreferencedFiles(this.files, this.getDocument(documentId), await this.readPages(documentId)),
-			);
+			await this.enqueueTask(() => finishChange(this.files, this.getDocument(documentId)));
 		}
 	}
 
 	updateDocument(documentId: string, changes: DocumentChanges): Promise<DocumentRecord> {
-		return this.enqueueTask(() => {
+		return this.enqueueChange([documentId], () => {
 			const current = this.getDocument(documentId);
 			const title = normalizeTitle(changes.title ?? current.title);
 			const updatedAt = title === current.title ? current.updatedAt : new Date().toISOString();
@@ -160,15 +160,17 @@ export class DocumentRepository {
 
 	/** Replaces the document's extraction, or removes it if extraction is null. A failure keeps the current revision. */
 	replaceExtraction(documentId: string, extraction: Extraction | null): Promise<DocumentRecord> {
-		return this.enqueueTask(async () => {
+		return this.enqueueChange([documentId], async () => {
 			const { extractionPath: replacedPath, ...current } = this.getDocument(documentId);
 			const document: DocumentRecord = { ...current, revision: current.revision + 1 };
+			await beginChange(this.files, documentId);
 			if (extraction) {
 				document.extractionPath = createDocumentFilePath(documentId, "json");
 				await writeExtractionFile(this.files, document.extractionPath, extraction);
 			}
 			await this.commitRecord(document);
 			if (replacedPath) await this.files.deletePath(replacedPath);
+			await this.files.deletePath(getChangeMarkerPath(documentId));
 			return document;
 		});
 	}
@@ -196,12 +198,20 @@ export class DocumentRepository {
 		});
 	}
 
+	/** A change that started from a stale record would overwrite a later revision. */
+	private enqueueChange<Result>(documentIds: readonly string[], task: () => Promise<Result>): Promise<Result> {
+		return this.enqueueTask(async () => {
+			await this.reconciler.verifyBatch(documentIds);
+			return task();
+		});
+	}
+
 	/** Reserves the directory of documentId while writeAndCommit runs, and deletes it if that fails. */
 	private async createDirectory(
 		documentId: string,
 		writeAndCommit: () => Promise<DocumentRecord>,
 	): Promise<DocumentRecord> {
-		await this.enqueueTask(async () => {
+		await this.enqueueChange([documentId], async () => {
 			if (this.findDocument(documentId) || this.pendingIds.has(documentId)) {
 				throw new Error(`documentId ${documentId} already exists`);
 			}

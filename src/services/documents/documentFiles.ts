@@ -83,8 +83,23 @@ export function listContentPaths(document: DocumentRecord, pages: readonly Page[
 	return [...new Set(paths.filter((path) => path !== null))];
 }
 
+export function getChangeMarkerPath(documentId: string): string {
+	return `${getDocumentDirectory(documentId)}/metadata.changing`;
+}
+
+/** Marks the document's directory as one that can hold unreferenced files, so that a launch after a crash finds it. */
+export function beginChange(files: FileStorage, documentId: string): Promise<void> {
+	return files.writeText(getChangeMarkerPath(documentId), "");
+}
+
+/** document is the committed record, whether or not the change succeeded. */
+export async function finishChange(files: FileStorage, document: DocumentRecord): Promise<void> {
+	await deleteUnreferencedFiles(files, document, await readPagesFile(files, document.pagesPath));
+	await files.deletePath(getChangeMarkerPath(document.id));
+}
+
 /** Deletes the files in the document's directory that its current revision does not reference. */
-export async function deleteUnreferencedFiles(
+async function deleteUnreferencedFiles(
 	files: FileStorage,
 	document: DocumentRecord,
 	pages: readonly Page[],
@@ -94,6 +109,7 @@ export async function deleteUnreferencedFiles(
 		getMetadataPath(directory, document.revision),
 		getTextCacheDirectory(document),
 		...listContentPaths(document, pages),
+		getChangeMarkerPath(document.id),
 	]);
 	for (const entry of await files.listDirectory(directory)) {
 		const path = `${directory}/${entry.name}`;

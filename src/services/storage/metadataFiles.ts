@@ -1,4 +1,4 @@
-import type { FileStorage } from "@/platform/FileStorage";
+import type { DirectoryEntry, FileStorage } from "@/platform/FileStorage";
 
 // Overwriting a file is not atomic on the phone, so each revision of a directory's metadata has its own file name.
 const METADATA_FILE_NAME = /^metadata-(\d+)\.json$/;
@@ -9,7 +9,10 @@ export function getMetadataPath(directory: string, revision: number): string {
 
 /** Returns the committed revisions in directory, newest first. */
 export async function listRevisions(files: FileStorage, directory: string): Promise<number[]> {
-	const entries = await files.listDirectory(directory);
+	return parseRevisions(await files.listDirectory(directory));
+}
+
+export function parseRevisions(entries: readonly DirectoryEntry[]): number[] {
 	return entries
 		.flatMap((entry) => METADATA_FILE_NAME.exec(entry.name)?.[1] ?? [])
 		.map(Number)

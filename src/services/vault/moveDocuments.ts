@@ -32,6 +32,7 @@ export async function moveDocuments(session: VaultSession, move: DocumentMove, c
 	const [source, target] = move.target === "vault" ? [library, vault] : [vault, library];
 	const deleteSource = move.target === "vault" ? deleteUnencryptedCopies : deleteDocument;
 	const { documents, jobs } = source.services;
+	await documents.verifyDocuments(move.documentIds);
 
 	for (const [index, documentId] of move.documentIds.entries()) {
 		if (!documents.findDocument(documentId)) continue;

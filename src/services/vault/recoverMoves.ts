@@ -11,6 +11,7 @@ import { getStoredPath } from "./vaultPaths";
 export async function recoverMoves(library: AppServices): Promise<void> {
 	const { files } = library.platform;
 	for (const { name: documentId } of await files.listDirectory(getStoredPath(DOCUMENTS_DIRECTORY))) {
+		if (library.documents.findDocument(documentId)) await library.documents.verifyDocuments([documentId]);
 		const libraryDocument = library.documents.findDocument(documentId);
 		if (!libraryDocument) continue;
 		const vaultDirectory = getStoredPath(getDocumentDirectory(documentId));
