@@ -1,0 +1,61 @@
+import { createExtraction } from "@test/createExtraction";
+import { forEachStorageFault } from "@test/forEachStorageFault";
+import { createTextPdf, JOB_CONTEXT } from "@test/importTestPdf";
+import { listUnreferencedPaths } from "@test/listUnreferencedPaths";
+import { createRunnerInput, TOOL_PASSWORD, TOOL_RUNNERS } from "@test/toolRunners";
+import { loadPdf } from "@/pdf/loadPdf";
+import { listContentPaths } from "@/services/documents/documentFiles";
+import { ImportQueue } from "@/services/import/ImportQueue";
+import { importPdf } from "@/services/import/importPdf";
+import { recognizeDocumentText } from "./recognizeDocumentText";
+
+let sourceBytes: Uint8Array;
+
+beforeAll(async () => {
+	sourceBytes = await createTextPdf({ pageTexts: ["Điều 1", "Điều 2"] });
+});
+
+function addSourceFile({ platform }) {
+	return platform.fileTransfer.addExternalFile("Hợp đồng.pdf", sourceBytes);
+}
+
+async function importSourceFile(services, { isSplitAccepted }) {
+	const queue = new ImportQueue(services, { acceptsPhotos: false });
+	queue.addFiles([addSourceFile(services)]);
+	if (isSplitAccepted) queue.acceptSplit(queue.store.getState()[0]);
+	await queue.importQueuedFiles(JOB_CONTEXT);
+	await services.pageTexts.storePendingTexts();
+	expect((await queue.finishImport()).documents).toHaveLength(1);
+}
+
+const OPERATIONS = {
+	...TOOL_RUNNERS,
+	import: (services) => importSourceFile(services, { isSplitAccepted: false }),
+	"import in parts": (services) => importSourceFile(services, { isSplitAccepted: true }),
+	"storing fields": ({ documents }, { documentId }) => documents.replaceExtraction(documentId, createExtraction({})),
+	"text recognition": (services, input) => recognizeDocumentText(services, { ...input, scope: "all" }, JOB_CONTEXT),
+};
+
+async function verifyDocuments(services, source) {
+	const { crypto, files } = services.platform;
+	await services.pageTexts.storePendingTexts();
+	expect(Buffer.compare(await files.readBytes(services.documents.getDocument(source.id).pdfPath), sourceBytes)).toBe(0);
+	for (const document of services.documents.store.getState().documents) {
+		const pages = await services.documents.readPages(document.id);
+		const password = document.passwordProtected ? TOOL_PASSWORD : undefined;
+		const pdf = await loadPdf(await files.readBytes(document.pdfPath), { crypto, password });
+		expect(pdf.getPageCount()).toBe(pages.length);
+		expect(await files.listPaths()).toEqual(expect.arrayContaining(listContentPaths(document, pages)));
+	}
+	expect(await listUnreferencedPaths(services)).toEqual([]);
+}
+
+describe.each(["crash", "fullDisk"])("a %s at any write", (fault) => {
+	test.each(Object.keys(OPERATIONS))("of %s keeps the source and leaves only complete documents", (name) =>
+		forEachStorageFault(fault, {
+			prepareState: (services) => importPdf(services, { file: addSourceFile(services) }, JOB_CONTEXT),
+			runOperation: (services, source) => OPERATIONS[name](services, createRunnerInput(source)),
+			verifyState: verifyDocuments,
+		}),
+	);
+});
