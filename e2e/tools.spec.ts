@@ -96,6 +96,7 @@ test("a digitally signed PDF gets a notice before it is rewritten", async ({ pag
 
 test("a failed tool names the cause and adds no document", async ({ page }) => {
 	await openToolWithPdf(page, "Watermark", await createLabeledPdf(["One"]));
+	await page.route("**/print", (route) => route.fulfill({ body: "Not a PDF" }));
 	await page.getByRole("textbox", { name: "Text" }).fill("机密");
 	await getButton(page, "Add watermark").click();
 	await expect(page.getByRole("alert")).toContainText("These characters cannot be written into a PDF");

@@ -16,10 +16,12 @@ const MAX_FONT_SIZE_SHARE = 0.3;
 const TILES_PER_SHORT_SIDE = 3;
 const MAX_TILES_PER_SIDE = 30;
 const TILE_ANGLE_RADIANS = Math.PI / 6;
+/** Chinese, Japanese and Korean characters and emoji have this code point or a later one. */
+const FIRST_FULL_WIDTH_CHARACTER = "\u2E80";
 
 /** Approximates Inter's advance as a fraction of the font size, so that a preview needs no font file. */
 function estimateCharacterWidth(character: string): number {
-	if (/[MWmw@%—]/.test(character)) return 1;
+	if (/[MWmw@%—]/.test(character) || character >= FIRST_FULL_WIDTH_CHARACTER) return 1;
 	if (/[ .,:;'!Iijl]/.test(character)) return 0.3;
 	return character === character.toLowerCase() ? 0.6 : 0.72;
 }

@@ -1,6 +1,7 @@
 export * from "./annotationErrors";
 export * from "./backupErrors";
 export * from "./conversionErrors";
+export * from "./conversionErrors";
 export * from "./exportErrors";
 export * from "./importErrors";
 export * from "./libraryErrors";

@@ -2,10 +2,9 @@ import type { PDFDocument } from "@cantoo/pdf-lib";
 import type { DocumentRecord } from "@/domain/document";
 import type { JobContext } from "@/domain/job";
 import type { PageNumberOptions } from "@/domain/stamps/layOutPageNumber";
-import type { WatermarkOptions } from "@/domain/stamps/layOutWatermark";
 import { flattenPdf } from "@/pdf/flattenPdf";
 import { removeMetadata } from "@/pdf/removeMetadata";
-import { addPageNumbers, addWatermark } from "@/pdf/stampPages";
+import { addPageNumbers } from "@/pdf/stampPages";
 import type { AppServices } from "@/services/AppServices";
 import { createDerivedDocument, type DerivedDocumentInput } from "@/services/pdf/createDerivedDocument";
 import { loadDocumentPdf } from "@/services/pdf/loadDocumentPdf";
@@ -15,7 +14,7 @@ import type { ToolInput } from "./ToolInput";
 type CopyInput = ToolInput & Pick<DerivedDocumentInput, "password"> & { editPdf?: (pdf: PDFDocument) => Promise<void> };
 
 /** Stores a copy that has the same pages and text. */
-async function createEditedCopy(
+export async function createEditedCopy(
 	services: AppServices,
 	{ documentId, editPdf, ...input }: CopyInput,
 	context: JobContext,
@@ -24,16 +23,6 @@ async function createEditedCopy(
 	await editPdf?.(pdf);
 	const pageTexts = await readKnownTexts(services, documentId);
 	return createDerivedDocument(services, { ...input, sourceDocumentIds: [documentId], pdf, pageTexts }, context);
-}
-
-export async function watermarkDocument(
-	services: AppServices,
-	{ options, ...input }: ToolInput & { options: WatermarkOptions },
-	context: JobContext,
-): Promise<DocumentRecord> {
-	const fontBytes = await services.platform.assets.readPdfFont();
-	const editPdf = (pdf: PDFDocument): Promise<void> => addWatermark(pdf, options, fontBytes, context);
-	return createEditedCopy(services, { ...input, editPdf }, context);
 }
 
 export async function numberPages(

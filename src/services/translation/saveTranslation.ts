@@ -7,14 +7,13 @@ import type { Language } from "@/domain/translation/languages";
 import { getTranslatedText, type TranslationPage } from "@/domain/translation/TranslationPage";
 import type { PageSetup } from "@/platform/HtmlPrinter";
 import type { AppServices } from "@/services/AppServices";
-import { runWithTimeout } from "@/services/jobs/runWithTimeout";
 import { createDerivedDocument } from "@/services/pdf/createDerivedDocument";
+import { printHtml } from "@/services/pdf/printHtml";
 import { assertFreeSpace } from "@/services/storage/assertFreeSpace";
-import { createTemporaryPath, runWithTemporaryFile } from "@/services/storage/temporaryFiles";
+import { createTemporaryPath } from "@/services/storage/temporaryFiles";
 import type { ToolInput } from "@/services/tools/ToolInput";
 
 const A4_PAGE_SETUP: PageSetup = { ...PAPER_SIZES.a4, margin: 56 };
-const PRINT_TIMEOUT_MS = 180_000;
 
 export type TranslationOutput = ToolInput & { language: Language; pages: readonly TranslationPage[] };
 
@@ -35,11 +34,6 @@ export async function saveTranslationPdf(
 	{ documentId, title, language, pages }: TranslationOutput,
 	context: JobContext,
 ): Promise<DocumentRecord> {
-	const { files, htmlPrinter, lifecycle } = services.platform;
-	const html = createTranslationHtml(pages, language);
-	const pdf = await runWithTemporaryFile(files, "translation.pdf", async (path) => {
-		await runWithTimeout(lifecycle, PRINT_TIMEOUT_MS, () => htmlPrinter.printToPdf(html, A4_PAGE_SETUP, path));
-		return files.readBytes(path);
-	});
+	const pdf = await printHtml(services.platform, createTranslationHtml(pages, language), A4_PAGE_SETUP);
 	return createDerivedDocument(services, { title, pdf, sourceDocumentIds: [documentId], scanMode: "import" }, context);
 }

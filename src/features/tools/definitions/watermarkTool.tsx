@@ -5,7 +5,7 @@ import { RowCard } from "@/components/ui/Card";
 import { LabeledInput } from "@/components/ui/LabeledInput";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { layOutWatermark, type WatermarkOptions } from "@/domain/stamps/layOutWatermark";
-import { watermarkDocument } from "@/services/tools/documentEdits";
+import { watermarkDocument } from "@/services/tools/watermarkDocument";
 import { useServices } from "@/stores/ServicesContext";
 import { NumberRow } from "../components/NumberRow";
 import { OptionsContent } from "../components/OptionsContent";
