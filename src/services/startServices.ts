@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from "@/lib/cancellation";
 import type { AppServices } from "./AppServices";
 import { recoverDrafts } from "./scan/recoverDrafts";
 import { deleteUncommittedSignatures } from "./signatures/signatureFiles";
@@ -19,5 +20,7 @@ export async function startServices(services: AppServices): Promise<void> {
 	await recoverDrafts(services);
 	void services.pageTexts.storePendingTexts();
 	// After a failure here, a document is still verified before its next change.
-	services.documents.verifyDocuments().catch(() => undefined);
+	yieldToEventLoop()
+		.then(() => services.documents.verifyDocuments())
+		.catch(() => undefined);
 }

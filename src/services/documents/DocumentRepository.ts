@@ -144,7 +144,7 @@ export class DocumentRepository {
 
 	/** Commits each document separately and writes the index once. An undefined categoryId removes the category. */
 	setCategory(documentIds: readonly string[], categoryId: string | undefined): Promise<void> {
-		return this.enqueueTask(async () => {
+		return this.enqueueChange(documentIds, async () => {
 			const documentsById = this.mapDocumentsById();
 			try {
 				for (const current of documentIds.flatMap((id) => documentsById.get(id) ?? [])) {

@@ -9,7 +9,11 @@ export function usePendingScan(): void {
 	const isScanPending = useVaultStore((state) => state.isScanPending);
 	useEffect(() => {
 		if (!isScanPending) return;
-		vault.setScanPending(false);
-		navigation.navigate("VaultScan");
+		// The navigator's mount effect runs after this one, and would replace the state with its initial state.
+		const timer = setTimeout(() => {
+			vault.setScanPending(false);
+			navigation.navigate("VaultScan");
+		});
+		return () => clearTimeout(timer);
 	}, [isScanPending, vault, navigation]);
 }
