@@ -18,6 +18,6 @@ export async function renderApp(existingPlatform?: TestPlatform) {
 			<AppView instance={instance} />
 		</SafeAreaProvider>,
 	);
-	await screen.findAllByRole("tab");
+	await screen.findAllByRole("tab", { includeHiddenElements: true });
 	return { ...instance, platform };
 }
