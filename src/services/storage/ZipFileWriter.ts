@@ -1,9 +1,27 @@
-import { Zip, ZipDeflate } from "fflate";
+import { buf as updateCrc32 } from "crc-32";
+import { Zip, type ZipInputFile } from "fflate";
 import { throwIfCancelled } from "@/lib/cancellation";
 import { concatBytes } from "@/lib/concatBytes";
 import type { FileStorage } from "@/platform/FileStorage";
 
 const CHUNK_BYTES = 512 * 1024;
+const DEFLATE_METHOD = 8;
+const MAX_BLOCK_BYTES = 0xffff;
+
+function createBlockHeader(byteCount: number, isFinal: boolean): Uint8Array {
+	return Uint8Array.of(isFinal ? 1 : 0, byteCount, byteCount >> 8, ~byteCount, ~byteCount >> 8);
+}
+
+/** Frames chunk as uncompressed deflate blocks (RFC 1951, 3.2.4). fflate's level 0 is several times slower on Hermes. */
+function createDeflateBlocks(chunk: Uint8Array, isLastChunk: boolean): Uint8Array<ArrayBuffer> {
+	const parts: Uint8Array[] = [];
+	for (let offset = 0; offset < chunk.length; offset += MAX_BLOCK_BYTES) {
+		const block = chunk.subarray(offset, offset + MAX_BLOCK_BYTES);
+		parts.push(createBlockHeader(block.length, false), block);
+	}
+	if (isLastChunk) parts.push(createBlockHeader(0, true));
+	return concatBytes(parts);
+}
 
 /**
  * Appends a zip archive to a new file at path, with one chunk in memory. Await each call before the next.
@@ -29,14 +47,16 @@ export class ZipFileWriter {
 	/** Calls readRange with consecutive offsets until it returns fewer than byteCount bytes. */
 	async addEntry(name: string, readRange: (offset: number, byteCount: number) => Promise<Uint8Array>): Promise<void> {
 		// Android's ZipInputStream rejects a stored entry without a size in its header, but accepts deflate level 0.
-		const entry = new ZipDeflate(name, { level: 0 });
+		const entry: ZipInputFile = { filename: name, compression: DEFLATE_METHOD, size: 0, crc: 0 };
 		this.zip.add(entry);
 		let isLastChunk = false;
 		for (let offset = 0; !isLastChunk; offset += CHUNK_BYTES) {
 			throwIfCancelled(this.signal);
 			const chunk = await readRange(offset, CHUNK_BYTES);
 			isLastChunk = chunk.length < CHUNK_BYTES;
-			entry.push(chunk, isLastChunk);
+			entry.size += chunk.length;
+			entry.crc = updateCrc32(chunk, entry.crc);
+			entry.ondata?.(null, createDeflateBlocks(chunk, isLastChunk), isLastChunk);
 			await this.flushChunks();
 		}
 	}
