@@ -10,5 +10,5 @@ export const redactionFontMissing = {
 
 export const redactionUnverified = {
 	en: "Trang could not confirm that the content was removed, so nothing was saved. Make the boxes a little larger and try again.",
-	vi: "Trang không xác nhận được nội dung đã bị xóa hẳn nên chưa lưu gì. Hãy nới rộng vùng che rồi thử lại.",
+	vi: "Chưa lưu vì không xác nhận được nội dung đã bị xóa hẳn. Hãy nới rộng vùng che rồi thử lại.",
 };

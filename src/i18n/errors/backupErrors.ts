@@ -1,11 +1,11 @@
 export const backupFailed = {
 	en: "The backup could not be saved there. Check that the location has enough space, or choose another.",
-	vi: "Không lưu được bản sao lưu vào đó. Hãy kiểm tra dung lượng trống hoặc chọn nơi khác.",
+	vi: "Không sao lưu được vào đó. Hãy kiểm tra dung lượng trống hoặc chọn nơi khác.",
 };
 
 export const fileNotBackup = {
-	en: "This is not a Trang backup. Choose a zip file whose name starts with “Trang”.",
-	vi: "Đây không phải bản sao lưu của Trang. Hãy chọn tệp zip có tên bắt đầu bằng “Trang”.",
+	en: "This is not a Trang backup. Choose a ZIP file whose name starts with “Trang”.",
+	vi: "Đây không phải bản sao lưu của Trang. Hãy chọn tệp ZIP có tên bắt đầu bằng “Trang”.",
 };
 
 export const backupDamaged = {

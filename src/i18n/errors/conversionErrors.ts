@@ -5,7 +5,7 @@ export const officeDamaged = {
 
 export const officeEmpty = {
 	en: "This file has no visible cells or slides to convert.",
-	vi: "Tệp này không có ô dữ liệu hay trang chiếu nào đang hiện để chuyển đổi.",
+	vi: "Không có gì để chuyển đổi: tệp trống, hoặc mọi ô và trang chiếu đều bị ẩn.",
 };
 
 export const officeEncrypted = {
@@ -19,7 +19,7 @@ export const officeLegacyFormat = {
 };
 
 export const officeMislabelled = {
-	en: "Whatever its name says, this is not a .docx, .xlsx or .pptx file. Open it and save a copy in one of these formats.",
+	en: "The content of this file is not .docx, .xlsx or .pptx. Open it and save a copy in one of these formats.",
 	vi: "Nội dung tệp này không phải .docx, .xlsx hay .pptx. Hãy mở tệp rồi lưu lại theo một trong các định dạng đó.",
 };
 

@@ -1,6 +1,6 @@
 export const fileTooLarge = {
 	en: "This file is {{sizeMegabytes}} MB. Trang imports files of up to {{maxMegabytes}} MB.",
-	vi: "Tệp này nặng {{sizeMegabytes}} MB. Trang chỉ nhập được tệp tối đa {{maxMegabytes}} MB.",
+	vi: "Tệp này nặng {{sizeMegabytes}} MB. Chỉ nhập được tệp tối đa {{maxMegabytes}} MB.",
 };
 
 export const fileEmpty = {

@@ -1,6 +1,6 @@
 export const sandboxStopped = {
 	en: "The work was interrupted, possibly because memory ran low. Nothing was changed. Please try again.",
-	vi: "Tác vụ bị gián đoạn, có thể do thiếu bộ nhớ. Chưa có gì thay đổi. Vui lòng thử lại.",
+	vi: "Tác vụ bị gián đoạn, có thể do thiếu bộ nhớ. Chưa có gì thay đổi. Hãy thử lại.",
 };
 
 export const sandboxUnsupported = {
@@ -10,12 +10,12 @@ export const sandboxUnsupported = {
 
 export const pdfPasswordRequired = {
 	en: "This PDF is protected. Enter its password to open it.",
-	vi: "Tệp PDF này được bảo vệ. Hãy nhập mật khẩu để mở.",
+	vi: "Hãy nhập mật khẩu để mở tệp PDF này.",
 };
 
 export const pdfPasswordIncorrect = {
 	en: "That password is not correct. Please try again.",
-	vi: "Mật khẩu không đúng. Vui lòng thử lại.",
+	vi: "Mật khẩu không đúng. Hãy thử lại.",
 };
 
 export const pdfDamaged = {

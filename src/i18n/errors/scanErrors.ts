@@ -5,7 +5,7 @@ export const photoUnreadable = {
 
 export const draftMissing = {
 	en: "This scan has already been saved or discarded.",
-	vi: "Bản quét này đã được lưu hoặc đã bị hủy.",
+	vi: "Bản quét này đã được lưu hoặc đã bị bỏ.",
 };
 
 export const draftEmpty = {

@@ -1,11 +1,11 @@
 export const unexpected = {
 	en: "That did not work, and nothing was changed. Please try again.",
-	vi: "Thao tác không thành công, chưa có gì thay đổi. Vui lòng thử lại.",
+	vi: "Thao tác không thành công, chưa có gì thay đổi. Hãy thử lại.",
 };
 
 export const lowStorage = {
 	en: "This phone has less than 20 MB free. Free up some space, then try again.",
-	vi: "Điện thoại còn trống dưới 20 MB. Hãy giải phóng dung lượng rồi thử lại.",
+	vi: "Máy còn trống dưới 20 MB. Hãy giải phóng dung lượng rồi thử lại.",
 };
 
 export const tooManyPages = {
@@ -14,11 +14,11 @@ export const tooManyPages = {
 };
 
 export const documentMissing = {
-	en: "This document is no longer in your library.",
-	vi: "Tài liệu này không còn trong thư viện.",
+	en: "This document is no longer in your Library.",
+	vi: "Tài liệu này không còn trong Thư viện.",
 };
 
 export const timeout = {
 	en: "This took too long and was stopped. Please try again.",
-	vi: "Tác vụ chạy quá lâu nên đã dừng. Vui lòng thử lại.",
+	vi: "Tác vụ chạy quá lâu nên đã dừng. Hãy thử lại.",
 };

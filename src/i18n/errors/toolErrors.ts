@@ -1,6 +1,6 @@
 export const pageRangeInvalid = {
 	en: "“{{token}}” is not a page or a range. Type pages like 1-3, 5.",
-	vi: "“{{token}}” không phải số trang hay khoảng trang. Hãy nhập như 1-3, 5.",
+	vi: "“{{token}}” không phải số trang hay khoảng trang. Ví dụ đúng: 1-3, 5.",
 };
 
 export const pageOutOfRange = {
@@ -10,17 +10,17 @@ export const pageOutOfRange = {
 
 export const pageRangeReversed = {
 	en: "{{firstNumber}}-{{lastNumber}} runs backwards. Put the lower page first.",
-	vi: "Khoảng {{firstNumber}}-{{lastNumber}} bị ngược. Hãy nhập trang nhỏ hơn trước.",
+	vi: "Khoảng {{firstNumber}}-{{lastNumber}} bị ngược. Hãy nhập số nhỏ trước.",
 };
 
 export const sourcesTooLarge = {
 	en: "These documents add up to {{sizeMegabytes}} MB and the limit is {{maxMegabytes}} MB. Compress them first.",
-	vi: "Các tài liệu này nặng tổng cộng {{sizeMegabytes}} MB, vượt giới hạn {{maxMegabytes}} MB. Hãy nén chúng trước.",
+	vi: "Các tài liệu này nặng tổng cộng {{sizeMegabytes}} MB, vượt giới hạn {{maxMegabytes}} MB. Hãy nén trước.",
 };
 
 export const noTextRecognized = {
 	en: "No text was found. The pages may be blank, blurred or handwritten.",
-	vi: "Không tìm thấy văn bản. Có thể các trang bị trống, mờ hoặc là chữ viết tay.",
+	vi: "Không tìm thấy văn bản. Có thể trang để trống, bị mờ hoặc viết tay.",
 };
 
 export const cropFontMissing = {

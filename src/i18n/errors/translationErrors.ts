@@ -1,6 +1,6 @@
 export const modelOffline = {
 	en: "Connect to download the model once",
-	vi: "Hãy kết nối mạng để tải mô hình dịch một lần",
+	vi: "Hãy kết nối mạng để tải ngôn ngữ, chỉ một lần",
 };
 
 export const modelDownloadFailed = {
@@ -10,12 +10,12 @@ export const modelDownloadFailed = {
 
 export const modelCorrupt = {
 	en: "The download arrived damaged and was deleted. Please try again.",
-	vi: "Tệp tải về bị lỗi nên đã được xóa. Vui lòng thử lại.",
+	vi: "Tệp tải về bị hỏng nên đã bị xóa. Hãy thử lại.",
 };
 
 export const modelUnavailable = {
 	en: "This language cannot be downloaded at the moment. Please try again later.",
-	vi: "Hiện chưa thể tải ngôn ngữ này. Vui lòng thử lại sau.",
+	vi: "Hiện chưa thể tải ngôn ngữ này. Hãy thử lại sau.",
 };
 
 export const modelStorageLow = {
@@ -30,5 +30,5 @@ export const modelMissing = {
 
 export const sourceTextMissing = {
 	en: "No text in that language was found. Check the language you are translating from.",
-	vi: "Không tìm thấy chữ của ngôn ngữ đã chọn. Hãy kiểm tra lại ngôn ngữ gốc.",
+	vi: "Không tìm thấy văn bản bằng ngôn ngữ đã chọn. Hãy kiểm tra lại ngôn ngữ gốc.",
 };

@@ -9,7 +9,7 @@ export const vaultLockedOut = {
 };
 
 export const vaultBiometricsFailed = {
-	en: "You were not recognised. Enter your PIN.",
+	en: "Your fingerprint or face was not recognised. Enter your PIN.",
 	vi: "Không nhận diện được. Hãy nhập mã PIN.",
 };
 
@@ -19,13 +19,13 @@ export const vaultBiometricsChanged = {
 };
 
 export const vaultKeyUnavailable = {
-	en: "The phone did not release the vault’s key. Your encrypted files are untouched. Try again, or restart the phone.",
-	vi: "Điện thoại chưa cấp khóa của két sắt. Các tệp mã hóa vẫn còn nguyên. Hãy thử lại hoặc khởi động lại máy.",
+	en: "The vault’s key could not be read. Your encrypted files are untouched. Try again, or restart the phone.",
+	vi: "Không lấy được khóa của két sắt. Các tệp mã hóa vẫn còn nguyên. Hãy thử lại hoặc khởi động lại máy.",
 };
 
 export const vaultScreenUnprotected = {
 	en: "Screenshots could not be blocked, so the vault stayed locked. Please try again.",
-	vi: "Không chặn được chụp màn hình nên két sắt vẫn khóa. Vui lòng thử lại.",
+	vi: "Không chặn được chụp màn hình nên két sắt vẫn khóa. Hãy thử lại.",
 };
 
 export const vaultFileDamaged = {
@@ -35,5 +35,5 @@ export const vaultFileDamaged = {
 
 export const vaultCopyMismatch = {
 	en: "The copy did not match the document, so it was not moved. Please try again.",
-	vi: "Bản sao không khớp với tài liệu nên chưa chuyển. Vui lòng thử lại.",
+	vi: "Bản sao không khớp với tài liệu nên chưa chuyển. Hãy thử lại.",
 };

@@ -55,7 +55,7 @@ export const annotationTools = defineMessages({
 		highlight: {
 			label: "Tô sáng",
 			title: "Tô sáng",
-			description: "Tô màu từ ngữ hoặc một vùng trên trang.",
+			description: "Tô màu chữ hoặc một vùng trên trang.",
 			keywords: "đánh dấu bút dạ quang chú thích",
 		},
 		note: {

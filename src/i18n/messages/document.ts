@@ -41,7 +41,7 @@ export const document = defineMessages({
 		actions: { annotate: "Chú thích", sign: "Ký tên", translate: "Dịch", export: "Xuất" },
 		moreFor: "Tùy chọn cho {{title}}",
 		deleteTitle: "Xóa tài liệu này?",
-		deleteDescription: "“{{title}}” sẽ bị xóa khỏi điện thoại và không thể khôi phục.",
+		deleteDescription: "“{{title}}” sẽ bị xóa khỏi máy và không thể khôi phục.",
 		deleted: "Đã xóa tài liệu",
 		views: { pages: "Trang", text: "Chữ" },
 		searchable: "Tìm kiếm được",

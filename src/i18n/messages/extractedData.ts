@@ -28,7 +28,7 @@ export const extractedData = defineMessages({
 		emptyDescriptions: {
 			invoice: "Scan in Invoice mode or import e-invoice PDFs. Their figures appear here, ready for a spreadsheet.",
 			idcard: "Scan an ID card in Card mode. Its details appear here, unless it is in the vault.",
-			bizcard: "Scan business cards in Card mode. Their names, phone numbers and email addresses appear here.",
+			bizcard: "Scan business cards in Card mode. Their names, phone numbers and e-mail addresses appear here.",
 		},
 		noMatchTitle: "Nothing matches",
 		noMatchDescription: "Try another month or status.",
@@ -56,7 +56,7 @@ export const extractedData = defineMessages({
 		noTotalCount: "{{count}} hóa đơn chưa có tổng tiền.",
 		unreadable: "Không đọc được thông tin của {{count}} tài liệu.",
 		unreviewedCount: "{{count}} mục cần kiểm tra",
-		selectedCount: "Đã chọn {{selectedCount}} / {{count}}",
+		selectedCount: "Đã chọn {{selectedCount}}/{{count}}",
 		selectAll: "Chọn tất cả",
 		select: "Chọn {{title}}",
 		emptyTitles: { invoice: "Chưa có hóa đơn", idcard: "Chưa có căn cước", bizcard: "Chưa có danh thiếp" },
@@ -71,7 +71,7 @@ export const extractedData = defineMessages({
 		exportCsv: "Xuất CSV",
 		exportExcel: "Xuất Excel",
 		exportTitle: "{{count}} dòng chưa được kiểm tra",
-		exportDescription: "Giá trị đọc tự động có thể sai. Cột Trạng thái đánh dấu các dòng này.",
+		exportDescription: "Thông tin đọc tự động có thể sai. Cột Trạng thái đánh dấu các dòng này.",
 		exportConfirm: "Vẫn xuất",
 	},
 });

@@ -30,7 +30,7 @@ export const fileImport = defineMessages({
 		skipFile: "Bỏ qua tệp này",
 		splitTitle: "Nhập thành {{partCount}} phần?",
 		splitDescription: "“{{name}}” có {{pageCount}} trang, trong khi mỗi tài liệu có tối đa {{maxPageCount}} trang.",
-		splitNotice: "Nếu tệp có chữ ký số, chữ ký sẽ không còn hiệu lực trong các phần.",
+		splitNotice: "Nếu tệp có chữ ký số, chữ ký sẽ không còn hợp lệ trong các phần.",
 		splitConfirm: "Nhập {{partCount}} phần",
 		part: "Phần {{partNumber}}",
 		readingText: "Đang đọc văn bản",

@@ -46,7 +46,7 @@ export const optimizeTools = defineMessages({
 			previewHint: "Trang 1, phóng to. Tệp hiện nặng {{size}}.",
 			levels: {
 				low: { label: "Chất lượng cao", description: "Nhỏ hơn một chút, phù hợp để in" },
-				medium: { label: "Chất lượng vừa", description: "Nhỏ hơn nhiều, phù hợp để gửi e-mail" },
+				medium: { label: "Chất lượng vừa", description: "Nhỏ hơn nhiều, phù hợp để gửi email" },
 				high: { label: "Chất lượng thấp", description: "Nhỏ nhất, để đọc trên màn hình" },
 			},
 			done: "Nhỏ hơn {{percent}}%",
@@ -69,7 +69,7 @@ export const optimizeTools = defineMessages({
 			},
 			replaceText: "Thay văn bản hiện có",
 			replaceTextDescription: "Dùng khi chữ bị lỗi lúc sao chép",
-			done: "Đã tìm kiếm được",
+			done: "Đã nhận dạng chữ",
 			documentTitle: "{{title}} (đã nhận dạng)",
 		},
 	},

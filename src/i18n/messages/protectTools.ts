@@ -54,7 +54,7 @@ export const protectTools = defineMessages({
 			newPassword: "Mật khẩu mới",
 			confirmation: "Nhập lại mật khẩu",
 			mismatch: "Hai mật khẩu không khớp.",
-			warning: "Trang không lưu và không thể khôi phục mật khẩu này.",
+			warning: "Ứng dụng không lưu và không thể khôi phục mật khẩu này.",
 			done: "Đã đặt mật khẩu",
 			documentTitle: "{{title}} (có mật khẩu)",
 		},

@@ -14,13 +14,13 @@ export const protection = defineMessages({
 	},
 	vi: {
 		title: "Nhập mật khẩu",
-		description: "“{{name}}” được bảo vệ. Trang không bao giờ lưu mật khẩu này.",
+		description: "“{{name}}” có mật khẩu. Ứng dụng không lưu mật khẩu này.",
 		password: "Mật khẩu",
 		showPassword: "Hiện mật khẩu",
 		hidePassword: "Ẩn mật khẩu",
 		open: "Mở",
-		outputTitle: "Tiếp tục mà không có mật khẩu?",
-		outputDescription: "Bản gốc được bảo vệ, nhưng bản sao này thì không. Ai có bản sao cũng đọc được.",
-		outputConfirm: "Tiếp tục không mật khẩu",
+		outputTitle: "Tạo bản không có mật khẩu?",
+		outputDescription: "Bản gốc có mật khẩu, còn bản sao này thì không. Ai có bản sao cũng đọc được.",
+		outputConfirm: "Vẫn tiếp tục",
 	},
 });

@@ -6,7 +6,7 @@ export const settings = defineMessages({
 		theme: "Theme",
 		themes: { system: "System", light: "Light", dark: "Dark", amoled: "AMOLED" },
 		dynamicColor: "Dynamic colour",
-		dynamicColorHint: "Use your wallpaper's colours",
+		dynamicColorHint: "Use your wallpaper’s colours",
 		dynamicColorUnavailable: "Needs Android 12 or later",
 		scanning: "Scanning",
 		defaultMode: "Default scan mode",
@@ -24,14 +24,14 @@ export const settings = defineMessages({
 			tracking: {
 				title: "No account or tracking",
 				description:
-					"Trang has no sign-in, ads or analytics. It reads text with Google ML Kit on the device, and is set up to block that library's usage reports.",
+					"Trang has no sign-in, ads or analytics. It reads text with Google ML Kit on the device, and is set up to block that library’s usage reports.",
 			},
 			cloud: {
 				title: "No cloud backup",
 				description: "Your documents are left out of iCloud and Google backups. Removing the app deletes them.",
 			},
 			network: {
-				title: "One kind of download",
+				title: "Only languages are downloaded",
 				description: "Trang goes online only to download a translation language that you ask for.",
 			},
 			camera: {
@@ -46,7 +46,7 @@ export const settings = defineMessages({
 		theme: "Giao diện",
 		themes: { system: "Theo máy", light: "Sáng", dark: "Tối", amoled: "AMOLED" },
 		dynamicColor: "Màu theo hình nền",
-		dynamicColorHint: "Dùng bảng màu của điện thoại",
+		dynamicColorHint: "Dùng bảng màu của máy",
 		dynamicColorUnavailable: "Cần Android 12 trở lên",
 		scanning: "Quét",
 		defaultMode: "Chế độ mặc định",
@@ -59,24 +59,25 @@ export const settings = defineMessages({
 			summary: "Tài liệu chỉ rời khỏi điện thoại khi bạn chia sẻ hoặc xuất tệp.",
 			device: {
 				title: "Xử lý ngay trên máy",
-				description: "Việc quét, nhận dạng chữ, dịch và mọi công cụ PDF đều chạy trên điện thoại này.",
+				description: "Việc quét, nhận dạng chữ, dịch và mọi công cụ PDF đều chạy trên máy này.",
 			},
 			tracking: {
 				title: "Không tài khoản, không theo dõi",
 				description:
-					"Trang không cần đăng nhập, không có quảng cáo hay thống kê. Ứng dụng đọc chữ bằng Google ML Kit ngay trên máy và được cấu hình để chặn báo cáo sử dụng của thư viện này.",
+					"Không đăng nhập, không quảng cáo, không thu thập dữ liệu sử dụng. Ứng dụng đọc chữ bằng Google ML Kit ngay trên máy và được cấu hình để chặn báo cáo sử dụng của thư viện này.",
 			},
 			cloud: {
 				title: "Không sao lưu lên đám mây",
 				description: "Tài liệu không nằm trong bản sao lưu iCloud hay Google. Gỡ ứng dụng sẽ xóa hết tài liệu.",
 			},
 			network: {
-				title: "Chỉ tải gói dịch",
-				description: "Trang chỉ kết nối mạng khi bạn yêu cầu tải gói ngôn ngữ để dịch.",
+				title: "Chỉ tải ngôn ngữ dịch",
+				description: "Ứng dụng chỉ kết nối mạng khi bạn tải ngôn ngữ để dịch.",
 			},
 			camera: {
 				title: "Máy ảnh và ảnh",
-				description: "Máy ảnh chỉ dùng để quét. Trang chỉ thấy những ảnh bạn chọn và xóa thông tin vị trí trong ảnh.",
+				description:
+					"Máy ảnh chỉ dùng để quét. Ứng dụng chỉ thấy những ảnh bạn chọn và xóa thông tin vị trí trong ảnh.",
 			},
 		},
 	},

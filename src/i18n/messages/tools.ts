@@ -105,9 +105,9 @@ export const tools = defineMessages({
 		},
 		recognition: {
 			title: "Chưa có văn bản",
-			description: "Tài liệu này chỉ gồm hình ảnh. Bạn có thể nhận dạng chữ ngay trên điện thoại.",
-			start: "Nhận dạng văn bản",
-			progress: "Đang nhận dạng văn bản",
+			description: "Tài liệu này chỉ gồm hình ảnh. Bạn có thể nhận dạng chữ ngay trên máy.",
+			start: "Nhận dạng chữ",
+			progress: "Đang nhận dạng chữ",
 		},
 	},
 });

@@ -26,7 +26,7 @@ export const vault = defineMessages({
 		biometrics: {
 			face: "Unlock with your face",
 			fingerprint: "Unlock with fingerprint",
-			offer: "Open the vault without typing. Anyone enrolled on this phone can, and your PIN always works.",
+			offer: "Any fingerprint or face saved on this phone will open the vault. Your PIN still works.",
 			accept: "Turn on",
 			decline: "Use the PIN only",
 			enablePrompt: "Use this to unlock the vault",
@@ -100,10 +100,10 @@ export const vault = defineMessages({
 	vi: {
 		introduction: {
 			title: "Két sắt cho giấy tờ riêng tư",
-			encrypted: { label: "Mã hóa ngay trên máy", description: "Trang, tên và nội dung, bằng AES-256" },
+			encrypted: { label: "Mã hóa ngay trên máy", description: "Cả tên, ảnh và nội dung, bằng AES-256" },
 			locked: { label: "Tự khóa khi bạn rời đi", description: "Mở bằng mã PIN, vân tay hoặc khuôn mặt" },
 			hidden: { label: "Luôn kín đáo", description: "Không chụp màn hình, không sao lưu" },
-			warning: "Nếu bạn quên mã PIN hoặc mất điện thoại, không ai khôi phục được tài liệu trong két sắt.",
+			warning: "Nếu bạn quên mã PIN hoặc mất máy, không ai khôi phục được tài liệu trong két sắt.",
 			start: "Thiết lập két sắt",
 		},
 		pin: {
@@ -116,13 +116,13 @@ export const vault = defineMessages({
 			currentTitle: "Nhập mã PIN",
 			currentDescription: "Mã bạn đang dùng",
 			deleteDigit: "Xóa chữ số cuối",
-			progress: "Đã nhập {{digitCount}} trên {{pinLength}} chữ số",
+			progress: "Đã nhập {{digitCount}}/{{pinLength}} chữ số",
 			forgot: "Quên mã PIN?",
 		},
 		biometrics: {
 			face: "Mở bằng khuôn mặt",
 			fingerprint: "Mở bằng vân tay",
-			offer: "Mở két sắt mà không cần gõ. Ai đã đăng ký trên máy này đều mở được, và mã PIN luôn dùng được.",
+			offer: "Ai có vân tay hoặc khuôn mặt lưu trên máy này đều mở được két sắt. Mã PIN vẫn dùng được.",
 			accept: "Bật",
 			decline: "Chỉ dùng mã PIN",
 			enablePrompt: "Dùng để mở két sắt",
@@ -142,7 +142,7 @@ export const vault = defineMessages({
 		details: "Chi tiết",
 		lock: "Khóa két sắt",
 		add: "Thêm vào két sắt",
-		emptyTitle: "Két sắt còn trống",
+		emptyTitle: "Két sắt trống",
 		emptyDescription: "Cất căn cước, hợp đồng và mọi giấy tờ chỉ riêng bạn được xem.",
 		sources: {
 			camera: { label: "Quét", description: "Ảnh được mã hóa ngay khi chụp" },
@@ -152,7 +152,7 @@ export const vault = defineMessages({
 		},
 		picker: {
 			title: "Chọn tài liệu",
-			emptyTitle: "Thư viện còn trống",
+			emptyTitle: "Thư viện trống",
 			emptyDescription: "Bạn có thể quét thẳng vào két sắt.",
 		},
 		move: {
@@ -164,11 +164,11 @@ export const vault = defineMessages({
 				done: "Đã chuyển vào két sắt",
 			},
 			library: {
-				action: "Đưa về Thư viện",
-				title: "Đưa về Thư viện?",
+				action: "Chuyển về Thư viện",
+				title: "Chuyển về Thư viện?",
 				description: "“{{title}}” sẽ không còn được mã hóa và mở được mà không cần mã PIN.",
 				progress: "Đang giải mã",
-				done: "Đã đưa về Thư viện",
+				done: "Đã chuyển về Thư viện",
 			},
 			severalDescription: "{{documentCount}} tài liệu sẽ được mã hóa và gỡ khỏi Thư viện.",
 			idCardHint: "Mã hóa và khóa bằng mã PIN",

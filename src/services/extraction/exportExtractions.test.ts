@@ -31,7 +31,7 @@ test("an invoice's cells keep their types", async () => {
 
 test("the columns do not depend on which fields have values", async () => {
 	expect((await exportLines([createExtraction({}, { type: "bizcard" })]))[0]).toBe(
-		"Full name,Company,Phone,Email,Website,Status",
+		"Full name,Company,Phone,E-mail,Website,Status",
 	);
 });
 
