@@ -23,7 +23,7 @@ export function getHighlightRects({ rect, payload }: AnnotationOf<"highlight">):
 /** Returns the end points and control points of the path, in display space. */
 export function listPathPoints({ rect, payload }: AnnotationOf<"ink" | "signature">): Point[] {
 	const matrix = getContentMatrix(rect, payload.pathSize);
-	return [...payload.svgPath.matchAll(/([\d.]+) ([\d.]+)/g)].map(([, x, y]) =>
+	return [...payload.svgPath.matchAll(/([\d.-]+) ([\d.-]+)/g)].map(([, x, y]) =>
 		transformPoint({ x: Number(x), y: Number(y) }, matrix),
 	);
 }

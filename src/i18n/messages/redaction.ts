@@ -29,7 +29,7 @@ export const redaction = defineMessages({
 		},
 		reviewTitle: "Redact a copy?",
 		reviewDescription:
-			"What the boxes cover is removed from the copy for good. Those pages become images whose other words stay searchable. File details and attachments are removed too.",
+			"What the boxes cover is removed from the copy for good. Those pages become images whose other words stay searchable. Their notes, the file’s details and its attachments are removed too.",
 		repetitions: "The same details are also in",
 		checking: "Looking for repeats",
 		checkFailed: "Trang could not look for repeats. Check QR codes and other pages yourself.",
@@ -60,7 +60,7 @@ export const redaction = defineMessages({
 		},
 		reviewTitle: "Tạo bản sao đã che?",
 		reviewDescription:
-			"Phần bị che sẽ bị xóa vĩnh viễn khỏi bản sao. Các trang đó chuyển thành ảnh, chữ còn lại vẫn tìm được. Thông tin tệp và tệp đính kèm cũng bị xóa.",
+			"Phần bị che sẽ bị xóa vĩnh viễn khỏi bản sao. Các trang đó chuyển thành ảnh, chữ còn lại vẫn tìm được. Ghi chú trên đó, thông tin tệp và tệp đính kèm cũng bị xóa.",
 		repetitions: "Thông tin này còn có trong",
 		checking: "Đang tìm chỗ lặp lại",
 		checkFailed: "Không tìm được chỗ lặp lại. Hãy tự kiểm tra mã QR và các trang khác.",

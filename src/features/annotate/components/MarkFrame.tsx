@@ -11,6 +11,8 @@ import type { CanvasProps } from "../hooks/useCanvasGestures";
 
 const HANDLE_SIZE = 22;
 const HANDLE_ICON_SIZE = 13;
+/** Keeps the handle off a mark that is only one line high. */
+const HANDLE_OFFSET = [{ translateX: 5 }, { translateY: 5 }];
 const ACCESSIBILITY_STEP_DP = 8;
 const MOVE_DIRECTIONS = [
 	{ name: "moveUp", x: 0, y: -1 },
@@ -54,7 +56,7 @@ export function MarkFrame({ annotation, editor, page, viewport }: MarkFrameProps
 			{isSelected && (
 				<View style={[styles.outline, { inset: -gap, borderRadius: gap, borderWidth: 1.5 / zoomScale }]}>
 					{isResizable(annotation) && (
-						<View style={[styles.handle, { transform: [{ scale: 1 / zoomScale }] }]}>
+						<View style={[styles.handle, { transform: [{ scale: 1 / zoomScale }, ...HANDLE_OFFSET] }]}>
 							<MoveDiagonal2 color={PAPER_COLOR} size={HANDLE_ICON_SIZE} />
 						</View>
 					)}
