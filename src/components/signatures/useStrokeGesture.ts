@@ -36,8 +36,10 @@ export function useStrokeGesture({ mapPoint, onMove, onStroke, onTap }: StrokeHa
 	}
 
 	function extendStroke(viewPoint: Point): void {
-		if (pointsRef.current.length === 0) return;
-		pointsRef.current = [...pointsRef.current, convertPoint(viewPoint)];
+		const [lastPoint, point] = [pointsRef.current.at(-1), convertPoint(viewPoint)];
+		// A repeated point would become a corner of the smoothed path.
+		if (!lastPoint || (lastPoint.x === point.x && lastPoint.y === point.y)) return;
+		pointsRef.current = [...pointsRef.current, point];
 		setActivePoints(pointsRef.current);
 		onMove?.(pointsRef.current);
 	}
