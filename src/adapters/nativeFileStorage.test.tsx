@@ -14,6 +14,18 @@ test("appendBytes creates a file and then extends it", async () => {
 	expect([...(await files.readBytes("data.bin"))]).toEqual([1, 2, 3]);
 });
 
+test("writeBytes replaces a longer file", async () => {
+	await files.writeBytes("data.bin", Uint8Array.of(1, 2, 3));
+	await files.writeBytes("data.bin", Uint8Array.of(4));
+	expect([...(await files.readBytes("data.bin"))]).toEqual([4]);
+});
+
+test("a file that needs several transfers is written and read unchanged", async () => {
+	const bytes = Buffer.alloc(4_500_000, "abcdefg");
+	await files.writeBytes("data.bin", new Uint8Array(bytes));
+	expect(bytes.equals(await files.readBytes("data.bin"))).toBe(true);
+});
+
 test("readRange stops at the end of the file", async () => {
 	await files.writeBytes("data.bin", Uint8Array.of(1, 2, 3));
 	expect([...(await files.readRange("data.bin", 1, 10))]).toEqual([2, 3]);
