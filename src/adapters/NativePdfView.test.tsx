@@ -29,6 +29,13 @@ test("a new pageIndex is sent as a command and changes no native prop", async ()
 	expect(getNativeView().props.page).toBe(3);
 });
 
+test("zooming keeps the current page", async () => {
+	const { props } = await renderView();
+	await screen.rerender(<NativePdfView {...props} pageIndex={6} />);
+	await screen.rerender(<NativePdfView {...props} pageIndex={6} isZoomed />);
+	expect(getNativeView().props).toMatchObject({ page: 7, scale: 2.5 });
+});
+
 test("a page that the user scrolled to is reported and not sent back", async () => {
 	const { props, setPage } = await renderView();
 	await fireEvent(getNativeView(), "change", { nativeEvent: { message: "pageChanged|5|9" } });

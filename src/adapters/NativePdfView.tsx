@@ -16,7 +16,9 @@ export function NativePdfView({
 }: PdfViewProps): ReactNode {
 	const pdfRef = useRef<PdfRef>(null);
 	// Android reloads the file when a native prop changes, so later pages are set through the ref.
-	const [initialPageIndex] = useState(pageIndex);
+	// iOS returns to the page prop when any prop changes, so a new zoom is sent together with the current page.
+	const [nativeProps, setNativeProps] = useState({ pageIndex, isZoomed });
+	if (nativeProps.isZoomed !== isZoomed) setNativeProps({ pageIndex, isZoomed });
 	const shownPageIndexRef = useRef(pageIndex);
 	// The library would write a data URI to the cache unencrypted and leave it there.
 	const isFileUri = uri.startsWith("file://");
@@ -42,7 +44,7 @@ export function NativePdfView({
 			ref={pdfRef}
 			source={{ uri }}
 			password={password}
-			page={initialPageIndex + 1}
+			page={nativeProps.pageIndex + 1}
 			scale={isZoomed ? BUTTON_ZOOM_SCALE : 1}
 			maxScale={MAX_ZOOM_SCALE}
 			trustAllCerts={false}
