@@ -3,6 +3,7 @@ import { type DocumentRecord, documentSchema, PAGE_SEPARATOR, type Page, pageSch
 import { type Extraction, extractionSchema } from "@/domain/extraction/Extraction";
 import { foldText } from "@/domain/text/foldText";
 import { createId } from "@/lib/createId";
+import { createTimeSlicer } from "@/pdf/createTimeSlicer";
 import type { FileStorage } from "@/platform/FileStorage";
 import { commitMetadata, getMetadataPath } from "@/services/storage/metadataFiles";
 
@@ -11,7 +12,7 @@ const FORMAT_VERSION = 1;
 const TEXT_CACHE_SUFFIX = ".cache";
 
 const metadataFileSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), document: documentSchema });
-const pagesFileSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), pages: z.array(pageSchema) });
+const pagesFileSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), pages: z.array(z.unknown()) });
 const extractionFileSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), extraction: extractionSchema });
 
 export function getDocumentDirectory(documentId: string): string {
@@ -47,8 +48,16 @@ export function commitDocumentRecord(files: FileStorage, document: DocumentRecor
 	);
 }
 
+/** Validates page by page, because a long document has about 100,000 word boxes. */
 export async function readPagesFile(files: Pick<FileStorage, "readText">, pagesPath: string): Promise<Page[]> {
-	return pagesFileSchema.parse(JSON.parse(await files.readText(pagesPath))).pages;
+	const pagesFile = pagesFileSchema.parse(JSON.parse(await files.readText(pagesPath)));
+	const yieldIfDue = createTimeSlicer(undefined);
+	const pages: Page[] = [];
+	for (const page of pagesFile.pages) {
+		await yieldIfDue();
+		pages.push(pageSchema.parse(page));
+	}
+	return pages;
 }
 
 /** Writes pages and their folded text to the paths that document names. */
