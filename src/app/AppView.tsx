@@ -1,10 +1,10 @@
-import { PortalProvider } from "@gorhom/portal";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { type ReactNode, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { logUnexpectedError } from "@/components/errors/useShowError";
+import { SheetHost } from "@/components/ui/SheetHost";
 import { ToastProvider } from "@/components/ui/ToastProvider";
 import { VaultCover } from "@/features/vault/VaultCover";
 import { PlatformContext } from "@/platform/PlatformContext";
@@ -40,9 +40,9 @@ export function AppView({ instance }: { instance: AppInstance }): ReactNode {
 									<PreferencesProvider>
 										<ThemedNavigationContainer>
 											<ToastProvider>
-												<PortalProvider>
+												<SheetHost>
 													<StackNavigator />
-												</PortalProvider>
+												</SheetHost>
 											</ToastProvider>
 											<VaultCover />
 										</ThemedNavigationContainer>

@@ -63,7 +63,8 @@ export function PageReader({
 		<DarkThemeProvider>
 			<Animated.View
 				role="dialog"
-				aria-modal
+				accessibilityViewIsModal
+				onAccessibilityEscape={onClose}
 				aria-label={t("document.reader")}
 				entering={FADE_IN}
 				exiting={FADE_OUT}

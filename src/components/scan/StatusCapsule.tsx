@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Typography } from "@/components/ui/Typography";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import type { CaptureHint } from "@/domain/autoCapture/trackPage";
 import type { CaptureMode } from "@/domain/document";
 import type { ColorName } from "@/theme/colors";
@@ -22,11 +23,13 @@ export function StatusCapsule({ hint, mode }: { hint: CaptureHint; mode: Capture
 	const { t } = useTranslation();
 	const { colors } = useAppTheme();
 	const styles = useThemedStyles(themedStyles);
+	const message = hint === "searching" || hint === "captured" ? t(`scan.${hint}.${mode}`) : t(`scan.${hint}`);
+	useAnnouncement(message);
 	return (
-		<View role="status" aria-live="polite" style={styles.capsule}>
+		<View role="status" style={styles.capsule}>
 			<View style={[styles.dot, { backgroundColor: colors[DOT_COLORS[hint]] }]} />
 			<Typography variant="label" style={styles.label}>
-				{hint === "searching" || hint === "captured" ? t(`scan.${hint}.${mode}`) : t(`scan.${hint}`)}
+				{message}
 			</Typography>
 		</View>
 	);

@@ -8,11 +8,13 @@ import { RADIUS, SPACING } from "@/theme/metrics";
 import { useAppTheme } from "@/theme/ThemeProvider";
 import { ThemedIcon } from "./ThemedIcon";
 import { Typography } from "./Typography";
+import { useAnnouncement } from "./useAnnouncement";
 
 const TONE_ICONS = { primary: Info, success: CircleCheck, warning: TriangleAlert, error: CircleAlert };
 
 export function Banner({ tone, message }: { tone: keyof typeof TONE_ICONS; message: string }): ReactNode {
 	const { colors } = useAppTheme();
+	useAnnouncement(tone === "error" ? message : undefined);
 	return (
 		<View
 			role={tone === "error" ? "alert" : undefined}

@@ -6,6 +6,7 @@ import { useAppTheme } from "@/theme/ThemeProvider";
 import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
 import { TEXT_STYLES } from "@/theme/typography";
 import { Typography } from "./Typography";
+import { useAnnouncement } from "./useAnnouncement";
 
 export type LabeledInputProps = Omit<TextInputProps, "style"> & {
 	label: string;
@@ -21,6 +22,7 @@ export function LabeledInput({ label, hint, errorMessage, accessory, ...inputPro
 	// A sheet moves above the keyboard only for its own input component.
 	const Input = useBottomSheetInternal(true) ? BottomSheetTextInput : TextInput;
 	const hasError = errorMessage !== undefined;
+	useAnnouncement(errorMessage);
 	return (
 		<View style={styles.container}>
 			<Typography variant="captionStrong" color="textSecondary" style={styles.caption}>

@@ -1,4 +1,10 @@
-import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet, {
+	BottomSheetBackdrop,
+	type BottomSheetBackgroundProps,
+	BottomSheetHandle,
+	type BottomSheetHandleProps,
+	BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
 import { type ReactNode, use, useEffect, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -8,6 +14,7 @@ import { FADE_OUT, SHEET_TIMING } from "@/theme/animations";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { ThemeProvider, useAppTheme } from "@/theme/ThemeProvider";
 import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
+import { useSheetRegistration } from "./SheetHost";
 import { SheetProvidersContext } from "./SheetProvidersContext";
 import { Typography } from "./Typography";
 import { useBackButton } from "./useBackButton";
@@ -20,6 +27,23 @@ type ModalSheetProps = {
 	children: ReactNode;
 };
 
+// The library's own background and handle are screen reader stops with English labels and no action.
+function SheetBackground({ style, pointerEvents }: BottomSheetBackgroundProps): ReactNode {
+	return <View style={[style, { pointerEvents }]} />;
+}
+
+function SheetHandle(handleProps: BottomSheetHandleProps): ReactNode {
+	return (
+		<BottomSheetHandle
+			{...handleProps}
+			accessible={false}
+			accessibilityRole={null}
+			accessibilityLabel={null}
+			accessibilityHint={null}
+		/>
+	);
+}
+
 /** A bottom sheet that is open while it is mounted. children render at the app's root, outside the screen's contexts. */
 export function ModalSheet({ title, description, onClose, children }: ModalSheetProps): ReactNode {
 	const theme = useAppTheme();
@@ -28,15 +52,26 @@ export function ModalSheet({ title, description, onClose, children }: ModalSheet
 	const addProviders = use(SheetProvidersContext);
 	const sheetRef = useRef<BottomSheet>(null);
 	const isDismissible = onClose !== undefined;
-	useBackButton(true, () => {
+
+	function dismissSheet(): void {
 		if (isDismissible) sheetRef.current?.close();
-	});
+	}
+
+	useSheetRegistration();
+	useBackButton(true, dismissSheet);
 	// A keyboard that the screen opened would cover the sheet.
 	useEffect(() => Keyboard.dismiss(), []);
 	return (
 		<Portal>
 			<ThemeProvider name={theme.name}>
-				<Animated.View role="dialog" aria-modal aria-label={title} exiting={FADE_OUT} style={StyleSheet.absoluteFill}>
+				<Animated.View
+					role="dialog"
+					accessibilityViewIsModal
+					onAccessibilityEscape={dismissSheet}
+					aria-label={title}
+					exiting={FADE_OUT}
+					style={StyleSheet.absoluteFill}
+				>
 					<BottomSheet
 						ref={sheetRef}
 						accessible={false}
@@ -45,6 +80,8 @@ export function ModalSheet({ title, description, onClose, children }: ModalSheet
 						keyboardBlurBehavior="restore"
 						topInset={insets.top + SPACING.xxl}
 						onClose={onClose}
+						backgroundComponent={SheetBackground}
+						handleComponent={SheetHandle}
 						backgroundStyle={styles.background}
 						handleIndicatorStyle={[styles.handle, !isDismissible && styles.hidden]}
 						backdropComponent={(backdropProps) => (

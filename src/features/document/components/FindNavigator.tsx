@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Typography } from "@/components/ui/Typography";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import type { FindControls } from "../hooks/useFindInText";
 import { VIEW_MODE_ICONS, type ViewModeProps } from "../viewModes";
@@ -23,6 +24,7 @@ export function FindNavigator({ find, viewMode, onViewModeChange }: ViewModeProp
 		return t("document.matchPosition", { matchNumber: find.activeIndex + 1, matchCount });
 	}
 
+	useAnnouncement(getStatusLabel());
 	return (
 		<Card style={styles.bar}>
 			<RoundButton
@@ -31,7 +33,6 @@ export function FindNavigator({ find, viewMode, onViewModeChange }: ViewModeProp
 				onPress={() => onViewModeChange(otherViewMode)}
 			/>
 			<Typography
-				aria-live="polite"
 				variant="label"
 				color={matchCount > 0 ? "textPrimary" : "textSecondary"}
 				isCentered
