@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
 import { type ReactNode, useState } from "react";
@@ -39,7 +40,7 @@ export function PageReader({
 	const [hasPdfViewFailed, setHasPdfViewFailed] = useState(false);
 	const { PdfView } = useServices().platform;
 	const document = useDocument(pages[0].documentId);
-	useBackButton(true, onClose);
+	useBackButton(useIsFocused(), onClose);
 
 	// A scan's own images are as sharp as its PDF, and only page images can show highlights.
 	const prefersImages = pages.some((page) => page.imagePath !== null || getHighlights?.(page) !== undefined);

@@ -46,7 +46,8 @@ export function CaptureView({ draftId, replacedCaptureId, notice, onDone, onClos
 
 	const hasPages = session.pageCount > 0;
 	const closeView = onClose && session.isProcessing ? session.finishSession : onClose;
-	useBackButton(isFocused && onClose !== undefined && session.isProcessing, session.finishSession);
+	const defersClosing = onClose !== undefined && session.isProcessing && !photoImport.isSheetOpen;
+	useBackButton(isFocused && defersClosing, session.finishSession);
 	const isCameraUnavailable = hasCameraFailed || (permission.status !== null && permission.status !== "granted");
 
 	return (

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,7 +11,7 @@ import type { FindControls } from "../hooks/useFindInText";
 /** Replaces the top bar during find-in-text. */
 export function FindField({ find, pageIndex }: { find: FindControls; pageIndex: number }): ReactNode {
 	const { t } = useTranslation();
-	useBackButton(true, find.closeFind);
+	useBackButton(useIsFocused(), find.closeFind);
 	return (
 		<View style={styles.bar}>
 			<View style={styles.field}>

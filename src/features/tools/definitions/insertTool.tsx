@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import FilePlus from "lucide-react-native/icons/file-plus";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -29,7 +30,7 @@ function InsertOptions({ tool, document, pages }: ToolOptionsProps): ReactNode {
 	const [anchorIndex, setAnchorIndex] = useState(pages.length - 1);
 	const insertedDocument = useDocument(sourceId);
 	const draft = useDraft(sourceId);
-	useBackButton(isPicking, () => setIsPicking(false));
+	useBackButton(useIsFocused() && isPicking, () => setIsPicking(false));
 
 	if (isPicking) {
 		return (

@@ -44,7 +44,7 @@ function NumbersOptions({ tool, document, pages }: ToolOptionsProps): ReactNode 
 		setOptions({ ...options, ...changes });
 	}
 
-	function getStamps(page: Page, template: string = options.template): TextStamp[] {
+	function getStamps(page: Page, template: string): TextStamp[] {
 		return layOutPageNumber({ ...options, template }, page.size, page.index, pages.length);
 	}
 
@@ -61,7 +61,11 @@ function NumbersOptions({ tool, document, pages }: ToolOptionsProps): ReactNode 
 			result={{ heading: { key: "markTools.numbers.done" } }}
 		>
 			<OptionsContent>
-				<PagePreview pages={pages} getStamps={getStamps} magnifiedEdge={options.edge} />
+				<PagePreview
+					pages={pages}
+					getStamps={(page) => getStamps(page, options.template)}
+					magnifiedEdge={options.edge}
+				/>
 				<SegmentedControl
 					options={EDGES.map((value) => ({ value, label: t(`markTools.numbers.positions.${value}`) }))}
 					value={options.edge}
