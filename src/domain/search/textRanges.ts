@@ -4,6 +4,15 @@ import type { SearchQuery } from "./searchQuery";
 /** UTF-16 offsets. end is exclusive. */
 export type TextRange = { start: number; end: number };
 
+const LONG_NUMBER = /\d{4}/;
+const DIGIT_BEFORE_GROUP = /\d(?=(\d{3})+(?!\d))/g;
+
+/** Returns term and, if it has a long number, its forms with Vietnamese and English thousands separators. */
+function listSpellings(term: string): string[] {
+	if (!LONG_NUMBER.test(term)) return [term];
+	return [term, term.replace(DIGIT_BEFORE_GROUP, "$&."), term.replace(DIGIT_BEFORE_GROUP, "$&,")];
+}
+
 function isLatinLetter(character: string): boolean {
 	return character >= "a" && character <= "z";
 }
@@ -20,7 +29,7 @@ export function findTermOffset(foldedText: string, term: string, startOffset = 0
 }
 
 export function containsTerm(foldedText: string, term: string): boolean {
-	return findTermOffset(foldedText, term) !== -1;
+	return listSpellings(term).some((spelling) => findTermOffset(foldedText, spelling) !== -1);
 }
 
 /** Folds text without changing any offset. A character whose folded form has another length stays as it is. */
@@ -31,16 +40,24 @@ export function foldPreservingOffsets(text: string): string {
 	return spacedText.replace(/./g, (character) => (foldText(character).length === 1 ? foldText(character) : character));
 }
 
-export function listTermRanges(foldedText: string, term: string): TextRange[] {
-	if (term === "") return [];
+function listSpellingRanges(foldedText: string, spelling: string): TextRange[] {
 	const ranges: TextRange[] = [];
-	let start = findTermOffset(foldedText, term);
+	let start = findTermOffset(foldedText, spelling);
 	while (start !== -1) {
-		const end = start + term.length;
+		const end = start + spelling.length;
 		ranges.push({ start, end });
-		start = findTermOffset(foldedText, term, end);
+		start = findTermOffset(foldedText, spelling, end);
 	}
 	return ranges;
+}
+
+/** Returns the ordered, disjoint ranges of every spelling of term. */
+export function listTermRanges(foldedText: string, term: string): TextRange[] {
+	if (term === "") return [];
+	return listSpellings(term)
+		.flatMap((spelling) => listSpellingRanges(foldedText, spelling))
+		.sort((left, right) => left.start - right.start)
+		.filter((range, index, ranges) => index === 0 || range.start >= ranges[index - 1].end);
 }
 
 /** Returns the ordered, disjoint ranges of the query's phrase in text or, if it has none, those of the single terms. */
