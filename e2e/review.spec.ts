@@ -139,7 +139,7 @@ test("swiping the photo shows the next page", async ({ page }) => {
 	await scanPhotos(page, ["notice", "letter"]);
 	await startDrag(page.getByRole("img", { name: "Photo with the crop outline" }), { x: -150, y: 0 });
 	await page.mouse.up();
-	await expect(page.getByText("Page 2 of 2")).toBeVisible();
+	await expect(getButton(page, "Page 2 of 2")).toBeVisible();
 });
 
 test("a cancelled save keeps the scan", async ({ page }) => {

@@ -10,13 +10,31 @@ import { SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import { GoToPageSheet } from "./GoToPageSheet";
 import type { PageSelection } from "./PagePager";
 
+type PageStepperProps = Omit<PageSelection, "pages"> & {
+	pages: readonly unknown[];
+	/** Replaces the counter where a step is not one page, such as a book spread. */
+	label?: string;
+};
+
 /** The page counter, with buttons as an alternative to swiping. Pressing the counter asks for a page number. */
-export function PageStepper({ pages, pageIndex, onPageIndexChange }: PageSelection): ReactNode {
+export function PageStepper({ pages, pageIndex, onPageIndexChange, label }: PageStepperProps): ReactNode {
 	const { t } = useTranslation();
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	const pageCount = pages.length;
 	const pageNumber = pageIndex + 1;
-	if (pageCount === 1) return <View style={styles.stepper} />;
+	const labelElement = label !== undefined && (
+		<Typography
+			variant="metadata"
+			color="textSecondary"
+			isCentered
+			numberOfLines={2}
+			maxFontSizeMultiplier={1.3}
+			style={styles.label}
+		>
+			{label}
+		</Typography>
+	);
+	if (pageCount === 1) return <View style={styles.stepper}>{labelElement}</View>;
 	return (
 		<View style={styles.stepper}>
 			<RoundButton
@@ -26,16 +44,18 @@ export function PageStepper({ pages, pageIndex, onPageIndexChange }: PageSelecti
 				isDisabled={pageNumber === 1}
 				onPress={() => onPageIndexChange(pageIndex - 1)}
 			/>
-			<Touchable
-				aria-label={t("common.pagePosition", { pageNumber, pageCount })}
-				accessibilityHint={t("document.goToPage")}
-				onPress={() => setIsSheetOpen(true)}
-				style={styles.counter}
-			>
-				<Typography variant="metadata" color="textSecondary">
-					{[pageNumber, pageCount].join(" / ")}
-				</Typography>
-			</Touchable>
+			{labelElement || (
+				<Touchable
+					aria-label={t("common.pagePosition", { pageNumber, pageCount })}
+					accessibilityHint={t("document.goToPage")}
+					onPress={() => setIsSheetOpen(true)}
+					style={styles.counter}
+				>
+					<Typography variant="metadata" color="textSecondary">
+						{[pageNumber, pageCount].join(" / ")}
+					</Typography>
+				</Touchable>
+			)}
 			<RoundButton
 				variant="plain"
 				icon={ChevronRight}
@@ -51,6 +71,7 @@ export function PageStepper({ pages, pageIndex, onPageIndexChange }: PageSelecti
 }
 
 const styles = StyleSheet.create({
-	stepper: { height: TOUCH_TARGET_SIZE, flexDirection: "row", justifyContent: "center" },
-	counter: { justifyContent: "center", paddingHorizontal: SPACING.md },
+	stepper: { maxWidth: "100%", height: TOUCH_TARGET_SIZE, flexDirection: "row", justifyContent: "center" },
+	label: { flexShrink: 1, alignSelf: "center" },
+	counter: { flexShrink: 1, justifyContent: "center", paddingHorizontal: SPACING.md },
 });

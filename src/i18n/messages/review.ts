@@ -4,8 +4,6 @@ export const review = defineMessages({
 	en: {
 		photo: "Photo with the crop outline",
 		result: "Scanned page",
-		previousPage: "Previous page",
-		nextPage: "Next page",
 		allPages: "All pages",
 		reorderHint: "Hold and drag a page to move it.",
 		spreadLabel: "Pages {{first}}–{{last}}",
@@ -68,8 +66,6 @@ export const review = defineMessages({
 	vi: {
 		photo: "Ảnh chụp và khung cắt",
 		result: "Trang đã quét",
-		previousPage: "Trang trước",
-		nextPage: "Trang sau",
 		allPages: "Tất cả các trang",
 		reorderHint: "Nhấn giữ rồi kéo để đổi thứ tự.",
 		spreadLabel: "Trang {{first}}–{{last}}",

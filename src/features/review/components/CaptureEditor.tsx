@@ -11,6 +11,7 @@ import Trash2 from "lucide-react-native/icons/trash-2";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { PageStepper } from "@/components/documents/PageStepper";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { DiscardDraftSheet } from "@/components/scan/DiscardDraftSheet";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
@@ -24,11 +25,11 @@ import { rotateCapture } from "@/domain/scan/captures";
 import type { ScanDraft } from "@/domain/scan/ScanDraft";
 import { clampNumber } from "@/lib/math";
 import { SPACING } from "@/theme/metrics";
+import { getCaptureLabel } from "../captureList";
 import { isFullFrame } from "../cropGeometry";
 import { useDraftEditor } from "../hooks/useDraftEditor";
 import { CaptureMenu } from "./CaptureMenu";
 import { CaptureNotice } from "./CaptureNotice";
-import { CaptureStepper } from "./CaptureStepper";
 import { CropEditor } from "./CropEditor";
 import { FilterSelector } from "./FilterSelector";
 import { ResultPreview } from "./ResultPreview";
@@ -76,7 +77,16 @@ export function CaptureEditor({ draft, captureIndex, onSelect, onAdd, onOpenGrid
 
 	return (
 		<>
-			<TopBar center={<CaptureStepper draft={draft} captureIndex={captureIndex} onStep={stepCapture} />}>
+			<TopBar
+				center={
+					<PageStepper
+						pages={captures}
+						pageIndex={captureIndex}
+						onPageIndexChange={onSelect}
+						label={mode === "book" || mode === "card" ? getCaptureLabel(t, draft, captureIndex) : undefined}
+					/>
+				}
+			>
 				<RoundButton icon={LayoutGrid} label={t("review.allPages")} onPress={onOpenGrid} />
 			</TopBar>
 			<View onLayout={handleLayout} style={styles.editor}>
