@@ -1,15 +1,14 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
-import ScanText from "lucide-react-native/icons/scan-text";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { IconBadge } from "@/components/ui/IconBadge";
-import { StatusMessage } from "@/components/ui/StatusMessage";
+import type { Page } from "@/domain/document";
 import type { TextMatch } from "@/domain/search/findMatches";
 import { SPACING } from "@/theme/metrics";
 import type { LoadedDocument } from "./DocumentLoader";
 import { PageTextCard } from "./PageTextCard";
 import { PendingTextMessage } from "./PendingTextMessage";
+import { TextRecognitionOffer } from "./TextRecognitionOffer";
 
 /** The space, in dp, that stays visible above and below the active match. */
 const MATCH_MARGIN = { start: 80, end: 120 };
@@ -26,13 +25,15 @@ type DocumentTextViewProps = LoadedDocument & {
 /** The recognized text of every page, in a virtualized list. */
 export function DocumentTextView({
 	document,
-	pages,
+	pages: storedPages,
 	initialPageIndex,
 	matches = [],
 	activeMatch,
 	onShowPage,
 }: DocumentTextViewProps): ReactNode {
 	const { t } = useTranslation();
+	const [recognizedPages, setRecognizedPages] = useState<Page[] | null>(null);
+	const pages = recognizedPages ?? storedPages;
 	const listRef = useRef<LegendListRef>(null);
 
 	// A card reports the position of the active match only while it is mounted.
@@ -46,8 +47,9 @@ export function DocumentTextView({
 	if (pages.some((page) => page.isTextPending)) return <PendingTextMessage document={document} />;
 	if (pages.every((page) => page.ocrText === "")) {
 		return (
-			<StatusMessage
-				illustration={<IconBadge icon={ScanText} tone="primary" size="display" />}
+			<TextRecognitionOffer
+				documentId={document.id}
+				onRecognized={setRecognizedPages}
 				title={t("document.noText")}
 				description={t("document.noTextDescription")}
 			/>

@@ -12,7 +12,7 @@ import { useIsInVault } from "@/stores/vaultHooks";
 import { SPACING } from "@/theme/metrics";
 import { getRouteHighlights } from "../getRouteHighlights";
 import { useFindInText } from "../hooks/useFindInText";
-import type { ViewMode } from "../viewModes";
+import type { ViewModeProps } from "../viewModes";
 import { DocumentNotes } from "./DocumentNotes";
 import { DocumentSummary } from "./DocumentSummary";
 import { DocumentToolbar } from "./DocumentToolbar";
@@ -27,10 +27,11 @@ export function DocumentViewer({
 	document,
 	pages,
 	params,
-}: LoadedDocument & { params: StackParams["Document"] }): ReactNode {
+	viewMode,
+	onViewModeChange,
+}: LoadedDocument & ViewModeProps & { params: StackParams["Document"] }): ReactNode {
 	const insets = useSafeAreaInsets();
 	const isInVault = useIsInVault();
-	const [viewMode, setViewMode] = useState<ViewMode>("pages");
 	const [isReaderOpen, setIsReaderOpen] = useState(false);
 	const [requestedPageIndex, setPageIndex] = useState(params.pageIndex ?? 0);
 	// Edit scan can delete the page that was on screen.
@@ -52,7 +53,7 @@ export function DocumentViewer({
 
 	function showPage(newPageIndex: number): void {
 		setPageIndex(newPageIndex);
-		setViewMode("pages");
+		onViewModeChange("pages");
 	}
 
 	const toolbar = isInVault ? (
@@ -69,7 +70,7 @@ export function DocumentViewer({
 					) : (
 						<DocumentTopBar
 							viewMode={viewMode}
-							onViewModeChange={setViewMode}
+							onViewModeChange={onViewModeChange}
 							onFind={() => find.setQuery(params.highlightQuery ?? "", pageIndex)}
 						>
 							<MoreButton document={document} pages={pages} />
@@ -100,7 +101,11 @@ export function DocumentViewer({
 							{viewMode === "pages" && !find.isOpen && (
 								<DocumentSummary document={document} action={!isInVault && <ShareButton documentId={document.id} />} />
 							)}
-							{find.isOpen ? <FindNavigator find={find} viewMode={viewMode} onViewModeChange={setViewMode} /> : toolbar}
+							{find.isOpen ? (
+								<FindNavigator find={find} viewMode={viewMode} onViewModeChange={onViewModeChange} />
+							) : (
+								toolbar
+							)}
 						</View>
 					</KeyboardAvoidingView>
 				</Screen>
