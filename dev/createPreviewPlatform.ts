@@ -1,4 +1,5 @@
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Skia } from "@shopify/react-native-skia";
 import { FakeScreenProtection } from "@test/fakes/FakeScreenProtection";
 import { Asset } from "expo-asset";
 import { yieldToEventLoop } from "@/lib/cancellation";
@@ -18,7 +19,6 @@ import { localStorageStores } from "./standIns/localStorageStores";
 import { previewIncomingShare } from "./standIns/previewIncomingShare";
 import { previewLifecycle } from "./standIns/previewLifecycle";
 import { previewModelHost } from "./standIns/previewModelHost";
-import { rasterSkia } from "./standIns/rasterSkia";
 import { sampleCamera } from "./standIns/sampleCamera";
 import { simulatedBiometrics } from "./standIns/simulatedBiometrics";
 import { svgViewCapture } from "./standIns/svgViewCapture";
@@ -61,7 +61,7 @@ export function createPreviewPlatform(): DevicePlatform {
 		screenProtection: new FakeScreenProtection(),
 		secureStore: localStorageSecureStore,
 		share: createDownloadShareService(files),
-		skia: rasterSkia,
+		skia: Skia,
 		viewCapture: svgViewCapture,
 		worker: {
 			runWorklet: (worklet, ...workletArguments) => yieldToEventLoop().then(() => worklet(...workletArguments)),

@@ -51,16 +51,17 @@ export function decodeImage(skia: SkiaApi, bytes: Uint8Array): SkImage {
 	return image;
 }
 
-/** Returns a raster image of what drawContent draws. size is in pixels, at most 4096 a side. */
+/**
+ * Returns a raster image of what drawContent draws. size is in pixels.
+ * The surface is on the CPU: iOS rejects GPU work in the background, and a native canvas keeps its surface until the
+ * garbage collector frees it, possibly on a thread that must not use the GPU context.
+ */
 export function renderImage(skia: SkiaApi, size: Size, drawContent: (canvas: SkCanvas) => void): SkImage {
-	const surface = skia.Surface.MakeOffscreen(size.width, size.height) ?? skia.Surface.Make(size.width, size.height);
+	const surface = skia.Surface.Make(size.width, size.height);
 	if (!surface) throw new Error(`Cannot create a surface of width ${size.width} and height ${size.height}`);
 	return runAndDispose(surface, () => {
 		drawContent(surface.getCanvas());
-		surface.flush();
-		const image = runAndDispose(surface.makeImageSnapshot(), (snapshot) => snapshot.makeNonTextureImage());
-		if (!image) throw new Error(`Cannot read back a surface of width ${size.width} and height ${size.height}`);
-		return image;
+		return surface.makeImageSnapshot();
 	});
 }
 

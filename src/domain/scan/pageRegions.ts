@@ -14,7 +14,7 @@ export type PageRegion = {
 
 /** A4 at 200 dpi. */
 const MAX_PAGE_PIXEL_COUNT = 1654 * 2339;
-/** The texture size that every supported GPU accepts. */
+/** The largest image that every supported GPU can display. */
 const MAX_PAGE_SIDE_PIXELS = 4096;
 /** Thresholding discards antialiasing, so a small photo needs more pixels to keep its tone marks. */
 const BILEVEL_UPSCALE_FACTOR = 2;
