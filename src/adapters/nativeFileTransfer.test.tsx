@@ -5,8 +5,10 @@ import { nativeFileTransfer } from "./nativeFileTransfer";
 
 jest.mock("expo-image-manipulator", () => ({
 	ImageManipulator: { manipulate: jest.fn() },
-	SaveFormat: { JPEG: "jpeg" },
+	SaveFormat: { JPEG: "jpeg", PNG: "png" },
 }));
+jest.mock("@shopify/react-native-skia", () => ({}));
+jest.mock("@/imaging/flattenImage", () => ({ flattenImage: () => Uint8Array.of(1, 2) }));
 
 const PICKED_PHOTO_URI = "file:///mock/cache/ImagePicker/photo.heic";
 const PICKED_FILE_URI = "file:///mock/tmp/app.trang.scanner-Inbox/contract.pdf";
@@ -49,6 +51,13 @@ describe("importPhoto", () => {
 		const size = await nativeFileTransfer.importPhoto(PICKED_PHOTO_URI, "drafts/1.jpg", 2000);
 		expect(size).toEqual({ width: 1500, height: 2000 });
 		expect(await nativeFileStorage.readText("drafts/1.jpg")).toBe("converted");
+	});
+
+	test("flattens a PNG, whatever its file extension", async () => {
+		mockImageContext();
+		createFile(PICKED_PHOTO_URI, Uint8Array.of(0x89, 0x50, 0x4e, 0x47));
+		await nativeFileTransfer.importPhoto(PICKED_PHOTO_URI, "drafts/1.jpg", 2000);
+		expect([...(await nativeFileStorage.readBytes("drafts/1.jpg"))]).toEqual([1, 2]);
 	});
 
 	test("deletes the picker's copy, which has EXIF data", async () => {
