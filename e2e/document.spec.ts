@@ -5,6 +5,7 @@ import { captureScreen } from "./support/captureScreen";
 import { loadSampleDocuments } from "./support/samples";
 import { expect, test } from "./support/test";
 
+const OCR_TIMEOUT_MS = 120_000;
 const TOUCH_Y = 400;
 const TOUCH_STEP_COUNT = 10;
 
@@ -116,7 +117,7 @@ test("after a pinch, a swipe pans the page instead of turning it", async ({ page
 	await expect(getButton(page, "Page 1 of 2")).toBeVisible();
 });
 
-test("a document without text shows No text found", async ({ page }) => {
+async function openTextViewWithoutText(page: Page) {
 	const document = await openSample(page, "letter");
 	await page.evaluate(async ({ id, pdfPath }) => {
 		const { documents } = window.previewApi.instance.services;
@@ -124,8 +125,18 @@ test("a document without text shows No text found", async ({ page }) => {
 		await documents.replaceContent(id, async () => ({ pdfPath, pages, searchable: false, passwordProtected: false }));
 	}, document);
 	await page.getByRole("radio", { name: "Text" }).click();
+}
+
+test("a document without text shows No text found", async ({ page }) => {
+	await openTextViewWithoutText(page);
 	await expect(page.getByText("No text found")).toBeVisible();
 	await captureScreen(page, "document-noText");
+});
+
+test("Recognise text fills the text view of a document without text", async ({ page }) => {
+	await openTextViewWithoutText(page);
+	await getButton(page, "Recognise text").click();
+	await expect(getButton(page, "Copy the text of page 1")).toBeEnabled({ timeout: OCR_TIMEOUT_MS });
 });
 
 test("deleting the open document returns to the Library", async ({ page }) => {
