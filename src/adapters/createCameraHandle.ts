@@ -64,7 +64,9 @@ export function createCameraHandle(cameraRef: RefObject<CameraView | null>, cont
 
 	return {
 		// skipProcessing saves a re-encode on Android. FileTransfer.importPhoto applies the EXIF orientation.
-		takePhoto: () => enqueueCapture(() => captureStill(cameraRef.current, { skipProcessing: true })),
+		// For the shutter sound, Android allocates a player per photo and never releases it.
+		takePhoto: () =>
+			enqueueCapture(() => captureStill(cameraRef.current, { skipProcessing: true, shutterSound: false })),
 		sampleFrame: () => captureFrame().catch(() => null),
 	};
 }

@@ -8,7 +8,6 @@ import { yieldToEventLoop } from "@/lib/cancellation";
 import { convertToJpeg } from "./convertToJpeg";
 import { nativeCamera } from "./nativeCamera";
 
-jest.mock("@shopify/react-native-skia", () => ({}));
 jest.mock("react-native-quick-base64", () => ({ toByteArray: (text) => Buffer.from(text, "base64") }));
 jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn() }));
 jest.mock("./convertToJpeg", () => ({ convertToJpeg: jest.fn() }));
