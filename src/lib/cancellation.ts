@@ -11,6 +11,15 @@ export function throwIfCancelled(signal: AbortSignal | undefined): void {
 
 /** Lets pending input and rendering run, then throws CancellationError if signal was aborted meanwhile. */
 export async function yieldToEventLoop(signal?: AbortSignal): Promise<void> {
-	await new Promise((resolve) => setTimeout(resolve, 0));
+	throwIfCancelled(signal);
+	// Android pauses timers in the background, where a cancellation must still take effect.
+	await new Promise<void>((resolve) => {
+		function resumeTask(): void {
+			signal?.removeEventListener("abort", resumeTask);
+			resolve();
+		}
+		signal?.addEventListener("abort", resumeTask);
+		setTimeout(resumeTask, 0);
+	});
 	throwIfCancelled(signal);
 }
