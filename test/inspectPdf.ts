@@ -1,4 +1,5 @@
 import type { OcrWord } from "@/domain/ocr";
+import { listOcrLines, listOcrWords } from "@/domain/ocr";
 import type { RgbaImage } from "@/domain/RgbaImage";
 import { decodeImage, readRgbaImage, runAndDispose } from "@/imaging/skiaImages";
 import { createIndexes } from "@/lib/math";
@@ -15,14 +16,18 @@ const pdfReader = new PdfReader(new Sandbox(new FakeSandboxHost(), new FakeLifec
 export function readPdfTexts(bytes: Uint8Array, password?: string): Promise<string[]> {
 	return pdfReader.readPdf({ bytes, password }, async (pdf) => {
 		const pages = await Promise.all(createIndexes(pdf.pageCount).map((pageIndex) => pdf.readPageText(pageIndex)));
-		return pages.map(({ blocks }) => blocks.flatMap((block) => block.lines.map((line) => line.text)).join("\n"));
+		return pages.map(({ blocks }) =>
+			listOcrLines(blocks)
+				.map((line) => line.text)
+				.join("\n"),
+		);
 	});
 }
 
 /** Boxes are in displayed page points. */
 export async function readPdfWords(bytes: Uint8Array, pageIndex: number, password?: string): Promise<OcrWord[]> {
 	const { blocks } = await pdfReader.readPdf({ bytes, password }, (pdf) => pdf.readPageText(pageIndex));
-	return blocks.flatMap((block) => block.lines.flatMap((line) => line.words));
+	return listOcrWords(blocks);
 }
 
 /** Renders a page as displayed, at one pixel per point. */

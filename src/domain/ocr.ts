@@ -22,3 +22,11 @@ export function mapOcrBoxes(blocks: readonly OcrBlock[], mapBox: (box: Rect) => 
 		})),
 	}));
 }
+
+export function listOcrLines(blocks: readonly OcrBlock[]): OcrLine[] {
+	return blocks.flatMap((block) => block.lines);
+}
+
+export function listOcrWords(blocks: readonly OcrBlock[]): OcrWord[] {
+	return listOcrLines(blocks).flatMap((line) => line.words);
+}

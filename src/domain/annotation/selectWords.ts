@@ -1,6 +1,7 @@
 import { filterOcrWords } from "@/domain/filterOcrWords";
 import { getBoundingRect, type Point, type Rect } from "@/domain/geometry";
 import type { OcrBlock, OcrLine, OcrWord } from "@/domain/ocr";
+import { listOcrLines } from "@/domain/ocr";
 import { getOverlapSize, getRectCenter } from "./rects";
 
 type WordInLine = { word: OcrWord; line: OcrLine };
@@ -12,7 +13,7 @@ function getDistanceToRect({ x, y }: Point, rect: Rect): number {
 export function findNearestWord(blocks: readonly OcrBlock[], point: Point, maxDistance: number): WordInLine | null {
 	let nearestWord: WordInLine | null = null;
 	let nearestDistance = maxDistance;
-	for (const line of blocks.flatMap((block) => block.lines)) {
+	for (const line of listOcrLines(blocks)) {
 		for (const word of line.words) {
 			const distance = getDistanceToRect(point, word.box);
 			if (distance > nearestDistance) continue;
@@ -44,8 +45,7 @@ function sliceLine({ line, word: startWord }: WordInLine, { word: endWord }: Wor
 function listWordsAcrossLines(blocks: readonly OcrBlock[], start: WordInLine, end: WordInLine): OcrWord[] {
 	const [firstBox, lastBox] = [start.word.box, end.word.box].sort(compareReadingOrder);
 	const columnRect = getBoundingRect([start.line.box, end.line.box]);
-	return blocks
-		.flatMap((block) => block.lines)
+	return listOcrLines(blocks)
 		.filter((line) => getOverlapSize(line.box, columnRect).width > 0)
 		.flatMap((line) => line.words)
 		.filter(({ box }) => compareReadingOrder(box, firstBox) >= 0 && compareReadingOrder(box, lastBox) <= 0);

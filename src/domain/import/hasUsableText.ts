@@ -1,4 +1,5 @@
 import type { Size } from "@/domain/geometry";
+import { listOcrWords } from "@/domain/ocr";
 import type { PdfPageText } from "@/domain/sandbox/pdfMethods";
 import { isLegacyEncoded } from "./isLegacyEncoded";
 
@@ -17,7 +18,7 @@ function isSlideSize({ width, height }: Size): boolean {
 
 /** Returns false if a page's own text does not represent what the page shows, so that only OCR can read the page. */
 export function hasUsableText(page: PdfPageText): boolean {
-	const words = page.blocks.flatMap((block) => block.lines.flatMap((line) => line.words.map((word) => word.text)));
+	const words = listOcrWords(page.blocks).map((word) => word.text);
 	if (page.unmappedCharacterShare > MAX_UNMAPPED_CHARACTER_SHARE || isLegacyEncoded(words)) return false;
 	const isScan = page.imageCoverage >= MIN_SCAN_IMAGE_COVERAGE && !isSlideSize(page.size);
 	return !isScan || page.hasInvisibleText || new Set(words).size >= MIN_BODY_WORD_COUNT;

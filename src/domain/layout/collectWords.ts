@@ -1,5 +1,6 @@
 import type { Rotation } from "@/domain/geometry";
 import type { OcrBlock, OcrLine } from "@/domain/ocr";
+import { listOcrLines } from "@/domain/ocr";
 import { getMedian, sumNumbers } from "@/lib/math";
 import { getHeight } from "./bounds";
 import { estimateInkAscentEm, estimateInkDescentEm, FONT_ASCENT_EM, FONT_DESCENT_EM } from "./glyphMetrics";
@@ -63,7 +64,7 @@ function normalizeTightBoxes(lineWords: readonly Word[]): Word[] {
  * A line without word boxes counts as one word.
  */
 export function collectWords(blocks: readonly OcrBlock[]): Word[][] {
-	const ocrLines = blocks.flatMap((block) => block.lines);
+	const ocrLines = listOcrLines(blocks);
 	const lineRotations = ocrLines.map(detectTextRotation);
 	const pageRotation = findMaximum(ROTATIONS, (rotation) => lineRotations.filter((other) => other === rotation).length);
 	const linesByRotation: Record<Rotation, Word[][]> = { 0: [], 90: [], 180: [], 270: [] };

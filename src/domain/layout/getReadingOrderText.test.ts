@@ -1,6 +1,6 @@
 import { createOcrBlocks } from "@test/createOcrBlocks";
 import * as fc from "fast-check";
-import { mapOcrBoxes } from "@/domain/ocr";
+import { listOcrLines, mapOcrBoxes } from "@/domain/ocr";
 import { getReadingOrderText } from "./getReadingOrderText";
 
 const TABLE = `
@@ -72,7 +72,9 @@ describe("every word appears exactly once", () => {
 	// A cell that wraps after a hyphen is joined without a space.
 	const getSortedWords = (text) => (text.match(/[^\s-]+-?/g) ?? []).sort();
 	const expectSameWords = (blocks, isTable) => {
-		const inputText = blocks.flatMap((block) => block.lines.map((line) => line.text)).join(" ");
+		const inputText = listOcrLines(blocks)
+			.map((line) => line.text)
+			.join(" ");
 		expect(getSortedWords(getReadingOrderText(blocks, { isTable }))).toEqual(getSortedWords(inputText));
 	};
 

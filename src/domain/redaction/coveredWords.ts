@@ -2,6 +2,7 @@ import type { Annotation } from "@/domain/annotation/Annotation";
 import { containsPoint, getOverlapSize, getRectCenter, inflateRect } from "@/domain/annotation/rects";
 import type { Rect } from "@/domain/geometry";
 import type { OcrBlock, OcrWord } from "@/domain/ocr";
+import { listOcrLines } from "@/domain/ocr";
 
 // Shares of a word box's shorter side. The boxes of adjacent lines overlap, so more is tolerated vertically.
 const MAX_KEPT_OVERLAP = { width: 0.1, height: 0.3 };
@@ -24,16 +25,14 @@ export function isWordCovered({ box }: OcrWord, rects: readonly Rect[]): boolean
 
 /** Returns the texts of each run of adjacent words that rects cover. */
 export function listCoveredPhrases(blocks: readonly OcrBlock[], rects: readonly Rect[]): string[][] {
-	return blocks
-		.flatMap((block) => block.lines)
-		.flatMap((line) => {
-			const phrases: string[][] = [[]];
-			for (const word of line.words) {
-				if (isWordCovered(word, rects)) phrases[phrases.length - 1].push(word.text);
-				else phrases.push([]);
-			}
-			return phrases.filter((phrase) => phrase.length > 0);
-		});
+	return listOcrLines(blocks).flatMap((line) => {
+		const phrases: string[][] = [[]];
+		for (const word of line.words) {
+			if (isWordCovered(word, rects)) phrases[phrases.length - 1].push(word.text);
+			else phrases.push([]);
+		}
+		return phrases.filter((phrase) => phrase.length > 0);
+	});
 }
 
 export function getRedactionRects(annotations: readonly Annotation[], pageIndex: number): Rect[] {

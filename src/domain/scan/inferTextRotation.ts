@@ -1,5 +1,6 @@
 import type { Rotation } from "@/domain/geometry";
 import type { OcrBlock, OcrLine } from "@/domain/ocr";
+import { listOcrLines } from "@/domain/ocr";
 import { foldText } from "@/domain/text/foldText";
 import { createIndexes } from "@/lib/math";
 
@@ -44,7 +45,7 @@ function getLineRotation({ words }: OcrLine): Rotation {
  * An engine either reads rotated text, and then the order of its word boxes shows the direction, or returns noise.
  */
 export function inferTextRotation(blocks: readonly OcrBlock[]): Rotation | null {
-	const lines = blocks.flatMap((block) => block.lines).filter((line) => line.words.length > 1);
+	const lines = listOcrLines(blocks).filter((line) => line.words.length > 1);
 	if (!isReadable(lines)) return null;
 	const wordCounts = ROTATIONS.map(
 		(rotation) => lines.filter((line) => getLineRotation(line) === rotation).flatMap((line) => line.words).length,

@@ -2,6 +2,7 @@ import { getBoundingRect, type Rect } from "@/domain/geometry";
 import { analyzeLayout } from "@/domain/layout/analyzeLayout";
 import type { LayoutElement, LayoutOptions, LayoutTable } from "@/domain/layout/LayoutElement";
 import type { OcrBlock, OcrWord } from "@/domain/ocr";
+import { listOcrWords } from "@/domain/ocr";
 import { foldPreservingOffsets, type TextRange } from "./textRanges";
 
 /** Joining wrapped lines may remove this hyphen from a paragraph's text. */
@@ -18,11 +19,9 @@ export type PageText = {
 
 /** A table holds only strings, so each token of a cell is paired with an unused word, preferably in the cell's column. */
 function listTableWords({ rows, columns, box }: LayoutTable, blocks: readonly OcrBlock[]): OcrWord[] {
-	const unusedWords = blocks
-		.flatMap((block) => block.lines.flatMap((line) => line.words))
-		.filter(
-			({ box: { x, y, w, h } }) => x + w > box.x && x < box.x + box.w && y + h / 2 > box.y && y + h / 2 < box.y + box.h,
-		);
+	const unusedWords = listOcrWords(blocks).filter(
+		({ box: { x, y, w, h } }) => x + w > box.x && x < box.x + box.w && y + h / 2 > box.y && y + h / 2 < box.y + box.h,
+	);
 	function takeWord(token: string, columnIndex: number): OcrWord[] {
 		const { left, right } = columns[columnIndex];
 		const candidates = unusedWords.filter((word) => word.text === token);

@@ -1,6 +1,6 @@
 import type { PDFPage } from "@cantoo/pdf-lib";
 import { addRotations, type Rotation } from "@/domain/geometry";
-import { mapOcrBoxes, type OcrBlock } from "@/domain/ocr";
+import { listOcrLines, mapOcrBoxes, type OcrBlock } from "@/domain/ocr";
 import { getDisplayToPageMatrix, mapDisplayRectToPage, mapPageBoxToDisplay } from "@/domain/pageCoordinates";
 import { sumNumbers } from "@/lib/math";
 import { getPageGeometry } from "@/pdf/pages/getPageGeometry";
@@ -12,7 +12,7 @@ const MIN_ORIENTED_LINE_LENGTH = 4;
 
 /** Returns the rotation after which most lines of blocks are horizontal. */
 function findUprightRotation(blocks: readonly OcrBlock[]): Rotation {
-	const lines = blocks.flatMap((block) => block.lines).filter((line) => line.text.length >= MIN_ORIENTED_LINE_LENGTH);
+	const lines = listOcrLines(blocks).filter((line) => line.text.length >= MIN_ORIENTED_LINE_LENGTH);
 	if (sumNumbers(lines.map(({ box }) => box.w - box.h)) >= 0) return 0;
 	const downwardAdvances = lines.map(({ words }) => (words.at(-1)?.box.y ?? 0) - (words.at(0)?.box.y ?? 0));
 	return sumNumbers(downwardAdvances) > 0 ? 270 : 90;

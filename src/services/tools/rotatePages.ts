@@ -2,7 +2,7 @@ import type { DocumentRecord } from "@/domain/document";
 import type { Rotation } from "@/domain/geometry";
 import type { JobContext } from "@/domain/job";
 import { getReadingOrderText } from "@/domain/layout/getReadingOrderText";
-import { mapOcrBoxes, type OcrBlock } from "@/domain/ocr";
+import { listOcrLines, mapOcrBoxes, type OcrBlock } from "@/domain/ocr";
 import { mapDisplayRectToPage, mapPageBoxToDisplay, type PageGeometry } from "@/domain/pageCoordinates";
 import { sumNumbers } from "@/lib/math";
 import { getPageGeometry } from "@/pdf/pages/getPageGeometry";
@@ -18,11 +18,9 @@ type RotationInput = ToolInput & { pageIndexes: readonly number[]; rotation: Rot
 
 /** Returns true if, on balance, each word is to the right of the previous word in its line. */
 function isUpright(blocks: readonly OcrBlock[]): boolean {
-	const advances = blocks
-		.flatMap((block) => block.lines)
-		.flatMap(({ words }) =>
-			words.slice(1).map(({ box }, index) => box.x - words[index].box.x - Math.abs(box.y - words[index].box.y)),
-		);
+	const advances = listOcrLines(blocks).flatMap(({ words }) =>
+		words.slice(1).map(({ box }, index) => box.x - words[index].box.x - Math.abs(box.y - words[index].box.y)),
+	);
 	return sumNumbers(advances) > 0;
 }
 
