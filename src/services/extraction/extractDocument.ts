@@ -7,9 +7,7 @@ import { createId } from "@/lib/createId";
 import type { AppServices } from "@/services/AppServices";
 import { PAGE_RENDER_OPTIONS } from "@/services/pdf/pageResolutions";
 import { readDocumentPages } from "@/services/pdf/readDocumentPages";
-import { renderDocumentPage } from "@/services/pdf/renderDocumentPage";
-import { recognizePageText } from "@/services/scan/recognizePageText";
-import { runWithTemporaryFile } from "@/services/storage/temporaryFiles";
+import { recognizeDocumentPage } from "@/services/pdf/recognizeDocumentPage";
 import { readIdCardQr } from "./readIdCardQr";
 
 /** Parsing blocks the UI thread, so the rest of a longer document is ignored. */
@@ -18,14 +16,9 @@ const MAX_OCR_PAGE_COUNT = 4;
 
 /** Runs OCR on the first pages of a PDF that has no text. The document itself is not changed. */
 async function recognizePdfPages(services: AppServices, pages: readonly Page[]): Promise<Page[]> {
-	const { platform } = services;
 	const recognizedPages: Page[] = [];
 	for (const page of pages.slice(0, MAX_OCR_PAGE_COUNT)) {
-		const image = await renderDocumentPage(services, page.documentId, page.index, PAGE_RENDER_OPTIONS.full);
-		const text = await runWithTemporaryFile(platform.files, "page.jpg", async (imagePath) => {
-			await platform.files.writeBytes(imagePath, image.bytes);
-			return recognizePageText(platform, { imagePath, imageSize: image, pageSize: page.size });
-		});
+		const text = await recognizeDocumentPage(services, page, PAGE_RENDER_OPTIONS.full);
 		recognizedPages.push({ ...page, ...text });
 	}
 	return recognizedPages;

@@ -1,17 +1,15 @@
-import { decodeQRBatch } from "qr/decode.js";
 import type { Capture, Page } from "@/domain/document";
 import type { RgbaImage } from "@/domain/RgbaImage";
 import { getCropRegion, scaleToPixels } from "@/domain/scan/pageRegions";
+import { decodeQrCodes } from "@/imaging/decodeQrCodes";
 import { decodeImage, readRgbaImage, runAndDispose } from "@/imaging/skiaImages";
 import { warpPage } from "@/imaging/warpPage";
 import type { AppServices } from "@/services/AppServices";
-import { PAGE_RENDER_OPTIONS } from "@/services/pdf/pageResolutions";
-import { renderDocumentPage } from "@/services/pdf/renderDocumentPage";
+import { renderPagePixels } from "@/services/pdf/renderPagePixels";
 
 /** Gives each module of the card's code about four pixels. */
 const CARD_SIDE_PIXELS = 1600;
 const MAX_CARD_PAGE_COUNT = 2;
-const RETRY_TIME_LIMIT_MS = 300;
 
 /** Uses the source photo, because a filter or the A4 layout of both sides blurs the code's modules. */
 async function readCardSide({ platform: { files, skia } }: AppServices, capture: Capture): Promise<RgbaImage> {
@@ -21,17 +19,6 @@ async function readCardSide({ platform: { files, skia } }: AppServices, capture:
 	);
 }
 
-async function readPdfPage(services: AppServices, page: Page): Promise<RgbaImage> {
-	const { bytes } = await renderDocumentPage(services, page.documentId, page.index, PAGE_RENDER_OPTIONS.full);
-	return runAndDispose(decodeImage(services.platform.skia, bytes), readRgbaImage);
-}
-
-async function decodeQrText({ width, height, pixels }: RgbaImage): Promise<string | undefined> {
-	const options = { maxSize: { width, height }, effort: Number.POSITIVE_INFINITY, timeLimit: RETRY_TIME_LIMIT_MS };
-	const [results] = await decodeQRBatch([{ width, height, data: pixels }], options);
-	return results.find((result) => typeof result === "string");
-}
-
 /** Returns the text of the first readable QR code on either side of a card. */
 export async function readIdCardQr(services: AppServices, pages: readonly Page[]): Promise<string | undefined> {
 	const imageReaders = pages
@@ -39,10 +26,10 @@ export async function readIdCardQr(services: AppServices, pages: readonly Page[]
 		.flatMap((page) =>
 			page.captures.length > 0
 				? page.captures.map((capture) => () => readCardSide(services, capture))
-				: [() => readPdfPage(services, page)],
+				: [() => renderPagePixels(services, page)],
 		);
 	for (const readImage of imageReaders) {
-		const qrText = await decodeQrText(await readImage());
+		const qrText = (await decodeQrCodes(await readImage())).at(0)?.text;
 		if (qrText) return qrText;
 	}
 	return undefined;

@@ -5,9 +5,7 @@ import { throwIfCancelled } from "@/lib/cancellation";
 import type { OcrScript } from "@/platform/OcrEngine";
 import type { AppServices } from "@/services/AppServices";
 import { readDocumentPages } from "@/services/pdf/readDocumentPages";
-import { renderDocumentPage } from "@/services/pdf/renderDocumentPage";
-import { type PageText, recognizePageText } from "@/services/scan/recognizePageText";
-import { runWithTemporaryFile } from "@/services/storage/temporaryFiles";
+import { recognizeDocumentPage } from "@/services/pdf/recognizeDocumentPage";
 
 /** About 240 dpi for A4. */
 const OCR_RENDER_OPTIONS = { format: "jpeg", quality: 0.9, maxSidePixels: 2800 } as const;
@@ -19,20 +17,6 @@ export type RecognitionOptions = {
 	scope?: "missing" | "all";
 };
 
-async function recognizePage(
-	services: AppServices,
-	page: Page,
-	script: OcrScript | undefined,
-	signal: AbortSignal,
-): Promise<PageText> {
-	const { platform } = services;
-	const image = await renderDocumentPage(services, page.documentId, page.index, { ...OCR_RENDER_OPTIONS, signal });
-	return runWithTemporaryFile(platform.files, "page.jpg", async (imagePath) => {
-		await platform.files.writeBytes(imagePath, image.bytes);
-		return recognizePageText(platform, { imagePath, imageSize: image, pageSize: page.size }, script);
-	});
-}
-
 /** Returns those of pages in which text was recognized, with that text. pages must not be empty. */
 export async function recognizePages(
 	services: AppServices,
@@ -42,7 +26,7 @@ export async function recognizePages(
 	const recognizedPages: Page[] = [];
 	for (const [completedCount, page] of pages.entries()) {
 		reportProgress(completedCount, pages.length);
-		const text = await recognizePage(services, page, script, signal);
+		const text = await recognizeDocumentPage(services, page, { ...OCR_RENDER_OPTIONS, script, signal });
 		throwIfCancelled(signal);
 		if (text.ocrText !== "") recognizedPages.push({ ...page, ...text });
 	}
