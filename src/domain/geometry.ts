@@ -30,6 +30,10 @@ export function addRotations(first: Rotation, second: Rotation): Rotation {
 	return ((first + second) % 360) as Rotation;
 }
 
+export function rotateSize(size: Size, rotation: Rotation): Size {
+	return rotation % 180 === 0 ? size : { width: size.height, height: size.width };
+}
+
 /** Returns the largest size with the aspect ratio of content that fits inside bounds. */
 export function fitSize(content: Size, bounds: Size): Size {
 	const scale = Math.min(bounds.width / content.width, bounds.height / content.height);

@@ -1,4 +1,4 @@
-import type { Point, Rect, Rotation, Size } from "./geometry";
+import { type Point, type Rect, type Rotation, rotateSize, type Size } from "./geometry";
 import { type Matrix, transformPoint, transformRect } from "./matrices";
 
 // Display space has its origin at the top left of the page as shown, with y downward. Its unit is that of PDF user
@@ -13,8 +13,7 @@ export type PageGeometry = { visibleBox: PdfBox; rotation: Rotation };
 type PageMatrix = [number, number, number, number, number, number];
 
 export function getDisplaySize({ visibleBox: [left, bottom, right, top], rotation }: PageGeometry): Size {
-	const [width, height] = [right - left, top - bottom];
-	return rotation % 180 === 0 ? { width, height } : { width: height, height: width };
+	return rotateSize({ width: right - left, height: top - bottom }, rotation);
 }
 
 /** Returns the matrix from display space to user space. It mirrors, so text and images under it need a negative y scale. */

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { PageImage } from "@/components/documents/PageImage";
 import { useLayoutSize } from "@/components/ui/useLayoutSize";
 import type { Page } from "@/domain/document";
-import { fitSize, type Rotation, type Size } from "@/domain/geometry";
+import { fitSize, type Rotation, rotateSize, type Size } from "@/domain/geometry";
 import type { PageResolution } from "@/services/pdf/pageResolutions";
 import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
 
@@ -19,8 +19,7 @@ type FittedPageProps = {
 export function FittedPage({ page, resolution, rotation = 0, renderOverlay }: FittedPageProps): ReactNode {
 	const styles = useThemedStyles(themedStyles);
 	const [bounds, handleLayout] = useLayoutSize();
-	const displaySize =
-		bounds && fitSize(page.size, rotation % 180 === 0 ? bounds : { width: bounds.height, height: bounds.width });
+	const displaySize = bounds && fitSize(page.size, rotateSize(bounds, rotation));
 	return (
 		<View onLayout={handleLayout} style={styles.bounds}>
 			{displaySize && (

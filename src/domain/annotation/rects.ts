@@ -39,3 +39,8 @@ export function constrainRect(rect: Rect, pageSize: Size): Rect {
 	const [w, h] = [rect.w * scale, rect.h * scale];
 	return { x: clampNumber(rect.x, 0, pageSize.width - w), y: clampNumber(rect.y, 0, pageSize.height - h), w, h };
 }
+
+/** Returns SVG path data with one closed subpath for each of rects. */
+export function createRectsPath(rects: readonly Rect[]): string {
+	return rects.map(({ x, y, w, h }) => `M${x} ${y}h${w}v${h}h${-w}Z`).join("");
+}

@@ -1,14 +1,14 @@
 import { MAX_PAGE_COUNT } from "@/domain/limits";
-import { createIndexes } from "@/lib/math";
+import { createEqualRanges } from "@/domain/pageRanges";
 
 /** Page numbers start at 1 and both are inclusive. */
 export type DocumentPart = { firstPageNumber: number; lastPageNumber: number };
 
 /** Returns the fewest consecutive parts that fit the page limit. */
 export function splitIntoParts(pageCount: number): DocumentPart[] {
-	return createIndexes(Math.ceil(pageCount / MAX_PAGE_COUNT)).map((partIndex) => ({
-		firstPageNumber: partIndex * MAX_PAGE_COUNT + 1,
-		lastPageNumber: Math.min((partIndex + 1) * MAX_PAGE_COUNT, pageCount),
+	return createEqualRanges(pageCount, MAX_PAGE_COUNT).map(({ firstIndex, lastIndex }) => ({
+		firstPageNumber: firstIndex + 1,
+		lastPageNumber: lastIndex + 1,
 	}));
 }
 

@@ -1,3 +1,4 @@
+import { buf as computeCrc32 } from "crc-32";
 import { strFromU8, strToU8, unzlibSync, zlibSync } from "fflate";
 import type { RgbaImage } from "@/domain/RgbaImage";
 import { createIndexes } from "@/lib/math";
@@ -10,19 +11,9 @@ const CHUNK_OVERHEAD_BYTES = 12;
 const HEADER_BYTES = 13;
 const HEADER_OFFSET = SIGNATURE.length + 8;
 const DATA_CHUNK_OFFSET = SIGNATURE.length + CHUNK_OVERHEAD_BYTES + HEADER_BYTES;
-const CRC32_POLYNOMIAL = 0xedb88320;
 
 /** compressedRows is a zlib stream of rows that each start with a PNG filter byte. */
 export type BilevelImage = { width: number; height: number; compressedRows: Uint8Array };
-
-function computeCrc32(bytes: Uint8Array): number {
-	let crc = ~0;
-	for (const byte of bytes) {
-		crc ^= byte;
-		for (let bit = 0; bit < 8; bit++) crc = crc & 1 ? (crc >>> 1) ^ CRC32_POLYNOMIAL : crc >>> 1;
-	}
-	return ~crc >>> 0;
-}
 
 function writeChunks(chunks: [type: string, data: Uint8Array][]): Uint8Array {
 	const byteCount = chunks.reduce((sum, [, data]) => sum + CHUNK_OVERHEAD_BYTES + data.length, SIGNATURE.length);
@@ -35,7 +26,7 @@ function writeChunks(chunks: [type: string, data: Uint8Array][]): Uint8Array {
 		view.setUint32(offset, data.length);
 		bytes.set(strToU8(type), offset + 4);
 		bytes.set(data, offset + 8);
-		view.setUint32(crcOffset, computeCrc32(bytes.subarray(offset + 4, crcOffset)));
+		view.setInt32(crcOffset, computeCrc32(bytes.subarray(offset + 4, crcOffset)));
 		offset = crcOffset + 4;
 	}
 	return bytes;

@@ -1,4 +1,6 @@
+import { getRectCenter } from "@/domain/annotation/rects";
 import type { Rotation } from "@/domain/geometry";
+import { findMaximum } from "@/domain/layout/sequences";
 import type { OcrBlock, OcrLine } from "@/domain/ocr";
 import { listOcrLines } from "@/domain/ocr";
 import { foldText } from "@/domain/text/foldText";
@@ -33,9 +35,10 @@ function isReadable(lines: readonly OcrLine[]): boolean {
 
 /** Returns the rotation after which the words of a line run from left to right. */
 function getLineRotation({ words }: OcrLine): Rotation {
-	const [first, last] = [words[0].box, words[words.length - 1].box];
-	const deltaX = last.x + last.w / 2 - (first.x + first.w / 2);
-	const deltaY = last.y + last.h / 2 - (first.y + first.h / 2);
+	const first = getRectCenter(words[0].box);
+	const last = getRectCenter(words[words.length - 1].box);
+	const deltaX = last.x - first.x;
+	const deltaY = last.y - first.y;
 	if (Math.abs(deltaX) >= Math.abs(deltaY)) return deltaX >= 0 ? 0 : 180;
 	return deltaY < 0 ? 90 : 270;
 }
@@ -47,8 +50,8 @@ function getLineRotation({ words }: OcrLine): Rotation {
 export function inferTextRotation(blocks: readonly OcrBlock[]): Rotation | null {
 	const lines = listOcrLines(blocks).filter((line) => line.words.length > 1);
 	if (!isReadable(lines)) return null;
-	const wordCounts = ROTATIONS.map(
+	return findMaximum(
+		ROTATIONS,
 		(rotation) => lines.filter((line) => getLineRotation(line) === rotation).flatMap((line) => line.words).length,
 	);
-	return ROTATIONS[wordCounts.indexOf(Math.max(...wordCounts))];
 }

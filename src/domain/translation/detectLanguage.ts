@@ -1,3 +1,4 @@
+import { findMaximum } from "@/domain/layout/sequences";
 import type { Language } from "./languages";
 
 const SAMPLE_LENGTH = 4000;
@@ -36,9 +37,10 @@ export function detectLanguage(text: string): Language | null {
 	const scriptMatch = DISTINCTIVE_LETTERS.find(([, letters]) => hasScriptShare(sample, letters));
 	if (scriptMatch) return scriptMatch[0];
 	const words = sample.split(/\P{L}+/u);
-	const bestScore = FUNCTION_WORDS.map(([language, functionWords]) => ({
+	const scores = FUNCTION_WORDS.map(([language, functionWords]) => ({
 		language,
 		matchCount: words.filter((word) => functionWords.includes(word)).length,
-	})).reduce((best, score) => (score.matchCount > best.matchCount ? score : best));
+	}));
+	const bestScore = findMaximum(scores, (score) => score.matchCount);
 	return bestScore.matchCount > 0 ? bestScore.language : null;
 }

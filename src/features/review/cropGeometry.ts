@@ -23,10 +23,6 @@ export function rotateCorners(corners: Corners, rotation: Rotation): Corners {
 	}) as Corners;
 }
 
-export function rotateSize(size: Size, rotation: Rotation): Size {
-	return rotation % 180 === 0 ? size : { width: size.height, height: size.width };
-}
-
 export function isFullFrame(corners: Corners): boolean {
 	return corners.every(({ x, y }, index) => x === FULL_FRAME_CORNERS[index].x && y === FULL_FRAME_CORNERS[index].y);
 }

@@ -7,6 +7,7 @@ import type { JobContext } from "@/domain/job";
 import { getReadingOrderText } from "@/domain/layout/getReadingOrderText";
 import { getRedactionRects, isWordCovered, listCoveredPhrases } from "@/domain/redaction/coveredWords";
 import { createRedactedTerms } from "@/domain/redaction/redactedTerms";
+import { POINTS_PER_INCH } from "@/domain/scan/paperSizes";
 import type { PageReplacement } from "@/pdf/replacePagesWithImages";
 import type { AppServices } from "@/services/AppServices";
 import { readDocumentPages } from "@/services/pdf/readDocumentPages";
@@ -16,7 +17,7 @@ import { readVisibleBlocks } from "./readVisibleBlocks";
 
 /** 240 dpi for A4. A larger page keeps that resolution up to the renderer's limit. */
 const MIN_SIDE_PIXELS = 2800;
-const PIXELS_PER_POINT = 240 / 72;
+const PIXELS_PER_POINT = 240 / POINTS_PER_INCH;
 const JPEG_QUALITY = 0.8;
 
 type RedactedPages = {

@@ -5,6 +5,7 @@ import type { Rect } from "@/domain/geometry";
 import type { JobContext } from "@/domain/job";
 import { getReadingOrderText } from "@/domain/layout/getReadingOrderText";
 import type { OcrBlock } from "@/domain/ocr";
+import { POINTS_PER_INCH } from "@/domain/scan/paperSizes";
 import { yieldToEventLoop } from "@/lib/cancellation";
 import { hidePageMargins } from "@/pdf/hidePageMargins";
 import { type PageReplacement, replacePagesWithImages } from "@/pdf/replacePagesWithImages";
@@ -17,7 +18,7 @@ import type { PageText } from "@/services/scan/recognizePageText";
 import type { ToolInput } from "./ToolInput";
 
 /** 200 dpi. */
-const MIN_PIXELS_PER_POINT = 200 / 72;
+const MIN_PIXELS_PER_POINT = 200 / POINTS_PER_INCH;
 /** A small page, such as a scanned card, gets as many pixels as A4 at 200 dpi. */
 const MIN_PAGE_SIDE_PIXELS = 2340;
 const JPEG_QUALITY = 0.85;

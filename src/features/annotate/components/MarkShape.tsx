@@ -4,6 +4,7 @@ import { InkPath } from "@/components/signatures/InkPath";
 import type { Annotation, AnnotationOf } from "@/domain/annotation/Annotation";
 import { getContentMatrix, getHighlightRects } from "@/domain/annotation/markGeometry";
 import { NOTE_ICON, REDACTION_COLOR } from "@/domain/annotation/markStyles";
+import { createRectsPath } from "@/domain/annotation/rects";
 import { layOutTextLines } from "@/domain/annotation/textLayout";
 import type { Rect, Size } from "@/domain/geometry";
 import { TEXT_STYLES } from "@/theme/typography";
@@ -12,10 +13,6 @@ import { TEXT_STYLES } from "@/theme/typography";
 const HIGHLIGHT_OPACITY = 0.7;
 /** Lets the user check what a box covers before applying it. */
 const REDACTION_OPACITY = 0.78;
-
-function createRectsPath(rects: readonly Rect[]): string {
-	return rects.map(({ x, y, w, h }) => `M${x} ${y}h${w}v${h}h${-w}Z`).join("");
-}
 
 function createTransform(rect: Rect, contentSize: Size): string {
 	return `matrix(${getContentMatrix(rect, contentSize).join(" ")})`;

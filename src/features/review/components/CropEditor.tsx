@@ -5,11 +5,11 @@ import Animated, { type SharedValue, useAnimatedProps, useSharedValue } from "re
 import Svg, { Line, Path } from "react-native-svg";
 import { createPolygonPath } from "@/components/scan/outlinePaths";
 import type { Capture, CaptureMode } from "@/domain/document";
-import { type Corners, FULL_FRAME_CORNERS, fitSize, type Point, type Size } from "@/domain/geometry";
+import { type Corners, FULL_FRAME_CORNERS, fitSize, type Point, rotateSize, type Size } from "@/domain/geometry";
 import { getPageRegions } from "@/domain/scan/pageRegions";
 import { TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import { useAppTheme } from "@/theme/ThemeProvider";
-import { invertRotation, rotateCorners, rotateSize } from "../cropGeometry";
+import { invertRotation, rotateCorners } from "../cropGeometry";
 import { useBackGestureGuard } from "../hooks/useBackGestureGuard";
 import { CropHandle } from "./CropHandle";
 import { CropMagnifier } from "./CropMagnifier";

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { StoredImage } from "@/components/documents/StoredImage";
 import type { Capture } from "@/domain/document";
 import type { Size } from "@/domain/geometry";
-import { rotateSize } from "../cropGeometry";
+import { rotateSize } from "@/domain/geometry";
 
 /** Shows a capture's source photo in the page's orientation. size is measured after the rotation. */
 export function RotatedPhoto({ capture, size }: { capture: Capture; size: Size }): ReactNode {
