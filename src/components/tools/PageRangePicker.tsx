@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { RoundButton } from "@/components/ui/RoundButton";
 import type { Page } from "@/domain/document";
 import { formatAllPages, formatPageIndexes, parsePageIndexes } from "@/domain/pageRanges";
+import { toggleItem } from "@/lib/toggleItem";
 import { type PageCellState, PageGrid } from "./PageGrid";
 import { PageRangeInput } from "./PageRangeInput";
 
@@ -33,9 +34,7 @@ export function PageRangePicker({
 	const selectedIndexes = new Set(parsePageIndexes(value, pages.length));
 
 	function togglePage(pageIndex: number): void {
-		const newIndexes = new Set(selectedIndexes);
-		if (!newIndexes.delete(pageIndex)) newIndexes.add(pageIndex);
-		onChange(formatPageIndexes(newIndexes));
+		onChange(formatPageIndexes(toggleItem(selectedIndexes, pageIndex)));
 	}
 
 	return (

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import type { DocumentRecord } from "@/domain/document";
+import { toggleItem } from "@/lib/toggleItem";
 
 export type Selection = {
 	isActive: boolean;
@@ -21,8 +22,7 @@ export function useSelection(allDocuments: readonly DocumentRecord[]): Selection
 		ids,
 		documents: [...ids].flatMap((id) => documentsById.get(id) ?? []),
 		selectDocuments: (documents) => setSelectedIds(documents.map(({ id }) => id)),
-		toggleDocument: (documentId) =>
-			setSelectedIds(ids.has(documentId) ? [...ids].filter((id) => id !== documentId) : [...ids, documentId]),
+		toggleDocument: (documentId) => setSelectedIds([...toggleItem(ids, documentId)]),
 		endSelection: () => setSelectedIds(null),
 	};
 }

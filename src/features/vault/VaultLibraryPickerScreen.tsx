@@ -11,6 +11,7 @@ import { ScreenHeading } from "@/components/ui/ScreenHeading";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { TopBar } from "@/components/ui/TopBar";
 import { sortDocuments } from "@/domain/search/sortDocuments";
+import { toggleItem } from "@/lib/toggleItem";
 import { ServicesContext } from "@/stores/ServicesContext";
 import { useVault } from "@/stores/vaultHooks";
 
@@ -22,8 +23,7 @@ export function VaultLibraryPickerScreen(): ReactNode {
 	const [selectedIds, setSelectedIds] = useState<string[]>([]);
 
 	function toggleDocument(documentId: string): void {
-		const isSelected = selectedIds.includes(documentId);
-		setSelectedIds(isSelected ? selectedIds.filter((id) => id !== documentId) : [...selectedIds, documentId]);
+		setSelectedIds([...toggleItem(selectedIds, documentId)]);
 	}
 
 	if (documents.length === 0) {

@@ -9,6 +9,7 @@ import { ScreenFooter } from "@/components/ui/Screen";
 import { Typography } from "@/components/ui/Typography";
 import type { Extraction } from "@/domain/extraction/Extraction";
 import { findDuplicateIds } from "@/domain/extraction/invoice/invoiceRegister";
+import { toggleItem } from "@/lib/toggleItem";
 import { SPACING } from "@/theme/metrics";
 import { Checkbox } from "./Checkbox";
 import { DataRow } from "./DataRow";
@@ -31,9 +32,7 @@ export function DataList({ extractions, allExtractions }: DataListProps): ReactN
 	const duplicateIds = findDuplicateIds(allExtractions);
 
 	function toggleSelection(id: string): void {
-		const newIds = new Set(excludedIds);
-		if (!newIds.delete(id)) newIds.add(id);
-		setExcludedIds(newIds);
+		setExcludedIds(toggleItem(excludedIds, id));
 	}
 
 	return (

@@ -1,24 +1,17 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { type AccessibilityActionEvent, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import Animated, { type SharedValue, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { getDragActionOffset, useDragActions } from "@/components/documents/dragActions";
 import type { Corners, Point, Size } from "@/domain/geometry";
 import { PAPER_COLOR } from "@/theme/colors";
 import { RADIUS, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
 import { dragHandle, getHandleAngle, getHandlePosition, moveCorners } from "../cropGeometry";
 
-/** The normalized offset of each screen reader action. */
-const ACTION_OFFSETS = {
-	moveUp: { x: 0, y: -0.02 },
-	moveDown: { x: 0, y: 0.02 },
-	moveLeft: { x: -0.02, y: 0 },
-	moveRight: { x: 0.02, y: 0 },
-};
-type ActionName = keyof typeof ACTION_OFFSETS;
-const ACTION_NAMES = Object.keys(ACTION_OFFSETS) as ActionName[];
+/** A fraction of the photo's width or height. */
+const ACCESSIBILITY_STEP = 0.02;
 
 type CropHandleProps = {
 	label: string;
@@ -34,7 +27,7 @@ type CropHandleProps = {
 
 export function CropHandle(props: CropHandleProps): ReactNode {
 	const { label, cornerIndexes, corners, draggedPoint, photoSize, onChange, onInterrupt } = props;
-	const { t } = useTranslation();
+	const dragActions = useDragActions();
 	const styles = useThemedStyles(themedStyles);
 	const isEdge = cornerIndexes.length === 2;
 	const startCorners = useSharedValue<Corners | null>(null);
@@ -65,12 +58,9 @@ export function CropHandle(props: CropHandleProps): ReactNode {
 		},
 	});
 
-	function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-		const movedCorners = moveCorners(
-			corners.get(),
-			cornerIndexes,
-			ACTION_OFFSETS[nativeEvent.actionName as ActionName],
-		);
+	function handleAccessibilityAction(event: AccessibilityActionEvent): void {
+		const offset = getDragActionOffset(event, ACCESSIBILITY_STEP);
+		const movedCorners = offset && moveCorners(corners.get(), cornerIndexes, offset);
 		if (movedCorners) onChange(movedCorners);
 	}
 
@@ -90,7 +80,7 @@ export function CropHandle(props: CropHandleProps): ReactNode {
 					accessible
 					role="button"
 					aria-label={label}
-					accessibilityActions={ACTION_NAMES.map((name) => ({ name, label: t(`review.${name}`) }))}
+					accessibilityActions={dragActions}
 					onAccessibilityAction={handleAccessibilityAction}
 					style={styles.touchTarget}
 				>

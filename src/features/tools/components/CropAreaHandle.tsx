@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { type AccessibilityActionEvent, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import { scheduleOnRN } from "react-native-worklets";
+import { getDragActionOffset, useDragActions } from "@/components/documents/dragActions";
 import type { Point } from "@/domain/geometry";
 import { PAPER_COLOR } from "@/theme/colors";
 import { RADIUS, TOUCH_TARGET_SIZE } from "@/theme/metrics";
@@ -10,13 +10,6 @@ import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
 import type { HandleAnchor } from "../cropArea";
 
 const ACCESSIBILITY_STEP_DP = 8;
-
-const ACTION_DIRECTIONS = [
-	{ name: "moveUp", x: 0, y: -1 },
-	{ name: "moveDown", x: 0, y: 1 },
-	{ name: "moveLeft", x: -1, y: 0 },
-	{ name: "moveRight", x: 1, y: 0 },
-] as const;
 
 type CropAreaHandleProps = {
 	label: string;
@@ -28,7 +21,7 @@ type CropAreaHandleProps = {
 };
 
 export function CropAreaHandle({ label, anchor, center, onDrag, onRelease }: CropAreaHandleProps): ReactNode {
-	const { t } = useTranslation();
+	const dragActions = useDragActions();
 	const styles = useThemedStyles(themedStyles);
 	const gesture = usePanGesture({
 		minDistance: 1,
@@ -42,9 +35,9 @@ export function CropAreaHandle({ label, anchor, center, onDrag, onRelease }: Cro
 		},
 	});
 
-	function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-		const direction = ACTION_DIRECTIONS.find(({ name }) => name === nativeEvent.actionName);
-		if (direction) onRelease({ x: direction.x * ACCESSIBILITY_STEP_DP, y: direction.y * ACCESSIBILITY_STEP_DP });
+	function handleAccessibilityAction(event: AccessibilityActionEvent): void {
+		const offset = getDragActionOffset(event, ACCESSIBILITY_STEP_DP);
+		if (offset) onRelease(offset);
 	}
 
 	return (
@@ -54,7 +47,7 @@ export function CropAreaHandle({ label, anchor, center, onDrag, onRelease }: Cro
 					accessible
 					role="button"
 					aria-label={label}
-					accessibilityActions={ACTION_DIRECTIONS.map(({ name }) => ({ name, label: t(`review.${name}`) }))}
+					accessibilityActions={dragActions}
 					onAccessibilityAction={handleAccessibilityAction}
 					style={styles.touchTarget}
 				>
