@@ -6,7 +6,7 @@ import { captureScreen } from "./support/captureScreen";
 import { expect, test } from "./support/test";
 import { createLabeledPdf, openToolWithPdf, openToolWithSample } from "./support/tools";
 
-/** Starting the engine and loading a real model are slow on a busy machine. */
+/** Starting the engine and loading a real model take longer than the default timeout. */
 const ENGINE_TIMEOUT = { timeout: 180_000 };
 
 function downloadModels(page: Page, languages: Language[]) {

@@ -1,5 +1,4 @@
-import type { OcrWord } from "@/domain/ocr";
-import { listOcrLines, listOcrWords } from "@/domain/ocr";
+import { listOcrLines, listOcrWords, type OcrWord } from "@/domain/ocr";
 import type { RgbaImage } from "@/domain/RgbaImage";
 import { decodeImage, readRgbaImage, runAndDispose } from "@/imaging/skiaImages";
 import { createIndexes } from "@/lib/math";

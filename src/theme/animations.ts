@@ -1,4 +1,4 @@
-import { Easing, FadeIn, FadeInDown, FadeOut, LinearTransition, type WithTimingConfig } from "react-native-reanimated";
+import { Easing, FadeIn, FadeInDown, FadeOut, type WithTimingConfig } from "react-native-reanimated";
 
 // Reanimated skips all of these when the system's reduced-motion setting is on.
 const STANDARD_EASING = Easing.bezier(0.2, 0.8, 0.2, 1);
@@ -10,4 +10,3 @@ export const SHEET_TIMING: WithTimingConfig = { duration: 420, easing: Easing.be
 export const FADE_IN = FadeIn.duration(300);
 export const FADE_OUT = FadeOut.duration(160);
 export const SLIDE_UP = FadeInDown.duration(320);
-export const LAYOUT_TRANSITION = LinearTransition.duration(260);

@@ -1,3 +1,4 @@
+import { concatBytes } from "@/lib/concatBytes";
 import { FlatFileStorage } from "./FlatFileStorage";
 
 /** After a crash every change rejects. On a full disk, deleting and renaming still work. */
@@ -49,10 +50,7 @@ export class MemoryFileStorage extends FlatFileStorage {
 
 	async appendBytes(path: string, bytes: Uint8Array): Promise<void> {
 		const currentBytes = this.bytesByPath.get(path) ?? new Uint8Array();
-		const joinedBytes = new Uint8Array(currentBytes.length + bytes.length);
-		joinedBytes.set(currentBytes);
-		joinedBytes.set(bytes, currentBytes.length);
-		await this.writeBytes(path, joinedBytes);
+		await this.writeBytes(path, concatBytes([currentBytes, bytes]));
 	}
 
 	async getFileSize(path: string): Promise<number | null> {

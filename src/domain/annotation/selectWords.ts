@@ -1,7 +1,6 @@
 import { filterOcrWords } from "@/domain/filterOcrWords";
 import { getBoundingRect, type Point, type Rect } from "@/domain/geometry";
-import type { OcrBlock, OcrLine, OcrWord } from "@/domain/ocr";
-import { listOcrLines } from "@/domain/ocr";
+import { listOcrLines, type OcrBlock, type OcrLine, type OcrWord } from "@/domain/ocr";
 import { getOverlapSize, getRectCenter } from "./rects";
 
 type WordInLine = { word: OcrWord; line: OcrLine };

@@ -1,6 +1,5 @@
 import type { Rotation } from "@/domain/geometry";
-import type { OcrBlock, OcrLine } from "@/domain/ocr";
-import { listOcrLines } from "@/domain/ocr";
+import { listOcrLines, type OcrBlock, type OcrLine } from "@/domain/ocr";
 import { getMedian, sumNumbers } from "@/lib/math";
 import { getHeight } from "./bounds";
 import { estimateInkAscentEm, estimateInkDescentEm, FONT_ASCENT_EM, FONT_DESCENT_EM } from "./glyphMetrics";

@@ -1,8 +1,7 @@
 import { getRectCenter } from "@/domain/annotation/rects";
 import type { Rotation } from "@/domain/geometry";
 import { findMaximum } from "@/domain/layout/sequences";
-import type { OcrBlock, OcrLine } from "@/domain/ocr";
-import { listOcrLines } from "@/domain/ocr";
+import { listOcrLines, type OcrBlock, type OcrLine } from "@/domain/ocr";
 import { foldText } from "@/domain/text/foldText";
 import { createIndexes } from "@/lib/math";
 

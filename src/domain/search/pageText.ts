@@ -1,8 +1,7 @@
 import { getBoundingRect, type Rect } from "@/domain/geometry";
 import { analyzeLayout } from "@/domain/layout/analyzeLayout";
 import type { LayoutElement, LayoutOptions, LayoutTable } from "@/domain/layout/LayoutElement";
-import type { OcrBlock, OcrWord } from "@/domain/ocr";
-import { listOcrWords } from "@/domain/ocr";
+import { listOcrWords, type OcrBlock, type OcrWord } from "@/domain/ocr";
 import { foldPreservingOffsets, type TextRange } from "./textRanges";
 
 /** Joining wrapped lines may remove this hyphen from a paragraph's text. */

@@ -2,18 +2,16 @@ import { hasErrorCode } from "@/domain/AppError";
 import { hasUsableText } from "@/domain/import/hasUsableText";
 import { getReadingOrderText } from "@/domain/layout/getReadingOrderText";
 import type { OpenPdf } from "@/services/sandbox/PdfReader";
-import type { PageText } from "@/services/scan/recognizePageText";
-
-export const EMPTY_PAGE_TEXT: PageText = { ocrText: "", ocrBlocks: [] };
+import { NO_TEXT, type PageText } from "@/services/scan/recognizePageText";
 
 /** Returns a page's own text, or empty text if the page needs OCR or is damaged, so that the other pages stay usable. */
 export async function readPdfPageText(pdf: OpenPdf, pageIndex: number, signal?: AbortSignal): Promise<PageText> {
 	try {
 		const pageText = await pdf.readPageText(pageIndex, signal);
-		if (!hasUsableText(pageText)) return EMPTY_PAGE_TEXT;
+		if (!hasUsableText(pageText)) return NO_TEXT;
 		return { ocrBlocks: pageText.blocks, ocrText: getReadingOrderText(pageText.blocks) };
 	} catch (error) {
-		if (hasErrorCode(error, "pdfDamaged")) return EMPTY_PAGE_TEXT;
+		if (hasErrorCode(error, "pdfDamaged")) return NO_TEXT;
 		throw error;
 	}
 }

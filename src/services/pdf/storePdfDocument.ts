@@ -6,9 +6,9 @@ import type { AppServices } from "@/services/AppServices";
 import type { NewDocument, PageContent } from "@/services/documents/DocumentRepository";
 import { createDocumentFilePath } from "@/services/documents/documentFiles";
 import type { OpenPdf } from "@/services/sandbox/PdfReader";
-import type { PageText } from "@/services/scan/recognizePageText";
+import { NO_TEXT, type PageText } from "@/services/scan/recognizePageText";
 import { PAGE_RENDER_OPTIONS } from "./pageResolutions";
-import { EMPTY_PAGE_TEXT, readPdfPageText } from "./readPdfPageText";
+import { readPdfPageText } from "./readPdfPageText";
 
 export type PdfDocumentInput = NewDocument & {
 	/** Moved into the document's directory once the PDF has been read. */
@@ -28,7 +28,7 @@ async function readPages(pdf: OpenPdf, input: PdfDocumentInput, context: JobCont
 		const page = { size, imagePath: null, thumbnailPath: null, captures: [] };
 		const knownText = input.pageTexts?.[pageIndex];
 		if (pageIndex >= firstPendingPageIndex) {
-			pages.push({ ...page, ...EMPTY_PAGE_TEXT, isTextPending: true });
+			pages.push({ ...page, ...NO_TEXT, isTextPending: true });
 		} else if (knownText) {
 			pages.push({ ...page, ocrText: knownText.ocrText, ocrBlocks: knownText.ocrBlocks });
 		} else {

@@ -7,7 +7,7 @@ import { renderPhotoRegion } from "@/imaging/renderPhotoRegion";
 import { encodeJpegImage, runAndDispose } from "@/imaging/skiaImages";
 import { yieldToEventLoop } from "@/lib/cancellation";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
-import { createTemporaryPath } from "@/services/storage/temporaryFiles";
+import { runWithTemporaryFile } from "@/services/storage/temporaryFiles";
 import { measureCapture } from "./measureCapture";
 import { recognizePageText } from "./recognizePageText";
 
@@ -28,14 +28,11 @@ async function probeCapture(platform: DevicePlatform, capture: Capture, mode: Ca
 	const size = scaleToPixels(crop.size, Math.min(PROBE_SIDE_PIXELS, Math.max(width, height)));
 	const image = renderPhotoRegion(skia, await files.readBytes(capture.photoPath), crop, { size, filter: "gray", mode });
 	const imageBytes = runAndDispose(image, () => encodeJpegImage(image, PROBE_JPEG_QUALITY));
-	const imagePath = createTemporaryPath("orientation.jpg");
-	try {
+	return runWithTemporaryFile(files, "orientation.jpg", async (imagePath) => {
 		await files.writeBytes(imagePath, imageBytes);
 		const { ocrBlocks } = await recognizePageText(platform, { imagePath, imageSize: size, pageSize: crop.size });
 		return inferTextRotation(ocrBlocks);
-	} finally {
-		await files.deletePath(imagePath);
-	}
+	});
 }
 
 /** Tries the other orientations that textAxis allows. Returns the rotation that makes the text readable, or else 0. */

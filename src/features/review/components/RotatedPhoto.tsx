@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { StoredImage } from "@/components/documents/StoredImage";
 import type { Capture } from "@/domain/document";
-import type { Size } from "@/domain/geometry";
-import { rotateSize } from "@/domain/geometry";
+import { rotateSize, type Size } from "@/domain/geometry";
 
 /** Shows a capture's source photo in the page's orientation. size is measured after the rotation. */
 export function RotatedPhoto({ capture, size }: { capture: Capture; size: Size }): ReactNode {

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
+import { createRectsPath } from "@/domain/annotation/rects";
 import type { Point, Rect, Size } from "@/domain/geometry";
 import { useAppTheme } from "@/theme/ThemeProvider";
 import { type HandleAnchor, moveAreaHandle } from "../cropArea";
@@ -27,7 +28,7 @@ export function CropAreaEditor({ area, displaySize: { width, height }, onChange 
 	const { colors } = useAppTheme();
 	const [draggedArea, setDraggedArea] = useState<Rect | null>(null);
 	const { x, y, w, h } = draggedArea ?? area;
-	const outline = `M${x * width} ${y * height}h${w * width}v${h * height}h${-w * width}Z`;
+	const outline = createRectsPath([{ x: x * width, y: y * height, w: w * width, h: h * height }]);
 
 	function getMovedArea(anchor: HandleAnchor, translation: Point): Rect {
 		return moveAreaHandle(area, anchor, { x: translation.x / width, y: translation.y / height });
