@@ -2,15 +2,14 @@ import Share from "lucide-react-native/icons/share";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { DocumentLoader } from "@/components/documents/DocumentLoader";
+import { useArchiveSharing } from "@/components/documents/useArchiveSharing";
 import { useShowError } from "@/components/errors/useShowError";
 import { JobSheet } from "@/components/jobs/JobSheet";
-import { useJob } from "@/components/jobs/useJob";
 import type { StackScreenProps } from "@/components/navigation/routes";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Screen, ScreenContent, ScreenFooter } from "@/components/ui/Screen";
 import { TopBar } from "@/components/ui/TopBar";
 import { shareDocument } from "@/services/documents/shareDocument";
-import { createDocumentArchive } from "@/services/tools/createDocumentArchive";
 import { useServices } from "@/stores/ServicesContext";
 import { ResultList } from "./components/ResultList";
 import { ResultSummary } from "./components/ResultSummary";
@@ -21,19 +20,11 @@ export function ToolResultScreen({ route: { params }, navigation }: StackScreenP
 	const services = useServices();
 	const showError = useShowError();
 	const documents = useDocuments(params.documentIds);
-	const archiveJob = useJob("createDocumentArchive");
+	const { archiveJob, shareArchive } = useArchiveSharing("createDocumentArchive");
 	useEffect(() => services.platform.haptics.playEffect("success"), [services]);
 
 	function shareResult(documentId: string): void {
 		shareDocument(services, documentId).catch(showError);
-	}
-
-	function shareArchive(): void {
-		archiveJob.startJob({
-			documentIds: params.documentIds,
-			runTask: (context) => createDocumentArchive(services, { documents }, context),
-			onSuccess: (file) => services.platform.share.shareFile(file).catch(showError),
-		});
 	}
 
 	// After the user has deleted every new document, the loader shows its "not found" screen.
@@ -59,7 +50,7 @@ export function ToolResultScreen({ route: { params }, navigation }: StackScreenP
 				<>
 					<ResultList documents={documents} header={summary} onShare={shareResult} />
 					<ScreenFooter>
-						<ActionButton icon={Share} label={t("tools.result.shareAll")} onPress={shareArchive} />
+						<ActionButton icon={Share} label={t("tools.result.shareAll")} onPress={() => shareArchive(documents)} />
 					</ScreenFooter>
 				</>
 			)}

@@ -6,16 +6,15 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
+import { useArchiveSharing } from "@/components/documents/useArchiveSharing";
 import { useShowError } from "@/components/errors/useShowError";
 import { JobSheet } from "@/components/jobs/JobSheet";
-import { useJob } from "@/components/jobs/useJob";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { useShowToast } from "@/components/ui/ToastProvider";
 import { Toolbar, ToolbarButton } from "@/components/ui/Toolbar";
 import { deleteDocuments } from "@/services/documents/deleteDocument";
 import { shareDocument } from "@/services/documents/shareDocument";
-import { createDocumentArchive } from "@/services/tools/createDocumentArchive";
 import { useServices } from "@/stores/ServicesContext";
 import { FADE_OUT, SLIDE_UP } from "@/theme/animations";
 import { SPACING } from "@/theme/metrics";
@@ -33,22 +32,14 @@ export function SelectionBar({ selection: { documents, endSelection } }: { selec
 	const navigation = useAppNavigation();
 	const showError = useShowError();
 	const showToast = useShowToast();
-	const archiveJob = useJob("archiveSelection");
+	const { archiveJob, shareArchive } = useArchiveSharing("archiveSelection");
 	const [openSheet, setOpenSheet] = useState<"move" | "delete" | null>(null);
 	const documentIds = documents.map(({ id }) => id);
 	const count = documents.length;
 
 	function shareSelection(): void {
-		if (count === 1) {
-			shareDocument(services, documentIds[0]).catch(showError);
-			return;
-		}
-		const archiveTitle = t("library.documentCount", { count });
-		archiveJob.startJob({
-			documentIds,
-			runTask: (context) => createDocumentArchive(services, { documents, archiveTitle }, context),
-			onSuccess: (file) => services.platform.share.shareFile(file).catch(showError),
-		});
+		if (count === 1) shareDocument(services, documentIds[0]).catch(showError);
+		else shareArchive(documents, t("library.documentCount", { count }));
 	}
 
 	function mergeSelection(): void {
