@@ -5,6 +5,7 @@ import { categorySchema, type DocumentCategory, findCategoryByName } from "@/dom
 import { createSerialQueue, type SerialQueue } from "@/lib/createSerialQueue";
 import type { FileStorage } from "@/platform/FileStorage";
 import { commitMetadata, getMetadataPath, listRevisions } from "@/services/storage/metadataFiles";
+import { readJsonFile } from "@/services/storage/readJsonFile";
 
 const CATEGORIES_DIRECTORY = "categories";
 const FORMAT_VERSION = 1;
@@ -44,8 +45,8 @@ export class CategoryRepository {
 	private async readMetadata(): Promise<{ revision: number; categories: Categories }> {
 		const [revision] = await listRevisions(this.files, CATEGORIES_DIRECTORY);
 		if (revision === undefined) return { revision: 0, categories: [] };
-		const json = await this.files.readText(getMetadataPath(CATEGORIES_DIRECTORY, revision));
-		return { revision, categories: metadataFileSchema.parse(JSON.parse(json)).categories };
+		const path = getMetadataPath(CATEGORIES_DIRECTORY, revision);
+		return { revision, categories: (await readJsonFile(this.files, path, metadataFileSchema)).categories };
 	}
 
 	/** Starts from the file, not from store, so that a file which failed to load is never overwritten. */

@@ -6,6 +6,7 @@ import { createId } from "@/lib/createId";
 import { createTimeSlicer } from "@/pdf/createTimeSlicer";
 import type { FileStorage } from "@/platform/FileStorage";
 import { commitMetadata, getMetadataPath } from "@/services/storage/metadataFiles";
+import { readJsonFile } from "@/services/storage/readJsonFile";
 
 export const DOCUMENTS_DIRECTORY = "documents";
 const FORMAT_VERSION = 1;
@@ -34,8 +35,8 @@ export async function readDocumentRecord(
 	documentId: string,
 	revision: number,
 ): Promise<DocumentRecord> {
-	const json = await files.readText(getMetadataPath(getDocumentDirectory(documentId), revision));
-	return metadataFileSchema.parse(JSON.parse(json)).document;
+	const path = getMetadataPath(getDocumentDirectory(documentId), revision);
+	return (await readJsonFile(files, path, metadataFileSchema)).document;
 }
 
 export function commitDocumentRecord(files: FileStorage, document: DocumentRecord): Promise<void> {
@@ -50,7 +51,7 @@ export function commitDocumentRecord(files: FileStorage, document: DocumentRecor
 
 /** Validates page by page, because a long document has about 100,000 word boxes. */
 export async function readPagesFile(files: Pick<FileStorage, "readText">, pagesPath: string): Promise<Page[]> {
-	const pagesFile = pagesFileSchema.parse(JSON.parse(await files.readText(pagesPath)));
+	const pagesFile = await readJsonFile(files, pagesPath, pagesFileSchema);
 	const yieldIfDue = createTimeSlicer(undefined);
 	const pages: Page[] = [];
 	for (const page of pagesFile.pages) {
@@ -71,7 +72,7 @@ export async function readExtractionFile(
 	files: Pick<FileStorage, "readText">,
 	extractionPath: string,
 ): Promise<Extraction> {
-	return extractionFileSchema.parse(JSON.parse(await files.readText(extractionPath))).extraction;
+	return (await readJsonFile(files, extractionPath, extractionFileSchema)).extraction;
 }
 
 export function writeExtractionFile(files: FileStorage, extractionPath: string, extraction: Extraction): Promise<void> {

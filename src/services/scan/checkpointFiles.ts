@@ -2,6 +2,7 @@ import { z } from "zod";
 import { captureSchema, pageSchema } from "@/domain/document";
 import type { FileStorage } from "@/platform/FileStorage";
 import { commitMetadata, getMetadataPath } from "@/services/storage/metadataFiles";
+import { readJsonFile } from "@/services/storage/readJsonFile";
 
 // A checkpoint is a directory of a draft that holds the finished pages of one capture group.
 const FORMAT_VERSION = 1;
@@ -25,7 +26,7 @@ const checkpointFileSchema = checkpointSchema.extend({ formatVersion: z.literal(
 /** Returns null if the checkpoint is missing or unreadable, because its pages can be rendered again. */
 export async function readCheckpoint(files: FileStorage, directory: string): Promise<Checkpoint | null> {
 	try {
-		return checkpointFileSchema.parse(JSON.parse(await files.readText(getMetadataPath(directory, REVISION))));
+		return await readJsonFile(files, getMetadataPath(directory, REVISION), checkpointFileSchema);
 	} catch {
 		return null;
 	}

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { type ScanDraft, scanDraftSchema } from "@/domain/scan/ScanDraft";
 import type { FileStorage } from "@/platform/FileStorage";
 import { commitMetadata, getMetadataPath, listRevisions } from "@/services/storage/metadataFiles";
+import { readJsonFile } from "@/services/storage/readJsonFile";
 
 export const DRAFTS_DIRECTORY = "drafts";
 const FORMAT_VERSION = 1;
@@ -17,7 +18,7 @@ export async function readDraft(files: FileStorage, draftId: string): Promise<Sc
 	const directory = getDraftDirectory(draftId);
 	const [revision] = await listRevisions(files, directory);
 	if (revision === undefined) return null;
-	return draftFileSchema.parse(JSON.parse(await files.readText(getMetadataPath(directory, revision)))).draft;
+	return (await readJsonFile(files, getMetadataPath(directory, revision), draftFileSchema)).draft;
 }
 
 export function commitDraft(files: FileStorage, draft: ScanDraft): Promise<void> {

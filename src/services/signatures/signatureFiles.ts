@@ -12,6 +12,7 @@ import {
 	getMetadataPath,
 	listRevisions,
 } from "@/services/storage/metadataFiles";
+import { readJsonFile } from "@/services/storage/readJsonFile";
 
 const SIGNATURES_DIRECTORY = "signatures";
 const FORMAT_VERSION = 1;
@@ -25,7 +26,7 @@ export function getSignatureDirectory(signatureId: string): string {
 async function readSignature(files: FileStorage, signatureId: string): Promise<Signature> {
 	const directory = getSignatureDirectory(signatureId);
 	const [revision] = await listRevisions(files, directory);
-	return metadataFileSchema.parse(JSON.parse(await files.readText(getMetadataPath(directory, revision)))).signature;
+	return (await readJsonFile(files, getMetadataPath(directory, revision), metadataFileSchema)).signature;
 }
 
 async function commitSignature(files: FileStorage, signature: Signature): Promise<void> {

@@ -10,6 +10,7 @@ import {
 } from "@/domain/translation/modelManifest";
 import { throwIfCancelled } from "@/lib/cancellation";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
+import { readJsonFile } from "@/services/storage/readJsonFile";
 import { runWithTemporaryFile } from "@/services/storage/temporaryFiles";
 import { commitModel, getModelDirectory, getModelFilePath } from "./modelFiles";
 
@@ -43,7 +44,7 @@ function downloadFileList(platform: DevicePlatform, language: Language, signal: 
 	const url = getFileUrl(platform, MANIFEST_FILE_NAME);
 	return runWithTemporaryFile(platform.files, MANIFEST_FILE_NAME, async (path) => {
 		await platform.fileTransfer.downloadFile(url, path, { signal, onProgress: () => {} });
-		const modelFiles = modelManifestSchema.parse(JSON.parse(await platform.files.readText(path))).languages[language];
+		const modelFiles = (await readJsonFile(platform.files, path, modelManifestSchema)).languages[language];
 		if (!modelFiles) throw new AppError("modelUnavailable", `The manifest at url ${url} lacks language ${language}`);
 		return modelFiles;
 	});

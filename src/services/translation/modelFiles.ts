@@ -3,6 +3,7 @@ import type { Language } from "@/domain/translation/languages";
 import { type ModelFile, modelFileSchema } from "@/domain/translation/modelManifest";
 import type { FileStorage } from "@/platform/FileStorage";
 import { commitMetadata, getMetadataPath } from "@/services/storage/metadataFiles";
+import { readJsonFile } from "@/services/storage/readJsonFile";
 
 export const MODELS_DIRECTORY = "models";
 const FORMAT_VERSION = 1;
@@ -28,5 +29,5 @@ export function commitModel(files: FileStorage, language: Language, modelFiles: 
 export async function readCommittedFiles(files: FileStorage, language: Language): Promise<ModelFile[] | null> {
 	const path = getMetadataPath(getModelDirectory(language), REVISION);
 	if ((await files.getFileSize(path)) === null) return null;
-	return metadataFileSchema.parse(JSON.parse(await files.readText(path))).files;
+	return (await readJsonFile(files, path, metadataFileSchema)).files;
 }

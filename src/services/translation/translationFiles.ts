@@ -4,6 +4,7 @@ import type { LanguagePair } from "@/domain/translation/languages";
 import { type TranslationPage, translationPageSchema } from "@/domain/translation/TranslationPage";
 import type { FileStorage } from "@/platform/FileStorage";
 import { getTextCacheDirectory } from "@/services/documents/documentFiles";
+import { readJsonFile } from "@/services/storage/readJsonFile";
 
 const FORMAT_VERSION = 1;
 
@@ -36,7 +37,7 @@ export async function restoreTranslationPages(
 	const directory = getTranslationDirectory(key);
 	const entries = await files.listDirectory(directory);
 	const results = await Promise.allSettled(
-		entries.map(async ({ name }) => pageFileSchema.parse(JSON.parse(await files.readText(`${directory}/${name}`)))),
+		entries.map(({ name }) => readJsonFile(files, `${directory}/${name}`, pageFileSchema)),
 	);
 	const storedPages = results.flatMap((result) => (result.status === "fulfilled" ? result.value.page : []));
 	return sourcePages.map((page) => storedPages.find(({ pageIndex }) => pageIndex === page.pageIndex) ?? page);
