@@ -1,7 +1,7 @@
 import fontkit from "@cantoo/fontkit";
 import { PDFDocument } from "@cantoo/pdf-lib";
 import type { AppServices } from "@/services/AppServices";
-import type { ContentWriter } from "@/services/documents/DocumentRepository";
+import type { ContentWriter } from "@/services/documents/documentContent";
 import { createDocumentFilePath } from "@/services/documents/documentFiles";
 import { createOcrBlocks } from "./createOcrBlocks";
 

@@ -2,12 +2,12 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { AppError } from "@/domain/AppError";
 import { type DocumentRecord, normalizeTitle, type Page } from "@/domain/document";
 import type { Extraction } from "@/domain/extraction/Extraction";
-import { assertPageCount } from "@/domain/limits";
 import { createId } from "@/lib/createId";
 import { createSerialQueue, type SerialQueue } from "@/lib/createSerialQueue";
 import type { FileStorage } from "@/platform/FileStorage";
 import { deleteCommittedDirectory } from "@/services/storage/metadataFiles";
 import { COMBINED_TEMPORARY_DIRECTORY, getTemporaryDirectory } from "@/services/storage/temporaryFiles";
+import { type ContentWriter, stageContent } from "./documentContent";
 import {
 	beginChange,
 	commitDocumentRecord,
@@ -17,20 +17,9 @@ import {
 	getDocumentDirectory,
 	readPagesFile,
 	writeExtractionFile,
-	writePageFiles,
 } from "./documentFiles";
 import type { DocumentIndex } from "./documentIndex";
 import { IndexReconciler } from "./IndexReconciler";
-
-export type PageContent = Omit<Page, "id" | "documentId" | "index">;
-
-/** Every path must come from createDocumentFilePath and name a completely written file. */
-export type DocumentContent = Pick<DocumentRecord, "pdfPath" | "searchable" | "passwordProtected"> & {
-	pages: PageContent[];
-};
-
-/** Writes the PDF and images into the directory of documentId. */
-export type ContentWriter = (documentId: string) => Promise<DocumentContent>;
 
 export type NewDocument = Pick<DocumentRecord, "title" | "scanMode"> &
 	Partial<Pick<DocumentRecord, "id" | "sourceDocumentIds">>;
@@ -43,10 +32,6 @@ export type RepositoryState = {
 	/** False while documents comes from the index alone. */
 	isReconciled: boolean;
 };
-
-type ContentField = Exclude<keyof DocumentContent, "pages">;
-type DerivedField =
-	"isTextPending" | "updatedAt" | "pageCount" | "sizeBytes" | "pagesPath" | "searchTextPath" | "thumbnailPath";
 
 /** Stores each document in its own directory. Moving the metadata file into that directory is the commit. */
 export class DocumentRepository {
@@ -101,7 +86,7 @@ export class DocumentRepository {
 			const content = await writeContent(id);
 			const createdAt = new Date().toISOString();
 			const fields = { id, revision: 1, title: normalizeTitle(title), createdAt, scanMode, sourceDocumentIds };
-			return this.enqueueTask(() => this.commitContent(fields, content));
+			return this.enqueueTask(async () => this.commitRecord(await stageContent(this.files, fields, content)));
 		});
 	}
 
@@ -124,9 +109,10 @@ export class DocumentRepository {
 		try {
 			await beginChange(this.files, this.getDocument(documentId).id);
 			const content = await writeContent(documentId);
-			return await this.enqueueTask(() => {
+			return await this.enqueueTask(async () => {
 				const current = this.getDocument(documentId);
-				return this.commitContent({ ...current, revision: current.revision + 1 }, content);
+				const fields = { ...current, revision: current.revision + 1 };
+				return this.commitRecord(await stageContent(this.files, fields, content));
 			});
 		} finally {
 			await this.enqueueTask(() => finishChange(this.files, this.getDocument(documentId)));
@@ -227,41 +213,15 @@ export class DocumentRepository {
 		}
 	}
 
-	private async commitContent(
-		fields: Omit<DocumentRecord, ContentField | DerivedField>,
-		{ pages: pageContents, ...contentFields }: DocumentContent,
-	): Promise<DocumentRecord> {
-		assertPageCount(pageContents.length);
-		const sizeBytes = await this.files.getFileSize(contentFields.pdfPath);
-		if (sizeBytes === null) throw new Error(`pdfPath ${contentFields.pdfPath} does not exist`);
-		const pages = pageContents.map((page, index) => ({ ...page, id: createId(), documentId: fields.id, index }));
-		const document: DocumentRecord = {
-			...fields,
-			...contentFields,
-			updatedAt: new Date().toISOString(),
-			pageCount: pages.length,
-			isTextPending: pages.some((page) => page.isTextPending),
-			sizeBytes,
-			pagesPath: createDocumentFilePath(fields.id, "json"),
-			searchTextPath: createDocumentFilePath(fields.id, "txt"),
-			thumbnailPath: pages[0].thumbnailPath,
-		};
-		await writePageFiles(this.files, document, pages);
-		return this.commitRecord(document);
-	}
-
 	private async commitRecord(document: DocumentRecord): Promise<DocumentRecord> {
 		await commitDocumentRecord(this.files, document);
-		this.publishDocuments([document, ...this.listOtherDocuments(document.id)]);
+		const otherDocuments = this.store.getState().documents.filter(({ id }) => id !== document.id);
+		this.publishDocuments([document, ...otherDocuments]);
 		return document;
 	}
 
 	private mapDocumentsById(): Map<string, DocumentRecord> {
 		return new Map(this.store.getState().documents.map((document) => [document.id, document]));
-	}
-
-	private listOtherDocuments(documentId: string): DocumentRecord[] {
-		return this.store.getState().documents.filter((document) => document.id !== documentId);
 	}
 
 	private publishDocuments(documents: readonly DocumentRecord[]): void {

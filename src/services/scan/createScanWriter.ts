@@ -3,7 +3,7 @@ import { throwIfCancelled } from "@/lib/cancellation";
 import { type ScanPdfPage, writeScanPdf } from "@/pdf/scan/writeScanPdf";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
 import type { FileStorage } from "@/platform/FileStorage";
-import type { ContentWriter } from "@/services/documents/DocumentRepository";
+import type { ContentWriter } from "@/services/documents/documentContent";
 import { createDocumentFilePath, getDocumentDirectory } from "@/services/documents/documentFiles";
 import type { ScannedPage } from "./checkpointFiles";
 
