@@ -4,18 +4,11 @@ import { readPdfTexts, renderPdfPage } from "@test/inspectPdf";
 import { scaleRect } from "@/domain/geometry";
 import { getButton } from "./support/app";
 import { captureScreen } from "./support/captureScreen";
-import {
-	createLinePath,
-	getImage,
-	getScreenPoint,
-	getScreenRect,
-	moveFingers,
-	pinchOutward,
-	selectOption,
-} from "./support/editor";
+import { getImage, getScreenPoint, getScreenRect, selectOption } from "./support/editor";
 import { loadSampleDocuments } from "./support/samples";
 import { expect, test } from "./support/test";
 import { createLabeledPdf, openTool, openToolWithPdf, openToolWithSample, runTool } from "./support/tools";
+import { createLinePath, moveFingers, pinchOutward } from "./support/touch";
 
 test("marks made before a restart are applied, and the note is readable in the new document", async ({ page }) => {
 	await openToolWithSample(page, "Highlight", "contract");

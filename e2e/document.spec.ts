@@ -4,6 +4,7 @@ import { getButton, receiveSharedFile } from "./support/app";
 import { captureScreen } from "./support/captureScreen";
 import { loadSampleDocuments } from "./support/samples";
 import { expect, test } from "./support/test";
+import { createLinePath, moveFingers } from "./support/touch";
 
 const OCR_TIMEOUT_MS = 120_000;
 const TOUCH_Y = 400;
@@ -18,15 +19,10 @@ async function openSample(page: Page, name: SampleName) {
 
 /** Moves one finger per entry of xRanges horizontally. */
 async function dragFingers(page: Page, xRanges: [startX: number, endX: number][]) {
-	const session = await page.context().newCDPSession(page);
-	for (let step = 0; step <= TOUCH_STEP_COUNT; step++) {
-		const touchPoints = xRanges.map(([startX, endX]) => ({
-			x: startX + ((endX - startX) * step) / TOUCH_STEP_COUNT,
-			y: TOUCH_Y,
-		}));
-		await session.send("Input.dispatchTouchEvent", { type: step === 0 ? "touchStart" : "touchMove", touchPoints });
-	}
-	await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+	const paths = xRanges.map(([startX, endX]) =>
+		createLinePath({ x: startX, y: TOUCH_Y }, { x: endX, y: TOUCH_Y }, TOUCH_STEP_COUNT),
+	);
+	await moveFingers(page, ...paths);
 }
 
 function readClipboard(page: Page) {

@@ -3,17 +3,10 @@ import { renderPdfPage } from "@test/inspectPdf";
 import { scaleRect } from "@/domain/geometry";
 import { getButton, openTab } from "./support/app";
 import { captureScreen } from "./support/captureScreen";
-import {
-	createLinePath,
-	drawSignature,
-	getImage,
-	getScreenPoint,
-	getScreenRect,
-	moveFingers,
-	pinchOutward,
-} from "./support/editor";
+import { drawSignature, getImage, getScreenPoint, getScreenRect } from "./support/editor";
 import { expect, test } from "./support/test";
 import { createLabeledPdf, openToolWithPdf, runTool } from "./support/tools";
+import { createLinePath, moveFingers, pinchOutward } from "./support/touch";
 
 const A4_WIDTH_POINTS = 595.28;
 

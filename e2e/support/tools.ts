@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 import { PDFDocument } from "@cantoo/pdf-lib";
 import type { Page } from "@playwright/test";
 import { getButton, openTab, pickFiles, receiveSharedFile } from "./app";
+import { createPdfFile, listDocuments } from "./documents";
 import { loadSampleDocuments } from "./samples";
 
 export async function openTool(page: Page, label: string) {
@@ -17,11 +18,7 @@ export async function openToolWithSample(page: Page, label: string, sampleName: 
 
 /** Imports each of files, named by its key, from a tool's document picker. */
 export function importInPicker(page: Page, files: Record<string, Uint8Array>) {
-	const payloads = Object.entries(files).map(([name, bytes]) => ({
-		name: `${name}.pdf`,
-		mimeType: "application/pdf",
-		buffer: Buffer.from(bytes),
-	}));
+	const payloads = Object.entries(files).map(([name, bytes]) => createPdfFile(`${name}.pdf`, bytes));
 	return pickFiles(getButton(page, "Import a file"), payloads);
 }
 
@@ -59,6 +56,5 @@ export async function shareToolResult(page: Page) {
 }
 
 export async function readDocumentTitles(page: Page) {
-	const documents = await page.evaluate(() => window.previewApi.instance.services.documents.store.getState().documents);
-	return documents.map(({ title }) => title);
+	return (await listDocuments(page)).map(({ title }) => title);
 }

@@ -4,11 +4,11 @@ import { fitSize, type Rect, type Size, scaleRect } from "@/domain/geometry";
 import { findMaximum } from "@/domain/layout/sequences";
 import { type Matrix, transformRect } from "@/domain/matrices";
 import type { OcrBlock } from "@/domain/ocr";
+import { POINTS_PER_INCH } from "@/domain/scan/paperSizes";
 import { clampNumber } from "@/lib/math";
 import { type DocumentStyle, matchDocumentStyle } from "@/office/fonts/matchFonts";
 import { layOutTextBoxes, type TextBox } from "./layOutTextBoxes";
 
-const POINTS_PER_INCH = 72;
 /** PowerPoint's limits: 1 to 56 inches, and 1 point. */
 const MIN_SLIDE_SIDE_POINTS = 72;
 const MAX_SLIDE_SIDE_POINTS = 4032;

@@ -2,6 +2,7 @@ import MoveDiagonal2 from "lucide-react-native/icons/move-diagonal-2";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
+import { getDragActionOffset, useDragActions } from "@/components/documents/dragActions";
 import type { Annotation } from "@/domain/annotation/Annotation";
 import { isResizable, moveAnnotation } from "@/domain/annotation/markGeometry";
 import { scaleRect } from "@/domain/geometry";
@@ -14,30 +15,23 @@ const HANDLE_ICON_SIZE = 13;
 /** Keeps the handle off a mark that is only one line high. */
 const HANDLE_OFFSET = [{ translateX: 5 }, { translateY: 5 }];
 const ACCESSIBILITY_STEP_DP = 8;
-const MOVE_DIRECTIONS = [
-	{ name: "moveUp", x: 0, y: -1 },
-	{ name: "moveDown", x: 0, y: 1 },
-	{ name: "moveLeft", x: -1, y: 0 },
-	{ name: "moveRight", x: 1, y: 0 },
-] as const;
 
 type MarkFrameProps = Omit<CanvasProps, "onPlace"> & { annotation: Annotation };
 
 /** Lets a screen reader select and move annotation, and shows its outline and handle while it is selected. */
 export function MarkFrame({ annotation, editor, page, viewport }: MarkFrameProps): ReactNode {
 	const { t } = useTranslation();
+	const dragActions = useDragActions();
 	const { contentSize, pointsPerDp, zoomScale } = viewport;
 	const { x, y, w, h } = scaleRect(annotation.rect, contentSize.width / page.size.width);
 	const isSelected = editor.selection?.id === annotation.id;
 	// The frame is inside the zoomed view, and keeps its size on the screen.
 	const gap = SPACING.xs / zoomScale;
 
-	function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
-		const direction = MOVE_DIRECTIONS.find(({ name }) => name === nativeEvent.actionName);
-		const step = ACCESSIBILITY_STEP_DP * pointsPerDp;
+	function handleAccessibilityAction(event: AccessibilityActionEvent): void {
+		const offset = getDragActionOffset(event, ACCESSIBILITY_STEP_DP * pointsPerDp);
 		editor.selectAnnotation(annotation);
-		if (direction)
-			editor.saveAnnotations([moveAnnotation(annotation, { x: direction.x * step, y: direction.y * step }, page.size)]);
+		if (offset) editor.saveAnnotations([moveAnnotation(annotation, offset, page.size)]);
 	}
 
 	return (
@@ -46,11 +40,8 @@ export function MarkFrame({ annotation, editor, page, viewport }: MarkFrameProps
 			role="img"
 			aria-label={t(`annotate.kinds.${annotation.kind}`)}
 			aria-selected={isSelected}
-			accessibilityActions={[
-				{ name: "activate" },
-				...MOVE_DIRECTIONS.map(({ name }) => ({ name, label: t(`review.${name}`) })),
-			]}
-			onAccessibilityAction={handleAction}
+			accessibilityActions={[{ name: "activate" }, ...dragActions]}
+			onAccessibilityAction={handleAccessibilityAction}
 			style={[styles.frame, { left: x, top: y, width: w, height: h }]}
 		>
 			{isSelected && (
