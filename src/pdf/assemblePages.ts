@@ -1,11 +1,11 @@
 import { PDFDocument, PDFName, type PDFPage } from "@cantoo/pdf-lib";
+import { createTimeSlicer } from "@/lib/createTimeSlicer";
 import { copyForm } from "./assembly/copyForm";
 import { copyLayers } from "./assembly/copyLayers";
 import { copyNameTrees } from "./assembly/copyNameTrees";
 import { copyOutlines } from "./assembly/copyOutlines";
 import { PageCopier } from "./assembly/PageCopier";
 import { pruneResources } from "./content/pruneResources";
-import { createTimeSlicer } from "./createTimeSlicer";
 import { setEntry } from "./objects/entries";
 import { setPageTree } from "./pages/setPageTree";
 

@@ -1,7 +1,7 @@
 import { type PDFDocument, PDFStream } from "@cantoo/pdf-lib";
 import type { JobContext } from "@/domain/job";
+import { createTimeSlicer } from "@/lib/createTimeSlicer";
 import { type CompressionOptions, compressImages } from "./compression/compressImages";
-import { createTimeSlicer } from "./createTimeSlicer";
 import { loadPdf } from "./loadPdf";
 import { deleteEntries, getElements, getName } from "./objects/entries";
 import { setStreamContents } from "./objects/streams";

@@ -8,8 +8,8 @@ import {
 	type PDFStream,
 } from "@cantoo/pdf-lib";
 import { type PdfBox, transformBox } from "@/domain/pageCoordinates";
+import { createTimeSlicer } from "@/lib/createTimeSlicer";
 import { drawInUserSpace, formatOperands } from "./content/drawOnPage";
-import { createTimeSlicer } from "./createTimeSlicer";
 import { createMarkupAppearance } from "./forms/createMarkupAppearance";
 import { isWidget } from "./forms/fieldTree";
 import { updateFieldAppearances } from "./forms/updateFieldAppearances";

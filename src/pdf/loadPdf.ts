@@ -1,7 +1,7 @@
 import { PDFDict, PDFDocument, PDFHeader, PDFName, PDFRef } from "@cantoo/pdf-lib";
 import { AppError } from "@/domain/AppError";
 import { CancellationError } from "@/lib/cancellation";
-import { createTimeSlicer } from "./createTimeSlicer";
+import { createTimeSlicer } from "@/lib/createTimeSlicer";
 import { normalizePageTree } from "./load/normalizePageTree";
 import { ObjectReader } from "./load/ObjectReader";
 import { readCrossReference } from "./load/readCrossReference";

@@ -1,6 +1,6 @@
 import { type PDFDict, type PDFDocument, PDFName, PDFStream } from "@cantoo/pdf-lib";
 import { concatBytes } from "@/lib/concatBytes";
-import { createTimeSlicer } from "./createTimeSlicer";
+import { createTimeSlicer } from "@/lib/createTimeSlicer";
 import { getAnnotations, isWidget } from "./forms/fieldTree";
 import { deleteEntries, getDictionary, getElements } from "./objects/entries";
 import { findDictionaries } from "./objects/findDictionaries";

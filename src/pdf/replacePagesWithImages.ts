@@ -1,8 +1,8 @@
 import { type PDFDict, type PDFDocument, PDFName, type PDFPage } from "@cantoo/pdf-lib";
 import type { Size } from "@/domain/geometry";
 import type { OcrBlock } from "@/domain/ocr";
+import { createTimeSlicer } from "@/lib/createTimeSlicer";
 import { assemblePages, assembleSanitizedPages } from "./assemblePages";
-import { createTimeSlicer } from "./createTimeSlicer";
 import { getAnnotations } from "./forms/fieldTree";
 import { setEntry } from "./objects/entries";
 import { addPageText } from "./searchable/addPageText";

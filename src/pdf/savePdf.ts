@@ -1,6 +1,6 @@
 import { PDFDict, type PDFDocument, PDFHexString, PDFName, PDFStream } from "@cantoo/pdf-lib";
 import { concatBytes } from "@/lib/concatBytes";
-import { createTimeSlicer } from "./createTimeSlicer";
+import { createTimeSlicer } from "@/lib/createTimeSlicer";
 import { claimsPdfA1, removePdfAClaim } from "./save/archivalClaim";
 import { ChunkWriter, type WriteChunk } from "./save/ChunkWriter";
 import { ObjectSerializer } from "./save/ObjectSerializer";

@@ -14,9 +14,9 @@ import { layOutPageNumber, type PageNumberOptions } from "@/domain/stamps/layOut
 import { layOutWatermark, type WatermarkOptions } from "@/domain/stamps/layOutWatermark";
 import { LINE_ANCHOR, LINE_PAGE_SIZE } from "@/domain/stamps/printedLine";
 import type { TextStamp } from "@/domain/stamps/TextStamp";
+import { createTimeSlicer } from "@/lib/createTimeSlicer";
 import { drawInDisplaySpace, formatOperands } from "./content/drawOnPage";
 import { encodeVisibleText } from "./content/encodeVisibleText";
-import { createTimeSlicer } from "./createTimeSlicer";
 import { setEntry } from "./objects/entries";
 import { getPageGeometry } from "./pages/getPageGeometry";
 import { embedInterFont } from "./text/embedInterFont";

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { createRectsPath, inflateRect } from "@/domain/annotation/rects";
 import type { Page } from "@/domain/document";
 import type { Rect } from "@/domain/geometry";
+import { createRectsPath, inflateRect } from "@/domain/rects";
 import { HIGHLIGHT_COLORS } from "@/theme/colors";
 import { PageImage } from "./PageImage";
 

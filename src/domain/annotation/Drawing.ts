@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { getBoundingRect, type Point, type Rect, sizeSchema } from "@/domain/geometry";
+import { inflateRect } from "@/domain/rects";
 import { clampNumber } from "@/lib/math";
-import { inflateRect } from "./rects";
 
 export const colorSchema = z.string().regex(/^#[\dA-F]{6}$/);
 

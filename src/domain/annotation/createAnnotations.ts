@@ -1,11 +1,11 @@
 import type { Page } from "@/domain/document";
 import { fitSize, getBoundingRect, type Point, type Rect } from "@/domain/geometry";
 import { transformRect } from "@/domain/matrices";
+import { constrainRect, createCenteredRect } from "@/domain/rects";
 import { createId } from "@/lib/createId";
 import type { AnnotationOf, Placement } from "./Annotation";
 import { createDrawing, type Drawing, drawingSchema, type Pen } from "./Drawing";
 import { getMarkScale, NOTE_ICON } from "./markStyles";
-import { constrainRect, createCenteredRect } from "./rects";
 import { getTextSize, type MeasureText, wrapText } from "./textLayout";
 
 // Lengths are in points on an A4 page.

@@ -1,11 +1,11 @@
 import type { Page } from "@/domain/document";
 import type { Point } from "@/domain/geometry";
+import { containsPoint, createRectFromCorners, getRectCenter, inflateRect } from "@/domain/rects";
 import { padWordRect } from "@/domain/redaction/coveredWords";
 import type { Annotation, AnnotationTool } from "./Annotation";
 import { createHighlight, createInk, createRedaction } from "./createAnnotations";
 import type { Pen } from "./Drawing";
 import { isResizable, moveAnnotation, resizeAnnotation } from "./markGeometry";
-import { containsPoint, createRectFromCorners, getRectCenter, inflateRect } from "./rects";
 import { findNearestWord, getWordRangeRects } from "./selectWords";
 
 const HANDLE_RADIUS_DP = 28;

@@ -1,8 +1,8 @@
 import type { Point, Rect, Size } from "@/domain/geometry";
 import { type Matrix, transformPoint, transformRect } from "@/domain/matrices";
+import { constrainRect, containsPoint, createCenteredRect, getRectCenter } from "@/domain/rects";
 import type { Annotation, AnnotationOf } from "./Annotation";
 import { getMarkScale } from "./markStyles";
-import { constrainRect, containsPoint, createCenteredRect, getRectCenter } from "./rects";
 
 // Lengths are in points on an A4 page.
 const MIN_SIDE_LENGTH = 4;

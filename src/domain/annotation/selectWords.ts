@@ -1,7 +1,7 @@
 import { filterOcrWords } from "@/domain/filterOcrWords";
 import { getBoundingRect, type Point, type Rect } from "@/domain/geometry";
 import { listOcrLines, type OcrBlock, type OcrLine, type OcrWord } from "@/domain/ocr";
-import { getOverlapSize, getRectCenter } from "./rects";
+import { getOverlapSize, getRectCenter } from "@/domain/rects";
 
 type WordInLine = { word: OcrWord; line: OcrLine };
 

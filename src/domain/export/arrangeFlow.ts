@@ -1,6 +1,6 @@
 import { getBoundingRect, type Rect } from "@/domain/geometry";
 import type { LayoutElement, LayoutParagraph } from "@/domain/layout/LayoutElement";
-import { mapAdjacent, splitBetween } from "@/domain/layout/sequences";
+import { mapAdjacent, splitBetween } from "@/lib/sequences";
 
 /** Taller columns are running text, which a flowing document sets in one column. */
 const MAX_SIDE_BY_SIDE_HEIGHT_POINTS = 170;

@@ -1,6 +1,6 @@
 import type { Rect } from "@/domain/geometry";
-import { findMaximum, mapAdjacent } from "@/domain/layout/sequences";
 import { createIndexes, getMedian, sumNumbers } from "@/lib/math";
+import { findMaximum, mapAdjacent } from "@/lib/sequences";
 
 const SLOPE_STEP = 0.004;
 /** Slopes of up to about 5 degrees, the smallest first. */

@@ -1,8 +1,8 @@
+import { splitBetween } from "@/lib/sequences";
 import { type Bounds, containsRange, getHeight, getHorizontalOverlap } from "./bounds";
 import type { HorizontalRange } from "./LayoutElement";
 import type { Line } from "./Line";
 import { createSegment, type Segment } from "./Segment";
-import { splitBetween } from "./sequences";
 
 const COLUMN_START_TOLERANCE_EM = 0.15;
 const EXACT_SPACE_TOLERANCE = 0.03;

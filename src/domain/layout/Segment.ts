@@ -1,10 +1,10 @@
 import { getBoundingRect } from "@/domain/geometry";
 import type { OcrLine } from "@/domain/ocr";
 import { getMedian } from "@/lib/math";
+import { findMaximum, getWeightedQuantile } from "@/lib/sequences";
 import { type Bounds, getCenterY, getHeight } from "./bounds";
 import { FONT_ASCENT_EM, FONT_DESCENT_EM } from "./glyphMetrics";
 import { joinWords } from "./joinText";
-import { findMaximum, getWeightedQuantile } from "./sequences";
 import { estimateEmWidth, type Word } from "./Word";
 
 /** Consecutive words on one baseline. The vertical bounds are those of the median word. */

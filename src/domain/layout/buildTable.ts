@@ -1,4 +1,5 @@
 import { getBoundingRect } from "@/domain/geometry";
+import { splitBetween } from "@/lib/sequences";
 import { getHorizontalOverlap, mergeBounds } from "./bounds";
 import { type CellLine, createCellLines, groupByColumn } from "./CellLine";
 import type { ColumnGrid } from "./ColumnGrid";
@@ -7,7 +8,6 @@ import { joinCellLines } from "./joinText";
 import type { HorizontalRange, LayoutTable } from "./LayoutElement";
 import type { Line } from "./Line";
 import { convertToOcrLine, estimateFontSize } from "./Segment";
-import { splitBetween } from "./sequences";
 import { startsWithLowercase } from "./textPatterns";
 
 const MAX_GROUP_HEADER_LINE_INDEX = 3;

@@ -1,9 +1,9 @@
 import type { Rotation } from "@/domain/geometry";
 import { listOcrLines, type OcrBlock, type OcrLine } from "@/domain/ocr";
 import { getMedian, sumNumbers } from "@/lib/math";
+import { findMaximum, mapAdjacent } from "@/lib/sequences";
 import { getHeight } from "./bounds";
 import { estimateInkAscentEm, estimateInkDescentEm, FONT_ASCENT_EM, FONT_DESCENT_EM } from "./glyphMetrics";
-import { findMaximum, mapAdjacent } from "./sequences";
 import { createWord, type Word } from "./Word";
 
 const ROTATIONS: readonly Rotation[] = [0, 90, 180, 270];

@@ -1,9 +1,9 @@
 import { createIndexes, getMedian } from "@/lib/math";
+import { mapAdjacent, splitBetween } from "@/lib/sequences";
 import { getWidth, sortLeftToRight } from "./bounds";
 import { type ColumnGrid, isExactSpace, measureWordGap, startsAt } from "./ColumnGrid";
 import type { HorizontalRange } from "./LayoutElement";
 import type { Line } from "./Line";
-import { mapAdjacent, splitBetween } from "./sequences";
 import { hasLetter, isNumeric, startsWithLowercase } from "./textPatterns";
 import type { Word } from "./Word";
 

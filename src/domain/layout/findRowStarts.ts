@@ -1,9 +1,9 @@
 import { createIndexes, getMedian } from "@/lib/math";
+import { findMaximum, mapAdjacent } from "@/lib/sequences";
 import { getHeight, getPitch, getWidth } from "./bounds";
 import { type CellLine, groupByColumn } from "./CellLine";
 import type { HorizontalRange } from "./LayoutElement";
 import type { Line } from "./Line";
-import { findMaximum, mapAdjacent } from "./sequences";
 import { startsWithLowercase } from "./textPatterns";
 
 const MAX_WRAP_PITCH_LINES = 1.9;

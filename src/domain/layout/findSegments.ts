@@ -1,6 +1,6 @@
+import { getWeightedQuantile, splitBetween } from "@/lib/sequences";
 import { getCenterX, getHeight } from "./bounds";
 import { createSegment, type Segment } from "./Segment";
-import { getWeightedQuantile, splitBetween } from "./sequences";
 import { hasLetter, isListMarker, isNumeric } from "./textPatterns";
 import { estimateEmWidth, type Word } from "./Word";
 

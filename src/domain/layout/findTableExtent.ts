@@ -1,10 +1,10 @@
 import { clampNumber, getMedian } from "@/lib/math";
+import { mapAdjacent } from "@/lib/sequences";
 import { containsRange, getCenterX, getHeight, getPitch } from "./bounds";
 import { type ColumnGrid, findSpanningSegments, getColumnSpan } from "./ColumnGrid";
 import { findColumnGrid } from "./findColumnGrid";
 import type { Line } from "./Line";
 import type { Segment } from "./Segment";
-import { mapAdjacent } from "./sequences";
 import { isNumeric } from "./textPatterns";
 
 /** Lines this near to the seed, with more than half as many segments, define the first estimate of the columns. */

@@ -1,8 +1,8 @@
 import { getMedian } from "@/lib/math";
+import { mapAdjacent, splitBetween } from "@/lib/sequences";
 import { getCenterX, getHeight, getPitch, getWidth, mergeBounds } from "./bounds";
 import type { HorizontalRange } from "./LayoutElement";
 import type { Line } from "./Line";
-import { mapAdjacent, splitBetween } from "./sequences";
 import { isAllCapitals, isListMarker, startsWithLowercase } from "./textPatterns";
 
 const MAX_LINE_PITCH_LINES = 2.3;

@@ -1,8 +1,8 @@
 import { sumNumbers } from "@/lib/math";
+import { findMaximum, splitBetween } from "@/lib/sequences";
 import { containsRange, getHeight, getWidth, mergeBounds, sortLeftToRight, sortTopToBottom } from "./bounds";
 import { groupLines } from "./Line";
 import type { Segment } from "./Segment";
-import { findMaximum, splitBetween } from "./sequences";
 
 const MIN_PROSE_WIDTH_EM = 9;
 const MIN_PROSE_LINE_COUNT = 2;

@@ -1,8 +1,8 @@
 import { AppError } from "@/domain/AppError";
 import type { Annotation } from "@/domain/annotation/Annotation";
 import { listPathPoints } from "@/domain/annotation/markGeometry";
-import { containsPoint, getOverlapSize } from "@/domain/annotation/rects";
 import type { Rect } from "@/domain/geometry";
+import { containsPoint, getOverlapSize } from "@/domain/rects";
 import { getRedactionRects } from "./coveredWords";
 
 function hasContentIn(annotation: Annotation, rect: Rect): boolean {

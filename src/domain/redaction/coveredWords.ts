@@ -1,7 +1,7 @@
 import type { Annotation } from "@/domain/annotation/Annotation";
-import { containsPoint, getOverlapSize, getRectCenter, inflateRect } from "@/domain/annotation/rects";
 import type { Rect } from "@/domain/geometry";
 import { listOcrLines, type OcrBlock, type OcrWord } from "@/domain/ocr";
+import { containsPoint, getOverlapSize, getRectCenter, inflateRect } from "@/domain/rects";
 
 // Shares of a word box's shorter side. The boxes of adjacent lines overlap, so more is tolerated vertically.
 const MAX_KEPT_OVERLAP = { width: 0.1, height: 0.3 };

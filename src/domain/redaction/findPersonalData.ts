@@ -1,4 +1,3 @@
-import { containsPoint, getRectCenter } from "@/domain/annotation/rects";
 import type { Page } from "@/domain/document";
 import { findPhone } from "@/domain/extraction/cards/findPhone";
 import { parseBusinessCard } from "@/domain/extraction/cards/parseBusinessCard";
@@ -15,6 +14,7 @@ import {
 	type Span,
 } from "@/domain/extraction/Row";
 import { getBoundingRect } from "@/domain/geometry";
+import { containsPoint, getRectCenter } from "@/domain/rects";
 import { padWordRect } from "./coveredWords";
 import type { RedactionCandidate } from "./RedactionCandidate";
 

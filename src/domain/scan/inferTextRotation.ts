@@ -1,9 +1,9 @@
-import { getRectCenter } from "@/domain/annotation/rects";
 import type { Rotation } from "@/domain/geometry";
-import { findMaximum } from "@/domain/layout/sequences";
 import { listOcrLines, type OcrBlock, type OcrLine } from "@/domain/ocr";
+import { getRectCenter } from "@/domain/rects";
 import { foldText } from "@/domain/text/foldText";
 import { createIndexes } from "@/lib/math";
+import { findMaximum } from "@/lib/sequences";
 
 /** Initial consonant, vowels and optional final consonant, without diacritics. */
 const VIETNAMESE_SYLLABLE =

@@ -1,4 +1,4 @@
-import { findMaximum } from "@/domain/layout/sequences";
+import { findMaximum } from "@/lib/sequences";
 import type { Language } from "./languages";
 
 const SAMPLE_LENGTH = 4000;

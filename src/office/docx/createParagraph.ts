@@ -1,7 +1,7 @@
 import { AlignmentType, HeadingLevel, type IIndentAttributesProperties, Paragraph, TextRun } from "docx";
 import type { LayoutParagraph } from "@/domain/layout/LayoutElement";
-import { mapAdjacent } from "@/domain/layout/sequences";
 import { clampNumber, getMedian } from "@/lib/math";
+import { mapAdjacent } from "@/lib/sequences";
 import type { Font } from "@/office/fonts/matchFonts";
 import { convertToHalfPoints, convertToTwips } from "./units";
 

@@ -1,7 +1,7 @@
 import { getWidth } from "@/domain/layout/bounds";
 import type { HorizontalRange, LayoutTable } from "@/domain/layout/LayoutElement";
-import { mapAdjacent } from "@/domain/layout/sequences";
 import { sumNumbers } from "@/lib/math";
+import { mapAdjacent } from "@/lib/sequences";
 import { type FontFamily, measureTextWidthEm } from "@/office/fonts/measureText";
 
 export const CELL_PADDING_EM = 0.3;

@@ -3,8 +3,8 @@ import { isVietnamese } from "@/domain/export/isVietnamese";
 import { getWidth } from "@/domain/layout/bounds";
 import { collectWords } from "@/domain/layout/collectWords";
 import type { HorizontalRange } from "@/domain/layout/LayoutElement";
-import { findMaximum, getWeightedQuantile, mapAdjacent } from "@/domain/layout/sequences";
 import { clampNumber, getMedian, sumNumbers } from "@/lib/math";
+import { findMaximum, getWeightedQuantile, mapAdjacent } from "@/lib/sequences";
 import { type FontFamily, measureTextWidthEm, type Typeface } from "./measureText";
 
 const FONT_FAMILIES: readonly FontFamily[] = ["Times New Roman", "Arial"];

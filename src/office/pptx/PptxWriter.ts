@@ -1,11 +1,11 @@
 import PptxGenJS from "pptxgenjs";
 import type { Page } from "@/domain/document";
 import { fitSize, type Rect, type Size, scaleRect } from "@/domain/geometry";
-import { findMaximum } from "@/domain/layout/sequences";
 import { type Matrix, transformRect } from "@/domain/matrices";
 import type { OcrBlock } from "@/domain/ocr";
 import { POINTS_PER_INCH } from "@/domain/scan/paperSizes";
 import { clampNumber } from "@/lib/math";
+import { findMaximum } from "@/lib/sequences";
 import { type DocumentStyle, matchDocumentStyle } from "@/office/fonts/matchFonts";
 import { layOutTextBoxes, type TextBox } from "./layOutTextBoxes";
 

@@ -8,7 +8,7 @@ import {
 	PDFRef,
 	PDFStream,
 } from "@cantoo/pdf-lib";
-import type { YieldIfDue } from "@/pdf/createTimeSlicer";
+import type { YieldIfDue } from "@/lib/createTimeSlicer";
 
 /** Copies objects between documents. Unlike pdf-lib's copier, it shares stream bytes and can omit objects. */
 export class ObjectCopier {

@@ -7,8 +7,8 @@ import {
 	type PDFObject,
 	typedArrayFor,
 } from "@cantoo/pdf-lib";
+import type { YieldIfDue } from "@/lib/createTimeSlicer";
 import { NAME_PATTERN } from "@/pdf/content/readContent";
-import type { YieldIfDue } from "@/pdf/createTimeSlicer";
 import { getAcroForm, getRootFields } from "@/pdf/forms/fieldTree";
 import { getDictionary, getElements, getEntry, getText, setEntry } from "@/pdf/objects/entries";
 import { collectTreeNodes } from "@/pdf/objects/nameTrees";

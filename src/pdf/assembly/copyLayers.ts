@@ -1,5 +1,5 @@
 import { PDFDict, type PDFDocument, type PDFObject } from "@cantoo/pdf-lib";
-import type { YieldIfDue } from "@/pdf/createTimeSlicer";
+import type { YieldIfDue } from "@/lib/createTimeSlicer";
 import { getDictionaries, getDictionary, getElements, getName, setEntry } from "@/pdf/objects/entries";
 import type { PageCopier } from "./PageCopier";
 import { renameConflicts } from "./uniqueNames";

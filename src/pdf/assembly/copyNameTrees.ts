@@ -1,5 +1,5 @@
 import type { PDFDocument, PDFObject } from "@cantoo/pdf-lib";
-import type { YieldIfDue } from "@/pdf/createTimeSlicer";
+import type { YieldIfDue } from "@/lib/createTimeSlicer";
 import { getDictionary, setEntry } from "@/pdf/objects/entries";
 import { createNameTree, type NameTreeEntries, readNameTree } from "@/pdf/objects/nameTrees";
 import type { PageCopier } from "./PageCopier";

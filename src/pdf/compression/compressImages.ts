@@ -11,8 +11,8 @@ import {
 } from "@cantoo/pdf-lib";
 import type { Size } from "@/domain/geometry";
 import type { JobContext } from "@/domain/job";
+import { createTimeSlicer } from "@/lib/createTimeSlicer";
 import { ObjectCopier } from "@/pdf/assembly/ObjectCopier";
-import { createTimeSlicer } from "@/pdf/createTimeSlicer";
 import { deleteEntries, getEntry, getName, getNumber } from "@/pdf/objects/entries";
 import { getStream } from "@/pdf/objects/streams";
 import { savePdfToBytes } from "@/pdf/savePdf";

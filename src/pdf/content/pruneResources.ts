@@ -1,5 +1,5 @@
 import { PDFArray, PDFDict, PDFName, type PDFObject, type PDFPage, PDFStream } from "@cantoo/pdf-lib";
-import type { YieldIfDue } from "@/pdf/createTimeSlicer";
+import type { YieldIfDue } from "@/lib/createTimeSlicer";
 import { getAnnotations, getFieldsOfPages } from "@/pdf/forms/fieldTree";
 import { getDictionary, getElements, getName, setEntry } from "@/pdf/objects/entries";
 import { findNames, readContent } from "./readContent";

@@ -7,8 +7,8 @@ import {
 	PDFSignature,
 	PDFTextField,
 } from "@cantoo/pdf-lib";
+import type { YieldIfDue } from "@/lib/createTimeSlicer";
 import { encodeVisibleText } from "@/pdf/content/encodeVisibleText";
-import type { YieldIfDue } from "@/pdf/createTimeSlicer";
 import { deleteEntries, getEntry, setEntry } from "@/pdf/objects/entries";
 import { collectTreeNodes } from "@/pdf/objects/nameTrees";
 import { embedInterFont } from "@/pdf/text/embedInterFont";

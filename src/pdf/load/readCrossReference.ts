@@ -1,5 +1,5 @@
 import { PDFDict, PDFRawStream } from "@cantoo/pdf-lib";
-import type { YieldIfDue } from "@/pdf/createTimeSlicer";
+import type { YieldIfDue } from "@/lib/createTimeSlicer";
 import { getNumber, getNumbers } from "@/pdf/objects/entries";
 import { decodeLatin1, decodeStream } from "@/pdf/objects/streams";
 import type { ObjectReader } from "./ObjectReader";

@@ -1,5 +1,5 @@
 import { PDFDict, PDFName, type PDFObject, PDFRef, PDFStream } from "@cantoo/pdf-lib";
-import type { YieldIfDue } from "@/pdf/createTimeSlicer";
+import type { YieldIfDue } from "@/lib/createTimeSlicer";
 import { getName, getNumber } from "@/pdf/objects/entries";
 import { decodeStream } from "@/pdf/objects/streams";
 import { createDecryptor } from "@/pdf/security/createDecryptor";

@@ -1,5 +1,5 @@
 import { PDFDict, type PDFObject, PDFStream } from "@cantoo/pdf-lib";
-import type { YieldIfDue } from "@/pdf/createTimeSlicer";
+import type { YieldIfDue } from "@/lib/createTimeSlicer";
 import { getName } from "@/pdf/objects/entries";
 import { decodeLatin1 } from "@/pdf/objects/streams";
 import type { IndirectObject, ObjectReader } from "./ObjectReader";

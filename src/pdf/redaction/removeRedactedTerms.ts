@@ -1,6 +1,6 @@
 import { PDFDict, type PDFDocument, PDFStream, PDFString } from "@cantoo/pdf-lib";
 import { containsRedactedTerm, maskRedactedTerms } from "@/domain/redaction/redactedTerms";
-import { createTimeSlicer } from "@/pdf/createTimeSlicer";
+import { createTimeSlicer } from "@/lib/createTimeSlicer";
 import { getAllFields, getAnnotations } from "@/pdf/forms/fieldTree";
 import { deleteEntries, getEntry, getName, setEntry } from "@/pdf/objects/entries";
 import { findDictionaries } from "@/pdf/objects/findDictionaries";

@@ -1,5 +1,5 @@
 import { typedArrayFor } from "@cantoo/pdf-lib";
-import type { YieldIfDue } from "@/pdf/createTimeSlicer";
+import type { YieldIfDue } from "@/lib/createTimeSlicer";
 
 const CHUNK_BYTES = 2 * 1024 * 1024;
 

@@ -2,7 +2,7 @@ import { PDFArray, PDFDict, PDFHexString, PDFName, type PDFObject, PDFStream } f
 import { strToU8 } from "fflate";
 import { AppError } from "@/domain/AppError";
 import { concatBytes } from "@/lib/concatBytes";
-import type { YieldIfDue } from "@/pdf/createTimeSlicer";
+import type { YieldIfDue } from "@/lib/createTimeSlicer";
 import type { IndirectObject } from "@/pdf/load/ObjectReader";
 import { getDictionaries, getElements, getName, isPdfString, setEntry } from "@/pdf/objects/entries";
 import { findAes256FileKey, MAX_PASSWORD_BYTES } from "./aes256Keys";

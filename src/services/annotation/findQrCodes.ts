@@ -1,6 +1,6 @@
-import { inflateRect } from "@/domain/annotation/rects";
 import type { Page } from "@/domain/document";
 import { scaleRect } from "@/domain/geometry";
+import { inflateRect } from "@/domain/rects";
 import type { RedactionCandidate } from "@/domain/redaction/RedactionCandidate";
 import { decodeQrCodes } from "@/imaging/decodeQrCodes";
 import type { AppServices } from "@/services/AppServices";

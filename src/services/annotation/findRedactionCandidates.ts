@@ -1,13 +1,13 @@
 import type { Annotation } from "@/domain/annotation/Annotation";
-import { getOverlapSize } from "@/domain/annotation/rects";
 import type { Page } from "@/domain/document";
 import { filterOcrWords } from "@/domain/filterOcrWords";
+import { getOverlapSize } from "@/domain/rects";
 import { getRedactionRects, isWordCovered, listCoveredPhrases } from "@/domain/redaction/coveredWords";
 import { findMachineReadableZones, findPersonalData } from "@/domain/redaction/findPersonalData";
 import { findTextCandidates } from "@/domain/redaction/findTextCandidates";
 import type { RedactionCandidate } from "@/domain/redaction/RedactionCandidate";
 import { compactText, containsRedactedTerm, createRedactedTerms } from "@/domain/redaction/redactedTerms";
-import { createTimeSlicer } from "@/pdf/createTimeSlicer";
+import { createTimeSlicer } from "@/lib/createTimeSlicer";
 import type { AppServices } from "@/services/AppServices";
 import { findQrCodes } from "./findQrCodes";
 import { readVisibleBlocks } from "./readVisibleBlocks";

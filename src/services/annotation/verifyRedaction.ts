@@ -1,10 +1,10 @@
 import { AppError } from "@/domain/AppError";
 import type { Annotation } from "@/domain/annotation/Annotation";
-import { getOverlapSize, inflateRect } from "@/domain/annotation/rects";
 import { filterOcrWords } from "@/domain/filterOcrWords";
 import { type Rect, scaleRect } from "@/domain/geometry";
 import type { OcrWord } from "@/domain/ocr";
 import type { RgbaImage } from "@/domain/RgbaImage";
+import { getOverlapSize, inflateRect } from "@/domain/rects";
 import { getRedactionRects } from "@/domain/redaction/coveredWords";
 import { decodeImage, readRgbaImage, runAndDispose } from "@/imaging/skiaImages";
 import { loadPdf } from "@/pdf/loadPdf";

@@ -3,7 +3,7 @@ import { type DocumentRecord, documentSchema, PAGE_SEPARATOR, type Page, pageSch
 import { type Extraction, extractionSchema } from "@/domain/extraction/Extraction";
 import { foldText } from "@/domain/text/foldText";
 import { createId } from "@/lib/createId";
-import { createTimeSlicer } from "@/pdf/createTimeSlicer";
+import { createTimeSlicer } from "@/lib/createTimeSlicer";
 import type { FileStorage } from "@/platform/FileStorage";
 import { commitMetadata, getMetadataPath } from "@/services/storage/metadataFiles";
 import { readJsonFile } from "@/services/storage/readJsonFile";

@@ -1,5 +1,5 @@
 import type { JobContext } from "@/domain/job";
-import { createTimeSlicer } from "@/pdf/createTimeSlicer";
+import { createTimeSlicer } from "@/lib/createTimeSlicer";
 
 /** Converts pages one at a time. Between pages it reports progress, lets the UI run and observes cancellation. */
 export async function mapPages<SourcePage, Result>(

@@ -1,6 +1,6 @@
 import type { DocumentRecord, Page } from "@/domain/document";
 import type { JobContext } from "@/domain/job";
-import { findMaximum, splitBetween } from "@/domain/layout/sequences";
+import { findMaximum, splitBetween } from "@/lib/sequences";
 import { assemblePages } from "@/pdf/assemblePages";
 import type { AppServices } from "@/services/AppServices";
 import { deleteDocument } from "@/services/documents/deleteDocument";

@@ -11,8 +11,8 @@ import {
 	type Row,
 	type Span,
 } from "@/domain/extraction/Row";
-import { findMaximum } from "@/domain/layout/sequences";
 import { isAllCapitals } from "@/domain/layout/textPatterns";
+import { findMaximum } from "@/lib/sequences";
 import { findPhone } from "./findPhone";
 
 const TOP_LEVEL_DOMAIN =

@@ -1,5 +1,5 @@
 import { getFoldedText } from "@/domain/extraction/Row";
-import { findMaximum } from "@/domain/layout/sequences";
+import { findMaximum } from "@/lib/sequences";
 import type { AmountInWords } from "./amountInWords";
 import type { FigureRole } from "./figureRoles";
 import { type Figure, filterByRole } from "./figures";

@@ -1,4 +1,4 @@
-import { findMaximum } from "@/domain/layout/sequences";
+import { findMaximum } from "@/lib/sequences";
 import type { FigureRole } from "./figureRoles";
 import { type Figure, filterByRole, sumMagnitudes } from "./figures";
 

@@ -4,9 +4,9 @@ import { InkPath } from "@/components/signatures/InkPath";
 import type { Annotation, AnnotationOf } from "@/domain/annotation/Annotation";
 import { getContentMatrix, getHighlightRects } from "@/domain/annotation/markGeometry";
 import { NOTE_ICON, REDACTION_COLOR } from "@/domain/annotation/markStyles";
-import { createRectsPath } from "@/domain/annotation/rects";
 import { layOutTextLines } from "@/domain/annotation/textLayout";
 import type { Rect, Size } from "@/domain/geometry";
+import { createRectsPath } from "@/domain/rects";
 import { TEXT_STYLES } from "@/theme/typography";
 
 /** Keeps text legible before Android 10, which has no blend modes. */

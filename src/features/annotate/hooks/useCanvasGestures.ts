@@ -11,9 +11,9 @@ import {
 	type TouchContext,
 } from "@/domain/annotation/interpretTouches";
 import { isResizable, scaleAnnotation } from "@/domain/annotation/markGeometry";
-import { inflateRect } from "@/domain/annotation/rects";
 import type { Page } from "@/domain/document";
 import type { Point } from "@/domain/geometry";
+import { inflateRect } from "@/domain/rects";
 import type { EditorState } from "./useEditorState";
 import type { PageViewport } from "./usePageViewport";
 import { useTwoFingerGesture } from "./useTwoFingerGesture";

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import type { Annotation, AnnotationOf } from "@/domain/annotation/Annotation";
 import { createNote, createTextMark } from "@/domain/annotation/createAnnotations";
-import { getRectCenter } from "@/domain/annotation/rects";
 import { getFontSize } from "@/domain/annotation/textLayout";
 import type { Page } from "@/domain/document";
 import type { Point } from "@/domain/geometry";
+import { getRectCenter } from "@/domain/rects";
 import { loadTextMeasurer } from "@/services/annotation/loadTextMeasurer";
 import { useServices } from "@/stores/ServicesContext";
 import type { EditorState } from "./useEditorState";

@@ -2,8 +2,8 @@ import { usePanGesture, usePinchGesture, useSimultaneousGestures } from "react-n
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { panTransform, scaleTransform } from "@/components/documents/zoomTransform";
-import { containsPoint } from "@/domain/annotation/rects";
 import type { Rect, Size } from "@/domain/geometry";
+import { containsPoint } from "@/domain/rects";
 import { mapViewportPoint, type PageViewport } from "./usePageViewport";
 
 type TwoFingerOptions = {

@@ -1,5 +1,5 @@
-import type { Point, Rect, Size } from "@/domain/geometry";
 import { clampNumber } from "@/lib/math";
+import type { Point, Rect, Size } from "./geometry";
 
 /** Moves every side outward by margin, or inward if it is negative. */
 export function inflateRect({ x, y, w, h }: Rect, margin: number): Rect {

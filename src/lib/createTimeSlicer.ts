@@ -1,4 +1,4 @@
-import { throwIfCancelled, yieldToEventLoop } from "@/lib/cancellation";
+import { throwIfCancelled, yieldToEventLoop } from "./cancellation";
 
 /** A timer on the phone waits for the next frame, so a shorter slice would spend most of a job waiting. */
 const TIME_SLICE_MS = 25;

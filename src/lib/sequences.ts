@@ -1,4 +1,4 @@
-import { sumNumbers } from "@/lib/math";
+import { sumNumbers } from "./math";
 
 /** Splits items into consecutive groups, starting a group wherever isBoundary is true. index is that of next. */
 export function splitBetween<Item>(
