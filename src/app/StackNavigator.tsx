@@ -10,7 +10,7 @@ import { ExtractedDataScreen } from "@/features/extraction/ExtractedDataScreen";
 import { ExtractionScreen } from "@/features/extraction/ExtractionScreen";
 import { QuestionsScreen } from "@/features/qa/QuestionsScreen";
 import { ReviewScreen } from "@/features/review/ReviewScreen";
-import { CaptureScreen } from "@/features/scan/CaptureScreen";
+import { DraftCameraScreen } from "@/features/scan/DraftCameraScreen";
 import { LicenseListScreen } from "@/features/settings/LicenseListScreen";
 import { LicenseScreen } from "@/features/settings/LicenseScreen";
 import { PrivacyNoticeScreen } from "@/features/settings/PrivacyNoticeScreen";
@@ -34,7 +34,7 @@ export function StackNavigator(): ReactNode {
 		>
 			<Stack.Screen name="Annotate" component={AnnotateScreen} options={{ gestureEnabled: false }} />
 			<Stack.Screen name="Backup" component={BackupScreen} />
-			<Stack.Screen name="Capture" component={CaptureScreen} options={{ gestureEnabled: false }} />
+			<Stack.Screen name="Capture" component={DraftCameraScreen} options={{ gestureEnabled: false }} />
 			<Stack.Screen name="Document" component={DocumentScreen} options={{ fullScreenGestureEnabled: false }} />
 			<Stack.Screen name="DocumentTools" component={DocumentToolsScreen} />
 			<Stack.Screen name="Export" component={ExportScreen} />

@@ -6,7 +6,7 @@ import { DocumentScreen } from "@/features/document/DocumentScreen";
 import { DocumentBrowser } from "@/features/library/components/DocumentBrowser";
 import { LibraryNotices } from "@/features/library/components/LibraryNotices";
 import { ReviewScreen } from "@/features/review/ReviewScreen";
-import { CaptureScreen } from "@/features/scan/CaptureScreen";
+import { DraftCameraScreen } from "@/features/scan/DraftCameraScreen";
 import { VaultGate } from "@/features/vault/VaultGate";
 import { VaultLibraryPickerScreen } from "@/features/vault/VaultLibraryPickerScreen";
 import { VaultListScreen } from "@/features/vault/VaultListScreen";
@@ -29,7 +29,7 @@ export function VaultNavigator(): ReactNode {
 				</Stack.Screen>
 				<Stack.Screen name="Document" component={DocumentScreen} options={{ fullScreenGestureEnabled: false }} />
 				<Stack.Group screenOptions={{ gestureEnabled: false }}>
-					<Stack.Screen name="Capture" component={CaptureScreen} />
+					<Stack.Screen name="Capture" component={DraftCameraScreen} />
 					<Stack.Screen name="Review" component={ReviewScreen} />
 					<Stack.Screen name="VaultScan" component={VaultScanScreen} />
 				</Stack.Group>

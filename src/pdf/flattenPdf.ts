@@ -35,7 +35,7 @@ function getAppearance(annotation: PDFDict): PDFStream | undefined {
 }
 
 /** Returns operators that fit appearance to the annotation's rectangle: ISO 32000-2, 12.5.5. */
-function placeAppearance(
+function createAppearanceOperators(
 	page: PDFPage,
 	annotation: PDFDict,
 	appearance: PDFStream,
@@ -62,7 +62,7 @@ function flattenAnnotation(page: PDFPage, annotation: PDFDict): string | null {
 	const box = getBox(annotation, "Rect");
 	if (!box || (getNumber(annotation, "F") ?? 0) & INVISIBLE_FLAGS) return "";
 	const appearance = getAppearance(annotation) ?? createMarkupAppearance(annotation, box);
-	if (appearance) return placeAppearance(page, annotation, appearance, box);
+	if (appearance) return createAppearanceOperators(page, annotation, appearance, box);
 	return isWidget(annotation) || getName(annotation, "Subtype") === "Popup" ? "" : null;
 }
 

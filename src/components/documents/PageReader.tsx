@@ -18,8 +18,8 @@ import { FADE_IN, FADE_OUT } from "@/theme/animations";
 import { DarkThemeProvider } from "@/theme/ThemeProvider";
 import { DocumentPdfView } from "./DocumentPdfView";
 import { HighlightedPage } from "./HighlightedPage";
-import type { PageViewProps } from "./PageCarousel";
 import { PagePager } from "./PagePager";
+import type { PageViewProps } from "./PagePreviewPager";
 import { PageStepper } from "./PageStepper";
 import { ZoomableView } from "./ZoomableView";
 

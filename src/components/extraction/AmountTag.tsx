@@ -12,6 +12,7 @@ export function AmountTag({ document }: { document: DocumentRecord }): ReactNode
 	const { total, currency } = useExtraction(document).data?.fields ?? {};
 	if (!total?.value) return null;
 	const amount = formatMoney(Number(total.value), currency?.value ?? "");
-	if (needsReview(total)) return <MetadataTag tone="warning" label={`${amount} · ${t("extraction.marks.doubtful")}`} />;
+	if (needsReview(total))
+		return <MetadataTag tone="warning" label={`${amount} · ${t("extraction.marks.uncertain")}`} />;
 	return <MetadataTag tone="success" label={amount} />;
 }

@@ -37,7 +37,7 @@ export type FileImport = {
 	sheetControls: { queue: ImportQueue; job: JobControls; continueImport: () => void; completeImport: () => void };
 };
 
-function needsAttention({ state }: ImportItem): boolean {
+function needsUserAction({ state }: ImportItem): boolean {
 	return ["needsPassword", "needsSplit", "failed"].includes(state.status);
 }
 
@@ -92,7 +92,7 @@ export function useFileImport({
 				runTask: (context) => queue.importQueuedFiles(context),
 				onSuccess: continueImport,
 			});
-		} else if (!items.some(needsAttention)) {
+		} else if (!items.some(needsUserAction)) {
 			completeImport();
 		}
 	}

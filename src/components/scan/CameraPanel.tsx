@@ -8,12 +8,12 @@ import { useServices } from "@/stores/ServicesContext";
 import { useSetting } from "@/stores/settingsStore";
 import { STANDARD_TIMING } from "@/theme/animations";
 import { SPACING } from "@/theme/metrics";
+import { CameraViewport } from "./CameraViewport";
 import { CardSideChoice } from "./CardSideChoice";
 import { ShutterBar } from "./ShutterBar";
 import { StatusCapsule } from "./StatusCapsule";
 import type { CaptureSession } from "./useCaptureSession";
 import { usePageTracker } from "./usePageTracker";
-import { Viewfinder } from "./Viewfinder";
 import { ViewfinderControls } from "./ViewfinderControls";
 
 const FLASH_OPACITY = 0.7;
@@ -84,7 +84,7 @@ export function CameraPanel(props: CameraPanelProps): ReactNode {
 
 	return (
 		<>
-			<Viewfinder
+			<CameraViewport
 				mode={session.mode}
 				corners={outline?.corners ?? null}
 				flashOpacity={flashOpacity}
@@ -100,7 +100,7 @@ export function CameraPanel(props: CameraPanelProps): ReactNode {
 					{session.offersCardChoice && <CardSideChoice choice={session.cardChoice} onChange={session.setCardChoice} />}
 					{notice}
 				</View>
-			</Viewfinder>
+			</CameraViewport>
 			{children}
 			<ShutterBar session={session} isShutterEnabled={isShutterEnabled} onShutter={takePhoto} onImport={onImport} />
 		</>

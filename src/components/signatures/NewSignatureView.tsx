@@ -18,8 +18,8 @@ import type { Point } from "@/domain/geometry";
 import { createSignature } from "@/services/signatures/signatureFiles";
 import { useServices } from "@/stores/ServicesContext";
 import { SPACING } from "@/theme/metrics";
-import { ColorSwatches } from "./ColorSwatches";
 import { SignaturePad } from "./SignaturePad";
+import { SwatchPicker } from "./SwatchPicker";
 import { useReloadSignatures, useSignatures } from "./useSignatures";
 
 const STROKE_WIDTH_DP = 3.5;
@@ -84,7 +84,7 @@ export function NewSignatureView({ onSave, onClose }: NewSignatureViewProps): Re
 					onStroke={(points) => setStrokes((current) => [...current, points])}
 				/>
 				<View style={styles.options}>
-					<ColorSwatches colors={SIGNATURE_COLORS} value={color} onChange={setColor} />
+					<SwatchPicker colors={SIGNATURE_COLORS} value={color} onChange={setColor} />
 					<ActionButton variant="text" label={t("common.clear")} isDisabled={isEmpty} onPress={() => setStrokes([])} />
 				</View>
 			</View>

@@ -5,7 +5,7 @@ import { usePlatform } from "@/platform/PlatformContext";
 import { PRESS_TIMING } from "@/theme/animations";
 import { DISABLED_OPACITY } from "@/theme/metrics";
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const ScalingPressable = Animated.createAnimatedComponent(Pressable);
 
 type TouchableProps = Omit<PressableProps, "style" | "children" | "onPress" | "onPressIn" | "onPressOut"> & {
 	children: ReactNode;
@@ -20,7 +20,7 @@ export function Touchable({ onPress, style, pressedScale = 0.97, ...pressablePro
 	const scale = useSharedValue(1);
 	const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 	return (
-		<AnimatedPressable
+		<ScalingPressable
 			role="button"
 			{...pressableProps}
 			onPress={() => {

@@ -61,9 +61,11 @@ export function resizeAnnotation(annotation: Annotation, offset: Point, pageSize
 }
 
 /** Returns point, or the first point below it that is on no signature, text or note, so a new mark does not hide one. */
-export function findFreePoint(point: Point, annotations: readonly Annotation[], pageSize: Size): Point {
-	const occupant = annotations.find(({ kind, rect }) => PLACED_KINDS.includes(kind) && containsPoint(rect, point));
-	if (!occupant) return point;
-	const y = occupant.rect.y + occupant.rect.h + INSERTION_GAP * getMarkScale(pageSize);
-	return findFreePoint({ x: point.x, y }, annotations, pageSize);
+export function findUnoccupiedPoint(point: Point, annotations: readonly Annotation[], pageSize: Size): Point {
+	const overlappingMark = annotations.find(
+		({ kind, rect }) => PLACED_KINDS.includes(kind) && containsPoint(rect, point),
+	);
+	if (!overlappingMark) return point;
+	const y = overlappingMark.rect.y + overlappingMark.rect.h + INSERTION_GAP * getMarkScale(pageSize);
+	return findUnoccupiedPoint({ x: point.x, y }, annotations, pageSize);
 }

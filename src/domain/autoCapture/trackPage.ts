@@ -48,8 +48,8 @@ export function trackPage(state: TrackerState, { timeMs, corners, content }: Fra
 		return { outline, steadyStart: null, hint: outline ? heldHint : "searching" };
 	}
 	if (content?.matchesCapturedPage) {
-		const hasStayedInView = content.matchesPreviousSample && state.hint !== "duplicate";
-		return { outline, steadyStart: null, hint: hasStayedInView ? "captured" : "duplicate" };
+		const isContinuouslyVisible = content.matchesPreviousSample && state.hint !== "duplicate";
+		return { outline, steadyStart: null, hint: isContinuouslyVisible ? "captured" : "duplicate" };
 	}
 	if (getPageExtent(corners) < MIN_PAGE_EXTENT) return { outline, steadyStart: null, hint: "moveCloser" };
 	if (content && !content.isSharp) return { outline, steadyStart: null, hint: "holdSteady" };

@@ -5,7 +5,7 @@ const TWO_SEPARATORS = /[.,].*[.,]/;
 const MIN_COLUMN_VOTE_LEAD = 2;
 
 /** Returns the separator under which at least minLead more of texts are numbers than under the other. */
-function electSeparator(texts: readonly string[], minLead: number): DecimalSeparator | undefined {
+function findMajoritySeparator(texts: readonly string[], minLead: number): DecimalSeparator | undefined {
 	const countNumbers = (separator: DecimalSeparator): number =>
 		texts.filter((text) => parseNumber(text, separator) !== null).length;
 	const commaLead = countNumbers(",") - countNumbers(".");
@@ -22,14 +22,14 @@ function guessVietnameseSeparator(texts: readonly string[]): DecimalSeparator {
 /** Returns for each column of a table the separator that decides whether "1.250" is 1250 or 1.25. */
 export function inferDecimalSeparators(rows: readonly string[][], isVietnamese: boolean): DecimalSeparator[] {
 	const cells = rows.flat();
-	const provenSeparator = electSeparator(
+	const unambiguousSeparator = findMajoritySeparator(
 		cells.filter((cell) => TWO_SEPARATORS.test(cell)),
 		1,
 	);
-	if (provenSeparator) return rows[0].map(() => provenSeparator);
-	const defaultSeparator = isVietnamese ? guessVietnameseSeparator(cells) : (electSeparator(cells, 1) ?? ".");
+	if (unambiguousSeparator) return rows[0].map(() => unambiguousSeparator);
+	const defaultSeparator = isVietnamese ? guessVietnameseSeparator(cells) : (findMajoritySeparator(cells, 1) ?? ".");
 	return rows[0].map((_, columnIndex) => {
 		const columnCells = rows.map((row) => row[columnIndex]);
-		return electSeparator(columnCells, MIN_COLUMN_VOTE_LEAD) ?? defaultSeparator;
+		return findMajoritySeparator(columnCells, MIN_COLUMN_VOTE_LEAD) ?? defaultSeparator;
 	});
 }

@@ -13,7 +13,7 @@ export const CONFIDENCE = {
 	/** A label or an unmistakable format identifies the value, and no check contradicts it. */
 	likely: 0.75,
 	/** A check failed, or only the position suggests the value. */
-	doubtful: 0.45,
+	uncertain: 0.45,
 	missing: 0,
 } as const;
 
@@ -76,7 +76,7 @@ export function needsReview(field: Field): boolean {
 }
 
 export function getCheckConfidence(isCheckPassed: boolean): number {
-	return isCheckPassed ? CONFIDENCE.verified : CONFIDENCE.doubtful;
+	return isCheckPassed ? CONFIDENCE.verified : CONFIDENCE.uncertain;
 }
 
 export function getFieldValues(fields: Fields): FieldValues {

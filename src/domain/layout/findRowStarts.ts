@@ -31,7 +31,7 @@ interface StackedPair {
 	pitch: number;
 	isDistant: boolean;
 	/** The first word of lower would have fitted after upper, so the text did not wrap. */
-	hasRoom: boolean;
+	fitsInColumn: boolean;
 	/** lower is a value in a column of numbers, which never wrap. */
 	startsNumber: boolean;
 	/** Case or punctuation shows that lower continues the text of upper. */
@@ -54,7 +54,7 @@ function collectPairs(column: readonly CellLine[], columnWidth: number, lines: r
 	return mapAdjacent(column, (upper, lower): StackedPair => {
 		const pitch = getPitch(upper, lower);
 		const isDistant = pitch > MAX_WRAP_PITCH_LINES * Math.max(getHeight(upper), getHeight(lower));
-		const hasRoom = getWidth(upper) + getWidth(lower.words[0]) + WRAP_MARGIN_EM * upper.emWidth < columnWidth;
+		const fitsInColumn = getWidth(upper) + getWidth(lower.words[0]) + WRAP_MARGIN_EM * upper.emWidth < columnWidth;
 		const isUnfinished = !upper.isNumber && UNFINISHED_ENDING.test(upper.text.slice(-2));
 		const hasFewerCells = lines[lower.lineIndex].segments.length < Math.max(2, lines[upper.lineIndex].segments.length);
 		const startsNumber = lower.isNumber && (upper.isNumber || (isNumberColumn && !isUnfinished));
@@ -63,8 +63,8 @@ function collectPairs(column: readonly CellLine[], columnWidth: number, lines: r
 			!startsNumber &&
 			(isUnfinished ||
 				lower.text.startsWith("(") ||
-				(startsWithLowercase(lower.text) && (hasFewerCells || (isCaseSignificant && !hasRoom))));
-		return { upper, lower, pitch, isDistant, hasRoom, startsNumber, continuesText };
+				(startsWithLowercase(lower.text) && (hasFewerCells || (isCaseSignificant && !fitsInColumn))));
+		return { upper, lower, pitch, isDistant, fitsInColumn, startsNumber, continuesText };
 	}).filter(({ upper, lower }) => upper.lineIndex < lower.lineIndex);
 }
 
@@ -118,7 +118,7 @@ function findSeparatedPairs(pairs: readonly StackedPair[], lines: readonly Line[
 		if (Math.min(pitch, lower.top - upper.top) > loosePitch) return true;
 		if (continuedLineIndexes.has(lower.lineIndex)) return false;
 		const cellCount = lines[lower.lineIndex].segments.length;
-		return pair.hasRoom || (lower.firstColumn === 0 && cellCount > 1);
+		return pair.fitsInColumn || (lower.firstColumn === 0 && cellCount > 1);
 	});
 }
 

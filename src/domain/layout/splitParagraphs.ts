@@ -15,8 +15,8 @@ const MIN_TAB_GAP_EM = 2.5;
 const MIN_INDENT_EM = 0.7;
 const MIN_WRAPPED_LINE_WIDTH_EM = 10;
 /** A line ends its paragraph when the next word would have fitted with this much to spare. */
-const SENTENCE_END_SLACK_EM = 0.6;
-const MID_SENTENCE_SLACK_EM = 2;
+const SENTENCE_END_TOLERANCE_EM = 0.6;
+const MID_SENTENCE_TOLERANCE_EM = 2;
 const SENTENCE_END = /[.!?:;。！？][”"’)]?$/;
 const FIELD_LABEL = /^\p{Lu}[^:.,]{0,40}:/u;
 
@@ -47,7 +47,7 @@ function hasTabGap({ segments, emWidth }: Line): boolean {
 }
 
 /** Returns the unused width of previous. A line that is centred or right-aligned with next has room on both sides. */
-function measureRoom(previous: Line, next: Line, range: HorizontalRange): number {
+function measureUnusedWidth(previous: Line, next: Line, range: HorizontalRange): number {
 	const tolerance = MIN_INDENT_EM * previous.emWidth;
 	const isCentered = Math.abs(getCenterX(previous) - getCenterX(next)) < tolerance;
 	const isRightAligned =
@@ -65,8 +65,8 @@ function startsParagraph(previous: Line, next: Line, range: HorizontalRange): bo
 	const indentEm = (next.left - previous.left) / next.emWidth;
 	if (isListMarker(next.words[0].text) && (endsSentence || isListItem || indentEm < -MIN_INDENT_EM)) return true;
 	if (
-		measureRoom(previous, next, range) >
-		getWidth(next.words[0]) + (endsSentence ? SENTENCE_END_SLACK_EM : MID_SENTENCE_SLACK_EM) * previous.emWidth
+		measureUnusedWidth(previous, next, range) >
+		getWidth(next.words[0]) + (endsSentence ? SENTENCE_END_TOLERANCE_EM : MID_SENTENCE_TOLERANCE_EM) * previous.emWidth
 	)
 		return true;
 	if (startsWithLowercase(next.text)) return false;

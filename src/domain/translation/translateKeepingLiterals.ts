@@ -41,11 +41,11 @@ function restoreLiterals({ text, literalsByPlaceholder }: MaskedSentence, transl
 		missingTokens.splice(missingTokens.indexOf(sourceToken), 1);
 		return literalsByPlaceholder.get(sourceToken) ?? sourceToken;
 	});
-	const isFaithful =
+	const areLiteralsPreserved =
 		missingTokens.length === 0
 			? !addedTokens.some((token) => token.startsWith(PLACEHOLDER_PREFIX))
 			: addedTokens.length === 0 && missingTokens.every((token) => SPELLABLE_NUMBER.test(token));
-	return isFaithful ? restoredText : null;
+	return areLiteralsPreserved ? restoredText : null;
 }
 
 /** Cannot lose a literal, but the model sees each fragment without its context. */

@@ -6,7 +6,7 @@ import { readAnnotationDraft } from "@/services/annotation/annotationDrafts";
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 
-async function placeDate() {
+async function insertDate() {
 	const { services } = await renderApp();
 	const document = await act(() => importTestPdf(services));
 	await fireEvent.press(screen.getByRole("tab", { name: "Tools" }));
@@ -22,20 +22,20 @@ async function placeDate() {
 }
 
 test("a screen reader action moves a mark", async () => {
-	const { mark, readDraft } = await placeDate();
+	const { mark, readDraft } = await insertDate();
 	await fireEvent(mark, "accessibilityAction", { nativeEvent: { actionName: "moveRight" } });
 	expect((await readDraft())[0].rect.x).toBeCloseTo(208.9, 1);
 });
 
 test("Undo restores a deleted mark", async () => {
-	const { readDraft } = await placeDate();
+	const { readDraft } = await insertDate();
 	await pressButton("Delete");
 	await pressButton("Undo");
 	expect(await readDraft()).toMatchObject([{ kind: "text" }]);
 });
 
 test("Redo repeats an undone deletion", async () => {
-	const { readDraft } = await placeDate();
+	const { readDraft } = await insertDate();
 	for (const name of ["Delete", "Undo", "Redo"]) await pressButton(name);
 	expect(await readDraft()).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { Document, type ISectionOptions, Packer } from "docx";
 import type { Page } from "@/domain/document";
-import type { TextPage } from "@/domain/export/turnPageUpright";
+import type { TextPage } from "@/domain/export/rotatePageUpright";
 import type { Size } from "@/domain/geometry";
 import type { LayoutOptions } from "@/domain/layout/LayoutElement";
 import { type DocumentStyle, matchDocumentStyle } from "@/office/fonts/matchFonts";

@@ -7,7 +7,7 @@ import {
 	type Table,
 } from "docx";
 import { arrangeFlow, type FlowElement, getBoundingBox } from "@/domain/export/arrangeFlow";
-import { type TextPage, turnPageUpright } from "@/domain/export/turnPageUpright";
+import { rotatePageUpright, type TextPage } from "@/domain/export/rotatePageUpright";
 import { type Rect, type Size, scaleRect } from "@/domain/geometry";
 import { analyzeLayout } from "@/domain/layout/analyzeLayout";
 import type { HorizontalRange, LayoutOptions, LayoutParagraph } from "@/domain/layout/LayoutElement";
@@ -25,7 +25,7 @@ const MAX_PAGE_SIDE_POINTS = 1584;
 const MIN_MARGIN_POINTS = 14;
 const MAX_MARGIN_SHARE = 0.2;
 /** Keeps a full line from wrapping when its font is slightly wider than the printed one. */
-const LINE_SLACK_POINTS = 6;
+const LINE_TOLERANCE_POINTS = 6;
 const MAX_GAP_POINTS = 60;
 
 type PageStyle = { family: FontFamily; textArea: HorizontalRange; getFont: (paragraph: LayoutParagraph) => Font };
@@ -86,12 +86,12 @@ function convertElement(element: FlowElement, gapAbove: number, style: PageStyle
 
 /** Returns a section that starts a new page and has the text of page, which must have some. */
 export function createTextSection(page: TextPage, family: FontFamily, options: LayoutOptions): ISectionOptions {
-	const { size, ocrBlocks } = scalePage(turnPageUpright(page));
+	const { size, ocrBlocks } = scalePage(rotatePageUpright(page));
 	const elements = analyzeLayout(ocrBlocks, options);
 	const textBox = getBoundingBox(elements);
 	const clampMargin = (points: number): number => clampNumber(points, MIN_MARGIN_POINTS, MAX_MARGIN_SHARE * size.width);
 	const leftMargin = clampMargin(textBox.x);
-	const rightMargin = clampMargin(size.width - textBox.x - textBox.w - LINE_SLACK_POINTS);
+	const rightMargin = clampMargin(size.width - textBox.x - textBox.w - LINE_TOLERANCE_POINTS);
 
 	const paragraphs = elements.filter((element) => element.kind === "paragraph");
 	const fonts = matchFonts(paragraphs.map(createTextSample), family);

@@ -12,7 +12,7 @@ import { savePdfToBytes } from "@/pdf/savePdf";
 import type { AppServices } from "@/services/AppServices";
 import { createDerivedDocument, type DerivedDocumentInput } from "@/services/pdf/createDerivedDocument";
 import { loadDocumentPdf } from "@/services/pdf/loadDocumentPdf";
-import type { PageText } from "@/services/scan/recognizePageText";
+import type { StoredPageText } from "@/services/scan/recognizePageText";
 import { readKnownTexts } from "@/services/tools/readKnownTexts";
 import type { ToolInput } from "@/services/tools/ToolInput";
 import { writeAnnotationDraft } from "./annotationDrafts";
@@ -20,7 +20,7 @@ import { redactPages } from "./redactPages";
 import { verifyRedaction } from "./verifyRedaction";
 
 type AnnotationInput = ToolInput & { annotations: readonly Annotation[] };
-type Output = Pick<DerivedDocumentInput, "pdf" | "title"> & { pageTexts: (PageText | null)[] };
+type Output = Pick<DerivedDocumentInput, "pdf" | "title"> & { pageTexts: (StoredPageText | null)[] };
 
 async function createMarkedOutput(
 	services: AppServices,
@@ -51,7 +51,7 @@ async function createRedactedOutput(
 	return { pdf: bytes, title: maskRedactedTerms(title, terms), pageTexts };
 }
 
-function addTypedText(pageText: PageText, pageIndex: number, annotations: readonly Annotation[]): PageText {
+function addTypedText(pageText: StoredPageText, pageIndex: number, annotations: readonly Annotation[]): StoredPageText {
 	const typedBlocks = annotations.flatMap((annotation) =>
 		annotation.kind === "text" && annotation.page === pageIndex ? getTextMarkBlocks(annotation) : [],
 	);

@@ -12,7 +12,7 @@ import type { PageReplacement } from "@/pdf/replacePagesWithImages";
 import type { AppServices } from "@/services/AppServices";
 import { readDocumentPages } from "@/services/pdf/readDocumentPages";
 import { renderDocumentPage } from "@/services/pdf/renderDocumentPage";
-import type { PageText } from "@/services/scan/recognizePageText";
+import type { StoredPageText } from "@/services/scan/recognizePageText";
 import { readVisibleBlocks } from "./readVisibleBlocks";
 
 /** 240 dpi for A4. A larger page keeps that resolution up to the renderer's limit. */
@@ -23,7 +23,7 @@ const JPEG_QUALITY = 0.8;
 type RedactedPages = {
 	replacements: PageReplacement[];
 	/** The remaining text of every page of the document. */
-	pageTexts: PageText[];
+	pageTexts: StoredPageText[];
 	terms: string[];
 };
 
@@ -55,7 +55,7 @@ export async function redactPages(
 	const document = services.documents.getDocument(documentId);
 	const pages = await readDocumentPages(services, documentId, { signal });
 	const affectedPages = pages.filter((page) => getRedactionRects(annotations, page.index).length > 0);
-	const pageTexts: PageText[] = [...pages];
+	const pageTexts: StoredPageText[] = [...pages];
 	const replacements: PageReplacement[] = [];
 	const phrases: string[][] = [];
 	for (const [completedCount, page] of affectedPages.entries()) {

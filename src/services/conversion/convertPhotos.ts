@@ -14,7 +14,7 @@ import { importPhoto } from "@/services/scan/addPhoto";
 import type { ScannedPage } from "@/services/scan/checkpointFiles";
 import { createScanWriter } from "@/services/scan/createScanWriter";
 import { encodePage, writePageImages } from "@/services/scan/pageImageFiles";
-import { NO_TEXT, recognizePageText } from "@/services/scan/recognizePageText";
+import { EMPTY_PAGE_TEXT, recognizePageText } from "@/services/scan/recognizePageText";
 import { assertFreeSpace } from "@/services/storage/assertFreeSpace";
 import { runWithTemporaryFile } from "@/services/storage/temporaryFiles";
 
@@ -45,7 +45,7 @@ async function createPhotoPage(
 	const encodedPage = runAndDispose(image, () => encodePage(skia, image, [photo], "document"));
 	const paths = await writePageImages(files, outputDirectory, encodedPage);
 	const text = await recognizePageText(platform, { imagePath: paths.imagePath, imageSize, pageSize }).catch(
-		() => NO_TEXT,
+		() => EMPTY_PAGE_TEXT,
 	);
 	// Without captures the page is not offered for Edit scan, which would stretch the photo over the margins.
 	return { ...paths, ...text, size: pageSize, captures: [] };

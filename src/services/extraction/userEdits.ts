@@ -27,7 +27,7 @@ export function applyTypedValues(extraction: Extraction, typedValues: FieldValue
 	for (const name of FIELD_NAMES.invoice) {
 		const value = typedValues[name];
 		if (value === undefined || value === fields[name]?.value) continue;
-		fields[name] = { value, confidence: CONFIDENCE.doubtful, region: fields[name]?.region ?? null };
+		fields[name] = { value, confidence: CONFIDENCE.uncertain, region: fields[name]?.region ?? null };
 	}
 	return { ...extraction, fields };
 }

@@ -3,7 +3,7 @@ import type { JobContext } from "@/domain/job";
 import { throwIfCancelled } from "@/lib/cancellation";
 import { createSerialQueue, type SerialQueue } from "@/lib/createSerialQueue";
 import type { DocumentRepository } from "@/services/documents/DocumentRepository";
-import type { PageText } from "@/services/scan/recognizePageText";
+import type { StoredPageText } from "@/services/scan/recognizePageText";
 import type { OpenPdfCache } from "./OpenPdfCache";
 import type { PasswordStore } from "./PasswordStore";
 import { readPdfPageText } from "./readPdfPageText";
@@ -14,7 +14,7 @@ import { readPdfPageText } from "./readPdfPageText";
  */
 export class PageTextLoader {
 	/** By pdfPath, then by page index. Concurrent readers share these, so each page is read once. */
-	private readonly textsByPdfPath = new Map<string, Map<number, PageText>>();
+	private readonly textsByPdfPath = new Map<string, Map<number, StoredPageText>>();
 	private readonly enqueueTask: SerialQueue = createSerialQueue();
 
 	constructor(
@@ -32,7 +32,7 @@ export class PageTextLoader {
 	async loadPages(documentId: string, context: Partial<JobContext> = {}): Promise<Page[]> {
 		const document = this.documents.getDocument(documentId);
 		if (!document.isTextPending) return this.documents.readPages(documentId);
-		const texts = this.textsByPdfPath.get(document.pdfPath) ?? new Map<number, PageText>();
+		const texts = this.textsByPdfPath.get(document.pdfPath) ?? new Map<number, StoredPageText>();
 		this.textsByPdfPath.set(document.pdfPath, texts);
 		const pages: Page[] = [];
 		for (const { isTextPending, ...page } of await this.readStoredPages(documentId)) {
@@ -57,7 +57,11 @@ export class PageTextLoader {
 		}
 	}
 
-	private readPageText(document: DocumentRecord, pageIndex: number, texts: Map<number, PageText>): Promise<PageText> {
+	private readPageText(
+		document: DocumentRecord,
+		pageIndex: number,
+		texts: Map<number, StoredPageText>,
+	): Promise<StoredPageText> {
 		return this.enqueueTask(async () => {
 			const text =
 				texts.get(pageIndex) ?? (await this.openPdfs.readPdf(document, (pdf) => readPdfPageText(pdf, pageIndex)));

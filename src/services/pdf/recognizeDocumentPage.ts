@@ -2,7 +2,7 @@ import type { Page } from "@/domain/document";
 import type { RenderOptions } from "@/domain/sandbox/pdfMethods";
 import type { OcrScript } from "@/platform/OcrEngine";
 import type { AppServices } from "@/services/AppServices";
-import { type PageText, recognizePageText } from "@/services/scan/recognizePageText";
+import { recognizePageText, type StoredPageText } from "@/services/scan/recognizePageText";
 import { runWithTemporaryFile } from "@/services/storage/temporaryFiles";
 import { renderDocumentPage } from "./renderDocumentPage";
 
@@ -11,7 +11,7 @@ export async function recognizeDocumentPage(
 	services: AppServices,
 	page: Page,
 	{ script, ...renderOptions }: RenderOptions & { script?: OcrScript; signal?: AbortSignal },
-): Promise<PageText> {
+): Promise<StoredPageText> {
 	const { platform } = services;
 	const image = await renderDocumentPage(services, page.documentId, page.index, renderOptions);
 	return runWithTemporaryFile(platform.files, "page.jpg", async (imagePath) => {

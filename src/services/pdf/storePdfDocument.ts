@@ -7,7 +7,7 @@ import type { NewDocument } from "@/services/documents/DocumentRepository";
 import type { PageContent } from "@/services/documents/documentContent";
 import { createDocumentFilePath } from "@/services/documents/documentFiles";
 import type { OpenPdf } from "@/services/sandbox/PdfReader";
-import { NO_TEXT, type PageText } from "@/services/scan/recognizePageText";
+import { EMPTY_PAGE_TEXT, type StoredPageText } from "@/services/scan/recognizePageText";
 import { PAGE_RENDER_OPTIONS } from "./pageResolutions";
 import { readPdfPageText } from "./readPdfPageText";
 
@@ -17,7 +17,7 @@ export type PdfDocumentInput = NewDocument & {
 	/** Present only if the PDF cannot be opened without it. */
 	password?: string;
 	/** Known text by page index; a Page is accepted. A page without an entry is read from the PDF. */
-	pageTexts?: readonly (PageText | null | undefined)[];
+	pageTexts?: readonly (StoredPageText | null | undefined)[];
 	/** Pages from this index on are stored with isTextPending. By default every page is read. */
 	firstPendingPageIndex?: number;
 };
@@ -29,7 +29,7 @@ async function readPages(pdf: OpenPdf, input: PdfDocumentInput, context: JobCont
 		const page = { size, imagePath: null, thumbnailPath: null, captures: [] };
 		const knownText = input.pageTexts?.[pageIndex];
 		if (pageIndex >= firstPendingPageIndex) {
-			pages.push({ ...page, ...NO_TEXT, isTextPending: true });
+			pages.push({ ...page, ...EMPTY_PAGE_TEXT, isTextPending: true });
 		} else if (knownText) {
 			pages.push({ ...page, ocrText: knownText.ocrText, ocrBlocks: knownText.ocrBlocks });
 		} else {

@@ -8,9 +8,9 @@ import { runWithTimeout } from "@/services/jobs/runWithTimeout";
 
 const OCR_TIMEOUT_MS = 120_000;
 
-export type PageText = Pick<Page, "ocrText" | "ocrBlocks">;
+export type StoredPageText = Pick<Page, "ocrText" | "ocrBlocks">;
 
-export const NO_TEXT: PageText = { ocrText: "", ocrBlocks: [] };
+export const EMPTY_PAGE_TEXT: StoredPageText = { ocrText: "", ocrBlocks: [] };
 
 /** A stored image that covers a whole page. imageSize is in pixels and pageSize in PDF points. */
 type PageImageFile = { imagePath: string; imageSize: Size; pageSize: Size };
@@ -20,7 +20,7 @@ export async function recognizePageText(
 	{ ocr, lifecycle }: Pick<DevicePlatform, "ocr" | "lifecycle">,
 	{ imagePath, imageSize, pageSize }: PageImageFile,
 	script?: OcrScript,
-): Promise<PageText> {
+): Promise<StoredPageText> {
 	const { blocks } = await runWithTimeout(lifecycle, OCR_TIMEOUT_MS, () => ocr.recognizeText(imagePath, script));
 	// Hundredths of a point keep the stored JSON short.
 	const convertX = (pixels: number): number => Math.round((100 * pixels * pageSize.width) / imageSize.width) / 100;

@@ -9,7 +9,7 @@ import type { ScannedPage } from "./checkpointFiles";
 import { measureCapture } from "./measureCapture";
 import { applyRotation, searchUprightRotation } from "./orientCapture";
 import { encodePage, writePageImages } from "./pageImageFiles";
-import { NO_TEXT, recognizePageText } from "./recognizePageText";
+import { EMPTY_PAGE_TEXT, recognizePageText } from "./recognizePageText";
 
 type ScanOptions = { mode: CaptureMode; outputDirectory: string; signal: AbortSignal };
 
@@ -29,7 +29,7 @@ async function scanPages(
 		const paths = await writePageImages(files, outputDirectory, encodedPage);
 		await yieldToEventLoop(signal);
 		const imageFile = { imagePath: paths.imagePath, imageSize: size, pageSize: region.size };
-		const text = await recognizePageText(platform, imageFile).catch(() => NO_TEXT);
+		const text = await recognizePageText(platform, imageFile).catch(() => EMPTY_PAGE_TEXT);
 		pages.push({ ...paths, ...text, size: region.size, captures: [capture] });
 	}
 	return pages;

@@ -5,11 +5,11 @@ import { assemblePages } from "@/pdf/assemblePages";
 import type { AppServices } from "@/services/AppServices";
 import { createDerivedDocument } from "@/services/pdf/createDerivedDocument";
 import { loadDocumentPdf } from "@/services/pdf/loadDocumentPdf";
-import type { PageText } from "@/services/scan/recognizePageText";
+import type { StoredPageText } from "@/services/scan/recognizePageText";
 import { readKnownTexts } from "./readKnownTexts";
 
 /** text is null if it has to be read from pdfPage. */
-export type SourcePage = { pdfPage: PDFPage; text: PageText | null };
+export type SourcePage = { pdfPage: PDFPage; text: StoredPageText | null };
 
 type AssemblyInput = { title: string; sourceDocumentIds: readonly string[]; pages: readonly SourcePage[] };
 

@@ -14,7 +14,7 @@ import { createDerivedDocument } from "@/services/pdf/createDerivedDocument";
 import { loadDocumentPdf } from "@/services/pdf/loadDocumentPdf";
 import { readDocumentPages } from "@/services/pdf/readDocumentPages";
 import { renderDocumentPage } from "@/services/pdf/renderDocumentPage";
-import type { PageText } from "@/services/scan/recognizePageText";
+import type { StoredPageText } from "@/services/scan/recognizePageText";
 import type { ToolInput } from "./ToolInput";
 
 /** 200 dpi. */
@@ -64,7 +64,7 @@ export async function cropPages(
 	const { signal } = context;
 	const pages = await readDocumentPages(services, documentId, { signal });
 	let pdf = await loadDocumentPdf(services, documentId, signal);
-	const pageTexts: PageText[] = [...pages];
+	const pageTexts: StoredPageText[] = [...pages];
 	const replacements: PageReplacement[] = [];
 	for (const [pageIndex, area] of areas.entries()) {
 		if (!area) continue;

@@ -1,7 +1,10 @@
 import type { AppServices } from "@/services/AppServices";
-import type { PageText } from "@/services/scan/recognizePageText";
+import type { StoredPageText } from "@/services/scan/recognizePageText";
 
 /** Returns the stored text by page index, with null for a page whose text is only in the PDF. */
-export async function readKnownTexts({ pageTexts }: AppServices, documentId: string): Promise<(PageText | null)[]> {
+export async function readKnownTexts(
+	{ pageTexts }: AppServices,
+	documentId: string,
+): Promise<(StoredPageText | null)[]> {
 	return (await pageTexts.readStoredPages(documentId)).map((page) => (page.isTextPending ? null : page));
 }

@@ -10,7 +10,7 @@ import { rotatePage } from "@/pdf/rotatePage";
 import type { AppServices } from "@/services/AppServices";
 import { createDerivedDocument } from "@/services/pdf/createDerivedDocument";
 import { loadDocumentPdf } from "@/services/pdf/loadDocumentPdf";
-import type { PageText } from "@/services/scan/recognizePageText";
+import type { StoredPageText } from "@/services/scan/recognizePageText";
 import { readKnownTexts } from "./readKnownTexts";
 import type { ToolInput } from "./ToolInput";
 
@@ -24,7 +24,7 @@ function isUpright(blocks: readonly OcrBlock[]): boolean {
 	return sumNumbers(advances) > 0;
 }
 
-function rotateText(text: PageText, oldGeometry: PageGeometry, newGeometry: PageGeometry): PageText {
+function rotateText(text: StoredPageText, oldGeometry: PageGeometry, newGeometry: PageGeometry): StoredPageText {
 	const ocrBlocks = mapOcrBoxes(text.ocrBlocks, (box) =>
 		mapPageBoxToDisplay(mapDisplayRectToPage(box, oldGeometry), newGeometry),
 	);

@@ -36,5 +36,5 @@ export function findAddress(rows: readonly Row[]): Field {
 		address.split(",").length >= MIN_ADDRESS_PART_COUNT &&
 		/^[\p{L}\d ,./'()-]+$/u.test(address) &&
 		foldText(address) !== address.toLowerCase();
-	return createField(address, isWellFormed ? CONFIDENCE.likely : CONFIDENCE.doubtful, ...spans);
+	return createField(address, isWellFormed ? CONFIDENCE.likely : CONFIDENCE.uncertain, ...spans);
 }

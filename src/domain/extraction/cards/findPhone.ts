@@ -47,7 +47,7 @@ export function findPhone(rows: readonly Row[]): Field {
 	if (!span) return MISSING_FIELD;
 	return createField(
 		normalizePhone(getFoldedText(span)),
-		wellFormedSpan ? CONFIDENCE.likely : CONFIDENCE.doubtful,
+		wellFormedSpan ? CONFIDENCE.likely : CONFIDENCE.uncertain,
 		span,
 	);
 }

@@ -50,7 +50,7 @@ function rateDomains(email: string, website: string): number {
 	const isSimilar =
 		Math.abs(first.length - second.length) <= 1 &&
 		(first.slice(0, 3) === second.slice(0, 3) || first.slice(-3) === second.slice(-3));
-	return isSimilar ? CONFIDENCE.doubtful : CONFIDENCE.likely;
+	return isSimilar ? CONFIDENCE.uncertain : CONFIDENCE.likely;
 }
 
 /** True if the label "E." may be attached to the mailbox, or OCR may have split a word off its start. */
@@ -70,7 +70,7 @@ function findInternetAddresses(rows: readonly Row[]): Pick<FieldsOf<"bizcard">, 
 	const getAbsentField = (hint: RegExp): Field => (hasMatch(rows, hint) ? MISSING_FIELD : OMITTED_FIELD);
 	return {
 		email: emailSpan
-			? createField(email, hasUncertainStart(emailSpan) ? CONFIDENCE.doubtful : confidence, emailSpan)
+			? createField(email, hasUncertainStart(emailSpan) ? CONFIDENCE.uncertain : confidence, emailSpan)
 			: getAbsentField(/@|mail/),
 		website: websiteSpan ? createField(website, confidence, websiteSpan) : getAbsentField(/www|\bweb|http/),
 	};
@@ -98,7 +98,7 @@ function findName(segments: readonly Span[], email: string): Field {
 	});
 	if (candidates.length === 0) return MISSING_FIELD;
 	const { span, score } = findMaximum(candidates, (candidate) => candidate.score);
-	return createField(getText(span), score >= 2 ? CONFIDENCE.likely : CONFIDENCE.doubtful, span);
+	return createField(getText(span), score >= 2 ? CONFIDENCE.likely : CONFIDENCE.uncertain, span);
 }
 
 function findCompany(segments: readonly Span[], name: string, domainName: string): Field {
@@ -111,7 +111,7 @@ function findCompany(segments: readonly Span[], name: string, domainName: string
 		candidates.find((other) => ESTABLISHMENT.test(getFoldedText(other)));
 	if (span) return createField(getText(span), CONFIDENCE.likely, span);
 	const heading = candidates.find((other) => isAllCapitals(getText(other)) && !JOB_TITLE.test(getFoldedText(other)));
-	return heading ? createField(getText(heading), CONFIDENCE.doubtful, heading) : OMITTED_FIELD;
+	return heading ? createField(getText(heading), CONFIDENCE.uncertain, heading) : OMITTED_FIELD;
 }
 
 export function parseBusinessCard(rows: readonly Row[]): FieldsOf<"bizcard"> {

@@ -38,7 +38,7 @@ function findIdNumber(rows: readonly Row[], zone: MachineReadableZone): Field {
 	if (zone.idNumber) return createField(idNumber, getCheckConfidence(zone.idNumber.value === idNumber), span);
 	const isWellFormed =
 		idNumber.length === 9 ? rows.every((row) => !/can cuoc/.test(row.foldedText)) : isPersonalNumber(idNumber);
-	return createField(idNumber, isWellFormed ? CONFIDENCE.likely : CONFIDENCE.doubtful, span);
+	return createField(idNumber, isWellFormed ? CONFIDENCE.likely : CONFIDENCE.uncertain, span);
 }
 
 function findCapitalizedWords(rows: readonly Row[]): Span | undefined {
@@ -78,9 +78,9 @@ function findName(rows: readonly Row[], zone: MachineReadableZone): Field {
 	const name = spans.map(getText).join(" ").toUpperCase();
 	// Nearly every Vietnamese name has a diacritic, and the machine-readable zone cannot confirm them.
 	const isWellFormed = !/\d/.test(name) && foldText(name) !== name.toLowerCase();
-	if (!isWellFormed) return createField(name, CONFIDENCE.doubtful, ...spans);
+	if (!isWellFormed) return createField(name, CONFIDENCE.uncertain, ...spans);
 	if (zone.name) return createField(name, getCheckConfidence(foldText(zone.name.value) === foldText(name)), ...spans);
-	return createField(name, labelledSpan && spans.length === 1 ? CONFIDENCE.likely : CONFIDENCE.doubtful, ...spans);
+	return createField(name, labelledSpan && spans.length === 1 ? CONFIDENCE.likely : CONFIDENCE.uncertain, ...spans);
 }
 
 function findDateOfBirth(rows: readonly Row[], zone: MachineReadableZone): Field {
@@ -92,7 +92,7 @@ function findDateOfBirth(rows: readonly Row[], zone: MachineReadableZone): Field
 	if (!date) return zone.dateOfBirth ?? MISSING_FIELD;
 	const value = formatDayFirst(date.isoDate);
 	if (zone.dateOfBirth) return createField(value, getCheckConfidence(zone.dateOfBirth.value === value), date.span);
-	return createField(value, labelledDate ? CONFIDENCE.likely : CONFIDENCE.doubtful, date.span);
+	return createField(value, labelledDate ? CONFIDENCE.likely : CONFIDENCE.uncertain, date.span);
 }
 
 /** Reads the printed text of an identity card of any generation. The sides may be in either order. */
@@ -107,7 +107,7 @@ export function parseIdCard(rows: readonly Row[]): FieldsOf<"idcard"> {
 	if (!isComparable || dateOfBirth.value.endsWith(String(getBirthYear(idNumber.value)))) return fields;
 	return {
 		...fields,
-		idNumber: { ...idNumber, confidence: CONFIDENCE.doubtful },
-		dateOfBirth: { ...dateOfBirth, confidence: CONFIDENCE.doubtful },
+		idNumber: { ...idNumber, confidence: CONFIDENCE.uncertain },
+		dateOfBirth: { ...dateOfBirth, confidence: CONFIDENCE.uncertain },
 	};
 }

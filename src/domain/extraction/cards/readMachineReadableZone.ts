@@ -12,7 +12,7 @@ const NAME = /(?:^|\t)([a-z][a-z0]*<<[a-z][a-z0<]+)/g;
 function readField(rows: readonly Row[], pattern: RegExp, convertText: (text: string) => string | null): Field | null {
 	const span = findSpans(rows, pattern).at(0);
 	const value = span && convertText(getFoldedText(span));
-	return value ? createField(value, CONFIDENCE.doubtful, span) : null;
+	return value ? createField(value, CONFIDENCE.uncertain, span) : null;
 }
 
 function convertDate(yymmdd: string): string | null {

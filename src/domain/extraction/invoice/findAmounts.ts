@@ -44,22 +44,23 @@ function readBreakdown(
 	return {
 		amount: convertToField(amount, confidence),
 		vatAmount: convertToField(vat, confidence),
-		total: convertToField(total, isSuperseded ? CONFIDENCE.doubtful : confidence),
+		total: convertToField(total, isSuperseded ? CONFIDENCE.uncertain : confidence),
 	};
 }
 
 /** Rates a total that no printed amount and VAT add up to. */
 function rateTotal(figures: readonly Figure[], total: Figure, words: AmountInWords | null, hasVat: boolean): number {
 	if (words) return getCheckConfidence(matchesWords(total, words) && figures.includes(total));
-	if (total.role === "none" || total.isNegative) return CONFIDENCE.doubtful;
+	if (total.role === "none" || total.isNegative) return CONFIDENCE.uncertain;
 	if (matchesReceiptArithmetic(figures, total)) return CONFIDENCE.verified;
-	const hasRival = filterByRole(figures, "payable", "sum").some(
+	const hasConflictingTotal = filterByRole(figures, "payable", "sum").some(
 		({ magnitude }) => magnitude !== total.magnitude && magnitude >= CASH_UNIT,
 	);
-	if (hasVat || hasRival || total.role === "subtotal" || hasLaterAdjustment(figures, total)) return CONFIDENCE.doubtful;
+	if (hasVat || hasConflictingTotal || total.role === "subtotal" || hasLaterAdjustment(figures, total))
+		return CONFIDENCE.uncertain;
 	const isRepeated = figures.some((figure) => figure !== total && figure.magnitude === total.magnitude);
 	const isCashPrice = total.magnitude >= 10 * CASH_UNIT && total.magnitude % CASH_UNIT === 0;
-	return isRepeated || isCashPrice ? CONFIDENCE.likely : CONFIDENCE.doubtful;
+	return isRepeated || isCashPrice ? CONFIDENCE.likely : CONFIDENCE.uncertain;
 }
 
 /** A receipt can print the VAT of each rate without their sum, which is then expectedMagnitude. */
@@ -72,8 +73,8 @@ function findLabelledVat(figures: readonly Figure[], expectedMagnitude: number):
 /** Computes the one figure that OCR lost or misread, if the other two are related by a VAT rate. */
 function deriveThirdFigure(amount: Figure | undefined, vat: Figure | undefined, total: Figure): Amounts | null {
 	const createAmounts = (amountFigure: Figure, vatFigure: Figure): Amounts => ({
-		amount: convertToField(amountFigure, amountFigure === amount ? CONFIDENCE.likely : CONFIDENCE.doubtful),
-		vatAmount: convertToField(vatFigure, vatFigure === vat ? CONFIDENCE.likely : CONFIDENCE.doubtful),
+		amount: convertToField(amountFigure, amountFigure === amount ? CONFIDENCE.likely : CONFIDENCE.uncertain),
+		vatAmount: convertToField(vatFigure, vatFigure === vat ? CONFIDENCE.likely : CONFIDENCE.uncertain),
 		total: convertToField(total, CONFIDENCE.likely),
 	});
 	const subtractFromTotal = (known: Figure, misread: Figure | undefined): Figure => ({
@@ -124,13 +125,13 @@ function readUnbalancedAmounts(
 	const derivedAmounts = deriveThirdFigure(amount, vat, total);
 	if (derivedAmounts) return derivedAmounts;
 
-	const isTotalLost = amount && vat && total.magnitude <= amount.magnitude && confidence === CONFIDENCE.doubtful;
+	const isTotalLost = amount && vat && total.magnitude <= amount.magnitude && confidence === CONFIDENCE.uncertain;
 	return {
-		amount: amount ? convertToField(amount, CONFIDENCE.doubtful) : MISSING_FIELD,
-		vatAmount: vat ? convertToField(vat, CONFIDENCE.doubtful) : MISSING_FIELD,
+		amount: amount ? convertToField(amount, CONFIDENCE.uncertain) : MISSING_FIELD,
+		vatAmount: vat ? convertToField(vat, CONFIDENCE.uncertain) : MISSING_FIELD,
 		total:
 			isTotalLost && matchesVatRate(amount.magnitude, vat.magnitude)
-				? convertToField({ ...total, magnitude: amount.magnitude + vat.magnitude }, CONFIDENCE.doubtful)
+				? convertToField({ ...total, magnitude: amount.magnitude + vat.magnitude }, CONFIDENCE.uncertain)
 				: totalField,
 	};
 }

@@ -24,7 +24,7 @@ export function findCurrency(rows: readonly Row[], total: Figure | null, words: 
 	if (span) return createField(readCurrencyCode(span), CONFIDENCE.likely, span);
 	const otherSpans = findSpans(rows, CURRENCY_UNIT);
 	if (otherSpans.length > 0 && !otherSpans.map(readCurrencyCode).includes("VND")) {
-		return createField(readCurrencyCode(otherSpans[0]), CONFIDENCE.doubtful, otherSpans[0]);
+		return createField(readCurrencyCode(otherSpans[0]), CONFIDENCE.uncertain, otherSpans[0]);
 	}
-	return createField("VND", Number.isInteger(total?.magnitude ?? 0) ? CONFIDENCE.likely : CONFIDENCE.doubtful);
+	return createField("VND", Number.isInteger(total?.magnitude ?? 0) ? CONFIDENCE.likely : CONFIDENCE.uncertain);
 }

@@ -54,11 +54,11 @@ export function findIssueDate(rows: readonly Row[], series: string): Field {
 	const signedCandidate = candidates.find((candidate) => candidate.isoDate === signingDate?.isoDate);
 	const date = signedCandidate ?? candidates[0];
 	const isAmbiguous = !signedCandidate && candidates.some((candidate) => candidate.isoDate !== date.isoDate);
-	const isDoubtful =
+	const isUncertain =
 		isAmbiguous ||
 		bestScore < SCORES.unlabelled ||
 		isPossiblyMonthFirst(date) ||
 		contradictsSigningDate(date, signingDate);
-	const confidence = isDoubtful ? CONFIDENCE.doubtful : rateYear(date, series);
+	const confidence = isUncertain ? CONFIDENCE.uncertain : rateYear(date, series);
 	return createField(formatDayFirst(date.isoDate), confidence, date.span);
 }

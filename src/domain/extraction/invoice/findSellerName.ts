@@ -53,9 +53,9 @@ export function findSellerName(rows: readonly Row[]): Field {
 	if (span) {
 		const spans = [span, ...findWrappedParts(rows, span)];
 		const name = spans.map(getText).join(" ");
-		return createField(name, isMisread(name) ? CONFIDENCE.doubtful : CONFIDENCE.likely, ...spans);
+		return createField(name, isMisread(name) ? CONFIDENCE.uncertain : CONFIDENCE.likely, ...spans);
 	}
 	const firstLine = names.find((name) => name.start === 0 && /^[a-z][a-z &'.-]+$/.test(getFoldedText(name)));
 	if (!firstLine || INVOICE_TITLE.test(firstLine.row.foldedText)) return MISSING_FIELD;
-	return createField(getText(firstLine), CONFIDENCE.doubtful, firstLine);
+	return createField(getText(firstLine), CONFIDENCE.uncertain, firstLine);
 }

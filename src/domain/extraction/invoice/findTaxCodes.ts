@@ -69,7 +69,7 @@ function assignColumnParties(rows: readonly Row[], codes: LabelledCode[]): Label
 }
 
 /** True if another code before the buyer's, such as that of a branch or an agent, could equally be the seller's. */
-function hasRivalCode(codes: readonly LabelledCode[], seller: LabelledCode): boolean {
+function hasConflictingCode(codes: readonly LabelledCode[], seller: LabelledCode): boolean {
 	const buyerIndex = codes.findIndex((code) => code.party === "buyer");
 	return codes.some(
 		({ taxCode, party }, index) =>
@@ -94,11 +94,11 @@ export function findTaxCodes(rows: readonly Row[]): Record<Party, Field | null> 
 
 	const guess = unlabelledCodes.find((code) => code.party !== "buyer" && code.taxCode !== buyer?.taxCode);
 	if (!seller?.taxCode && guess?.taxCode && codes.length > 0) {
-		return { seller: createField(guess.taxCode, CONFIDENCE.doubtful, guess.span), buyer: buyerField };
+		return { seller: createField(guess.taxCode, CONFIDENCE.uncertain, guess.span), buyer: buyerField };
 	}
 	const isInUnknownColumn = seller?.party === null && !buyer && findPartyColumns(rows, seller.span.row) !== null;
-	if (seller?.taxCode && (isInUnknownColumn || hasRivalCode(codes, seller))) {
-		return { seller: createField(seller.taxCode, CONFIDENCE.doubtful, seller.span), buyer: buyerField };
+	if (seller?.taxCode && (isInUnknownColumn || hasConflictingCode(codes, seller))) {
+		return { seller: createField(seller.taxCode, CONFIDENCE.uncertain, seller.span), buyer: buyerField };
 	}
 	return { seller: seller ? convertToField(seller) : null, buyer: buyerField };
 }

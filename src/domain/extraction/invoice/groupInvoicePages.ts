@@ -6,7 +6,7 @@ import { findTaxCodes } from "./findTaxCodes";
 import { findInvoiceNumber, findSeries, INVOICE_TITLE } from "./invoiceHeader";
 
 type PageSummary = {
-	/** The seller's tax code, the series and the number. A value that is absent or doubtful is null. */
+	/** The seller's tax code, the series and the number. A value that is absent or uncertain is null. */
 	identifiers: (string | null)[];
 	hasHeader: boolean;
 	hasDate: boolean;

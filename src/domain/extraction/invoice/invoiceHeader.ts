@@ -58,7 +58,7 @@ function followsOtherNoun({ row, start }: Span): boolean {
 function rateInvoiceNumber(span: Span, hasSeries: boolean): number {
 	const text = getFoldedText(span);
 	const isWellFormed = hasSeries ? /^([1-9]\d{0,7}|\d{7,8})$/.test(text) : text === foldText(getText(span));
-	return isWellFormed && !followsOtherNoun(span) ? CONFIDENCE.likely : CONFIDENCE.doubtful;
+	return isWellFormed && !followsOtherNoun(span) ? CONFIDENCE.likely : CONFIDENCE.uncertain;
 }
 
 export function findInvoiceNumber(rows: readonly Row[], hasSeries: boolean): Field | null {
@@ -75,5 +75,5 @@ export function findInvoiceNumber(rows: readonly Row[], hasSeries: boolean): Fie
 	}
 	const paddedSpans = findSpans(rows, ZERO_PADDED_NUMBER).filter(describesThisInvoice);
 	const paddedSpan = paddedSpans.find((span) => /:\s*$/.test(getPrefix(span))) ?? paddedSpans.at(0);
-	return paddedSpan ? createField(getFoldedText(paddedSpan), CONFIDENCE.doubtful, paddedSpan) : null;
+	return paddedSpan ? createField(getFoldedText(paddedSpan), CONFIDENCE.uncertain, paddedSpan) : null;
 }

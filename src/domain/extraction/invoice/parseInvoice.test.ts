@@ -95,7 +95,7 @@ test("the seller's tax code is read from the column below the seller's heading",
 	expect(parseInvoice(rows).taxCode.value).toBe("0101234565");
 });
 
-test("a second tax code before the buyer's makes the seller's doubtful", () => {
+test("a second tax code before the buyer's makes the seller's uncertain", () => {
 	expect(parseLines({ sellerTaxCode: "MST: 0101234565\nMST chi nhánh: 0101234565-001" }).taxCode.confidence).toBe(0.45);
 });
 

@@ -15,7 +15,7 @@ import { useShowToast } from "@/components/ui/ToastProvider";
 import { TopBar } from "@/components/ui/TopBar";
 import { useLayoutSize } from "@/components/ui/useLayoutSize";
 import { createSignatureMark } from "@/domain/annotation/createAnnotations";
-import { findFreePoint } from "@/domain/annotation/markGeometry";
+import { findUnoccupiedPoint } from "@/domain/annotation/markGeometry";
 import type { Signature } from "@/domain/annotation/Signature";
 import type { Page } from "@/domain/document";
 import type { Point } from "@/domain/geometry";
@@ -26,8 +26,8 @@ import type { EditorState } from "../hooks/useEditorState";
 import { usePageViewport } from "../hooks/usePageViewport";
 import { useTextMarks } from "../hooks/useTextMarks";
 import { ApplyButton } from "./ApplyButton";
+import { MarkActionBar } from "./MarkActionBar";
 import { PageCanvas } from "./PageCanvas";
-import { SelectionBar } from "./SelectionBar";
 import { TextEntrySheet } from "./TextEntrySheet";
 import { ToolOptions } from "./ToolOptions";
 import { ToolPanel } from "./ToolPanel";
@@ -55,10 +55,10 @@ export function PageEditor({
 	function getInsertionPoint(): Point {
 		const { width, height } = viewport.viewportSize;
 		const pageAnnotations = editor.annotations.filter((annotation) => annotation.page === page.index);
-		return findFreePoint(viewport.mapToPage({ x: width / 2, y: height / 2 }), pageAnnotations, page.size);
+		return findUnoccupiedPoint(viewport.mapToPage({ x: width / 2, y: height / 2 }), pageAnnotations, page.size);
 	}
 
-	function placeSignature(signature: Signature): void {
+	function insertSignature(signature: Signature): void {
 		const annotation = createSignatureMark(page, getInsertionPoint(), signature);
 		editor.saveAnnotations([annotation]);
 		editor.selectAnnotation(annotation);
@@ -68,7 +68,7 @@ export function PageEditor({
 		if (editor.tool === "text" || editor.tool === "note") textMarks.setEntry({ kind: editor.tool, anchor });
 	}
 
-	function placeDate(): void {
+	function insertDate(): void {
 		textMarks
 			.saveEntry({ kind: "text", anchor: getInsertionPoint() }, formatDate(new Date(), "date", language))
 			.catch(showError);
@@ -79,7 +79,7 @@ export function PageEditor({
 		navigation.goBack();
 	}
 
-	if (isPadOpen) return <NewSignatureView onSave={placeSignature} onClose={() => setIsPadOpen(false)} />;
+	if (isPadOpen) return <NewSignatureView onSave={insertSignature} onClose={() => setIsPadOpen(false)} />;
 	return (
 		<Screen background="recessedBackground">
 			<TopBar
@@ -105,7 +105,7 @@ export function PageEditor({
 			<View onLayout={handleStageLayout} style={styles.stage}>
 				{stageSize && <PageCanvas editor={editor} page={page} viewport={viewport} onPlace={startTyping} />}
 				{editor.selection && (
-					<SelectionBar
+					<MarkActionBar
 						editor={editor}
 						selection={editor.selection}
 						pageSize={page.size}
@@ -120,10 +120,10 @@ export function PageEditor({
 						document={document}
 						pages={pages}
 						editor={editor}
-						onPickSignature={placeSignature}
+						onPickSignature={insertSignature}
 						onAddSignature={() => setIsPadOpen(true)}
 						onStartTyping={() => startTyping(getInsertionPoint())}
-						onAddDate={placeDate}
+						onAddDate={insertDate}
 						onTextRecognized={setRecognizedPages}
 					/>
 				}

@@ -42,7 +42,7 @@ export function SignaturePicker({ selection, onPick, onAdd }: SignaturePickerPro
 			{signatures.map((signature) => (
 				<Touchable
 					key={signature.id}
-					aria-label={t("annotate.placeSignature", { name: signature.name })}
+					aria-label={t("annotate.insertSignature", { name: signature.name })}
 					onPress={() => onPick(signature)}
 					style={[styles.tile, styles.paper, signature.svgPath === selectedPath && styles.selected]}
 				>

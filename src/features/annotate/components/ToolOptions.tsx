@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { LoadedDocument } from "@/components/documents/DocumentLoader";
 import { NotesChip } from "@/components/documents/NotesChip";
-import { ColorSwatches, Swatch } from "@/components/signatures/ColorSwatches";
+import { Swatch, SwatchPicker } from "@/components/signatures/SwatchPicker";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { FilterChip } from "@/components/ui/FilterChip";
 import { recolorAnnotation } from "@/domain/annotation/Annotation";
@@ -35,7 +35,7 @@ function PenOptions({ editor }: { editor: EditorState }): ReactNode {
 	const { pen } = editor.style;
 	return (
 		<>
-			<ColorSwatches
+			<SwatchPicker
 				colors={INK_COLORS}
 				value={pen.color}
 				onChange={(color) => editor.changeStyle({ pen: { ...pen, color } })}
@@ -84,16 +84,12 @@ export function ToolOptions({ editor, document, pages, ...actions }: ToolOptions
 				<>
 					<FilterChip icon={Plus} label={t("annotate.addText")} onPress={actions.onStartTyping} />
 					<FilterChip icon={Calendar} label={t("annotate.addDate")} onPress={actions.onAddDate} />
-					<ColorSwatches
-						colors={TEXT_COLORS}
-						value={style.textColor}
-						onChange={(color) => changeColor("text", color)}
-					/>
+					<SwatchPicker colors={TEXT_COLORS} value={style.textColor} onChange={(color) => changeColor("text", color)} />
 				</>
 			);
 		case "highlight":
 			return (
-				<ColorSwatches
+				<SwatchPicker
 					colors={HIGHLIGHTER_COLORS}
 					value={style.highlightColor}
 					onChange={(color) => changeColor("highlight", color)}

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { LoadedDocument } from "@/components/documents/DocumentLoader";
 import { DocumentTextView } from "@/components/documents/DocumentTextView";
-import { PageCarousel } from "@/components/documents/PageCarousel";
+import { PagePreviewPager } from "@/components/documents/PagePreviewPager";
 import { PageReader } from "@/components/documents/PageReader";
 import type { StackParams } from "@/components/navigation/routes";
 import { Screen } from "@/components/ui/Screen";
@@ -83,7 +83,7 @@ export function DocumentViewer({
 						style={styles.fill}
 					>
 						{viewMode === "pages" ? (
-							<PageCarousel {...pageViewProps} onOpenPage={openReader} />
+							<PagePreviewPager {...pageViewProps} onOpenPage={openReader} />
 						) : (
 							<DocumentTextView
 								document={document}

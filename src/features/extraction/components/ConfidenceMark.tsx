@@ -12,7 +12,7 @@ const MARKS = {
 	confident: { icon: CircleCheck, color: "success" },
 	reviewed: { icon: CircleCheck, color: "success" },
 	edited: { icon: Pencil, color: "primary" },
-	doubtful: { icon: TriangleAlert, color: "warning", size: "small" },
+	uncertain: { icon: TriangleAlert, color: "warning", size: "small" },
 } as const;
 
 export type MarkName = keyof typeof MARKS;
@@ -23,7 +23,7 @@ export function ConfidenceMark({ name }: { name: MarkName }): ReactNode {
 	return (
 		<View accessible role="img" aria-label={label} style={styles.mark}>
 			<ThemedIcon {...MARKS[name]} />
-			{name === "doubtful" && (
+			{name === "uncertain" && (
 				<Typography variant="captionStrong" color="warning">
 					{label}
 				</Typography>

@@ -30,7 +30,7 @@ export function DataRow({ extraction, isDuplicate, isSelected, onToggle }: DataR
 		idcard: [values.idNumber, values.dateOfBirth],
 		bizcard: [values.phone, values.company || values.email],
 	}[type];
-	const isDoubtful = Object.values(fields).some(needsReview);
+	const isUncertain = Object.values(fields).some(needsReview);
 
 	return (
 		<View style={styles.row}>
@@ -53,8 +53,8 @@ export function DataRow({ extraction, isDuplicate, isSelected, onToggle }: DataR
 					<View style={styles.tags}>
 						{status === "auto" && (
 							<MetadataTag
-								tone={isDoubtful ? "warning" : undefined}
-								label={t(isDoubtful ? "extraction.marks.doubtful" : "extractedData.statuses.auto")}
+								tone={isUncertain ? "warning" : undefined}
+								label={t(isUncertain ? "extraction.marks.uncertain" : "extractedData.statuses.auto")}
 							/>
 						)}
 						{listWarnings(extraction, isDuplicate).map((warning) => (

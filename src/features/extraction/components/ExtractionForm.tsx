@@ -62,7 +62,7 @@ export function ExtractionForm({
 		guardAction(action);
 	}
 
-	function saveThen(onSaved: () => void | Promise<void>): void {
+	function saveAndContinue(onSaved: () => void | Promise<void>): void {
 		setOpenSheet(null);
 		outputConfirmation.confirmOutput([document], () => saveForm(onSaved));
 	}
@@ -73,7 +73,7 @@ export function ExtractionForm({
 	}
 
 	function openVault(): void {
-		if (readIsDirty()) saveThen(() => moveToVault([document.id]));
+		if (readIsDirty()) saveAndContinue(() => moveToVault([document.id]));
 		else moveToVault([document.id]);
 	}
 
@@ -124,12 +124,12 @@ export function ExtractionForm({
 						icon={Sheet}
 						label={t("extractedData.exportCsv")}
 						isDisabled={isSaving || spreadsheetExport.isExporting}
-						onPress={() => saveThen(() => exportBatch("csv"))}
+						onPress={() => saveAndContinue(() => exportBatch("csv"))}
 					/>
 					<ActionButton
 						label={t(batch.hasNext ? "extraction.saveAndNext" : "common.save")}
 						isDisabled={isSaving}
-						onPress={() => saveThen(openNext)}
+						onPress={() => saveAndContinue(openNext)}
 					/>
 				</ButtonRow>
 			</ScreenFooter>
@@ -141,7 +141,7 @@ export function ExtractionForm({
 					leaveForm={leaveForm}
 					onChangeType={onChangeType}
 					onSplit={() => setOpenSheet("split")}
-					onExportExcel={() => saveThen(() => exportBatch("xlsx"))}
+					onExportExcel={() => saveAndContinue(() => exportBatch("xlsx"))}
 					onClose={() => setOpenSheet(null)}
 				/>
 			)}

@@ -23,8 +23,10 @@ export function ExtractionHeading({ extraction, firstPage, batch }: ExtractionHe
 		const fields = Object.values(extraction.fields);
 		if (fields.every((field) => field.value === "" || field === extraction.fields.currency))
 			return t("extraction.nothingFound");
-		const doubtfulCount = fields.filter(needsReview).length;
-		return doubtfulCount > 0 ? t("extraction.doubtfulCount", { count: doubtfulCount }) : t("extraction.noDoubts");
+		const uncertainCount = fields.filter(needsReview).length;
+		return uncertainCount > 0
+			? t("extraction.uncertainCount", { count: uncertainCount })
+			: t("extraction.noneUncertain");
 	}
 
 	return (

@@ -54,18 +54,18 @@ export function FieldRow({
 	const field = extraction.fields[name] ?? MISSING_FIELD;
 	const format = FIELD_FORMATS[name];
 	const label = t(`extraction.fields.${name}`);
-	const isDoubtful = needsReview(field) && !isDirty;
+	const isUncertain = needsReview(field) && !isDirty;
 	const page = field.region && pages[field.region.pageIndex];
 	const taxCode = format === "taxCode" ? normalizeTaxCode(value) : null;
 
 	function getMarkName(): MarkName {
 		if (isDirty) return "edited";
-		if (isDoubtful) return "doubtful";
+		if (isUncertain) return "uncertain";
 		return extraction.status === "reviewed" ? "reviewed" : "confident";
 	}
 
 	return (
-		<View style={[styles.row, isDoubtful && styles.doubtfulRow, invalid && styles.invalidRow]}>
+		<View style={[styles.row, isUncertain && styles.uncertainRow, invalid && styles.invalidRow]}>
 			<Pressable accessible={false} tabIndex={-1} onPress={onPressLabel} style={styles.field}>
 				<View style={styles.text}>
 					<Typography aria-hidden variant="caption" color={isActive ? "primary" : "textSecondary"}>
@@ -85,7 +85,7 @@ export function FieldRow({
 							onChangeText={onChange}
 							onFocus={onFocus}
 							onBlur={onBlur}
-							placeholder={t(isDoubtful ? "extraction.notFound" : "extraction.none")}
+							placeholder={t(isUncertain ? "extraction.notFound" : "extraction.none")}
 							placeholderTextColor={colors.textSecondary}
 							cursorColor={colors.primary}
 							maxLength={MAX_FIELD_LENGTH}
@@ -97,7 +97,7 @@ export function FieldRow({
 						/>
 					</View>
 				</View>
-				{(value !== "" || isDoubtful) && !invalid && <ConfidenceMark name={getMarkName()} />}
+				{(value !== "" || isUncertain) && !invalid && <ConfidenceMark name={getMarkName()} />}
 			</Pressable>
 			{invalid && (
 				<Typography role="alert" variant="caption" color="error">
@@ -118,7 +118,7 @@ export function FieldRow({
 
 const themedStyles = defineStyles(({ colors }) => ({
 	row: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-	doubtfulRow: { backgroundColor: colors.warningContainer },
+	uncertainRow: { backgroundColor: colors.warningContainer },
 	invalidRow: { backgroundColor: colors.errorContainer },
 	field: { minHeight: TOUCH_TARGET_SIZE, flexDirection: "row", alignItems: "center", gap: SPACING.sm },
 	text: { flex: 1, gap: 2 },

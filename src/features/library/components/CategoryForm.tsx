@@ -4,7 +4,7 @@ import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { getErrorMessage } from "@/components/errors/getErrorMessage";
-import { Swatch } from "@/components/signatures/ColorSwatches";
+import { Swatch } from "@/components/signatures/SwatchPicker";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { LabeledInput } from "@/components/ui/LabeledInput";
 import {

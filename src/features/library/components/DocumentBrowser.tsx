@@ -15,12 +15,12 @@ import { SPACING } from "@/theme/metrics";
 import { useCategoryFilter } from "../categories";
 import { type DocumentSection, groupByMonth } from "../listItems";
 import { useSelection } from "../useSelection";
+import { BulkActionBar } from "./BulkActionBar";
 import { CategoryChips } from "./CategoryChips";
 import { DocumentList } from "./DocumentList";
 import { EmptyCategory } from "./EmptyCategory";
 import { LibraryNotices } from "./LibraryNotices";
 import { NoResults } from "./NoResults";
-import { SelectionBar } from "./SelectionBar";
 import { SelectionHeader } from "./SelectionHeader";
 
 type DocumentBrowserProps = {
@@ -109,7 +109,7 @@ export function DocumentBrowser({ documents, titleBar }: DocumentBrowserProps): 
 				<CategoryChips documentCount={documents.length} categoryId={category?.id} onChange={setCategoryId} />
 			)}
 			{renderDocuments()}
-			{selection.isActive && <SelectionBar selection={selection} />}
+			{selection.isActive && <BulkActionBar selection={selection} />}
 		</>
 	);
 }

@@ -8,10 +8,10 @@ import type { DocumentRecord } from "@/domain/document";
 import { SPACING } from "@/theme/metrics";
 import { createListItems, type DocumentSection } from "../listItems";
 import type { Selection } from "../useSelection";
+import { BULK_ACTION_BAR_CLEARANCE } from "./BulkActionBar";
 import { LibraryNotices } from "./LibraryNotices";
 import { LibraryRow } from "./LibraryRow";
 import { LibraryRowMenu } from "./LibraryRowMenu";
-import { SELECTION_BAR_CLEARANCE } from "./SelectionBar";
 
 const ESTIMATED_ROW_HEIGHT = 105;
 
@@ -47,7 +47,7 @@ export function DocumentList({ sections, search, selection, dataKey }: DocumentL
 					)
 				}
 				style={styles.list}
-				contentContainerStyle={{ paddingBottom: selection.isActive ? SELECTION_BAR_CLEARANCE : SPACING.xl }}
+				contentContainerStyle={{ paddingBottom: selection.isActive ? BULK_ACTION_BAR_CLEARANCE : SPACING.xl }}
 			/>
 			{menuDocument && (
 				<LibraryRowMenu

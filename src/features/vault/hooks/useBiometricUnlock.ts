@@ -30,18 +30,18 @@ export function useBiometricUnlock(): BiometricUnlock | null {
 	}
 
 	const isPromptDue = useRef(true);
-	const handleDeparture = useEffectEvent(() => {
+	const handleBlur = useEffectEvent(() => {
 		// A prompt can itself move the app to the background, and returning from that must not show another.
 		if (!isPending) isPromptDue.current = true;
 	});
-	const handleArrival = useEffectEvent(() => {
+	const handleFocus = useEffectEvent(() => {
 		const canPrompt = isEnabled && isLocked && vault.keys.attempts.getRemainingLockoutMs() === 0;
 		if (isPromptDue.current && canPrompt) showPrompt();
 		isPromptDue.current = false;
 	});
 	useEffect(() => {
-		if (!isFocused || lifecycleState === "background") handleDeparture();
-		else if (lifecycleState === "active") handleArrival();
+		if (!isFocused || lifecycleState === "background") handleBlur();
+		else if (lifecycleState === "active") handleFocus();
 	}, [isFocused, lifecycleState]);
 
 	return isEnabled && type ? { type, showPrompt } : null;

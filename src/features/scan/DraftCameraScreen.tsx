@@ -3,7 +3,7 @@ import type { StackScreenProps } from "@/components/navigation/routes";
 import { FullScreenCapture } from "@/components/scan/FullScreenCapture";
 
 /** Adds photos to an existing draft, or retakes one, and returns to the previous screen. */
-export function CaptureScreen({ route, navigation }: StackScreenProps<"Capture">): ReactNode {
+export function DraftCameraScreen({ route, navigation }: StackScreenProps<"Capture">): ReactNode {
 	function closeScreen(): void {
 		if (navigation.isFocused()) navigation.goBack();
 	}

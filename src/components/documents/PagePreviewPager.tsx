@@ -51,7 +51,7 @@ function CarouselPage({ page, slotSize, highlights, isCurrent, onPress }: Carous
 export type PageViewProps = PageSelection & { getHighlights?: (page: Page) => PageHighlights | undefined };
 
 /** Fills its parent with swipeable pages of any shape above a page counter. Pressing the current page calls onOpenPage. */
-export function PageCarousel({
+export function PagePreviewPager({
 	getHighlights,
 	onOpenPage,
 	...selection

@@ -6,7 +6,7 @@ import { mapOcrBoxes } from "@/domain/ocr";
 export type TextPage = Pick<Page, "size" | "ocrBlocks">;
 
 /** Returns page rotated so that most of its text runs left to right. */
-export function turnPageUpright(page: TextPage): TextPage {
+export function rotatePageUpright(page: TextPage): TextPage {
 	const textRotation = collectWords(page.ocrBlocks)[0]?.[0].textRotation;
 	if (!textRotation) return page;
 	const matrix = createRotationMatrix(-textRotation);

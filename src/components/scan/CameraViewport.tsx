@@ -11,7 +11,7 @@ import { VIEWFINDER_SIZE } from "./viewfinderGuides";
 
 const ASPECT_RATIO = VIEWFINDER_SIZE.width / VIEWFINDER_SIZE.height;
 
-type ViewfinderProps = {
+type CameraViewportProps = {
 	/** The camera's live image. */
 	preview: ReactNode;
 	mode: CaptureMode;
@@ -22,7 +22,7 @@ type ViewfinderProps = {
 };
 
 /** Shows preview at exactly 3:4: at full width where the screen is tall enough, and narrower otherwise. */
-export function Viewfinder({ preview, mode, corners, flashOpacity, children }: ViewfinderProps): ReactNode {
+export function CameraViewport({ preview, mode, corners, flashOpacity, children }: CameraViewportProps): ReactNode {
 	const [size, handleLayout] = useLayoutSize();
 	const flashStyle = useAnimatedStyle(() => ({ opacity: flashOpacity.get() }));
 	return (

@@ -17,7 +17,7 @@ import type { EditorState } from "../hooks/useEditorState";
 
 const SCALE_STEP = 1.15;
 
-type SelectionBarProps = {
+type MarkActionBarProps = {
 	editor: EditorState;
 	selection: Annotation;
 	pageSize: Size;
@@ -25,7 +25,7 @@ type SelectionBarProps = {
 };
 
 /** Floats over the half of the page that the selection is not in. */
-export function SelectionBar({ editor, selection, pageSize, onEdit }: SelectionBarProps): ReactNode {
+export function MarkActionBar({ editor, selection, pageSize, onEdit }: MarkActionBarProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useThemedStyles(themedStyles);
 	const isInLowerHalf = getRectCenter(selection.rect).y > pageSize.height / 2;

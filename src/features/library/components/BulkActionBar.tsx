@@ -22,11 +22,11 @@ import type { Selection } from "../useSelection";
 import { MoveToCategorySheet } from "./MoveToCategorySheet";
 
 /** The height that the bar covers at the bottom of the list, with its margins. */
-export const SELECTION_BAR_CLEARANCE = 92;
+export const BULK_ACTION_BAR_CLEARANCE = 92;
 /** A filter can hide selected documents, so the delete confirmation names the first few. */
 const MAX_LISTED_TITLE_COUNT = 5;
 
-export function SelectionBar({ selection: { documents, endSelection } }: { selection: Selection }): ReactNode {
+export function BulkActionBar({ selection: { documents, endSelection } }: { selection: Selection }): ReactNode {
 	const { t } = useTranslation();
 	const services = useServices();
 	const navigation = useAppNavigation();

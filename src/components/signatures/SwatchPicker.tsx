@@ -25,13 +25,13 @@ export function Swatch({ label, color, radius = SWATCH_RADIUS, isSelected, onPre
 	);
 }
 
-type ColorSwatchesProps = {
+type SwatchPickerProps = {
 	colors: Partial<Record<(typeof COLOR_NAMES)[number], string>>;
 	value: string;
 	onChange: (color: string) => void;
 };
 
-export function ColorSwatches({ colors, value, onChange }: ColorSwatchesProps): ReactNode {
+export function SwatchPicker({ colors, value, onChange }: SwatchPickerProps): ReactNode {
 	const { t } = useTranslation();
 	return (
 		<View role="radiogroup" aria-label={t("signatures.color")} style={styles.row}>
