@@ -3,7 +3,7 @@ import type { SkiaApi } from "@/imaging/SkiaApi";
 import { encodeJpegImage, renderImage, runAndDispose } from "@/imaging/skiaImages";
 
 /** A filled polygon. points are in pixels of a 1000 x 1000 scene. */
-export type SceneShape = { color: string; points: Point[] };
+type SceneShape = { color: string; points: Point[] };
 
 export const SCENE_SIDE_PIXELS = 1000;
 

@@ -8,7 +8,7 @@ export const TEST_PIN = "246810";
 export const WRONG_PIN = "000000";
 
 /** Each real derivation takes a quarter of a second, and a fault scenario runs dozens. */
-export function lowerScryptCost(platform: TestPlatform) {
+function lowerScryptCost(platform: TestPlatform) {
 	platform.crypto = {
 		...nodeCrypto,
 		deriveScryptKey: (password, salt, parameters) =>

@@ -31,7 +31,7 @@ const WATERMARK = { text: "BẢN SAO", color: "#FF0000", opacity: 0.3, layout: "
 const NUMBERING = { edge: "bottom", alignment: "end", template: "{page}", firstPageIndex: 0, firstNumber: 1 } as const;
 
 /** pageIndexes lists every page. Merge and Insert combine the document with itself. */
-export type RunnerInput = ToolInput & { pageIndexes: number[] };
+type RunnerInput = ToolInput & { pageIndexes: number[] };
 export type ToolRunner = (services: TestServices, input: RunnerInput) => Promise<unknown>;
 
 export function createRunnerInput({ id, pageCount }: DocumentRecord): RunnerInput {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-export const pointSchema = z.object({ x: z.number(), y: z.number() });
+const pointSchema = z.object({ x: z.number(), y: z.number() });
 export type Point = z.infer<typeof pointSchema>;
 
 /** An axis-aligned rectangle. The origin is at the top left and y increases downward. */

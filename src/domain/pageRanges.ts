@@ -5,7 +5,7 @@ import { AppError } from "./AppError";
 export type PageRange = { firstIndex: number; lastIndex: number };
 
 /** ranges is empty if error is present. */
-export type ParsedPageRanges = { ranges: PageRange[]; error: AppError | null };
+type ParsedPageRanges = { ranges: PageRange[]; error: AppError | null };
 
 const DASH_PATTERN = /\s*(?:[-‐-―−~]+|\.{2,}|to|đến)\s*/gi;
 const SEPARATOR_PATTERN = /[\s,;]+/;

@@ -6,7 +6,7 @@ export type ExternalFileWriter = {
 	deleteFile(): Promise<void>;
 };
 
-export type ExternalFileReader = {
+type ExternalFileReader = {
 	sizeBytes: number;
 	/** Returns fewer than byteCount bytes at the end of the file. Await each call before the next. */
 	readRange(offset: number, byteCount: number): Promise<Uint8Array>;

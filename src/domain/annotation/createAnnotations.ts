@@ -49,7 +49,7 @@ export function createNote(page: TargetPage, center: Point, text: string): Annot
 	return { ...createPlacement(page, rect), kind: "note", payload: { text: text.normalize("NFC") } };
 }
 
-export type TextMarkInput = {
+type TextMarkInput = {
 	/** The middle of the mark's left side. */
 	anchor: Point;
 	text: string;

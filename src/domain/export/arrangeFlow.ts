@@ -8,7 +8,7 @@ const MAX_SIDE_BY_SIDE_HEIGHT_POINTS = 170;
 const OVERLAP_TOLERANCE_EM = 0.5;
 
 /** Short blocks that stay beside each other, such as a letterhead or a row of signatures. */
-export type SideBySideBlocks = {
+type SideBySideBlocks = {
 	kind: "sideBySide";
 	box: Rect;
 	blocks: { box: Rect; paragraphs: LayoutParagraph[] }[];

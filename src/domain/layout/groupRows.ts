@@ -5,7 +5,7 @@ import { groupLines, type Line } from "./Line";
 import { convertToOcrLine } from "./Segment";
 
 /** Everything at one height across the whole page. Words and segments are ordered left to right. */
-export interface TextRow extends OcrLine {
+interface TextRow extends OcrLine {
 	/** The row split at gaps wider than about two characters. */
 	segments: OcrLine[];
 }

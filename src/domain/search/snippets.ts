@@ -5,7 +5,7 @@ import { containsTerm, findQueryRanges, type TextRange } from "./textRanges";
 const LEADING_CHARACTER_COUNT = 20;
 const TRAILING_CHARACTER_COUNT = 100;
 
-export type Snippet = { text: string; ranges: TextRange[] };
+type Snippet = { text: string; ranges: TextRange[] };
 
 /** Returns the first page with the query's phrase, else the first with the most terms, or null if no page has any. */
 export function findMatchingPageIndex(foldedText: string, query: SearchQuery): number | null {

@@ -21,7 +21,7 @@ function isLatinLetter(character: string): boolean {
  * Returns the offset of the next occurrence of term, or -1. A term that starts with a Latin letter must start a word,
  * so "an" does not match "toan". Digits and scripts without word spacing match anywhere.
  */
-export function findTermOffset(foldedText: string, term: string, startOffset = 0): number {
+function findTermOffset(foldedText: string, term: string, startOffset = 0): number {
 	let offset = foldedText.indexOf(term, startOffset);
 	if (!isLatinLetter(term[0])) return offset;
 	while (offset > 0 && isLatinLetter(foldedText[offset - 1])) offset = foldedText.indexOf(term, offset + 1);

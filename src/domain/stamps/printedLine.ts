@@ -11,7 +11,7 @@ const MAX_FONT_SIZE = 100;
 const MAX_CHARACTER_WIDTH = 1.3;
 
 /** A page for HtmlPrinter that has one line of text at LINE_ANCHOR. */
-export type PrintedLine = { html: string; fontSize: number };
+type PrintedLine = { html: string; fontSize: number };
 
 export function createPrintedLine(text: string, color: string): PrintedLine {
 	const fontSize = Math.min(MAX_FONT_SIZE, LINE_PAGE_SIZE.width / (MAX_CHARACTER_WIDTH * [...text].length));

@@ -6,7 +6,7 @@ import type { ToolDefinition } from "./ToolDefinition";
 const SEARCHED_FIELDS = ["label", "title", "keywords"] as const;
 const SEARCHED_LANGUAGES = ["en", "vi"];
 
-export const TOOLS: readonly ToolDefinition[] = Object.values(definitions).sort(
+const TOOLS: readonly ToolDefinition[] = Object.values(definitions).sort(
 	(left, right) => left.position - right.position,
 );
 

@@ -22,7 +22,7 @@ const ALIGNMENTS = {
 };
 
 /** In points. leftOffset is the distance from the left margin to the paragraph's box. */
-export type ParagraphPosition = { gapAbove: number; leftOffset: number };
+type ParagraphPosition = { gapAbove: number; leftOffset: number };
 
 function measureLineSpacing({ lines }: LayoutParagraph, font: Font): number {
 	if (lines.length === 1) return 1;

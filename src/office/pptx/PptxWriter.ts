@@ -17,7 +17,7 @@ const LINE_HEIGHT_EM = 1.2;
 /** pptxgenjs writes these unchanged, and XML forbids them. */
 const ILLEGAL_CHARACTERS = /[\p{Cc}\p{Cs}\ufffe\uffff]/gu;
 
-export type SlideContent = {
+type SlideContent = {
 	pageSize: Size;
 	/** A JPEG of the page without the text of textBoxes. */
 	imageBase64: string;

@@ -11,7 +11,7 @@ const TECHNICAL_KEYS = new Set(["DA", "DS", "Registry", "Ordering", "CharSet", "
 /** Choices, selected choices, layer labels and name tree keys. Strings in other arrays are binary, such as palettes. */
 const TEXT_ARRAY_KEYS = new Set(["Opt", "V", "DV", "Order", "Names"]);
 
-export type TextString = { text: string; replaceText: (text: string) => void };
+type TextString = { text: string; replaceText: (text: string) => void };
 
 export function isHiddenAnnotation(annotation: PDFDict): boolean {
 	return ((getNumber(annotation, "F") ?? 0) & (HIDDEN_FLAG | NO_VIEW_FLAG)) !== 0 || !getBox(annotation, "Rect");

@@ -24,7 +24,7 @@ import { IndexReconciler } from "./IndexReconciler";
 export type NewDocument = Pick<DocumentRecord, "title" | "scanMode"> &
 	Partial<Pick<DocumentRecord, "id" | "sourceDocumentIds">>;
 
-export type DocumentChanges = Partial<Pick<DocumentRecord, "title" | "isPinned">>;
+type DocumentChanges = Partial<Pick<DocumentRecord, "title" | "isPinned">>;
 
 export type RepositoryState = {
 	documents: readonly DocumentRecord[];

@@ -7,7 +7,7 @@ import { createDocumentFilePath, writePageFiles } from "./documentFiles";
 export type PageContent = Omit<Page, "id" | "documentId" | "index">;
 
 /** Every path must come from createDocumentFilePath and name a completely written file. */
-export type DocumentContent = Pick<DocumentRecord, "pdfPath" | "searchable" | "passwordProtected"> & {
+type DocumentContent = Pick<DocumentRecord, "pdfPath" | "searchable" | "passwordProtected"> & {
 	pages: PageContent[];
 };
 

@@ -15,7 +15,7 @@ import { importPdf } from "./importPdf";
 import { importPdfParts } from "./importPdfParts";
 import { prepareImport } from "./prepareImport";
 
-export type ImportState =
+type ImportState =
 	| { status: "queued" | "needsPassword" | "addedToDraft" | "skipped" }
 	| { status: "needsSplit"; pageCount: number }
 	| { status: "imported"; documents: DocumentRecord[] }

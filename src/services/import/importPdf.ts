@@ -18,7 +18,7 @@ const IMMEDIATE_TEXT_PAGE_COUNT = 8;
 const MAX_SMALL_FILE_BYTES = 5_000_000;
 const END_MARKER_SEARCH_BYTES = 1024;
 
-export type PdfImport = {
+type PdfImport = {
 	/** A staged file is moved into the document. It stays in place if the PDF is refused. */
 	file: ExternalFile | StagedFile;
 	/** Defaults to the file name without its extension. */

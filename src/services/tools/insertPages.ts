@@ -11,7 +11,7 @@ import { assembleDocument, loadSourcePages, type SourcePage } from "./assembleDo
 import { assertSourceLimits } from "./assertSourceLimits";
 import type { ToolInput } from "./ToolInput";
 
-export type InsertionSource = { documentId: string } | { draftId: string };
+type InsertionSource = { documentId: string } | { draftId: string };
 
 /** pageIndex is the index of the first inserted page in the result. */
 type InsertionInput = ToolInput & { source: InsertionSource; pageIndex: number };

@@ -8,7 +8,7 @@ import { storeTranslationPage, type TranslationKey } from "./translationFiles";
 
 export type TranslationStage = "recognizing" | "translating";
 
-export type TranslationInput = TranslationKey & {
+type TranslationInput = TranslationKey & {
 	/** Every page of the document. Translated pages are skipped, which resumes an earlier job. */
 	pages: readonly TranslationPage[];
 	onPagesChange?: (pages: TranslationPage[]) => void;
