@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { AppError } from "@/domain/AppError";
+import { annotationDraftFileSchema } from "@/domain/annotation/AnnotationDraftFile";
 import { signatureSchema } from "@/domain/annotation/Signature";
 import { categorySchema } from "@/domain/DocumentCategory";
 import { documentSchema } from "@/domain/document";
@@ -17,6 +18,8 @@ const manifestSchema = z.object({
 	categories: z.array(categorySchema).refine(hasUniqueIds),
 	documents: z.array(documentSchema).refine(hasUniqueIds),
 	signatures: z.array(signatureSchema).refine(hasUniqueIds),
+	/** By document ID. */
+	annotationDrafts: z.record(z.uuid(), annotationDraftFileSchema).default({}),
 });
 export type BackupManifest = z.infer<typeof manifestSchema>;
 

@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { DocumentLoader } from "@/components/documents/DocumentLoader";
+import { PasswordGate } from "@/components/documents/PasswordGate";
 import { ErrorMessage } from "@/components/errors/ErrorMessage";
 import type { StackParams, StackScreenProps } from "@/components/navigation/routes";
 import { LoadingIndicator } from "@/components/ui/LoadingIndicator";
@@ -12,7 +13,7 @@ import { useServices } from "@/stores/ServicesContext";
 import { PageEditor } from "./components/PageEditor";
 import { useEditorState } from "./hooks/useEditorState";
 
-/** Holds the state above DocumentLoader, which unmounts its children when the document locks or its text changes. */
+/** Holds the state above DocumentLoader, which unmounts its children when the document's text changes. */
 function EditorSession({ params, draft }: { params: StackParams["Annotate"]; draft: Annotation[] }): ReactNode {
 	const editor = useEditorState(params, draft);
 	return (
@@ -22,7 +23,7 @@ function EditorSession({ params, draft }: { params: StackParams["Annotate"]; dra
 	);
 }
 
-export function AnnotateScreen({ route: { key, params } }: StackScreenProps<"Annotate">): ReactNode {
+function DraftLoader({ route: { key, params } }: Pick<StackScreenProps<"Annotate">, "route">): ReactNode {
 	const services = useServices();
 	const {
 		data: draft,
@@ -38,5 +39,13 @@ export function AnnotateScreen({ route: { key, params } }: StackScreenProps<"Ann
 			<TopBar navigationAction="close" />
 			{error ? <ErrorMessage error={error} onRetry={refetch} /> : <LoadingIndicator />}
 		</Screen>
+	);
+}
+
+export function AnnotateScreen({ route }: StackScreenProps<"Annotate">): ReactNode {
+	return (
+		<PasswordGate documentIds={[route.params.documentId]}>
+			<DraftLoader route={route} />
+		</PasswordGate>
 	);
 }

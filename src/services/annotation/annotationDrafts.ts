@@ -1,5 +1,10 @@
-import { z } from "zod";
-import { type Annotation, annotationSchema } from "@/domain/annotation/Annotation";
+import type { Annotation } from "@/domain/annotation/Annotation";
+import {
+	type AnnotationDraftFile,
+	annotationDraftFileSchema,
+	DRAFT_FORMAT_VERSION,
+} from "@/domain/annotation/AnnotationDraftFile";
+import type { FileStorage } from "@/platform/FileStorage";
 import type { AppServices } from "@/services/AppServices";
 import { getDocumentDirectory } from "@/services/documents/documentFiles";
 import {
@@ -8,42 +13,64 @@ import {
 	getMetadataPath,
 	listRevisions,
 } from "@/services/storage/metadataFiles";
-
-const FORMAT_VERSION = 1;
-
-const draftFileSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), annotations: z.array(annotationSchema) });
+import { decryptAnnotations, encryptAnnotations } from "./annotationEncryption";
 
 /** Inside the document's directory, so that the draft is deleted or moved to the vault with it. */
 function getDraftDirectory(documentId: string): string {
 	return `${getDocumentDirectory(documentId)}/annotations`;
 }
 
-/** Returns the document's unapplied annotations, without those of pages that were deleted since. */
+/** Returns null if the document has no draft. */
+export async function readAnnotationDraftFile(
+	files: FileStorage,
+	documentId: string,
+): Promise<AnnotationDraftFile | null> {
+	const directory = getDraftDirectory(documentId);
+	const [revision] = await listRevisions(files, directory);
+	if (revision === undefined) return null;
+	return annotationDraftFileSchema.parse(JSON.parse(await files.readText(getMetadataPath(directory, revision))));
+}
+
+export async function commitAnnotationDraftFile(
+	files: FileStorage,
+	documentId: string,
+	draftFile: AnnotationDraftFile,
+): Promise<void> {
+	const directory = getDraftDirectory(documentId);
+	const [revision = 0] = await listRevisions(files, directory);
+	await commitMetadata(files, directory, revision + 1, draftFile);
+}
+
+/** Returns the unapplied annotations of an unlocked document, without those of pages that were deleted since. */
 export function readAnnotationDraft(
-	{ documents, platform: { files } }: AppServices,
+	{ documents, passwords, platform }: AppServices,
 	documentId: string,
 ): Promise<Annotation[]> {
 	return documents.runExclusively(async () => {
-		const directory = getDraftDirectory(documentId);
-		const [revision] = await listRevisions(files, directory);
-		if (revision === undefined) return [];
-		const draft = draftFileSchema.parse(JSON.parse(await files.readText(getMetadataPath(directory, revision))));
-		return draft.annotations.filter(({ page }) => page < documents.getDocument(documentId).pageCount);
+		const draftFile = await readAnnotationDraftFile(platform.files, documentId);
+		if (!draftFile) return [];
+		const document = documents.getDocument(documentId);
+		const annotations = Array.isArray(draftFile.annotations)
+			? draftFile.annotations
+			: await decryptAnnotations(platform, draftFile.annotations, passwords.getPassword(document) ?? "");
+		return annotations?.filter(({ page }) => page < document.pageCount) ?? [];
 	});
 }
 
-/** Writes run in call order. An empty list deletes the draft. */
+/** Writes run in call order. An empty list deletes the draft. A protected document's is encrypted with its password. */
 export function writeAnnotationDraft(
-	{ documents, platform: { files } }: AppServices,
+	{ documents, passwords, platform }: AppServices,
 	documentId: string,
 	annotations: readonly Annotation[],
 ): Promise<void> {
 	return documents.runExclusively(async () => {
 		// getDocument rejects a late write, which would recreate the directory of a deleted document.
-		const directory = getDraftDirectory(documents.getDocument(documentId).id);
-		if (annotations.length === 0) return deleteCommittedDirectory(files, directory);
-		const [revision = 0] = await listRevisions(files, directory);
-		const draft = { formatVersion: FORMAT_VERSION, annotations };
-		await commitMetadata(files, directory, revision + 1, draft);
+		const document = documents.getDocument(documentId);
+		if (annotations.length === 0) return deleteCommittedDirectory(platform.files, getDraftDirectory(documentId));
+		const password = passwords.getPassword(document);
+		await commitAnnotationDraftFile(platform.files, documentId, {
+			formatVersion: DRAFT_FORMAT_VERSION,
+			annotations: password ? await encryptAnnotations(platform, annotations, password) : [...annotations],
+		});
 	});
 }

@@ -2,11 +2,13 @@ import { format } from "date-fns/format";
 import { strToU8 } from "fflate";
 import { AppError } from "@/domain/AppError";
 import { BACKUP_FORMAT_VERSION, type BackupManifest, MANIFEST_ENTRY_NAME } from "@/domain/backup/BackupManifest";
+import type { DocumentRecord } from "@/domain/document";
 import type { JobContext } from "@/domain/job";
 import { throwIfCancelled } from "@/lib/cancellation";
 import type { ExternalFileWriter } from "@/platform/ExternalStorage";
 import type { FileStorage } from "@/platform/FileStorage";
 import type { AppServices } from "@/services/AppServices";
+import { readAnnotationDraftFile } from "@/services/annotation/annotationDrafts";
 import { listSignatures } from "@/services/signatures/signatureFiles";
 import { ZipFileWriter } from "@/services/storage/ZipFileWriter";
 import { ByteProgress } from "./ByteProgress";
@@ -39,6 +41,19 @@ async function collectItems<Metadata>(
 	return items;
 }
 
+/** Omits a damaged draft, so that its document is still backed up. */
+async function collectAnnotationDrafts(
+	files: FileStorage,
+	documentItems: readonly BackupItem<DocumentRecord>[],
+): Promise<BackupManifest["annotationDrafts"]> {
+	const draftFiles: BackupManifest["annotationDrafts"] = {};
+	for (const { record } of documentItems) {
+		const draftFile = await readAnnotationDraftFile(files, record.id).catch(() => null);
+		if (draftFile) draftFiles[record.id] = draftFile;
+	}
+	return draftFiles;
+}
+
 async function planBackup(services: AppServices, signal: AbortSignal): Promise<BackupPlan> {
 	const { files } = services.platform;
 	const { documents, unreadableIds } = services.documents.store.getState();
@@ -52,6 +67,7 @@ async function planBackup(services: AppServices, signal: AbortSignal): Promise<B
 		categories: [...services.categories.store.getState()],
 		documents: documentItems.map(({ record }) => record),
 		signatures: signatureItems.map(({ record }) => record),
+		annotationDrafts: await collectAnnotationDrafts(files, documentItems),
 	};
 	return {
 		fileName: `Trang-${format(manifest.createdAt, "yyyy-MM-dd-HHmmss")}.zip`,

@@ -1,6 +1,6 @@
 import { AppError } from "@/domain/AppError";
 import type { Signature } from "@/domain/annotation/Signature";
-import { MANIFEST_ENTRY_NAME, parseManifest } from "@/domain/backup/BackupManifest";
+import { type BackupManifest, MANIFEST_ENTRY_NAME, parseManifest } from "@/domain/backup/BackupManifest";
 import { assertInsideRoot } from "@/domain/backup/backupPaths";
 import type { ZipSource } from "@/domain/backup/zipDirectory";
 import type { DocumentCategory } from "@/domain/DocumentCategory";
@@ -13,6 +13,7 @@ import { ZipFileReader } from "./ZipFileReader";
 
 export type Backup = {
 	archive: ZipFileReader;
+	annotationDrafts: BackupManifest["annotationDrafts"];
 	categories: DocumentCategory[];
 	documents: BackupItem<DocumentRecord>[];
 	signatures: BackupItem<Signature>[];
@@ -34,7 +35,8 @@ async function readContents(source: ZipSource, signal: AbortSignal): Promise<Bac
 		throw new AppError("fileNotBackup", `The archive has no entry ${MANIFEST_ENTRY_NAME}`);
 	}
 	const manifest = parseManifest(await archive.readText(MANIFEST_ENTRY_NAME));
-	const backup: Backup = { archive, categories: manifest.categories, documents: [], signatures: [] };
+	const { annotationDrafts, categories } = manifest;
+	const backup: Backup = { archive, annotationDrafts, categories, documents: [], signatures: [] };
 	for (const document of manifest.documents) {
 		throwIfCancelled(signal);
 		backup.documents.push(await readDocumentItem(archive, document));

@@ -1,11 +1,13 @@
 import { randomBytes } from "node:crypto";
 import { createTestServices, type TestServices } from "@test/createTestServices";
+import draftFixture from "@test/fixtures/annotation-draft-v1.json";
 import { forEachStorageFault } from "@test/forEachStorageFault";
 import { addTestDraft, saveTestDraft } from "@test/scanDrafts";
 import { createBackupBytes, createTestLibrary, editArchive, replaceEntryText, restoreBytes } from "@test/testBackups";
 import { createTestVault, moveTestDocument } from "@test/testVault";
 import type { DocumentRecord } from "@/domain/document";
 import { createId } from "@/lib/createId";
+import { readAnnotationDraft, writeAnnotationDraft } from "@/services/annotation/annotationDrafts";
 import { listSignatures } from "@/services/signatures/signatureFiles";
 
 let source: TestServices;
@@ -48,6 +50,14 @@ test("a scan's photos, an empty file and a file of several chunks are restored u
 	const services = await createTestServices();
 	await restoreBytes(services, await createBackupBytes(original));
 	expect(getContentFiles(services)).toEqual(getContentFiles(original));
+});
+
+test("unapplied annotations are restored with their document", async () => {
+	const original = await createTestLibrary();
+	await writeAnnotationDraft(original.services, original.document.id, draftFixture.annotations);
+	const services = await createTestServices();
+	await restoreBytes(services, await createBackupBytes(original.services));
+	expect(await readAnnotationDraft(services, original.document.id)).toEqual(draftFixture.annotations);
 });
 
 test("a document that changed after the backup is not replaced", async () => {

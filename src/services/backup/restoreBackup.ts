@@ -5,6 +5,7 @@ import type { JobContext } from "@/domain/job";
 import { BYTES_PER_MEGABYTE, MIN_FREE_BYTES } from "@/domain/limits";
 import type { FileStorage } from "@/platform/FileStorage";
 import type { AppServices } from "@/services/AppServices";
+import { commitAnnotationDraftFile } from "@/services/annotation/annotationDrafts";
 import { commitDocumentRecord, getDocumentDirectory } from "@/services/documents/documentFiles";
 import { getSignatureDirectory, insertSignature } from "@/services/signatures/signatureFiles";
 import { listRevisions } from "@/services/storage/metadataFiles";
@@ -17,7 +18,7 @@ import { type Backup, runWithBackup, verifyChecksums } from "./readBackup";
 /** Counts what was added. existingCount is the number of the backup's documents that the device already had. */
 export type RestoreResult = ItemCounts & { existingCount: number };
 
-type FileExtractor = (item: BackupItem) => Promise<void>;
+type FileExtractor = (item: BackupItem<DocumentRecord>) => Promise<void>;
 
 /** Includes the vault's, so that an older backup cannot bring back a plaintext copy of a document that moved there. */
 function listDocumentDirectories(documentId: string): string[] {
@@ -103,10 +104,16 @@ async function addMissingItems(services: AppServices, backup: Backup, context: J
 		}
 	}
 
+	async function extractDocumentFiles(item: BackupItem<DocumentRecord>): Promise<void> {
+		await extractFiles(item);
+		const draftFile = backup.annotationDrafts[item.record.id];
+		if (draftFile) await commitAnnotationDraftFile(files, item.record.id, draftFile);
+	}
+
 	const previousCategoryCount = services.categories.store.getState().length;
 	const categoryIds = await restoreCategories(services, backup.categories);
 	for (const item of signatures) await insertSignature(files, item.record, () => extractFiles(item));
-	await restoreDocuments(services, documents, categoryIds, extractFiles);
+	await restoreDocuments(services, documents, categoryIds, extractDocumentFiles);
 	return {
 		documentCount: documents.length,
 		categoryCount: services.categories.store.getState().length - previousCategoryCount,
