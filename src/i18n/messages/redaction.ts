@@ -63,7 +63,7 @@ export const redaction = defineMessages({
 			"Phần bị che sẽ bị xóa vĩnh viễn khỏi bản sao. Các trang đó chuyển thành ảnh, chữ còn lại vẫn tìm được. Ghi chú trên đó, thông tin tệp và tệp đính kèm cũng bị xóa.",
 		repetitions: "Thông tin này còn có trong",
 		checking: "Đang tìm chỗ lặp lại",
-		checkFailed: "Không tìm được chỗ lặp lại. Hãy tự kiểm tra mã QR và các trang khác.",
+		checkFailed: "Chưa kiểm tra được các chỗ lặp lại. Hãy tự xem mã QR và các trang khác.",
 		confirm: "Che nội dung",
 		verified: "Đã kiểm tra: các vùng che trong tệp mới đen hoàn toàn và không còn chữ bên dưới.",
 	},
