@@ -7,6 +7,8 @@ const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af]/;
 const MIN_TERM_LENGTH = 2;
 /** A term of this length also matches inside a longer token, as in "NguyenVanAn2026". */
 const MIN_EMBEDDED_TERM_LENGTH = 5;
+const LONG_NUMBER = /\d{6,}/g;
+const MAX_MISREAD_CHARACTER_SHARE = 0.25;
 
 function listTokens(text: string): string[] {
 	return foldText(text).match(TOKEN) ?? [];
@@ -30,6 +32,16 @@ export function createRedactedTerms(phrases: readonly string[][], keptText: stri
 		return [words.join(""), ...wordPairs, ...[...words, ...longTokens].filter((word) => !keptTokens.has(word))];
 	});
 	return [...new Set(terms)].filter((term) => term.length >= MIN_TERM_LENGTH);
+}
+
+/** Returns the long numbers in text that differ from one of terms in a few characters, which OCR may have misread. */
+export function findSimilarNumbers(text: string, terms: readonly string[]): string[] {
+	return (text.match(LONG_NUMBER) ?? []).filter((digits) =>
+		terms.some((term) => {
+			const mismatchCount = [...digits].filter((digit, index) => digit !== term[index]).length;
+			return term.length === digits.length && mismatchCount <= digits.length * MAX_MISREAD_CHARACTER_SHARE;
+		}),
+	);
 }
 
 /** Returns the offsets of the characters of composedText that belong to a term, whatever separates them. */

@@ -4,7 +4,7 @@ import type { DocumentRecord } from "@/domain/document";
 import type { JobContext } from "@/domain/job";
 import { getReadingOrderText } from "@/domain/layout/getReadingOrderText";
 import { assertMarksUncovered } from "@/domain/redaction/assertMarksUncovered";
-import { maskRedactedTerms } from "@/domain/redaction/redactedTerms";
+import { findSimilarNumbers, maskRedactedTerms } from "@/domain/redaction/redactedTerms";
 import { writeAnnotations } from "@/pdf/annotation/writeAnnotations";
 import { removeRedactedTerms } from "@/pdf/redaction/removeRedactedTerms";
 import { replacePagesWithImages } from "@/pdf/replacePagesWithImages";
@@ -48,7 +48,8 @@ async function createRedactedOutput(
 	await removeRedactedTerms(pdf, terms, signal);
 	const bytes = await savePdfToBytes(pdf, { crypto }, signal);
 	await verifyRedaction(services, { bytes, annotations, terms }, signal);
-	return { pdf: bytes, title: maskRedactedTerms(title, terms), pageTexts };
+	const titleTerms = [...terms, ...findSimilarNumbers(title, terms)];
+	return { pdf: bytes, title: maskRedactedTerms(title, titleTerms), pageTexts };
 }
 
 function addTypedText(pageText: StoredPageText, pageIndex: number, annotations: readonly Annotation[]): StoredPageText {

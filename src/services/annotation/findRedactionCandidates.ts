@@ -70,7 +70,8 @@ export async function findRepetitions(
 	const { annotations } = source;
 	const pages = [...source.pages];
 	for (const page of source.pages.filter((candidate) => isNearRedaction(candidate, annotations))) {
-		pages[page.index] = { ...page, ocrBlocks: await readVisibleBlocks(services, page, signal) };
+		const rects = getRedactionRects(annotations, page.index);
+		pages[page.index] = { ...page, ocrBlocks: await readVisibleBlocks(services, page, rects, signal) };
 	}
 	const phrases = pages.flatMap((page) =>
 		listCoveredPhrases(page.ocrBlocks, getRedactionRects(annotations, page.index)),

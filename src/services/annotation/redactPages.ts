@@ -62,7 +62,7 @@ export async function redactPages(
 		reportProgress(completedCount, affectedPages.length);
 		const rects = getRedactionRects(annotations, page.index);
 		const jpegBytes = await renderRedactedPage(services, page, rects, signal);
-		const visibleBlocks = await readVisibleBlocks(services, page, signal);
+		const visibleBlocks = await readVisibleBlocks(services, page, rects, signal);
 		// The stored text may come from OCR and differ from the PDF's own.
 		const ownText = await services.openPdfs.readPdf(document, (pdf) => pdf.readPageText(page.index, signal));
 		phrases.push(...listCoveredPhrases([...visibleBlocks, ...ownText.blocks], rects));

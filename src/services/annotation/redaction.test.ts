@@ -77,6 +77,27 @@ describe("a redacted word", () => {
 	});
 });
 
+test("a number that the page's text has misread is masked in the title", async () => {
+	const source = await createTextPdf({ pageTexts: ["Số 079I90001284"] });
+	const { document } = await annotateTestPdf(source, redactPhrase("079I90001284"), { title: "CCCD_079190001234" });
+	expect(document.title).toBe("CCCD_•••");
+});
+
+test("a word that only OCR can read on a page with other text is masked in the title", async () => {
+	const redactPicture = ([page], services) => {
+		services.platform.ocr.text = "Zebulon";
+		return [createRedaction(page, { x: 0, y: 0, w: 60, h: 20 })];
+	};
+	const { document } = await annotateTestPdf(await createTextPdf(), redactPicture, { title: "CV Zebulon" });
+	expect(document.title).toBe("CV •••");
+});
+
+test("a word that a box covers partly is removed from the text", async () => {
+	const redactWordStart = ([page]) => [createRedaction(page, { x: 80, y: 80, w: 10, h: 30 })];
+	const { bytes } = await annotateTestPdf(LEAKY_PDF, redactWordStart);
+	expect((await readPdfTexts(bytes))[0].split(/\s/)).toEqual(["Client", "pays"]);
+});
+
 test("a redacted copy of a protected document keeps its password", async () => {
 	const source = await createTextPdf({ pageTexts: ["Điều khoản"], password: "mật khẩu" });
 	const { bytes } = await annotateTestPdf(source, redactPhrase("khoan"), { password: "mật khẩu" });
