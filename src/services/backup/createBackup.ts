@@ -1,7 +1,7 @@
 import { format } from "date-fns/format";
 import { strToU8 } from "fflate";
 import { AppError } from "@/domain/AppError";
-import { BACKUP_FORMAT_VERSION, type BackupManifest, MANIFEST_ENTRY_NAME } from "@/domain/backup/BackupManifest";
+import { type ArchiveManifest, BACKUP_FORMAT_VERSION, MANIFEST_ENTRY_NAME } from "@/domain/backup/ArchiveManifest";
 import type { DocumentRecord } from "@/domain/document";
 import type { JobContext } from "@/domain/job";
 import { throwIfCancelled } from "@/lib/cancellation";
@@ -24,7 +24,7 @@ export type BackupResult = ItemCounts & {
 	unreadableCount: number;
 };
 
-type BackupPlan = { fileName: string; manifest: BackupManifest; items: BackupItem[]; unreadableCount: number };
+type BackupPlan = { fileName: string; manifest: ArchiveManifest; items: BackupItem[]; unreadableCount: number };
 
 /** Omits the records that readItem rejects, so that one damaged document cannot block every backup. */
 async function collectItems<Metadata>(
@@ -45,8 +45,8 @@ async function collectItems<Metadata>(
 async function collectAnnotationDrafts(
 	files: FileStorage,
 	documentItems: readonly BackupItem<DocumentRecord>[],
-): Promise<BackupManifest["annotationDrafts"]> {
-	const draftFiles: BackupManifest["annotationDrafts"] = {};
+): Promise<ArchiveManifest["annotationDrafts"]> {
+	const draftFiles: ArchiveManifest["annotationDrafts"] = {};
 	for (const { record } of documentItems) {
 		const draftFile = await readAnnotationDraftFile(files, record.id).catch(() => null);
 		if (draftFile) draftFiles[record.id] = draftFile;
@@ -61,7 +61,7 @@ async function planBackup(services: AppServices, signal: AbortSignal): Promise<B
 	const documentItems = await collectItems(documents, (document) => readDocumentItem(files, document), signal);
 	const signatureItems = await collectItems(signatures, (signature) => readSignatureItem(files, signature), signal);
 	const items = [...documentItems, ...signatureItems];
-	const manifest: BackupManifest = {
+	const manifest: ArchiveManifest = {
 		formatVersion: BACKUP_FORMAT_VERSION,
 		createdAt: new Date().toISOString(),
 		categories: [...services.categories.store.getState()],

@@ -1,6 +1,6 @@
 import { AppError } from "@/domain/AppError";
 import type { Signature } from "@/domain/annotation/Signature";
-import { type BackupManifest, MANIFEST_ENTRY_NAME, parseManifest } from "@/domain/backup/BackupManifest";
+import { type ArchiveManifest, MANIFEST_ENTRY_NAME, parseArchiveManifest } from "@/domain/backup/ArchiveManifest";
 import { assertInsideRoot } from "@/domain/backup/backupPaths";
 import type { ZipSource } from "@/domain/backup/zipDirectory";
 import type { DocumentCategory } from "@/domain/DocumentCategory";
@@ -13,7 +13,7 @@ import { ZipFileReader } from "./ZipFileReader";
 
 export type Backup = {
 	archive: ZipFileReader;
-	annotationDrafts: BackupManifest["annotationDrafts"];
+	annotationDrafts: ArchiveManifest["annotationDrafts"];
 	categories: DocumentCategory[];
 	documents: BackupItem<DocumentRecord>[];
 	signatures: BackupItem<Signature>[];
@@ -34,7 +34,7 @@ async function readContents(source: ZipSource, signal: AbortSignal): Promise<Bac
 	if (!archive.entriesByName.has(MANIFEST_ENTRY_NAME)) {
 		throw new AppError("fileNotBackup", `The archive has no entry ${MANIFEST_ENTRY_NAME}`);
 	}
-	const manifest = parseManifest(await archive.readText(MANIFEST_ENTRY_NAME));
+	const manifest = parseArchiveManifest(await archive.readText(MANIFEST_ENTRY_NAME));
 	const { annotationDrafts, categories } = manifest;
 	const backup: Backup = { archive, annotationDrafts, categories, documents: [], signatures: [] };
 	for (const document of manifest.documents) {

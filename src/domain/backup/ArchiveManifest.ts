@@ -21,9 +21,9 @@ const manifestSchema = z.object({
 	/** By document ID. */
 	annotationDrafts: z.record(z.uuid(), annotationDraftFileSchema).default({}),
 });
-export type BackupManifest = z.infer<typeof manifestSchema>;
+export type ArchiveManifest = z.infer<typeof manifestSchema>;
 
-export function parseManifest(json: string): BackupManifest {
+export function parseArchiveManifest(json: string): ArchiveManifest {
 	const manifest = z.looseObject({ formatVersion: z.int() }).parse(JSON.parse(json));
 	if (manifest.formatVersion > BACKUP_FORMAT_VERSION) {
 		throw new AppError("backupTooNew", `formatVersion ${manifest.formatVersion} exceeds ${BACKUP_FORMAT_VERSION}`);
