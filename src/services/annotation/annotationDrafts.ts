@@ -13,6 +13,7 @@ import {
 	getMetadataPath,
 	listRevisions,
 } from "@/services/storage/metadataFiles";
+import { readJsonFile } from "@/services/storage/readJsonFile";
 import { decryptAnnotations, encryptAnnotations } from "./annotationEncryption";
 
 /** Inside the document's directory, so that the draft is deleted or moved to the vault with it. */
@@ -28,7 +29,7 @@ export async function readAnnotationDraftFile(
 	const directory = getDraftDirectory(documentId);
 	const [revision] = await listRevisions(files, directory);
 	if (revision === undefined) return null;
-	return annotationDraftFileSchema.parse(JSON.parse(await files.readText(getMetadataPath(directory, revision))));
+	return readJsonFile(files, getMetadataPath(directory, revision), annotationDraftFileSchema);
 }
 
 export async function commitAnnotationDraftFile(
