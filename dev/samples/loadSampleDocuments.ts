@@ -26,6 +26,8 @@ async function backdateDocument(
 		createdAt: date,
 		updatedAt: date,
 	});
+	// reconcileIndex rereads only the documents that the index lacks.
+	documents.store.setState((state) => ({ documents: state.documents.filter(({ id }) => id !== documentId) }));
 	await documents.reconcileIndex();
 }
 

@@ -19,9 +19,16 @@ const PACKAGE_DIRECTORIES = [
 	["/vendor/tesseract", "@tesseract.js-data/eng/4.0.0_best_int"],
 ];
 
+/** On loopback, compressing the bundle takes longer than sending it. */
+function disableCompression(request: IncomingMessage, _response: ServerResponse, next: () => void): void {
+	request.headers["accept-encoding"] = "identity";
+	next();
+}
+
 /** Returns a middleware that serves the stand-ins' routes and passes other requests to metroMiddleware. */
 export function addPreviewRoutes(metroMiddleware: Middleware): Middleware {
 	const server = connect();
+	server.use(disableCompression);
 	for (const [route, directory] of PACKAGE_DIRECTORIES) {
 		server.use(route, serveStatic(path.join(NODE_MODULES_DIRECTORY, directory)));
 	}

@@ -14,6 +14,8 @@ export const test = baseTest.extend({
 			violations.push(`Request outside loopback: ${route.request().url()}`);
 			return route.abort();
 		});
+		// A source edit must not reload a page in the middle of a test.
+		await context.routeWebSocket(/^ws:\/\/localhost:\d+\/(hot|message)/, () => {});
 		await page.goto("/");
 		await page.getByRole("tablist").waitFor();
 		await runTest(page);
