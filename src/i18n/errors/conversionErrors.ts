@@ -19,7 +19,7 @@ export const officeLegacyFormat = {
 };
 
 export const officeMislabelled = {
-	en: "The content of this file is not .docx, .xlsx or .pptx. Open it and save a copy in one of these formats.",
+	en: "The content of this file is not a .docx, .xlsx or .pptx document. Open it and save a copy in one of these formats.",
 	vi: "Nội dung tệp này không phải .docx, .xlsx hay .pptx. Hãy mở tệp rồi lưu lại theo một trong các định dạng đó.",
 };
 

@@ -92,7 +92,7 @@ test("moving one document of a shared archive deletes the archive", async () => 
 	const { vault, library, platform, id } = await prepareMove("vault");
 	await createDocumentArchive(
 		library,
-		[await addTestDocument(library), library.documents.getDocument(id)],
+		{ documents: [await addTestDocument(library), library.documents.getDocument(id)] },
 		JOB_CONTEXT,
 	);
 	await moveTestDocument(vault, "vault", id);
