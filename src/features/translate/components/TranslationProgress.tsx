@@ -6,6 +6,7 @@ import type { JobControls } from "@/components/jobs/useJob";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Typography } from "@/components/ui/Typography";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import type { TranslationStage } from "@/services/translation/translateDocument";
 import { SPACING } from "@/theme/metrics";
 
@@ -20,10 +21,11 @@ export function TranslationProgress({ job, stage }: { job: JobControls; stage: T
 		return t(`translate.${stage}`, { pageNumber, pageCount: progress.totalCount });
 	}
 
+	useAnnouncement(getStatusLabel());
 	return (
 		<View style={styles.row}>
 			<View style={styles.status}>
-				<Typography aria-live="polite" variant="metadata" color="textSecondary">
+				<Typography variant="metadata" color="textSecondary">
 					{getStatusLabel()}
 				</Typography>
 				<ProgressBar fraction={progress ? progress.completedCount / progress.totalCount : 0} />
