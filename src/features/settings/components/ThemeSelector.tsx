@@ -1,13 +1,17 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 import { Touchable } from "@/components/ui/Touchable";
 import { Typography } from "@/components/ui/Typography";
+import { useLayoutSize } from "@/components/ui/useLayoutSize";
 import { type ThemeSetting, themeSettingSchema } from "@/domain/settings";
 import { useSetting } from "@/stores/settingsStore";
 import { THEME_COLORS, type ThemeName } from "@/theme/colors";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
+
+/** At a font scale of 1, four columns fit the longest label from this width on. */
+const MIN_FOUR_COLUMN_WIDTH = 288;
 
 /** Draws a miniature screen. The system setting shows the light and dark themes side by side. */
 function ThemePreview({ setting, isSelected }: { setting: ThemeSetting; isSelected: boolean }): ReactNode {
@@ -32,15 +36,17 @@ export function ThemeSelector(): ReactNode {
 	const { t } = useTranslation();
 	const styles = useThemedStyles(themedStyles);
 	const [selectedSetting, setTheme] = useSetting("theme");
+	const [size, handleLayout] = useLayoutSize();
+	const hasTwoColumns = size && size.width / PixelRatio.getFontScale() < MIN_FOUR_COLUMN_WIDTH;
 	return (
-		<View role="radiogroup" style={styles.options}>
+		<View role="radiogroup" onLayout={handleLayout} style={styles.options}>
 			{themeSettingSchema.options.map((setting) => (
 				<Touchable
 					key={setting}
 					role="radio"
 					aria-checked={setting === selectedSetting}
 					onPress={() => setTheme(setting)}
-					style={styles.option}
+					style={[styles.option, hasTwoColumns && styles.halfWidthOption]}
 				>
 					<ThemePreview setting={setting} isSelected={setting === selectedSetting} />
 					<Typography variant="iconLabel" color={setting === selectedSetting ? "primary" : "textSecondary"} isCentered>
@@ -54,7 +60,8 @@ export function ThemeSelector(): ReactNode {
 
 const themedStyles = defineStyles(({ colors }) => ({
 	options: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs, padding: SPACING.md },
-	option: { flexGrow: 1, minWidth: "22%", gap: SPACING.xs },
+	option: { flexGrow: 1, flexBasis: "22%", gap: SPACING.xs },
+	halfWidthOption: { flexBasis: "45%" },
 	frame: { padding: 2, borderRadius: RADIUS.control, borderWidth: 2, borderColor: "transparent" },
 	selectedFrame: { borderColor: colors.primary },
 	preview: {
