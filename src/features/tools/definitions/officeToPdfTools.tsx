@@ -1,7 +1,7 @@
-import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import FileType from "lucide-react-native/icons/file-type";
 import FileUp from "lucide-react-native/icons/file-up";
 import MonitorPlay from "lucide-react-native/icons/monitor-play";
+import Sheet from "lucide-react-native/icons/sheet";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { describeOmissions } from "@/components/import/describeOmissions";
@@ -50,7 +50,7 @@ export const wordToPdfTool: ToolDefinition = {
 export const excelToPdfTool: ToolDefinition = {
 	id: "excelToPdf",
 	messageKey: "conversion.excel",
-	icon: FileSpreadsheet,
+	icon: Sheet,
 	group: "convert",
 	position: 6,
 	kind: "standalone",
