@@ -76,7 +76,7 @@ export const conversion = defineMessages({
 		powerPoint: {
 			label: "Slide sang PDF",
 			title: "PowerPoint sang PDF",
-			description: "Mỗi trang chiếu trong tệp .pptx thành một trang, có cả hình ảnh và biểu đồ.",
+			description: "Mỗi slide .pptx thành một trang, giữ cả ảnh và biểu đồ.",
 			keywords: "chuyển đổi ppt pptx office trình chiếu thuyết trình",
 		},
 		photos: {
@@ -88,7 +88,7 @@ export const conversion = defineMessages({
 			add: "Thêm",
 			remove: "Bỏ trang {{pageNumber}}",
 			fitPhoto: "Gốc",
-			action: "Chuyển {{count}} ảnh",
+			action: "Tạo PDF từ {{count}} ảnh",
 			documentTitle: "Ảnh {{date}}",
 		},
 	},

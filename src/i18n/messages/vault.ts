@@ -99,10 +99,10 @@ export const vault = defineMessages({
 	},
 	vi: {
 		introduction: {
-			title: "Két sắt cho giấy tờ riêng tư",
-			encrypted: { label: "Mã hóa ngay trên máy", description: "Cả tên, ảnh và nội dung, bằng AES-256" },
-			locked: { label: "Tự khóa khi bạn rời đi", description: "Mở bằng mã PIN, vân tay hoặc khuôn mặt" },
-			hidden: { label: "Luôn kín đáo", description: "Không chụp màn hình, không sao lưu" },
+			title: "Két sắt riêng tư",
+			encrypted: { label: "Mã hóa trên máy", description: "Cả tên, ảnh và nội dung, bằng AES-256" },
+			locked: { label: "Tự khóa khi thoát", description: "Mở bằng mã PIN, vân tay hoặc khuôn mặt" },
+			hidden: { label: "Luôn kín đáo", description: "Chặn chụp màn hình, không sao lưu" },
 			warning: "Nếu bạn quên mã PIN hoặc mất máy, không ai khôi phục được tài liệu trong két sắt.",
 			start: "Thiết lập két sắt",
 		},
@@ -122,7 +122,7 @@ export const vault = defineMessages({
 		biometrics: {
 			face: "Mở bằng khuôn mặt",
 			fingerprint: "Mở bằng vân tay",
-			offer: "Ai có vân tay hoặc khuôn mặt lưu trên máy này đều mở được két sắt. Mã PIN vẫn dùng được.",
+			offer: "Ai có vân tay hoặc khuôn mặt lưu trên máy này đều mở được két sắt. Bạn vẫn có thể dùng mã PIN.",
 			accept: "Bật",
 			decline: "Chỉ dùng mã PIN",
 			enablePrompt: "Dùng để mở két sắt",
@@ -143,7 +143,7 @@ export const vault = defineMessages({
 		lock: "Khóa két sắt",
 		add: "Thêm vào két sắt",
 		emptyTitle: "Két sắt trống",
-		emptyDescription: "Cất căn cước, hợp đồng và mọi giấy tờ chỉ riêng bạn được xem.",
+		emptyDescription: "Nơi cất căn cước, hợp đồng và giấy tờ riêng tư của bạn.",
 		sources: {
 			camera: { label: "Quét", description: "Ảnh được mã hóa ngay khi chụp" },
 			library: { label: "Từ Thư viện", description: "Bản chưa mã hóa sẽ bị xóa" },
