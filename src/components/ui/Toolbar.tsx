@@ -1,24 +1,26 @@
-import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { createContext, type ReactNode, useEffect, useState } from "react";
+import { View } from "react-native";
+import { useRequiredContext } from "@/lib/useRequiredContext";
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
+import { OverflowRow } from "./OverflowRow";
 import { type IconComponent, ThemedIcon } from "./ThemedIcon";
 import { Touchable } from "./Touchable";
 import { Typography } from "./Typography";
 
-/** A floating bar of ToolbarButton elements. It scrolls when large text makes them wider than the screen. */
+const ToolbarContext = createContext<((selectedCenterX: number) => void) | null>(null);
+
+/** A floating bar of ToolbarButton elements. When they overflow, it scrolls and shows the selected one. */
 export function Toolbar({ children }: { children: ReactNode }): ReactNode {
 	const styles = useThemedStyles(themedStyles);
+	const [selectedCenterX, setSelectedCenterX] = useState(0);
 	return (
 		<View role="toolbar" style={styles.bar}>
-			<ScrollView
-				horizontal
-				alwaysBounceHorizontal={false}
-				showsHorizontalScrollIndicator={false}
-				contentContainerStyle={styles.buttons}
-			>
-				{children}
-			</ScrollView>
+			<View style={styles.viewport}>
+				<OverflowRow centerX={selectedCenterX} contentStyle={styles.buttons}>
+					<ToolbarContext value={setSelectedCenterX}>{children}</ToolbarContext>
+				</OverflowRow>
+			</View>
 		</View>
 	);
 }
@@ -44,11 +46,17 @@ export function ToolbarButton({
 	const styles = useThemedStyles(themedStyles);
 	const unselectedColor = isDestructive ? "error" : "textPrimary";
 	const color = isSelected ? "primary" : unselectedColor;
+	const setSelectedCenterX = useRequiredContext(ToolbarContext, "ToolbarContext");
+	const [centerX, setCenterX] = useState(0);
+	useEffect(() => {
+		if (isSelected) setSelectedCenterX(centerX);
+	}, [isSelected, centerX, setSelectedCenterX]);
 	return (
 		<Touchable
 			role={isSelected === undefined ? "button" : "radio"}
 			aria-checked={isSelected}
 			onPress={onPress}
+			onLayout={({ nativeEvent: { layout } }) => setCenterX(layout.x + layout.width / 2)}
 			disabled={isDisabled}
 			pressedScale={0.92}
 			style={[styles.button, isSelected && styles.selected]}
@@ -69,6 +77,7 @@ const themedStyles = defineStyles(({ colors, shadows }) => ({
 		backgroundColor: colors.cardBackground,
 		boxShadow: shadows.low,
 	},
+	viewport: { borderRadius: RADIUS.bar - 1, overflow: "hidden" },
 	buttons: { flexGrow: 1, alignItems: "center", padding: SPACING.xs },
 	button: {
 		flexGrow: 1,

@@ -2,9 +2,10 @@ import Redo2 from "lucide-react-native/icons/redo-2";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ANNOTATION_TOOL_ICONS } from "@/components/tools/annotationToolIcons";
+import { OverflowRow } from "@/components/ui/OverflowRow";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Toolbar, ToolbarButton } from "@/components/ui/Toolbar";
 import { Typography } from "@/components/ui/Typography";
@@ -28,16 +29,9 @@ export function ToolPanel({ editor, options, applyButton }: ToolPanelProps): Rea
 			<Typography variant="caption" color="textSecondary" isCentered numberOfLines={1} adjustsFontSizeToFit>
 				{t(`annotate.hints.${selectionHint ?? tool}`)}
 			</Typography>
-			<ScrollView
-				key={tool}
-				horizontal
-				alwaysBounceHorizontal={false}
-				showsHorizontalScrollIndicator={false}
-				style={styles.optionsViewport}
-				contentContainerStyle={styles.options}
-			>
-				{options}
-			</ScrollView>
+			<View key={tool} style={styles.optionsViewport}>
+				<OverflowRow contentStyle={styles.options}>{options}</OverflowRow>
+			</View>
 			<Toolbar>
 				{ANNOTATION_TOOLS.map((name) => (
 					<ToolbarButton
@@ -78,13 +72,13 @@ const themedStyles = defineStyles(({ colors }) => ({
 		backgroundColor: colors.background,
 		boxShadow: `0 -1px 0 ${colors.outline}`,
 	},
-	optionsViewport: { height: 56, flexGrow: 0, marginHorizontal: -SPACING.lg },
+	optionsViewport: { height: 56, marginHorizontal: -SPACING.lg },
 	options: {
 		flexGrow: 1,
 		alignItems: "center",
 		justifyContent: "center",
 		gap: SPACING.sm,
-		paddingHorizontal: SPACING.lg,
+		paddingHorizontal: SPACING.sm,
 	},
 	actions: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, paddingTop: SPACING.xs },
 	apply: { flex: 1 },
