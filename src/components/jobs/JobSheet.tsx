@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { getErrorMessage } from "@/components/errors/getErrorMessage";
+import { isRetryableError } from "@/components/errors/isRetryableError";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Banner } from "@/components/ui/Banner";
 import { Card } from "@/components/ui/Card";
@@ -35,23 +36,37 @@ function JobProgressCard({ state, unit }: { state: JobState; unit: ProgressUnit 
 	);
 }
 
-type JobSheetProps = { job: JobControls; title: string; unit?: ProgressUnit };
+type FailureProps = {
+	job: JobControls;
+	failureTitle?: string;
+	/** Replaces Try again, for a job that needs new input after a failure. */
+	recoveryAction?: { label: string; onPress: () => void };
+};
 
-/** Shows a job's progress with Cancel, or its failure with Try again. Renders nothing in other states. */
-export function JobSheet({ job, title, unit = "percent" }: JobSheetProps): ReactNode {
+function JobFailureSheet({ job, error, failureTitle, recoveryAction }: FailureProps & { error: unknown }): ReactNode {
+	const { t } = useTranslation();
+	const retryAction = isRetryableError(error) ? { label: t("common.retry"), onPress: job.retryJob } : undefined;
+	const action = recoveryAction ?? retryAction;
+	return (
+		<ModalSheet title={failureTitle ?? t("common.jobFailed")} onClose={job.dismissFailure}>
+			<Banner tone="error" message={getErrorMessage(t, error)} />
+			{action && <ActionButton label={action.label} onPress={action.onPress} />}
+			<ActionButton variant={action ? "outlined" : "filled"} label={t("common.close")} onPress={job.dismissFailure} />
+		</ModalSheet>
+	);
+}
+
+type JobSheetProps = FailureProps & { title: string; unit?: ProgressUnit };
+
+/** Shows a job's progress with Cancel, or its failure with the next step. Renders nothing in other states. */
+export function JobSheet({ job, title, unit = "percent", ...failureProps }: JobSheetProps): ReactNode {
 	const { t } = useTranslation();
 	if (job.state?.status === "failed") {
-		return (
-			<ModalSheet key="failure" title={t("common.errorTitle")} onClose={job.dismissFailure}>
-				<Banner tone="error" message={getErrorMessage(t, job.state.error)} />
-				<ActionButton label={t("common.retry")} onPress={job.retryJob} />
-				<ActionButton variant="outlined" label={t("common.close")} onPress={job.dismissFailure} />
-			</ModalSheet>
-		);
+		return <JobFailureSheet job={job} error={job.state.error} {...failureProps} />;
 	}
 	if (!job.state || !job.isActive) return null;
 	return (
-		<ModalSheet key="progress" title={title}>
+		<ModalSheet title={title}>
 			<JobProgressCard state={job.state} unit={unit} />
 			<ActionButton variant="outlined" label={t("common.cancel")} onPress={job.cancelJob} />
 		</ModalSheet>

@@ -37,7 +37,12 @@ export function BackupButton(): ReactNode {
 	return (
 		<>
 			<ActionButton icon={HardDriveDownload} label={t("backup.create")} onPress={pickDirectory} />
-			<JobSheet job={{ ...job, retryJob: pickDirectory }} title={t("backup.creating")} />
+			<JobSheet
+				job={job}
+				title={t("backup.creating")}
+				failureTitle={t("backup.createFailed")}
+				recoveryAction={{ label: t("backup.pickDirectory"), onPress: pickDirectory }}
+			/>
 			{result && (
 				<ModalSheet
 					title={t("backup.createdTitle")}

@@ -62,7 +62,12 @@ export function RestoreButton({ variant }: { variant: "filled" | "outlined" }): 
 	return (
 		<>
 			<ActionButton variant={variant} icon={ArchiveRestore} label={t("backup.restore")} onPress={pickBackup} />
-			<JobSheet job={{ ...job, retryJob: pickBackup }} title={t("backup.restoring")} />
+			<JobSheet
+				job={job}
+				title={t("backup.restoring")}
+				failureTitle={t("backup.restoreFailed")}
+				recoveryAction={{ label: t("backup.pickBackup"), onPress: pickBackup }}
+			/>
 			{result && <RestoreResultSheet result={result} onClose={() => setResult(null)} />}
 		</>
 	);
