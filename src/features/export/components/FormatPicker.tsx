@@ -5,6 +5,7 @@ import { FORMAT_ICONS } from "@/components/tools/formatIcons";
 import { ThemedIcon } from "@/components/ui/ThemedIcon";
 import { Touchable } from "@/components/ui/Touchable";
 import { Typography } from "@/components/ui/Typography";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { useLayoutSize } from "@/components/ui/useLayoutSize";
 import { EXPORT_FORMATS, type ExportFormat } from "@/domain/export/ExportFormat";
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
@@ -20,6 +21,8 @@ export function FormatPicker({ value, onChange }: FormatPickerProps): ReactNode 
 	const styles = useThemedStyles(themedStyles);
 	const [size, handleLayout] = useLayoutSize();
 	const isNarrow = size && size.width / PixelRatio.getFontScale() < MIN_FOUR_COLUMN_WIDTH;
+	const description = t(`fileExport.formats.${value}.description`);
+	useAnnouncement(description);
 	return (
 		<View style={styles.picker}>
 			<View role="radiogroup" aria-label={t("fileExport.format")} onLayout={handleLayout} style={styles.grid}>
@@ -43,8 +46,8 @@ export function FormatPicker({ value, onChange }: FormatPickerProps): ReactNode 
 					);
 				})}
 			</View>
-			<Typography aria-live="polite" variant="caption" color="textSecondary" style={styles.description}>
-				{t(`fileExport.formats.${value}.description`)}
+			<Typography variant="caption" color="textSecondary" style={styles.description}>
+				{description}
 			</Typography>
 		</View>
 	);

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { TopBar } from "@/components/ui/TopBar";
 import { Typography } from "@/components/ui/Typography";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import type { DocumentRecord } from "@/domain/document";
 import type { Selection } from "../useSelection";
 
@@ -12,13 +13,15 @@ type SelectionHeaderProps = { selection: Selection; listedDocuments: readonly Do
 export function SelectionHeader({ selection, listedDocuments }: SelectionHeaderProps): ReactNode {
 	const { t } = useTranslation();
 	const areAllSelected = listedDocuments.length > 0 && listedDocuments.every(({ id }) => selection.ids.has(id));
+	const countLabel = t("library.selection.count", { count: selection.documents.length });
+	useAnnouncement(countLabel);
 	return (
 		<TopBar
 			navigationAction="close"
 			onNavigate={selection.endSelection}
 			center={
-				<Typography variant="button" aria-live="polite" numberOfLines={1}>
-					{t("library.selection.count", { count: selection.documents.length })}
+				<Typography variant="button" numberOfLines={1}>
+					{countLabel}
 				</Typography>
 			}
 		>
