@@ -14,11 +14,12 @@ const COLOR_NAMES = ["black", "yellow", "blue", "red", "green", "pink"] as const
 type SwatchProps = { label: string; color: string; radius?: number; isSelected: boolean; onPress: () => void };
 
 export function Swatch({ label, color, radius = SWATCH_RADIUS, isSelected, onPress }: SwatchProps): ReactNode {
-	const { colors } = useAppTheme();
+	const { colors, isDark } = useAppTheme();
+	const outlineColor = isDark ? colors.textSecondary : colors.disabled;
 	return (
 		<Touchable role="radio" aria-label={label} aria-checked={isSelected} pressedScale={0.9} onPress={onPress}>
 			<Svg width={TOUCH_TARGET_SIZE} height={TOUCH_TARGET_SIZE}>
-				<Circle {...CENTER} r={radius} fill={color} stroke={colors.disabled} />
+				<Circle {...CENTER} r={radius} fill={color} stroke={outlineColor} />
 				{isSelected && <Circle {...CENTER} r={RING_RADIUS} fill="none" stroke={colors.textPrimary} strokeWidth={2} />}
 			</Svg>
 		</Touchable>

@@ -119,7 +119,7 @@ const themedStyles = defineStyles(({ colors }) => ({
 		borderTopLeftRadius: RADIUS.sheet,
 		borderTopRightRadius: RADIUS.sheet,
 		backgroundColor: colors.background,
-		boxShadow: `0 -1px 0 ${colors.outline}`,
+		boxShadow: `inset 0 1px 0 ${colors.outline}`,
 	},
 	backdrop: { backgroundColor: colors.backdrop },
 	handle: { width: 40, height: 4, backgroundColor: colors.disabled },

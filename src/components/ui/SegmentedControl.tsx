@@ -65,7 +65,7 @@ const themedStyles = defineStyles(({ colors, isDark }) => ({
 		bottom: SPACING.xs,
 		left: SPACING.xs,
 		borderRadius: RADIUS.small,
-		backgroundColor: isDark ? colors.iconBackground : colors.cardBackground,
+		backgroundColor: isDark ? colors.outline : colors.cardBackground,
 	},
 	segment: {
 		flex: 1,

@@ -78,7 +78,7 @@ export const annotate = defineMessages({
 			note: "Chạm vào trang để ghi chú",
 			draw: "Một ngón vẽ, hai ngón thu phóng",
 			redact: "Chạm vào từ hoặc kéo khung",
-			resize: "Kéo để di chuyển, chụm đổi cỡ",
+			resize: "Kéo để dời, chụm để đổi cỡ",
 			move: "Kéo để di chuyển",
 		},
 		apply: "Áp dụng",
@@ -100,6 +100,6 @@ export const annotate = defineMessages({
 		draftKept: "Bản nháp được giữ đến khi bạn áp dụng",
 		annotated: { documentTitle: "{{title}} (đã chú thích)", progress: "Đang lưu chú thích", done: "Đã thêm chú thích" },
 		signed: { documentTitle: "{{title}} (đã ký)", progress: "Đang ký", done: "Đã ký tài liệu" },
-		redacted: { documentTitle: "{{title}} (đã che)", progress: "Đang che và kiểm tra", done: "Đã xóa nội dung" },
+		redacted: { documentTitle: "{{title}} (đã che)", progress: "Đang che và kiểm tra", done: "Đã che nội dung" },
 	},
 });

@@ -46,7 +46,7 @@ export const document = defineMessages({
 		views: { pages: "Trang", text: "Chữ" },
 		searchable: "Tìm kiếm được",
 		passwordProtected: "Có mật khẩu",
-		copyText: "Sao chép",
+		copyText: "Sao chép văn bản",
 		copyPage: "Sao chép văn bản trang {{pageNumber}}",
 		showPage: "Xem trang {{pageNumber}}",
 		copyTable: "Sao chép bảng",

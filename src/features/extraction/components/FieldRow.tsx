@@ -54,6 +54,7 @@ export function FieldRow({
 	const field = extraction.fields[name] ?? MISSING_FIELD;
 	const format = FIELD_FORMATS[name];
 	const label = t(`extraction.fields.${name}`);
+	const validLabelColor = isActive ? "primary" : "textSecondary";
 	const isUncertain = needsReview(field) && !isDirty;
 	const page = field.region && pages[field.region.pageIndex];
 	const taxCode = format === "taxCode" ? normalizeTaxCode(value) : null;
@@ -68,7 +69,7 @@ export function FieldRow({
 		<View style={[styles.row, isUncertain && styles.uncertainRow, invalid && styles.invalidRow]}>
 			<Pressable accessible={false} tabIndex={-1} onPress={onPressLabel} style={styles.field}>
 				<View style={styles.text}>
-					<Typography aria-hidden variant="caption" color={isActive ? "primary" : "textSecondary"}>
+					<Typography aria-hidden variant="caption" color={invalid ? "error" : validLabelColor}>
 						{label}
 					</Typography>
 					<View>
