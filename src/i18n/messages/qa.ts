@@ -23,7 +23,7 @@ export const qa = defineMessages({
 		ask: "Hỏi",
 		answerCount: "{{count}} đoạn phù hợp nhất",
 		openPage: "Mở trang có đánh dấu đoạn này",
-		noMatchTitle: "Không có đoạn nào phù hợp",
+		noMatchTitle: "Không có đoạn phù hợp",
 		noMatchDescription: "Hãy thử những từ có trong tài liệu. Bạn không cần gõ dấu.",
 	},
 });
