@@ -8,8 +8,8 @@ import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
 import { ThemedIcon } from "./ThemedIcon";
 import { useLayoutSize } from "./useLayoutSize";
 
-/** A smaller overflow hides only padding. */
-const MIN_OVERFLOW_DP = 8;
+/** A smaller overflow hides less than the arrow would cover. */
+const MIN_OVERFLOW_DP = 16;
 
 /** Hidden from screen readers, which scroll to the focused child themselves. */
 function EdgeArrow({ edge, onPress }: { edge: "left" | "right"; onPress: () => void }): ReactNode {

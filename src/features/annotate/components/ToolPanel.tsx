@@ -78,7 +78,7 @@ const themedStyles = defineStyles(({ colors }) => ({
 		alignItems: "center",
 		justifyContent: "center",
 		gap: SPACING.sm,
-		paddingHorizontal: SPACING.sm,
+		paddingHorizontal: SPACING.lg,
 	},
 	actions: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, paddingTop: SPACING.xs },
 	apply: { flex: 1 },
