@@ -51,5 +51,5 @@ const themedStyles = defineStyles(({ colors }) => ({
 	touchTarget: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, padding: 6 },
 	ring: { flex: 1, padding: 3, borderRadius: RADIUS.full, borderWidth: 2, borderColor: colors.cardBackground },
 	selectedRing: { borderColor: colors.textPrimary },
-	swatch: { flex: 1, borderRadius: RADIUS.full, borderWidth: 1, borderColor: colors.disabled },
+	swatch: { flex: 1, borderRadius: RADIUS.full, borderWidth: 1, borderColor: colors.textSecondary },
 }));
