@@ -39,10 +39,10 @@ export function ResultSummary({ documents, result }: ResultSummaryProps): ReactN
 				{originalSizeBytes !== undefined && (
 					<SizeComparison beforeBytes={originalSizeBytes} afterBytes={document.sizeBytes} />
 				)}
-				{originalSizeBytes === undefined && documents.length === 1 && <ResultTitleRow document={document} />}
 				{notices.map((notice) => (
 					<Banner key={notice.key} tone={notice.tone ?? "primary"} message={formatLocalizedText(t, notice)} />
 				))}
+				{originalSizeBytes === undefined && documents.length === 1 && <ResultTitleRow document={document} />}
 				{deletableOriginal && <DeleteOriginalButton original={deletableOriginal} />}
 			</View>
 		</View>
