@@ -32,7 +32,8 @@ export function PinDots({ digitCount, isChecking, hasError }: PinDotsProps): Rea
 		opacity.set(isChecking ? withRepeat(withTiming(DISABLED_OPACITY, STANDARD_TIMING), -1, true) : 1);
 	}, [isChecking, opacity]);
 	const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get(), transform: [{ translateX: offset.get() }] }));
-	const emptyColor = hasError ? colors.error : colors.disabled;
+	const filledStyle = { backgroundColor: colors.primary };
+	const emptyStyle = hasError ? { borderWidth: 2, borderColor: colors.error } : { backgroundColor: colors.disabled };
 	return (
 		<Animated.View
 			accessible
@@ -41,7 +42,7 @@ export function PinDots({ digitCount, isChecking, hasError }: PinDotsProps): Rea
 			style={[styles.row, animatedStyle]}
 		>
 			{createIndexes(PIN_LENGTH).map((index) => (
-				<View key={index} style={[styles.dot, { backgroundColor: index < digitCount ? colors.primary : emptyColor }]} />
+				<View key={index} style={[styles.dot, index < digitCount ? filledStyle : emptyStyle]} />
 			))}
 		</Animated.View>
 	);
