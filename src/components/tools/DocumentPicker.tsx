@@ -1,5 +1,6 @@
 import FileUp from "lucide-react-native/icons/file-up";
 import Files from "lucide-react-native/icons/files";
+import ScanLine from "lucide-react-native/icons/scan-line";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FileImportSheet } from "@/components/import/FileImportSheet";
@@ -73,6 +74,7 @@ export function DocumentPicker({
 					{allDocuments.length === 0 && (
 						<ActionButton
 							variant="outlined"
+							icon={ScanLine}
 							label={t("tools.picker.scan")}
 							onPress={() => navigation.popTo("Tabs", { screen: "Scan" })}
 						/>
