@@ -71,7 +71,7 @@ export const annotationTools = defineMessages({
 			keywords: "bút mực chú thích",
 		},
 		redact: {
-			label: "Che nội dung",
+			label: "Che nội\u00a0dung",
 			title: "Che nội dung",
 			description: "Xóa vĩnh viễn thông tin riêng tư khỏi bản sao.",
 			keywords: "bôi đen ẩn xóa nhạy cảm",

@@ -72,11 +72,11 @@ export const markTools = defineMessages({
 		},
 		flatten: {
 			label: "Làm phẳng",
-			title: "Làm phẳng tài liệu",
+			title: "Làm phẳng PDF",
 			description: "Gắn cố định biểu mẫu và chú thích vào trang.",
 			keywords: "biểu mẫu chú thích cố định",
 			fieldCount: "Ô biểu mẫu",
-			markupCount: "Chú thích, con dấu",
+			markupCount: "Chú thích, dấu",
 			effect: "Các mục này sẽ gắn liền vào trang và không sửa được nữa. Liên kết và ghi chú vẫn dùng được.",
 			alreadyFlat: "Tài liệu này không có ô biểu mẫu hay chú thích nào cần làm phẳng.",
 			done: "Đã làm phẳng",

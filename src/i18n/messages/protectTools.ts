@@ -49,7 +49,7 @@ export const protectTools = defineMessages({
 		password: {
 			label: "Mật khẩu",
 			title: "Đặt mật khẩu",
-			description: "Tạo bản sao chỉ mở được bằng mật khẩu, mã hóa AES-256.",
+			description: "Tạo bản sao có mật khẩu, mã\u00a0hóa AES-256.",
 			keywords: "bảo vệ mã hóa khóa",
 			newPassword: "Mật khẩu mới",
 			confirmation: "Nhập lại mật khẩu",
@@ -69,7 +69,7 @@ export const protectTools = defineMessages({
 			documentTitle: "{{title}} (đã mở khóa)",
 		},
 		metadata: {
-			label: "Siêu dữ liệu",
+			label: "Siêu dữ\u00a0liệu",
 			title: "Xóa siêu dữ liệu",
 			description: "Xóa tác giả, ngày tháng và các thông tin ẩn khác.",
 			keywords: "tác giả thuộc tính thông tin ẩn riêng tư",

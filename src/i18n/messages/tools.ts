@@ -59,8 +59,8 @@ export const tools = defineMessages({
 	},
 	vi: {
 		search: "Tìm công cụ",
-		noResultsTitle: "Không có công cụ phù hợp",
-		noResultsDescription: "Hãy thử từ khác, ví dụ “ghép” hoặc “mật khẩu”.",
+		noResultsTitle: "Không có kết quả",
+		noResultsDescription: "Hãy thử tìm “ghép” hoặc “mật khẩu”.",
 		showAll: "Xem mọi công cụ",
 		increase: "Tăng: {{label}}",
 		decrease: "Giảm: {{label}}",
@@ -87,7 +87,7 @@ export const tools = defineMessages({
 		pages: {
 			label: "Các trang",
 			placeholder: "Ví dụ: 1-3, 5",
-			hint: "Nhập số trang hoặc chạm vào trang bên dưới.",
+			hint: "Nhập số hoặc chạm vào trang.",
 			selectAll: "Chọn mọi trang",
 			selectNone: "Bỏ chọn",
 		},
