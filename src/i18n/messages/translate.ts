@@ -106,7 +106,7 @@ export const translate = defineMessages({
 			cancelLanguage: "Hủy tải {{language}}",
 			retryLanguage: "Tải lại {{language}}",
 			section: "Ngôn ngữ dịch",
-			add: "Tải thêm ngôn ngữ",
+			add: "Thêm ngôn ngữ",
 			addDescription: "Để dịch khi không có mạng",
 			deleteLanguage: "Xóa {{language}}",
 			deleteTitle: "Xóa {{language}}?",

@@ -164,9 +164,9 @@ export const vault = defineMessages({
 				done: "Đã chuyển vào két sắt",
 			},
 			library: {
-				action: "Chuyển về Thư viện",
-				title: "Chuyển về Thư viện?",
-				description: "“{{title}}” sẽ không còn được mã hóa và mở được mà không cần mã PIN.",
+				action: "Lấy khỏi két",
+				title: "Lấy khỏi két sắt?",
+				description: "“{{title}}” sẽ về Thư viện, không còn mã hóa và không cần mã PIN để mở.",
 				progress: "Đang giải mã",
 				done: "Đã chuyển về Thư viện",
 			},
