@@ -75,7 +75,7 @@ export const settings = defineMessages({
 				description: "Ứng dụng chỉ kết nối mạng khi bạn tải ngôn ngữ để dịch.",
 			},
 			camera: {
-				title: "Máy ảnh và ảnh",
+				title: "Máy ảnh và thư viện ảnh",
 				description:
 					"Máy ảnh chỉ dùng để quét. Ứng dụng chỉ thấy những ảnh bạn chọn và xóa thông tin vị trí trong ảnh.",
 			},

@@ -12,21 +12,23 @@ import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
 
 type CaptureNoticeProps = { capture: Capture; isCropping: boolean; onRetake: () => void };
 
-/** Reports a blurred photo or a failed automatic crop. Renders nothing for a good capture. */
+/** Reports a failed automatic crop and a blurred photo. Renders nothing for a good capture. */
 export function CaptureNotice({ capture, isCropping, onRetake }: CaptureNoticeProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useThemedStyles(themedStyles);
-	if (!capture.isBlurred) {
-		return isCropping && !capture.detectedCorners && <Banner tone="primary" message={t("review.undetectedNotice")} />;
-	}
 	return (
-		<View style={styles.warning}>
-			<ThemedIcon icon={TriangleAlert} color="warning" />
-			<Typography variant="captionStrong" style={styles.message}>
-				{t("review.blurredNotice")}
-			</Typography>
-			<ActionButton variant="text" label={t("review.retake")} onPress={onRetake} />
-		</View>
+		<>
+			{isCropping && !capture.detectedCorners && <Banner tone="primary" message={t("review.undetectedNotice")} />}
+			{capture.isBlurred && (
+				<View style={styles.warning}>
+					<ThemedIcon icon={TriangleAlert} color="warning" />
+					<Typography variant="captionStrong" style={styles.message}>
+						{t("review.blurredNotice")}
+					</Typography>
+					<ActionButton variant="text" label={t("review.retake")} onPress={onRetake} />
+				</View>
+			)}
+		</>
 	);
 }
 
