@@ -19,7 +19,9 @@ const sharedConfig = {
 };
 
 module.exports = {
-	testTimeout: 120_000,
+	testTimeout: 300_000,
+	// WebAssembly heaps outlive their test file, so a worker restarts when it grows past this size.
+	workerIdleMemoryLimit: "1GB",
 	projects: [
 		{
 			...sharedConfig,

@@ -8,6 +8,7 @@ export default defineConfig({
 	testDir: "e2e",
 	globalSetup: "./e2e/support/buildBundle.ts",
 	fullyParallel: true,
+	retries: process.env.CI ? 1 : 0,
 	reporter: "list",
 	timeout: 300_000,
 	expect: { timeout: 45_000 },

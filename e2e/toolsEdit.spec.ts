@@ -4,6 +4,7 @@ import { getButton } from "./support/app";
 import { captureScreen } from "./support/captureScreen";
 import { expect, test } from "./support/test";
 import {
+	createImagePdf,
 	createLabeledPdf,
 	openTool,
 	openToolWithPdf,
