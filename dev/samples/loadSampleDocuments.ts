@@ -2,7 +2,6 @@ import { subDays } from "date-fns/subDays";
 import type { DocumentRecord } from "@/domain/document";
 import { createId } from "@/lib/createId";
 import type { AppServices } from "@/services/AppServices";
-import { commitDocumentRecord } from "@/services/documents/documentFiles";
 import { storeScanExtraction } from "@/services/extraction/automaticExtraction";
 import { composeCardPage } from "@/services/scan/composeCardPage";
 import { createScanWriter } from "@/services/scan/createScanWriter";
@@ -12,23 +11,17 @@ import { SAMPLE_DOCUMENTS, type SampleDocument, type SampleName } from "./sample
 
 const ALL_SAMPLE_NAMES = Object.keys(SAMPLE_DOCUMENTS) as SampleName[];
 
-/** The repository always stores the current time, so this commits a revision directly and reloads the index. */
-async function backdateDocument(
-	{ documents, platform }: AppServices,
-	documentId: string,
-	ageDays: number,
-): Promise<void> {
-	const document = documents.getDocument(documentId);
-	const date = subDays(document.createdAt, ageDays).toISOString();
-	await commitDocumentRecord(platform.files, {
-		...document,
-		revision: document.revision + 1,
-		createdAt: date,
-		updatedAt: date,
-	});
-	// reconcileIndex rereads only the documents that the index lacks.
-	documents.store.setState((state) => ({ documents: state.documents.filter(({ id }) => id !== documentId) }));
-	await documents.reconcileIndex();
+/** The repository always stores the current time, so this changes its cached record and has it commit that record. */
+async function backdateDocument({ documents }: AppServices, documentId: string, ageDays: number): Promise<void> {
+	const date = subDays(documents.getDocument(documentId).createdAt, ageDays).toISOString();
+	await documents.runExclusively(async () =>
+		documents.store.setState((state) => ({
+			documents: state.documents.map((record) =>
+				record.id === documentId ? { ...record, createdAt: date, updatedAt: date } : record,
+			),
+		})),
+	);
+	await documents.updateDocument(documentId, {});
 }
 
 async function createSampleDocument(services: AppServices, sample: SampleDocument): Promise<DocumentRecord> {
