@@ -50,9 +50,9 @@ test("a mouse drag scrolls a list without pressing the row under it", async ({ p
 	await openTab(page, "Settings");
 	const row = page.getByRole("switch", { name: "Dynamic colour" });
 	await page.setViewportSize({ width: 1280, height: 640 });
-	await expect(getButton(page, "Privacy")).not.toBeInViewport();
+	await expect(getButton(page, "Signatures")).not.toBeInViewport();
 	await dragMouse(row, { deltaY: -320 });
-	await expect(getButton(page, "Privacy")).toBeInViewport();
+	await expect(getButton(page, "Signatures")).toBeInViewport();
 	await expect(row).not.toBeChecked();
 });
 
