@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const UNTRANSPILED_PACKAGES =
 	"react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom|@legendapp|lucide-react-native|@noble|fast-check|pptxgenjs|pure-rand|qr/";
 // Metro handles import() itself, so the preset keeps it. Jest's module loader rejects it.
@@ -19,6 +21,7 @@ const sharedConfig = {
 };
 
 module.exports = {
+	maxWorkers: Math.min(4, availableParallelism()),
 	testTimeout: 300_000,
 	// WebAssembly heaps outlive their test file, so a worker restarts when it grows past this size.
 	workerIdleMemoryLimit: "1GB",

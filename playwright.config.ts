@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { getLaunchOptions } from "./scripts/chromium";
 
@@ -8,6 +9,7 @@ export default defineConfig({
 	testDir: "e2e",
 	globalSetup: "./e2e/support/buildBundle.ts",
 	fullyParallel: true,
+	workers: Math.max(2, Math.floor(availableParallelism() / 2)),
 	retries: process.env.CI ? 1 : 0,
 	reporter: "list",
 	timeout: 300_000,
