@@ -5,6 +5,7 @@ import type { DocumentRecord } from "@/domain/document";
 import { rankDocuments } from "@/domain/search/rankDocuments";
 import type { SearchQuery } from "@/domain/search/searchQuery";
 import { foldText } from "@/domain/text/foldText";
+import { useDocumentStore } from "@/stores/documentHooks";
 import { useServices } from "@/stores/ServicesContext";
 import { useSearchQuery } from "./useSearchQuery";
 
@@ -32,9 +33,11 @@ export function useDocumentSearch(documents: readonly DocumentRecord[], input: s
 	const isActive = query.terms.length > 0;
 	const foldedTitles = useFoldedTitles(documents, isActive);
 
+	// Each load retries failed reads and renders again, so the effect must not depend on a list derived during rendering.
+	const storedDocuments = useDocumentStore((state) => state.documents);
 	useEffect(() => {
-		if (isActive && documents.length > 0) searchTexts.loadTexts().catch(logUnexpectedError);
-	}, [isActive, documents, searchTexts]);
+		if (isActive && storedDocuments.length > 0) searchTexts.loadTexts().catch(logUnexpectedError);
+	}, [isActive, storedDocuments, searchTexts]);
 
 	if (!isActive) return null;
 	const getFoldedText = (document: DocumentRecord): string => texts.get(document.searchTextPath) ?? "";

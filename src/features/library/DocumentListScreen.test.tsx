@@ -35,6 +35,14 @@ test("a search reports text that it could not read", async () => {
 	expect(await screen.findByText(/only its title was searched/)).toBeOnTheScreen();
 });
 
+test("one search reads an unreadable text once", async () => {
+	const { platform } = await renderLibrary();
+	const readText = jest.spyOn(platform.files, "readText").mockRejectedValue(new Error("Injected read failure"));
+	await fireEvent.changeText(screen.getByLabelText("Search titles and text"), "hoa don");
+	await screen.findByText(/only its title was searched/);
+	expect(readText.mock.calls.filter(([path]) => path.endsWith(".txt"))).toHaveLength(1);
+});
+
 test("the back button clears the search", async () => {
 	const { platform } = await renderLibrary();
 	await fireEvent.changeText(screen.getByLabelText("Search titles and text"), "xyz");
