@@ -6,6 +6,11 @@ import type { LicenseCatalog } from "../src/features/settings/licenseCatalog";
 const PROJECT_DIRECTORY = path.resolve(__dirname, "..");
 const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, "src/features/settings/licenses.json");
 const LICENSE_FILE_NAME = /^(licen[cs]e|copying|notice|third.party)/i;
+/** The Mozilla Public License draws a border of asterisks around two sections. */
+const BORDERED_LINE = /^\*(.*)\*$/gm;
+const COMMENT_PREFIX_OR_RULE = /^\/\/|[-=*]{4,}/gm;
+/** A blank line, or the line break before an item of a bulleted or numbered list. */
+const PARAGRAPH_BREAK = /\n\s*\n|\n(?=[ \t]*(?:[-*•]|\d+[.)]) )/;
 /** Dependencies of shipped packages that run only on the build machine. Their own dependencies are skipped too. */
 const BUILD_TOOL_NAMES = [
 	/^@types\/|^@babel\/(?!runtime$)|^babel-|metro|jest|^typescript$|^yargs$|^commander$|^hermes-compiler$/,
@@ -90,8 +95,9 @@ function listEmbeddedComponents(): Component[] {
 /** Unwraps hard line breaks, so that text reflows on a narrow screen and equal paragraphs compare equal. */
 function splitParagraphs(text: string): string[] {
 	return text
-		.replace(/^\/\/|[-=*]{4,}/gm, "")
-		.split(/\n\s*\n/)
+		.replace(COMMENT_PREFIX_OR_RULE, "")
+		.replace(BORDERED_LINE, "$1")
+		.split(PARAGRAPH_BREAK)
 		.map((paragraph) => paragraph.replace(/\s+/g, " ").trim())
 		.filter((paragraph) => paragraph !== "");
 }
