@@ -6,7 +6,7 @@ import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useRequiredContext } from "@/lib/useRequiredContext";
 import { FADE_IN, FADE_OUT } from "@/theme/animations";
-import { RADIUS, SPACING } from "@/theme/metrics";
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
 import { ThemedIcon } from "./ThemedIcon";
 import { Typography } from "./Typography";
@@ -15,6 +15,8 @@ type ToastTone = "success" | "error";
 type ShowToast = (message: string, tone?: ToastTone) => void;
 
 const DURATIONS_MS: Record<ToastTone, number> = { success: 2200, error: 6000 };
+/** A toast appears below the top bar, so that it hides neither its buttons nor the main action at the bottom. */
+const TOP_BAR_HEIGHT = TOUCH_TARGET_SIZE + 2 * SPACING.sm;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
@@ -35,7 +37,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 	return (
 		<ToastContext value={(message, tone = "success") => setToast({ message, tone })}>
 			{children}
-			<View style={[styles.container, { top: insets.top + SPACING.sm }]}>
+			<View style={[styles.container, { top: insets.top + TOP_BAR_HEIGHT }]}>
 				{toast && (
 					<Animated.View role="alert" entering={FADE_IN} exiting={FADE_OUT} style={styles.toast}>
 						<ThemedIcon icon={toast.tone === "error" ? CircleAlert : CircleCheck} color={toast.tone} />
