@@ -57,6 +57,23 @@ test("removing a document erases its title from the key-value log", async () => 
 	expect(JSON.stringify([...services.platform.keyValueStores.logsByStoreId])).not.toContain("MARKER");
 });
 
+test("a batch of three documents writes the index once", async () => {
+	const services = await createTestServices();
+	await services.documents.runBatch(async () => {
+		for (const title of ["Một", "Hai", "Ba"]) await addTestDocument(services, { title });
+	});
+	expect(services.platform.keyValueStores.logsByStoreId.get("document-index")).toHaveLength(1);
+});
+
+test("a launch finds the documents of an unfinished batch", async () => {
+	const services = await createTestServices();
+	const titles = await services.documents.runBatch(async () => {
+		await addTestDocument(services, { title: "Phần 1" });
+		return listTitles(await createTestServices(services.platform));
+	});
+	expect(titles).toEqual(["Phần 1"]);
+});
+
 describe.each(["crash", "fullDisk"] as const)("%s at each storage change", (fault) => {
 	test("creation leaves a complete document or no file", async () => {
 		await forEachStorageFault(fault, {

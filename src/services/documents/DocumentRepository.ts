@@ -40,6 +40,7 @@ export class DocumentRepository {
 	/** Documents whose content is being written; their directories have no metadata yet. */
 	private readonly pendingIds = new Set<string>();
 	private readonly reconciler: IndexReconciler;
+	private activeBatchCount = 0;
 
 	constructor(
 		private readonly files: FileStorage,
@@ -96,6 +97,17 @@ export class DocumentRepository {
 			await copyFiles();
 			return this.enqueueTask(() => this.commitRecord(document));
 		});
+	}
+
+	/** Writes the index once for all documents that operation creates. After a crash, the launch finds their directories. */
+	async runBatch<Result>(operation: () => Promise<Result>): Promise<Result> {
+		this.activeBatchCount += 1;
+		try {
+			return await operation();
+		} finally {
+			this.activeBatchCount -= 1;
+			this.index.writeDocuments(this.store.getState().documents);
+		}
 	}
 
 	/** Delays every change to this repository until operation settles, so operation must not await one. */
@@ -215,8 +227,10 @@ export class DocumentRepository {
 
 	private async commitRecord(document: DocumentRecord): Promise<DocumentRecord> {
 		await commitDocumentRecord(this.files, document);
-		const otherDocuments = this.store.getState().documents.filter(({ id }) => id !== document.id);
-		this.publishDocuments([document, ...otherDocuments]);
+		const isBatched = this.activeBatchCount > 0 && this.pendingIds.has(document.id);
+		const documents = [document, ...this.store.getState().documents.filter(({ id }) => id !== document.id)];
+		if (isBatched) this.store.setState({ documents });
+		else this.publishDocuments(documents);
 		return document;
 	}
 
