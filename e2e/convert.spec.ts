@@ -53,7 +53,7 @@ test("Excel to PDF fits a wide sheet to one page and names what it left out", as
 });
 
 test("PowerPoint to PDF makes one page per visible slide, with its chart", async ({ page }) => {
-	const pdfBytes = await convertFile(page, "Slides to PDF", "Kế hoạch.pptx", await createPptx());
+	const pdfBytes = await convertFile(page, "PowerPoint to PDF", "Kế hoạch.pptx", await createPptx());
 	expect(await readPageSizes(pdfBytes)).toEqual(["10.0 x 5.6 in", "10.0 x 5.6 in"]);
 	const chartPage = await renderPdfPage(pdfBytes, 1);
 	expect(getPixelColor(chartPage, chartPage.width / 2, chartPage.height / 2).slice(0, 3)).toEqual([255, 0, 0]);

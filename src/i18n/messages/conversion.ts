@@ -28,7 +28,7 @@ export const conversion = defineMessages({
 			keywords: "convert xls xlsx office spreadsheet table",
 		},
 		powerPoint: {
-			label: "Slides to PDF",
+			label: "PowerPoint to PDF",
 			title: "PowerPoint to PDF",
 			description: "Makes one page of each slide in a .pptx file, with its pictures and charts.",
 			keywords: "convert ppt pptx office presentation",
@@ -74,7 +74,7 @@ export const conversion = defineMessages({
 			keywords: "chuyển đổi xls xlsx office bảng tính",
 		},
 		powerPoint: {
-			label: "Slide sang PDF",
+			label: "PowerPoint sang PDF",
 			title: "PowerPoint sang PDF",
 			description: "Mỗi slide .pptx thành một trang, giữ cả ảnh và biểu đồ.",
 			keywords: "chuyển đổi ppt pptx office trình chiếu thuyết trình",
