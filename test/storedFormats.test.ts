@@ -48,5 +48,5 @@ test("version 1 settings open", () => {
 test("a version 1 backup is restored", async () => {
 	const bytes = readFileSync(path.join(FIXTURES_DIRECTORY, "backup-v1.zip"));
 	const result = await restoreBytes(await createTestServices(), bytes);
-	expect(result).toEqual({ documentCount: 2, categoryCount: 1, signatureCount: 1, existingCount: 0 });
+	expect(result).toEqual({ documentCount: 2, categoryCount: 1, signatureCount: 1, existingCount: 0, repairedCount: 0 });
 });

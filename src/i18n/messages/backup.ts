@@ -4,7 +4,8 @@ export const backup = defineMessages({
 	en: {
 		section: "Your data",
 		title: "Backup and restore",
-		description: "Take your Library to a new phone in one ZIP file. Restoring only adds what is missing.",
+		description:
+			"Take your Library to a new phone in one ZIP file. Restoring adds what is missing and repairs what is damaged.",
 		unencryptedTitle: "The file is not encrypted",
 		unencryptedDescription: "Anyone who has it can open your documents and signatures.",
 		vaultTitle: "The vault is left out",
@@ -27,7 +28,9 @@ export const backup = defineMessages({
 		restoredTitle: "Backup restored",
 		restoredDescription: "Added to this phone:",
 		upToDateTitle: "Nothing to add",
-		upToDateDescription: "This phone already has everything in the backup.",
+		upToDateDescription: "This phone has everything in the backup.",
+		repaired: "{{count}} damaged items were repaired from the backup.",
+		repaired_one: "{{count}} damaged item was repaired from the backup.",
 		existing: "{{count}} documents were already in your Library or vault, and were left as they are.",
 		existing_one: "{{count}} document was already in your Library or vault, and was left as it is.",
 		openLibrary: "Open Library",
@@ -35,7 +38,7 @@ export const backup = defineMessages({
 	vi: {
 		section: "Dữ liệu",
 		title: "Sao lưu và khôi\u00a0phục",
-		description: "Chuyển Thư viện sang máy mới bằng một tệp ZIP. Khôi phục chỉ thêm những gì còn thiếu.",
+		description: "Chuyển Thư viện sang máy mới bằng một tệp ZIP. Khôi phục chỉ thêm mục còn thiếu và sửa mục bị hỏng.",
 		unencryptedTitle: "Tệp không được mã hóa",
 		unencryptedDescription: "Ai có tệp này cũng mở được tài liệu và chữ ký của bạn.",
 		vaultTitle: "Không gồm két sắt",
@@ -58,6 +61,7 @@ export const backup = defineMessages({
 		restoredDescription: "Đã thêm vào máy này:",
 		upToDateTitle: "Không có gì để thêm",
 		upToDateDescription: "Máy này đã có mọi thứ trong bản sao lưu.",
+		repaired: "Đã sửa {{count}} mục bị hỏng bằng bản sao lưu.",
 		existing: "{{count}} tài liệu đã có trong Thư viện hoặc két sắt nên được giữ nguyên.",
 		openLibrary: "Mở Thư viện",
 	},

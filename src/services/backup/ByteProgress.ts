@@ -10,7 +10,7 @@ export class ByteProgress {
 	private lastYieldMs = 0;
 
 	constructor(
-		private readonly totalBytes: number,
+		private readonly contentBytes: number,
 		private readonly context: JobContext,
 	) {}
 
@@ -19,7 +19,8 @@ export class ByteProgress {
 		this.completedBytes += byteCount;
 		throwIfCancelled(this.context.signal);
 		if (Date.now() - this.lastYieldMs < YIELD_INTERVAL_MS) return;
-		this.context.reportProgress(Math.min(this.completedBytes, this.totalBytes), this.totalBytes);
+		const totalBytes = 2 * this.contentBytes;
+		this.context.reportProgress(Math.min(this.completedBytes, totalBytes), totalBytes);
 		await yieldToEventLoop(this.context.signal);
 		this.lastYieldMs = Date.now();
 	}

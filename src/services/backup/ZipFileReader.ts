@@ -7,6 +7,8 @@ import { concatBytes } from "@/lib/concatBytes";
 const CHUNK_BYTES = 128 * 1024;
 const MAX_TEXT_BYTES = 100_000_000;
 
+type ChunkListener = (chunk: Uint8Array) => Promise<void>;
+
 /** Streams the entries of a zip archive. Await each call before the next. */
 export class ZipFileReader {
 	private constructor(
@@ -30,12 +32,22 @@ export class ZipFileReader {
 		const { sizeBytes } = this.getEntry(name);
 		if (sizeBytes > MAX_TEXT_BYTES) throw new RangeError(`sizeBytes ${sizeBytes} of ${name} exceeds MAX_TEXT_BYTES`);
 		const chunks: Uint8Array[] = [];
-		await this.readChunks(name, async (chunk) => void chunks.push(chunk));
+		await this.readVerifiedChunks(name, async (chunk) => void chunks.push(chunk));
 		return strFromU8(concatBytes(chunks));
 	}
 
-	/** Calls onChunk at least once, then rejects if the content's size or CRC-32 differs from the directory's. */
-	async readChunks(name: string, onChunk: (chunk: Uint8Array) => Promise<void>): Promise<void> {
+	/** Adds the CRC-32 check to readChunks. On Hermes it takes most of the time. */
+	async readVerifiedChunks(name: string, onChunk: ChunkListener): Promise<void> {
+		let crc32 = 0;
+		await this.readChunks(name, (chunk) => {
+			crc32 = updateCrc32(chunk, crc32);
+			return onChunk(chunk);
+		});
+		if (crc32 !== this.getEntry(name).crc32) throw new Error(`crc32 ${crc32} of ${name} differs from the directory's`);
+	}
+
+	/** Calls onChunk at least once, then rejects if the content's size differs from the directory's. */
+	async readChunks(name: string, onChunk: ChunkListener): Promise<void> {
 		const entry = this.getEntry(name);
 		const dataOffset = await readDataOffset(this.source, entry);
 		const endOffset = dataOffset + entry.compressedBytes;
@@ -43,7 +55,6 @@ export class ZipFileReader {
 			throw new RangeError(`endOffset ${endOffset} of ${name} is outside the archive`);
 		const inflatedChunks: Uint8Array[] = [];
 		const inflater = new Inflate((chunk) => inflatedChunks.push(chunk));
-		let crc32 = 0;
 		let sizeBytes = 0;
 		for (let offset = dataOffset, isLastChunk = false; !isLastChunk; offset += CHUNK_BYTES) {
 			isLastChunk = offset + CHUNK_BYTES >= endOffset;
@@ -52,12 +63,10 @@ export class ZipFileReader {
 			const chunk = entry.isCompressed ? concatBytes(inflatedChunks.splice(0)) : bytes;
 			sizeBytes += chunk.length;
 			if (sizeBytes > entry.sizeBytes) break;
-			crc32 = updateCrc32(chunk, crc32);
 			await onChunk(chunk);
 		}
-		if (sizeBytes !== entry.sizeBytes || crc32 !== entry.crc32) {
-			throw new Error(`sizeBytes ${sizeBytes} or crc32 ${crc32} of ${name} differs from the central directory`);
-		}
+		if (sizeBytes !== entry.sizeBytes)
+			throw new Error(`sizeBytes ${sizeBytes} of ${name} differs from the directory's`);
 	}
 
 	private getEntry(name: string): ZipEntry {

@@ -14,8 +14,10 @@ import { getSignatureDirectory } from "@/services/signatures/signatureFiles";
 /** The app's storage or an archive. Both use the same paths. */
 type FileSource = Pick<FileStorage, "readText" | "getFileSize">;
 
+export type BackupFile = { path: string; sizeBytes: number };
+
 /** A record with the files that it references. Each exists and lies in the record's own directory. */
-export type BackupItem<Metadata = unknown> = { record: Metadata; paths: string[]; sizeBytes: number };
+export type BackupItem<Metadata = unknown> = { record: Metadata; files: BackupFile[]; sizeBytes: number };
 
 async function createItem<Metadata>(
 	source: FileSource,
@@ -23,14 +25,14 @@ async function createItem<Metadata>(
 	directory: string,
 	paths: string[],
 ): Promise<BackupItem<Metadata>> {
-	let sizeBytes = 0;
+	const files: BackupFile[] = [];
 	for (const path of paths) {
 		assertContentPath(path, directory);
-		const fileSize = await source.getFileSize(path);
-		if (fileSize === null) throw new Error(`path ${path} does not exist`);
-		sizeBytes += fileSize;
+		const sizeBytes = await source.getFileSize(path);
+		if (sizeBytes === null) throw new Error(`path ${path} does not exist`);
+		files.push({ path, sizeBytes });
 	}
-	return { record, paths, sizeBytes };
+	return { record, files, sizeBytes: sumSizes(files) };
 }
 
 export async function readDocumentItem(

@@ -11,6 +11,13 @@ test("a backup is an ordinary zip file with each document's PDF", async () => {
 	expect(entries[document.pdfPath]).toEqual(await services.platform.files.readBytes(document.pdfPath));
 });
 
+test("the result has the size of the file", async () => {
+	const { services } = await createTestLibrary();
+	const { sizeBytes } = await createBackup(services, "picked", JOB_CONTEXT);
+	const [bytes] = services.platform.externalStorage.files.bytesByPath.values();
+	expect(sizeBytes).toBe(bytes.length);
+});
+
 test("a backup writes nothing to the app's storage", async () => {
 	const { services } = await createTestLibrary();
 	const { changeCount } = services.platform.files;
@@ -44,7 +51,8 @@ test("a file that reads back differently fails verification and is deleted", asy
 });
 
 test("a full destination keeps no partial file", async () => {
-	const { services } = await createTestLibrary();
+	const { services, document } = await createTestLibrary();
+	await services.platform.files.writeBytes(document.pdfPath, new Uint8Array(2_000_000));
 	const { files } = services.platform.externalStorage;
 	files.injectFault("fullDisk", 2);
 	await expect(createBackup(services, "picked", JOB_CONTEXT)).rejects.toMatchObject({ code: "backupFailed" });

@@ -5,6 +5,7 @@ import { type ArchiveManifest, BACKUP_FORMAT_VERSION, MANIFEST_ENTRY_NAME } from
 import type { DocumentRecord } from "@/domain/document";
 import type { JobContext } from "@/domain/job";
 import { throwIfCancelled } from "@/lib/cancellation";
+import type { DevicePlatform } from "@/platform/DevicePlatform";
 import type { ExternalFileWriter } from "@/platform/ExternalStorage";
 import type { FileStorage } from "@/platform/FileStorage";
 import type { AppServices } from "@/services/AppServices";
@@ -13,7 +14,7 @@ import { listSignatures } from "@/services/signatures/signatureFiles";
 import { ZipFileWriter } from "@/services/storage/ZipFileWriter";
 import { ByteProgress } from "./ByteProgress";
 import { type BackupItem, readDocumentItem, readSignatureItem, sumSizes } from "./backupItems";
-import { runWithBackup, verifyChecksums } from "./readBackup";
+import { VerifyingWriter } from "./VerifyingWriter";
 
 export type ItemCounts = { documentCount: number; categoryCount: number; signatureCount: number };
 
@@ -77,52 +78,49 @@ async function planBackup(services: AppServices, signal: AbortSignal): Promise<B
 	};
 }
 
+/** Returns the size of the verified file. */
 async function writeArchive(
-	files: FileStorage,
+	platform: DevicePlatform,
 	plan: BackupPlan,
-	output: ExternalFileWriter,
-	progress: ByteProgress,
-): Promise<void> {
+	file: ExternalFileWriter,
+	context: JobContext,
+): Promise<number> {
+	const progress = new ByteProgress(sumSizes(plan.items), context);
+	const output = new VerifyingWriter(platform, file);
 	const writer = new ZipFileWriter({ appendBytes: (_path, bytes) => output.appendBytes(bytes) }, plan.fileName);
 	await writer.addBytes(MANIFEST_ENTRY_NAME, strToU8(JSON.stringify(plan.manifest)));
-	for (const path of plan.items.flatMap(({ paths }) => paths)) {
+	for (const { path, sizeBytes } of plan.items.flatMap(({ files }) => files)) {
 		await writer.addEntry(path, async (offset, byteCount) => {
-			const chunk = await files.readRange(path, offset, byteCount);
+			const chunk = await platform.files.readRange(path, offset, Math.min(byteCount, sizeBytes - offset));
 			await progress.addBytes(chunk.length);
 			return chunk;
 		});
 	}
 	await writer.finishArchive();
+	return output.closeAndVerify(progress);
 }
 
 /** Streams the library and signatures to a new zip file in directoryUri and reads it back. A failure deletes the file. */
 export function createBackup(services: AppServices, directoryUri: string, context: JobContext): Promise<BackupResult> {
-	const { externalStorage, files } = services.platform;
-	const { signal } = context;
 	// Storing an import's text in the background would otherwise replace files between planning and writing.
 	return services.documents.runExclusively(async () => {
-		const plan = await planBackup(services, signal);
-		const sizeBytes = sumSizes(plan.items);
-		const progress = new ByteProgress(2 * sizeBytes, context);
-		const { fileName } = plan;
-		let output: ExternalFileWriter | undefined;
+		const plan = await planBackup(services, context.signal);
+		const { fileName, manifest, unreadableCount } = plan;
+		let file: ExternalFileWriter | undefined;
 		try {
-			output = await externalStorage.createFile(directoryUri, fileName, "application/zip");
-			await writeArchive(files, plan, output, progress);
-			const uri = await output.closeFile();
-			await runWithBackup(externalStorage, { uri, signal }, (backup) => verifyChecksums(backup, progress));
+			file = await services.platform.externalStorage.createFile(directoryUri, fileName, "application/zip");
+			return {
+				fileName,
+				sizeBytes: await writeArchive(services.platform, plan, file, context),
+				documentCount: manifest.documents.length,
+				categoryCount: manifest.categories.length,
+				signatureCount: manifest.signatures.length,
+				unreadableCount,
+			};
 		} catch (cause) {
-			await Promise.allSettled([output?.deleteFile()]);
-			throwIfCancelled(signal);
+			await Promise.allSettled([file?.deleteFile()]);
+			throwIfCancelled(context.signal);
 			throw new AppError("backupFailed", `Cannot write and verify fileName ${fileName}`, { cause });
 		}
-		return {
-			fileName,
-			sizeBytes,
-			documentCount: plan.manifest.documents.length,
-			categoryCount: plan.manifest.categories.length,
-			signatureCount: plan.manifest.signatures.length,
-			unreadableCount: plan.unreadableCount,
-		};
 	});
 }

@@ -1,11 +1,13 @@
 import { AppError } from "@/domain/AppError";
 import type { Signature } from "@/domain/annotation/Signature";
 import { type ArchiveManifest, MANIFEST_ENTRY_NAME, parseArchiveManifest } from "@/domain/backup/ArchiveManifest";
+import { addReadAhead } from "@/domain/backup/addReadAhead";
 import { assertInsideRoot } from "@/domain/backup/backupPaths";
 import type { ZipSource } from "@/domain/backup/zipDirectory";
 import type { DocumentCategory } from "@/domain/DocumentCategory";
 import type { DocumentRecord } from "@/domain/document";
-import { CancellationError, throwIfCancelled } from "@/lib/cancellation";
+import { CancellationError } from "@/lib/cancellation";
+import { createTimeSlicer } from "@/lib/createTimeSlicer";
 import type { ExternalStorage } from "@/platform/ExternalStorage";
 import type { ByteProgress } from "./ByteProgress";
 import { type BackupItem, readDocumentItem, readSignatureItem } from "./backupItems";
@@ -37,8 +39,9 @@ async function readContents(source: ZipSource, signal: AbortSignal): Promise<Bac
 	const manifest = parseArchiveManifest(await archive.readText(MANIFEST_ENTRY_NAME));
 	const { annotationDrafts, categories } = manifest;
 	const backup: Backup = { archive, annotationDrafts, categories, documents: [], signatures: [] };
+	const yieldIfDue = createTimeSlicer(signal);
 	for (const document of manifest.documents) {
-		throwIfCancelled(signal);
+		await yieldIfDue();
 		backup.documents.push(await readDocumentItem(archive, document));
 	}
 	for (const signature of manifest.signatures) backup.signatures.push(await readSignatureItem(archive, signature));
@@ -52,10 +55,10 @@ export async function runWithBackup<Result>(
 	operation: (backup: Backup) => Promise<Result>,
 ): Promise<Result> {
 	const file = await externalStorage.openFile(uri).catch(throwUnreadableError);
-	const source: ZipSource = {
+	const source = addReadAhead({
 		sizeBytes: file.sizeBytes,
 		readRange: (offset, byteCount) => file.readRange(offset, byteCount).catch(throwUnreadableError),
-	};
+	});
 	try {
 		return await operation(await readContents(source, signal).catch(throwDamagedError));
 	} finally {
@@ -65,6 +68,6 @@ export async function runWithBackup<Result>(
 
 export async function verifyChecksums({ archive }: Backup, progress: ByteProgress): Promise<void> {
 	for (const entryName of archive.entriesByName.keys()) {
-		await archive.readChunks(entryName, (chunk) => progress.addBytes(chunk.length)).catch(throwDamagedError);
+		await archive.readVerifiedChunks(entryName, (chunk) => progress.addBytes(chunk.length)).catch(throwDamagedError);
 	}
 }

@@ -5,6 +5,8 @@ import { forEachStorageFault } from "@test/forEachStorageFault";
 import { addTestDraft, saveTestDraft } from "@test/scanDrafts";
 import { createBackupBytes, createTestLibrary, editArchive, replaceEntryText, restoreBytes } from "@test/testBackups";
 import { createTestVault, moveTestDocument } from "@test/testVault";
+import * as fc from "fast-check";
+import { AppError } from "@/domain/AppError";
 import type { DocumentRecord } from "@/domain/document";
 import { createId } from "@/lib/createId";
 import { readAnnotationDraft, writeAnnotationDraft } from "@/services/annotation/annotationDrafts";
@@ -65,7 +67,7 @@ test("a document that changed after the backup is not replaced", async () => {
 	await restoreBytes(services, backupBytes);
 	await services.documents.updateDocument(document.id, { title: "Đã sửa" });
 	const result = await restoreBytes(services, backupBytes);
-	expect(result).toEqual({ documentCount: 0, categoryCount: 0, signatureCount: 0, existingCount: 2 });
+	expect(result).toEqual({ documentCount: 0, categoryCount: 0, signatureCount: 0, existingCount: 2, repairedCount: 0 });
 	expect(services.documents.getDocument(document.id).title).toBe("Đã sửa");
 });
 
@@ -139,6 +141,24 @@ describe("nothing changes for", () => {
 			replaceEntryText(backupBytes, document.pagesPath, '"imagePath":null', '"imagePath":"vault/marker"'),
 			"backupUnsafe",
 		));
+});
+
+test("any flipped bit or truncation either is refused with no change, or does not affect the result", () => {
+	// The offsets of a zip file's directory are at its end, so half of the samples come from there.
+	const offsets = fc.oneof(fc.nat(backupBytes.length - 1), fc.integer({ min: -1000, max: -1 }));
+	const flipBit = ([offset, bit]) => backupBytes.with(offset, backupBytes.at(offset) ^ (1 << bit));
+	const archives = fc.oneof(
+		{ weight: 4, arbitrary: fc.tuple(offsets, fc.nat(7)).map(flipBit) },
+		{ weight: 1, arbitrary: offsets.map((offset) => backupBytes.slice(0, offset)) },
+	);
+	return fc.assert(
+		fc.asyncProperty(archives, async (bytes) => {
+			const services = await createTestServices();
+			const outcome = await restoreBytes(services, bytes).catch((error) => error);
+			expect(getContentFiles(services)).toEqual(outcome instanceof AppError ? {} : getContentFiles(source));
+		}),
+		{ seed: 1, numRuns: 200 },
+	);
 });
 
 describe.each(["crash", "fullDisk"] as const)("a %s at any write", (fault) => {

@@ -1,43 +1,27 @@
 import { AppError } from "@/domain/AppError";
 import { type DocumentCategory, findCategoryByName } from "@/domain/DocumentCategory";
-import type { DocumentRecord } from "@/domain/document";
 import type { JobContext } from "@/domain/job";
 import { BYTES_PER_MEGABYTE, MIN_FREE_BYTES } from "@/domain/limits";
 import type { FileStorage } from "@/platform/FileStorage";
 import type { AppServices } from "@/services/AppServices";
 import { commitAnnotationDraftFile } from "@/services/annotation/annotationDrafts";
-import { commitDocumentRecord, getDocumentDirectory } from "@/services/documents/documentFiles";
-import { getSignatureDirectory, insertSignature } from "@/services/signatures/signatureFiles";
-import { listRevisions } from "@/services/storage/metadataFiles";
-import { getStoredPath } from "@/services/vault/vaultPaths";
+import { commitDocumentRecord } from "@/services/documents/documentFiles";
+import { insertSignature } from "@/services/signatures/signatureFiles";
+import { BackupExtractor } from "./BackupExtractor";
 import { ByteProgress } from "./ByteProgress";
-import { type BackupItem, sumSizes } from "./backupItems";
+import { sumSizes } from "./backupItems";
 import type { ItemCounts } from "./createBackup";
+import { planRestore, type RestorePlan } from "./planRestore";
 import { type Backup, runWithBackup, verifyChecksums } from "./readBackup";
+import { repairDocument } from "./repairDocument";
 
-/** Counts what was added. existingCount is the number of the backup's documents that the device already had. */
-export type RestoreResult = ItemCounts & { existingCount: number };
-
-type FileExtractor = (item: BackupItem<DocumentRecord>) => Promise<void>;
-
-/** Includes the vault's, so that an older backup cannot bring back a plaintext copy of a document that moved there. */
-function listDocumentDirectories(documentId: string): string[] {
-	return [getDocumentDirectory(documentId), getStoredPath(getDocumentDirectory(documentId))];
-}
-
-/** Returns the items that are committed in none of their directories. */
-async function filterMissingItems<Item extends BackupItem<{ id: string }>>(
-	files: FileStorage,
-	items: readonly Item[],
-	listDirectories: (id: string) => string[],
-): Promise<Item[]> {
-	const missingItems: Item[] = [];
-	for (const item of items) {
-		const revisions = await Promise.all(listDirectories(item.record.id).map((path) => listRevisions(files, path)));
-		if (revisions.flat().length === 0) missingItems.push(item);
-	}
-	return missingItems;
-}
+/** ItemCounts counts what was added. */
+export type RestoreResult = ItemCounts & {
+	/** The number of the backup's documents that the device already had, and that were left unchanged. */
+	existingCount: number;
+	/** The number of documents and signatures whose damaged files were replaced. */
+	repairedCount: number;
+};
 
 async function assertSpaceFor(files: FileStorage, sizeBytes: number): Promise<void> {
 	const freeBytes = (await files.getFreeBytes()) ?? Number.POSITIVE_INFINITY;
@@ -49,7 +33,7 @@ async function assertSpaceFor(files: FileStorage, sizeBytes: number): Promise<vo
 }
 
 /** Adds the categories that match none by ID or name. Returns the device's ID for each ID in the backup. */
-async function restoreCategories(
+async function addCategories(
 	{ categories }: AppServices,
 	backupCategories: readonly DocumentCategory[],
 ): Promise<Map<string, string>> {
@@ -63,73 +47,79 @@ async function restoreCategories(
 	return deviceIds;
 }
 
-/** Commits each document separately, so an interruption leaves only whole documents. */
-async function restoreDocuments(
-	{ documents, pageTexts, platform }: AppServices,
-	items: readonly BackupItem<DocumentRecord>[],
-	categoryIds: ReadonlyMap<string, string>,
-	extractFiles: FileExtractor,
-): Promise<void> {
+/** Commits each item separately, so an interruption leaves only whole documents and signatures. */
+async function addMissingItems(
+	services: AppServices,
+	backup: Backup,
+	{ missingDocuments, missingSignatures }: RestorePlan,
+	extractor: BackupExtractor,
+): Promise<ItemCounts> {
+	const { categories, documents, platform } = services;
+	const previousCategoryCount = categories.store.getState().length;
+	const categoryIds = await addCategories(services, backup.categories);
+	for (const { record, files } of missingSignatures) {
+		await insertSignature(platform.files, record, () => extractor.extractFiles(files));
+	}
 	try {
 		await documents.runExclusively(async () => {
-			for (const item of items) {
-				await extractFiles(item);
-				const categoryId = item.record.categoryId && categoryIds.get(item.record.categoryId);
-				await commitDocumentRecord(platform.files, { ...item.record, categoryId });
+			for (const { record, files } of missingDocuments) {
+				await extractor.extractFiles(files);
+				const draftFile = backup.annotationDrafts[record.id];
+				if (draftFile) await commitAnnotationDraftFile(platform.files, record.id, draftFile);
+				const categoryId = record.categoryId && categoryIds.get(record.categoryId);
+				await commitDocumentRecord(platform.files, { ...record, categoryId });
 			}
 		});
 	} finally {
 		// This writes the index once for all documents, and deletes the directory of one that was interrupted.
 		await documents.reconcileIndex();
 	}
-	void pageTexts.storePendingTexts();
+	return {
+		documentCount: missingDocuments.length,
+		categoryCount: categories.store.getState().length - previousCategoryCount,
+		signatureCount: missingSignatures.length,
+	};
 }
 
-async function addMissingItems(services: AppServices, backup: Backup, context: JobContext): Promise<RestoreResult> {
-	const { files } = services.platform;
-	const documents = await filterMissingItems(files, backup.documents, listDocumentDirectories);
-	const signatures = await filterMissingItems(files, backup.signatures, (id) => [getSignatureDirectory(id)]);
-	const addedBytes = sumSizes([...documents, ...signatures]);
-	await assertSpaceFor(files, addedBytes);
-	const progress = new ByteProgress(sumSizes([...backup.archive.entriesByName.values()]) + addedBytes, context);
+async function countRepairs<Item>(
+	items: readonly Item[],
+	repairItem: (item: Item) => Promise<boolean>,
+): Promise<number> {
+	let repairedCount = 0;
+	for (const item of items) {
+		if (await repairItem(item)) repairedCount++;
+	}
+	return repairedCount;
+}
+
+async function applyBackup(services: AppServices, backup: Backup, context: JobContext): Promise<RestoreResult> {
+	const plan = await planRestore(services, backup);
+	await assertSpaceFor(services.platform.files, sumSizes([...plan.missingDocuments, ...plan.missingSignatures]));
+	const progress = new ByteProgress(sumSizes([...backup.archive.entriesByName.values()]), context);
 	await verifyChecksums(backup, progress);
 
-	async function extractFiles({ paths }: BackupItem): Promise<void> {
-		for (const path of paths) {
-			await files.deletePath(path);
-			await backup.archive.readChunks(path, async (chunk) => {
-				await files.appendBytes(path, chunk);
-				await progress.addBytes(chunk.length);
-			});
-		}
-	}
-
-	async function extractDocumentFiles(item: BackupItem<DocumentRecord>): Promise<void> {
-		await extractFiles(item);
-		const draftFile = backup.annotationDrafts[item.record.id];
-		if (draftFile) await commitAnnotationDraftFile(files, item.record.id, draftFile);
-	}
-
-	const previousCategoryCount = services.categories.store.getState().length;
-	const categoryIds = await restoreCategories(services, backup.categories);
-	for (const item of signatures) await insertSignature(files, item.record, () => extractFiles(item));
-	await restoreDocuments(services, documents, categoryIds, extractDocumentFiles);
+	const extractor = new BackupExtractor(services.platform, backup.archive, progress);
+	const addedCounts = await addMissingItems(services, backup, plan, extractor);
+	const repairedDocumentCount = await countRepairs(plan.storedDocuments, (item) =>
+		repairDocument(services, item, extractor),
+	);
+	const repairedSignatureCount = await countRepairs(plan.storedSignatures, ({ files }) => extractor.repairFiles(files));
+	void services.pageTexts.storePendingTexts();
 	return {
-		documentCount: documents.length,
-		categoryCount: services.categories.store.getState().length - previousCategoryCount,
-		signatureCount: signatures.length,
-		existingCount: backup.documents.length - documents.length,
+		...addedCounts,
+		existingCount: backup.documents.length - addedCounts.documentCount - repairedDocumentCount,
+		repairedCount: repairedDocumentCount + repairedSignatureCount,
 	};
 }
 
 /**
- * Adds what the device lacks from the backup at uri, and replaces nothing. The first write follows the validation of
- * every path and checksum. After an interruption, another call adds the rest.
+ * Adds what the device lacks from the backup at uri, and replaces only what is damaged. The first write follows the
+ * validation of every path and checksum. After an interruption, another call does the rest.
  */
 export async function restoreBackup(services: AppServices, uri: string, context: JobContext): Promise<RestoreResult> {
 	const { externalStorage, fileTransfer } = services.platform;
 	const result = await runWithBackup(externalStorage, { uri, signal: context.signal }, (backup) =>
-		addMissingItems(services, backup, context),
+		applyBackup(services, backup, context),
 	);
 	// The iOS file picker returns a copy of the whole backup.
 	await Promise.allSettled([fileTransfer.clearSystemCache()]);

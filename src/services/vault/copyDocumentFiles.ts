@@ -6,6 +6,7 @@ import type { CryptoProvider } from "@/platform/CryptoProvider";
 import type { FileStorage } from "@/platform/FileStorage";
 import type { AppServices } from "@/services/AppServices";
 import { getDocumentDirectory } from "@/services/documents/documentFiles";
+import { computeDigest } from "@/services/storage/computeDigest";
 import { CHUNK_BYTES, type PlaintextSource } from "./FileCipher";
 import type { FileStreams } from "./FileStreams";
 
@@ -26,14 +27,13 @@ async function listFilesRecursively(files: FileStorage, directory: string): Prom
 	return paths;
 }
 
-/** Compares native digests, because a loop over the bytes takes seconds on Hermes. */
 async function areSourcesEqual(
 	crypto: CryptoProvider,
 	left: PlaintextSource,
 	right: PlaintextSource,
 ): Promise<boolean> {
 	const readDigest = async (source: PlaintextSource, offset: number): Promise<string> =>
-		crypto.computeHash("sha256", await source.readRange(offset, CHUNK_BYTES)).join();
+		computeDigest(crypto, await source.readRange(offset, CHUNK_BYTES));
 	for (let offset = 0; offset < left.sizeBytes; offset += CHUNK_BYTES) {
 		if ((await readDigest(left, offset)) !== (await readDigest(right, offset))) return false;
 	}

@@ -23,11 +23,14 @@ function RestoreResultSheet({ result, onClose }: { result: RestoreResult; onClos
 	const hasAdded = result.documentCount + result.categoryCount + result.signatureCount > 0;
 	return (
 		<ModalSheet
-			title={t(hasAdded ? "backup.restoredTitle" : "backup.upToDateTitle")}
+			title={t(hasAdded || result.repairedCount > 0 ? "backup.restoredTitle" : "backup.upToDateTitle")}
 			description={t(hasAdded ? "backup.restoredDescription" : "backup.upToDateDescription")}
 			onClose={onClose}
 		>
 			{hasAdded && <ItemCountCard counts={result} />}
+			{result.repairedCount > 0 && (
+				<Banner tone="success" message={t("backup.repaired", { count: result.repairedCount })} />
+			)}
 			{result.existingCount > 0 && (
 				<Banner tone="primary" message={t("backup.existing", { count: result.existingCount })} />
 			)}
