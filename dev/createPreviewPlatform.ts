@@ -60,6 +60,7 @@ export function createPreviewPlatform(): DevicePlatform {
 		sandboxHost: iframeSandboxHost,
 		screenProtection: new FakeScreenProtection(),
 		secureStore: localStorageSecureStore,
+		sensitiveClipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
 		share: createDownloadShareService(files),
 		skia: Skia,
 		viewCapture: svgViewCapture,

@@ -55,6 +55,7 @@ export async function createTestPlatform() {
 		sandboxHost: new FakeSandboxHost(),
 		screenProtection: new FakeScreenProtection(),
 		secureStore: new MemorySecureStore(files),
+		sensitiveClipboard: { copyText: async (text) => void copiedTexts.push(text) },
 		share,
 		skia,
 		viewCapture: createFakeViewCapture(skia),

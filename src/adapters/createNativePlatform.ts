@@ -10,7 +10,7 @@ import { nativeAppInfo } from "./nativeAppInfo";
 import { nativeAssets } from "./nativeAssets";
 import { nativeBiometrics } from "./nativeBiometrics";
 import { nativeCamera } from "./nativeCamera";
-import { nativeClipboard } from "./nativeClipboard";
+import { nativeClipboard, nativeSensitiveClipboard } from "./nativeClipboard";
 import { nativeCrypto } from "./nativeCrypto";
 import { nativeExternalStorage } from "./nativeExternalStorage";
 import { nativeFilePicker } from "./nativeFilePicker";
@@ -50,6 +50,7 @@ export function createNativePlatform(): DevicePlatform {
 		sandboxHost: createWebViewSandboxHost(),
 		screenProtection: nativeScreenProtection,
 		secureStore: nativeSecureStore,
+		sensitiveClipboard: nativeSensitiveClipboard,
 		share: nativeShareService,
 		skia: Skia,
 		viewCapture: nativeViewCapture,

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import type { VaultStackParams } from "@/components/navigation/vaultRoutes";
 import { ScreenErrorBoundary } from "@/components/ui/ScreenErrorBoundary";
 import { DocumentScreen } from "@/features/document/DocumentScreen";
+import { ExtractionScreen } from "@/features/extraction/ExtractionScreen";
 import { DocumentBrowser } from "@/features/library/components/DocumentBrowser";
 import { LibraryNotices } from "@/features/library/components/LibraryNotices";
 import { ReviewScreen } from "@/features/review/ReviewScreen";
@@ -28,6 +29,7 @@ export function VaultNavigator(): ReactNode {
 					{() => <VaultListScreen DocumentBrowser={DocumentBrowser} notices={<LibraryNotices />} />}
 				</Stack.Screen>
 				<Stack.Screen name="Document" component={DocumentScreen} options={{ fullScreenGestureEnabled: false }} />
+				<Stack.Screen name="Extraction" component={ExtractionScreen} />
 				<Stack.Group screenOptions={{ gestureEnabled: false }}>
 					<Stack.Screen name="Capture" component={DraftCameraScreen} />
 					<Stack.Screen name="Review" component={ReviewScreen} />

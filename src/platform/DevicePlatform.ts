@@ -42,6 +42,8 @@ export interface DevicePlatform {
 	sandboxHost: SandboxHost;
 	screenProtection: ScreenProtection;
 	secureStore: SecureStore;
+	/** Hides its text from Android's clipboard preview. On iOS the text stays on this device and expires. */
+	sensitiveClipboard: Clipboard;
 	share: ShareService;
 	skia: SkiaApi;
 	viewCapture: ViewCapture;

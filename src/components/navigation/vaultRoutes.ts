@@ -3,7 +3,7 @@ import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 import type { StackParams } from "./routes";
 
 /** The stack inside the unlocked Vault tab. It shadows the root routes that it reuses, so their screens stay in it. */
-export type VaultStackParams = Pick<StackParams, "Capture" | "Document" | "Review"> & {
+export type VaultStackParams = Pick<StackParams, "Capture" | "Document" | "Extraction" | "Review"> & {
 	VaultLibraryPicker: undefined;
 	VaultList: undefined;
 	VaultScan: undefined;

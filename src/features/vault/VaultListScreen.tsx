@@ -13,6 +13,7 @@ import { useDocumentStore } from "@/stores/documentHooks";
 import { useVault, useVaultStore } from "@/stores/vaultHooks";
 import { AddToVaultSheet } from "./components/AddToVaultSheet";
 import { MoveFlow } from "./components/MoveFlow";
+import { PendingPhotosSheet } from "./components/PendingPhotosSheet";
 import { VaultIllustration } from "./components/VaultIllustration";
 import { usePendingScan } from "./hooks/usePendingScan";
 import { useVaultImport } from "./hooks/useVaultImport";
@@ -56,6 +57,7 @@ export function VaultListScreen({ DocumentBrowser, notices }: VaultListScreenPro
 			{isAddSheetOpen && <AddToVaultSheet vaultImport={vaultImport} onClose={() => setIsAddSheetOpen(false)} />}
 			{pendingMove && <MoveFlow move={pendingMove} />}
 			<FileImportSheet fileImport={vaultImport} />
+			<PendingPhotosSheet />
 		</Screen>
 	);
 }

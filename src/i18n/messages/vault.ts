@@ -54,6 +54,12 @@ export const vault = defineMessages({
 			photos: { label: "From photos", description: "The originals stay in your gallery" },
 			file: { label: "From a file", description: "The original stays in your files" },
 		},
+		addingPhotos: "Finishing your last photos",
+		share: {
+			title: "Share an unencrypted copy?",
+			description: "Anyone who gets the PDF can open it without your PIN. The document itself stays in the vault.",
+			confirm: "Share the PDF",
+		},
 		picker: {
 			title: "Choose documents",
 			emptyTitle: "Your Library is empty",
@@ -149,6 +155,12 @@ export const vault = defineMessages({
 			library: { label: "Từ Thư viện", description: "Bản chưa mã hóa sẽ bị xóa" },
 			photos: { label: "Từ ảnh", description: "Ảnh gốc vẫn còn trong bộ sưu tập" },
 			file: { label: "Từ tệp", description: "Tệp gốc vẫn còn trong máy" },
+		},
+		addingPhotos: "Đang xử lý nốt ảnh vừa chụp",
+		share: {
+			title: "Chia sẻ bản không mã hóa?",
+			description: "Người nhận mở được tệp PDF mà không cần mã PIN. Tài liệu gốc vẫn nằm trong két sắt.",
+			confirm: "Chia sẻ PDF",
 		},
 		picker: {
 			title: "Chọn tài liệu",

@@ -155,6 +155,13 @@ test("leaving the vault allows screenshots again", async () => {
 	expect(platform.screenProtection.isProtected).toBe(false);
 });
 
+test("text is copied through the sensitive clipboard", async () => {
+	const { services, platform } = await createTestVault();
+	const copyText = jest.spyOn(platform.sensitiveClipboard, "copyText");
+	await services.platform.clipboard.copyText("001099012345");
+	expect(copyText).toHaveBeenCalledWith("001099012345");
+});
+
 test("a file picked while the vault locked is still available after the unlock", async () => {
 	const testVault = await createTestVault();
 	await pickPhotoInBackground(testVault);

@@ -7,7 +7,9 @@ import type { AppServices } from "@/services/AppServices";
 import type { ImportQueue } from "@/services/import/ImportQueue";
 import { startServices } from "@/services/startServices";
 import type { DocumentMove } from "./moveDocuments";
+import { PhotoBuffer } from "./PhotoBuffer";
 import { recoverMoves } from "./recoverMoves";
+import { SharedCopies } from "./SharedCopies";
 import { VaultKeys } from "./VaultKeys";
 import { createVaultSession, type VaultSession } from "./VaultSession";
 import { PLAINTEXT_DIRECTORY, VAULT_DIRECTORY } from "./vaultPaths";
@@ -30,6 +32,8 @@ const UNFINISHED_IMPORT_STATUSES = ["queued", "needsPassword", "needsSplit"];
 /** Locks and unlocks the vault. */
 export class Vault {
 	readonly keys: VaultKeys;
+	readonly photos: PhotoBuffer;
+	readonly sharedCopies: SharedCopies;
 	readonly store: StoreApi<VaultState> = createStore<VaultState>(() => ({
 		status: "loading",
 		session: null,
@@ -42,6 +46,8 @@ export class Vault {
 
 	constructor(readonly library: AppServices) {
 		this.keys = new VaultKeys(library.platform);
+		this.photos = new PhotoBuffer(library.platform);
+		this.sharedCopies = new SharedCopies(library.platform);
 		library.platform.lifecycle.addListener((state) => {
 			if (state === "background") void this.lockVault();
 			// iOS can end the app from the switcher without a background event. A failed write leaves a longer lockout.
@@ -87,27 +93,31 @@ export class Vault {
 		const { session } = this.store.getState();
 		this.lockController.abort();
 		this.lockController = new AbortController();
-		if (!session) return;
-		this.store.setState({ session: null });
-		await this.enqueueTask(() => Promise.all([this.deletePlaintextFiles(), session.services.jobs.cancelAllJobs()]));
+		if (session) {
+			this.store.setState({ session: null });
+			await this.enqueueTask(() => Promise.all([this.deletePlaintextFiles(), session.services.jobs.cancelAllJobs()]));
+		}
+		await Promise.allSettled([this.sharedCopies.deleteCopies()]);
 	}
 
 	/** Locks, discards pending items and allows screenshots. A lock alone keeps them blocked for the app switcher. */
 	async leaveVault(): Promise<void> {
 		this.leaveController.abort();
 		this.leaveController = new AbortController();
-		void this.lockVault();
+		const locking = this.lockVault();
 		const hasPendingFiles = this.store.getState().pendingFiles.length > 0;
 		this.store.setState(NO_PENDING_ITEMS);
 		await this.enqueueTask(async () => {
 			if (hasPendingFiles) await this.deletePlaintextFiles();
 			await this.library.platform.screenProtection.setProtected(false);
 		});
+		await locking;
 	}
 
 	/** Deletes the keys first, so an interrupted reset leaves nothing that can be decrypted. */
 	async resetVault(): Promise<void> {
 		await this.lockVault();
+		this.photos.clearPhotos();
 		await this.keys.deleteKeys();
 		await this.library.platform.files.deletePath(VAULT_DIRECTORY);
 		this.store.setState({ status: "absent" });

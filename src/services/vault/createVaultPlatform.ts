@@ -1,4 +1,3 @@
-import { createId } from "@/lib/createId";
 import type { Camera } from "@/platform/Camera";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
 import type { ExternalFile } from "@/platform/FilePicker";
@@ -7,7 +6,7 @@ import type { Lifecycle } from "@/platform/system";
 import { EncryptedFileStorage } from "./EncryptedFileStorage";
 import type { FileCipher } from "./FileCipher";
 import { createPlaintextStreams } from "./FileStreams";
-import { PLAINTEXT_DIRECTORY } from "./vaultPaths";
+import { runWithPlaintextFile } from "./runWithPlaintextFile";
 
 export type SessionOptions = {
 	/** Aborted when the vault locks. */
@@ -65,21 +64,11 @@ export function createVaultPlatform(
 	const { lockSignal, onPickedAfterLock } = options;
 	const plaintextStreams = createPlaintextStreams(device.files);
 
-	/** Locking and the next launch delete the file too, in case operation never settles. */
-	async function runWithPlaintextFile<Result>(operation: (plaintextPath: string) => Promise<Result>): Promise<Result> {
-		const plaintextPath = `${PLAINTEXT_DIRECTORY}/${createId()}`;
-		try {
-			return await operation(plaintextPath);
-		} finally {
-			await device.files.deletePath(plaintextPath);
-		}
-	}
-
 	function importEncrypted<Result>(
 		path: string,
 		importTo: (plaintextPath: string) => Promise<Result>,
 	): Promise<Result> {
-		return runWithPlaintextFile(async (plaintextPath) => {
+		return runWithPlaintextFile(device.files, async (plaintextPath) => {
 			const result = await importTo(plaintextPath);
 			await cipher.writeFile(path, await plaintextStreams.openFile(plaintextPath));
 			return result;
@@ -99,7 +88,7 @@ export function createVaultPlatform(
 		assets: device.assets,
 		biometrics: device.biometrics,
 		camera: scopeCamera(device.camera, options),
-		clipboard: device.clipboard,
+		clipboard: device.sensitiveClipboard,
 		crypto: device.crypto,
 		externalStorage: {
 			pickDirectory: rejectUnsupportedCall,
@@ -134,7 +123,7 @@ export function createVaultPlatform(
 		modelHost: device.modelHost,
 		ocr: {
 			recognizeText: (imagePath, script) =>
-				runWithPlaintextFile(async (plaintextPath) => {
+				runWithPlaintextFile(device.files, async (plaintextPath) => {
 					await plaintextStreams.writeFile(plaintextPath, await cipher.openFile(imagePath));
 					return device.ocr.recognizeText(plaintextPath, script);
 				}),
@@ -143,6 +132,7 @@ export function createVaultPlatform(
 		sandboxHost: device.sandboxHost,
 		screenProtection: device.screenProtection,
 		secureStore: device.secureStore,
+		sensitiveClipboard: device.sensitiveClipboard,
 		share: {
 			shareFile: rejectUnsupportedCall,
 			canComposeMail: async () => false,

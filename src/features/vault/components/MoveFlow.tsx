@@ -6,10 +6,10 @@ import { useVaultNavigation } from "@/components/navigation/vaultRoutes";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { ModalSheet } from "@/components/ui/ModalSheet";
 import { useShowToast } from "@/components/ui/ToastProvider";
+import { useVaultSession } from "@/components/vault/VaultSessionContext";
 import { type DocumentMove, moveDocuments } from "@/services/vault/moveDocuments";
 import { useVault } from "@/stores/vaultHooks";
 import { MoveToVaultSheet } from "./MoveToVaultSheet";
-import { useVaultSession } from "./VaultScope";
 
 /** Confirms and runs the vault's pending move. It stays pending until it ends, so it is offered again after a lock. */
 export function MoveFlow({ move: { target, documentIds } }: { move: DocumentMove }): ReactNode {

@@ -1,17 +1,11 @@
 import { QueryClientProvider } from "@tanstack/react-query";
-import { createContext, type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { SheetProvidersContext } from "@/components/ui/SheetProvidersContext";
-import { useRequiredContext } from "@/lib/useRequiredContext";
+import { VaultSessionContext } from "@/components/vault/VaultSessionContext";
 import { PlatformContext } from "@/platform/PlatformContext";
 import type { VaultSession } from "@/services/vault/VaultSession";
 import { createQueryClient } from "@/stores/createQueryClient";
 import { ServicesContext } from "@/stores/ServicesContext";
-
-const VaultSessionContext = createContext<VaultSession | null>(null);
-
-export function useVaultSession(): VaultSession {
-	return useRequiredContext(VaultSessionContext, "VaultSessionContext");
-}
 
 /** Gives children and their sheets the session's services, and a query cache that ends with the session. */
 export function VaultScope({ session, children }: { session: VaultSession; children: ReactNode }): ReactNode {
