@@ -49,6 +49,9 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
 	const extractionRules = readFileSync(path.join(appDirectory, "src/main/res/xml/data_extraction_rules.xml"), "utf8");
 	assert.match(extractionRules, /<device-transfer>.*<exclude domain="file" path="\."\/>.*<\/device-transfer>/s);
 
+	const [activityPath] = globSync(path.join(appDirectory, "src/main/java/**/MainActivity.kt"));
+	assert.match(readFileSync(activityPath, "utf8"), /fun onNewIntent.*intent\.setType\(null\).*super\.onCreate/s);
+
 	const keepRules = readFileSync(path.join(appDirectory, "proguard-rules.pro"), "utf8");
 	assert.match(keepRules, /^-keep class com\.google\.mlkit\.\*\*/m);
 }

@@ -37,10 +37,11 @@ test("a dismissed confirmation on iOS stores no secret", async () => {
 	expect(setItemAsync).not.toHaveBeenCalled();
 });
 
-test.each(["User canceled the operation.", "Could not Authenticate the user: User canceled the authentication. Hủy"])(
-	"the read error %j is a cancellation",
-	async (message) => {
-		getItemAsync.mockRejectedValue(new Error(message));
-		await expect(nativeBiometrics.readSecret("Prompt")).rejects.toThrow(CancellationError);
-	},
-);
+test.each([
+	"User canceled the operation.",
+	"Could not Authenticate the user: User canceled the authentication. Hủy",
+	"Could not Authenticate the user: Unknown error (code: 5). Đã hủy thao tác vân tay.",
+])("the read error %j is a cancellation", async (message) => {
+	getItemAsync.mockRejectedValue(new Error(message));
+	await expect(nativeBiometrics.readSecret("Prompt")).rejects.toThrow(CancellationError);
+});

@@ -10,6 +10,11 @@ import { Platform } from "react-native";
 import { CancellationError } from "@/lib/cancellation";
 import type { Biometrics } from "@/platform/security";
 
+/**
+ * expo-secure-store has no error code for a dismissed prompt, only these texts. Android's code 5 means that the system
+ * closed the prompt, as it does when the screen turns off.
+ */
+const DISMISSAL_MESSAGE = /User canceled|Unknown error \(code: 5\)/;
 const ITEM_KEY = "secret";
 /** The service is separate because Android deletes a service's keystore entry once it is invalidated. */
 const ITEM_OPTIONS = {
@@ -18,9 +23,8 @@ const ITEM_OPTIONS = {
 	requireAuthentication: true,
 };
 
-/** expo-secure-store has no error code for a dismissed prompt. Its own text for one is the same on both platforms. */
 function rethrowPromptError(error: Error): never {
-	throw error.message.includes("User canceled") ? new CancellationError() : error;
+	throw DISMISSAL_MESSAGE.test(error.message) ? new CancellationError() : error;
 }
 
 async function confirmBiometrics(promptMessage: string): Promise<void> {

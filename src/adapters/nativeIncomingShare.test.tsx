@@ -72,15 +72,33 @@ test("clearSystemCache deletes a delivered copy", async () => {
 	expect(new File(uri).exists).toBe(false);
 });
 
-test("an Android cache path is escaped", async () => {
-	jest.replaceProperty(Platform, "OS", "android");
-	const file = {
-		contentUri: "content://mail/1",
-		filePath: "/cache/a [1] #2.pdf",
-		fileName: "a [1] #2.pdf",
-		fileSize: "9",
-	};
-	expect(await receiveShare({ type: "file", files: [file] })).toMatchObject([
-		{ uri: "file:///cache/a%20%5B1%5D%20%232.pdf", sizeBytes: 9 },
-	]);
+describe("on Android", () => {
+	const SHARED_FILE = { contentUri: "content://drive/document/7", fileName: "a.pdf", fileSize: "9" };
+
+	beforeEach(() => jest.replaceProperty(Platform, "OS", "android"));
+
+	test("a cache path is escaped", async () => {
+		const files = [{ ...SHARED_FILE, filePath: "/cache/expo-share-intent/1/a [1] #2.pdf" }];
+		expect(await receiveShare({ type: "file", files })).toMatchObject([
+			{ uri: "file:///cache/expo-share-intent/1/a%20%5B1%5D%20%232.pdf", sizeBytes: 9 },
+		]);
+	});
+
+	test.each([null, "/document/7"])("a file with filePath %s is read through its content URI", async (filePath) => {
+		const files = [{ ...SHARED_FILE, filePath }];
+		expect(await receiveShare({ type: "file", files })).toMatchObject([{ uri: "content://drive/document/7" }]);
+	});
+
+	test("a failed copy is no error, because the content URI follows", () => {
+		const onError = jest.fn();
+		ShareIntentModule.addListener.mockImplementation((eventName, listener) => {
+			if (eventName === "onError") listener({ value: "cannot retreive absoluteFilePath for content://media/1: null" });
+		});
+		nativeIncomingShare.addListener({ onFiles: () => {}, onError });
+		expect(onError).not.toHaveBeenCalled();
+	});
+
+	test("a share of text alone is an error", async () => {
+		await expect(receiveShare({ type: "text", files: null, text: "Xin chào" })).rejects.toThrow("no files");
+	});
 });

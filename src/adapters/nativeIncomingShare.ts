@@ -3,20 +3,23 @@ import { addEventListener, getLinkingURL } from "expo-linking";
 import { getScheme, getShareExtensionKey, parseShareIntent, ShareIntentModule } from "expo-share-intent";
 import { Platform } from "react-native";
 import { createId } from "@/lib/createId";
-import { getBaseName } from "@/lib/getBaseName";
 import type { ExternalFile } from "@/platform/FilePicker";
 import type { IncomingShare } from "@/platform/IncomingShare";
 import { ensureDirectory } from "./storageLocations";
 import { SHARE_CACHE_DIRECTORY_NAME } from "./systemCache";
 
-const FILE_SCHEME = "file://";
+/** Android reports this when it cannot copy a file, and then delivers the file's content URI. */
+const COPY_FAILURE_PREFIX = "cannot retreive absoluteFilePath";
 
+/** iOS sends JSON text. Android sends an object, whose contentUri parseShareIntent would discard. */
 type SharePayload = Parameters<typeof parseShareIntent>[0];
+type AndroidFile = NonNullable<Exclude<SharePayload, string>["files"]>[number];
 
-/** On Android, path is "file://" plus an unescaped cache path, or the sender's content URI if copying failed. */
-function encodeAndroidPath(path: string): string {
-	if (!path.startsWith(FILE_SCHEME)) return path;
-	return FILE_SCHEME + path.slice(FILE_SCHEME.length).split("/").map(encodeURIComponent).join("/");
+/** filePath is an unescaped cache path, null, or for a provider such as Google Drive only the path of contentUri. */
+function convertAndroidFile({ contentUri, filePath, fileName, fileSize, mimeType }: AndroidFile): ExternalFile {
+	const isCopied = filePath?.includes(`/${SHARE_CACHE_DIRECTORY_NAME}/`);
+	const uri = isCopied ? `file://${filePath.split("/").map(encodeURIComponent).join("/")}` : contentUri;
+	return { uri, name: fileName, mimeType, sizeBytes: fileSize ? Number(fileSize) : null };
 }
 
 /** The iOS share extension copies files to the app group's container, which iCloud backs up and nothing cleans. */
@@ -34,15 +37,19 @@ function deleteAppGroupCopies(): void {
 	}
 }
 
-async function receiveFiles(payload: SharePayload): Promise<ExternalFile[]> {
-	ShareIntentModule?.clearShareIntent(getShareExtensionKey());
+async function takeIosFiles(json: string): Promise<ExternalFile[]> {
 	const files: ExternalFile[] = [];
-	for (const { path, fileName, mimeType, size } of parseShareIntent(payload, {}).files ?? []) {
-		const uri = Platform.OS === "ios" ? await moveToCache(path) : encodeAndroidPath(path);
-		files.push({ uri, name: fileName ?? getBaseName(path), mimeType, sizeBytes: size });
+	for (const { path, fileName, mimeType, size } of parseShareIntent(json, {}).files ?? []) {
+		files.push({ uri: await moveToCache(path), name: fileName, mimeType, sizeBytes: size });
 	}
 	deleteAppGroupCopies();
-	if (files.length === 0) throw new Error("The share payload has no files");
+	return files;
+}
+
+async function receiveFiles(payload: SharePayload): Promise<ExternalFile[]> {
+	ShareIntentModule?.clearShareIntent(getShareExtensionKey());
+	const files = typeof payload === "string" ? await takeIosFiles(payload) : payload.files?.map(convertAndroidFile);
+	if (!files?.length) throw new Error("The share payload has no files");
 	return files;
 }
 
@@ -57,7 +64,9 @@ export const nativeIncomingShare: IncomingShare = {
 	addListener: ({ onFiles, onError }) => {
 		const subscriptions = [
 			ShareIntentModule?.addListener("onChange", ({ value }) => receiveFiles(value).then(onFiles, onError)),
-			ShareIntentModule?.addListener("onError", ({ value }) => onError(new Error(value))),
+			ShareIntentModule?.addListener("onError", ({ value }) => {
+				if (!value.startsWith(COPY_FAILURE_PREFIX)) onError(new Error(value));
+			}),
 			addEventListener("url", ({ url }) => requestShare(url).catch(onError)),
 		];
 		requestShare(getLinkingURL()).catch(onError);
