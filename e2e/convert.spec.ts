@@ -6,7 +6,9 @@ import { getButton, pickFiles } from "./support/app";
 import { captureScreen } from "./support/captureScreen";
 import { importFiles } from "./support/documents";
 import {
+	createDefaultStyleDocx,
 	createLinkedPicturePptx,
+	createNarrowXlsx,
 	createParagraphDocx,
 	createPickedFile,
 	createPptx,
@@ -43,6 +45,18 @@ test("a paragraph that spans pages keeps every word", async ({ page }) => {
 	const words = createIndexes(1500).map((index) => `chữ${index}`);
 	const pdfBytes = await convertFile(page, "Word to PDF", "Dài.docx", await createParagraphDocx(words.join(" ")));
 	expect((await readPdfTexts(pdfBytes)).join(" ").split(/\s+/)).toEqual(words);
+});
+
+test("a paragraph without a style has the font of the default style", async ({ page }) => {
+	const pdfBytes = await convertFile(page, "Word to PDF", "Chữ.docx", await createDefaultStyleDocx("i ".repeat(40)));
+	// A line of 451 points holds 57 characters of 13-point monospace.
+	expect((await readPdfTexts(pdfBytes))[0].split("\n")[0]).toHaveLength(57);
+});
+
+test("a narrow column does not break a tax code or a date", async ({ page }) => {
+	const texts = ["0101234567", "09/01/2027", "Có"];
+	const pdfBytes = await convertFile(page, "Excel to PDF", "Hẹp.xlsx", await createNarrowXlsx(texts));
+	expect((await readPdfTexts(pdfBytes))[0].split(/\s+/)).toEqual(texts);
 });
 
 test("Excel to PDF fits a wide sheet to one page and names what it left out", async ({ page }) => {

@@ -79,6 +79,20 @@ function editPart(bytes: Uint8Array, path: string, editText: (text: string) => s
 	return zipSync({ ...parts, [path]: strToU8(editText(strFromU8(parts[path]))) });
 }
 
+/** One paragraph that names no style. The default style, 13-point Courier New, differs from the document's defaults. */
+export async function createDefaultStyleDocx(text: string) {
+	const style = `<w:style w:type="paragraph" w:default="1" w:styleId="Normal">
+		<w:rPr><w:rFonts w:ascii="Courier New"/><w:sz w:val="26"/></w:rPr></w:style>`;
+	return editPart(await createParagraphDocx(text), "word/styles.xml", (xml) =>
+		xml.replace("</w:styles>", `${style}$&`),
+	);
+}
+
+/** One row of text in columns that are five digits wide. */
+export async function createNarrowXlsx(texts: string[]) {
+	return new Uint8Array(await writeXlsxFile([texts], { columns: texts.map(() => ({ width: 5 })) }).toArrayBuffer());
+}
+
 /** Twelve columns, which are wider than a landscape page, under a merged title. The total has no saved result. */
 export async function createWideXlsx() {
 	const months = createIndexes(12).map((index) => index + 1);

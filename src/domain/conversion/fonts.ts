@@ -1,6 +1,7 @@
 const SERIF_FONT_NAME = /times|cambria|georgia|garamond|palatino|antiqua|bookman|constantia|vntime|(?<!sans.?)serif/i;
 const MONOSPACE_FONT_NAME = /courier|consolas|menlo|mono\b/i;
 const SYMBOL_FONT_NAME = /^(symbol|wingdings|webdings)/i;
+const CALIBRI_X_HEIGHT_EM = 0.466;
 
 /** Each character of codes, in the font's own encoding, stands for the character of symbols at the same index. */
 const SYMBOL_ENCODING = {
@@ -16,6 +17,11 @@ const WINGDINGS_ENCODING = {
 export function getFallbackFonts(fontName: string): string {
 	if (MONOSPACE_FONT_NAME.test(fontName)) return "monospace";
 	return SERIF_FONT_NAME.test(fontName) ? '"Times New Roman", serif' : "Arial, sans-serif";
+}
+
+/** Returns a CSS font-size-adjust. At Calibri's x-height, its replacements are as narrow as it is, and wrap as it does. */
+export function getFontSizeAdjust(fontName: string): string {
+	return /calibri/i.test(fontName) ? String(CALIBRI_X_HEIGHT_EM) : "";
 }
 
 export function isSymbolFont(fontName: string): boolean {
