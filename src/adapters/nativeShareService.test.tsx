@@ -1,12 +1,14 @@
 import { Directory, File } from "expo-file-system";
 import { composeAsync } from "expo-mail-composer";
 import { printAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 import { nativeFileStorage } from "./nativeFileStorage";
 import { nativeShareService } from "./nativeShareService";
 
 jest.mock("expo-mail-composer", () => ({ composeAsync: jest.fn() }));
 jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
-jest.mock("expo-sharing", () => ({}));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 const FILE = { path: "temporary/notes.txt", mimeType: "text/plain" };
 const pickDirectory = jest.spyOn(Directory, "pickDirectoryAsync");
@@ -19,6 +21,28 @@ function createPickedFile(uri, text) {
 }
 
 beforeEach(() => nativeFileStorage.writeText(FILE.path, "new"));
+
+describe.each([
+	{ system: "android", shareOptions: { mimeType: "text/plain" }, sizeAfterPrinting: 3 },
+	{ system: "ios", shareOptions: {}, sizeAfterPrinting: null },
+])("on $system", ({ system, shareOptions, sizeAfterPrinting }) => {
+	let replacedSystem: jest.Replaced<string>;
+	beforeEach(() => {
+		replacedSystem = jest.replaceProperty(Platform, "OS", system);
+	});
+	afterEach(() => replacedSystem.restore());
+
+	test("shareFile passes the MIME type only where that cannot change the file name", async () => {
+		await nativeShareService.shareFile(FILE);
+		expect(shareAsync).toHaveBeenLastCalledWith(expect.stringMatching(/notes\.txt$/), shareOptions);
+	});
+
+	test("printPdf keeps the file only where the dialog reads it later", async () => {
+		printAsync.mockResolvedValue(undefined);
+		await nativeShareService.printPdf(FILE.path);
+		expect(await nativeFileStorage.getFileSize(FILE.path)).toBe(sizeAfterPrinting);
+	});
+});
 
 test("composeMail attaches the file by its URI", async () => {
 	await nativeShareService.composeMail(FILE, "Ghi chú");

@@ -1,7 +1,10 @@
 /** The last segment of path is the file name that the recipient sees. */
 export type OutgoingFile = { path: string; mimeType: string };
 
-/** The recipient of shareFile, composeMail and printPdf may read the file after the call resolves. */
+/**
+ * shareFile, composeMail and printPdf take a temporary file. They delete it if the system is known to have finished
+ * with it; otherwise the recipient may read it after the call resolves.
+ */
 export interface ShareService {
 	/** Opens the share sheet. Cancellation is not reported. */
 	shareFile(file: OutgoingFile): Promise<void>;

@@ -19,7 +19,9 @@ async function openExport() {
 test("E-mail attaches the file in the format that the tool chose", async () => {
 	const share = await openExport();
 	await fireEvent.press(screen.getByText("E-mail"));
-	await waitFor(() => expect(share.mails).toMatchObject([{ subject: "Biên bản.xlsx" }]));
+	await waitFor(() =>
+		expect(share.mails).toMatchObject([{ subject: "Biên bản", file: { path: expect.stringMatching(/\.xlsx$/) } }]),
+	);
 });
 
 test("Print sends a PDF whichever format is chosen", async () => {

@@ -25,17 +25,22 @@ const MIME_TYPES = {
 	zip: "application/zip",
 };
 
+/** isUnprotectedCopy is true if the document has a password and the file has none. */
+export type ExportedFile = OutgoingFile & { isUnprotectedCopy: boolean };
+
 /** Writes the export to a temporary file, which is deleted with the document or at the next launch. */
 export async function exportDocument(
 	services: AppServices,
 	input: ExportInput,
 	context: JobContext,
-): Promise<OutgoingFile> {
+): Promise<ExportedFile> {
 	const { files } = services.platform;
 	const { documentId, format, pageIndexes } = input;
 	const extension = getExportExtension(format, pageIndexes.length);
 	const typedName = input.name.trim().replace(new RegExp(`\\.${extension}$`, "i"), "");
-	const name = typedName || services.documents.getDocument(documentId).title;
+	const { title, passwordProtected } = services.documents.getDocument(documentId);
+	const name = typedName || title;
+	const keepsPassword = format === "pdf" && !input.removesPassword;
 	const path = createTemporaryPath(createFileName(name, extension), documentId);
 	try {
 		if (format === "pdf") await writePdfExport(services, { ...input, path }, context);
@@ -43,7 +48,7 @@ export async function exportDocument(
 		else await writeTextExport(services, { ...input, format, name, path }, context);
 		// A tap on Cancel during a writer's last, synchronous step is handled only now.
 		await yieldToEventLoop(context.signal);
-		return { path, mimeType: MIME_TYPES[extension] };
+		return { path, mimeType: MIME_TYPES[extension], isUnprotectedCopy: passwordProtected && !keepsPassword };
 	} catch (error) {
 		// Deleting the partial file first would hide a full disk as the cause.
 		await assertFreeSpace(files).finally(() => files.deletePath(path));

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { ScreenFooter } from "@/components/ui/Screen";
 import { Toolbar, ToolbarButton } from "@/components/ui/Toolbar";
-import type { Destination } from "../hooks/useDeliverFile";
+import type { Destination } from "@/services/export/deliverFile";
 
 const SECONDARY_ACTIONS = [
 	{ destination: "mail", icon: Mail },

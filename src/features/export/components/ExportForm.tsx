@@ -13,8 +13,8 @@ import { type ExportFormat, getExportExtension } from "@/domain/export/ExportFor
 import { isWholeDocument } from "@/domain/export/isWholeDocument";
 import { MAX_TITLE_LENGTH } from "@/domain/limits";
 import { formatAllPages, parsePageIndexes } from "@/domain/pageRanges";
+import type { Destination } from "@/services/export/deliverFile";
 import { SPACING } from "@/theme/metrics";
-import type { Destination } from "../hooks/useDeliverFile";
 import type { ExportRequest } from "../hooks/useExportFlow";
 import { ExportActions } from "./ExportActions";
 import { FormatPicker } from "./FormatPicker";

@@ -10,11 +10,12 @@ import { type JobControls, useJob } from "@/components/jobs/useJob";
 import type { Page } from "@/domain/document";
 import { countUnreadPages } from "@/domain/export/countUnreadPages";
 import { isTextFormat } from "@/domain/export/ExportFormat";
+import type { Destination } from "@/services/export/deliverFile";
 import type { ExportInput } from "@/services/export/ExportInput";
 import { exportDocument } from "@/services/export/exportDocument";
 import { readDocumentPages } from "@/services/pdf/readDocumentPages";
 import { useServices } from "@/stores/ServicesContext";
-import { type Destination, useDeliverFile } from "./useDeliverFile";
+import { useDeliverFile } from "./useDeliverFile";
 
 export type ExportRequest = LoadedDocument &
 	Pick<ExportInput, "format" | "pageIndexes" | "name" | "recognizesText"> & { destination: Destination };
