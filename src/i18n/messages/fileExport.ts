@@ -6,7 +6,7 @@ export const fileExport = defineMessages({
 		format: "Format",
 		formats: {
 			pdf: { label: "PDF", description: "The pages exactly as they look here." },
-			docx: { label: "Word", description: "Editable paragraphs, headings and tables." },
+			docx: { label: "Word", description: "Editable text and tables, with the pictures." },
 			xlsx: { label: "Excel", description: "A sheet for each table, with numbers you can add up." },
 			pptx: { label: "PowerPoint", description: "A slide for each page, with editable text." },
 			jpg: { label: "JPG", description: "A picture of each page. Several come in a ZIP." },
@@ -67,7 +67,7 @@ export const fileExport = defineMessages({
 		format: "Định dạng",
 		formats: {
 			pdf: { label: "PDF", description: "Giữ nguyên các trang như bạn đang thấy." },
-			docx: { label: "Word", description: "Đoạn văn, tiêu đề và bảng chỉnh sửa được." },
+			docx: { label: "Word", description: "Chữ và bảng chỉnh sửa được, giữ cả hình ảnh." },
 			xlsx: { label: "Excel", description: "Mỗi bảng một trang tính, số liệu tính toán được." },
 			pptx: { label: "PowerPoint", description: "Mỗi trang một trang chiếu, chữ chỉnh sửa được." },
 			jpg: { label: "JPG", description: "Mỗi trang một ảnh. Nhiều ảnh được gói trong tệp ZIP." },

@@ -1,6 +1,6 @@
 import { Document, type ISectionOptions, Packer } from "docx";
 import type { Page } from "@/domain/document";
-import type { TextPage } from "@/domain/export/rotatePageUpright";
+import type { IllustratedPage } from "@/domain/export/rotatePageUpright";
 import type { Size } from "@/domain/geometry";
 import type { LayoutOptions } from "@/domain/layout/LayoutElement";
 import { type DocumentStyle, matchDocumentStyle } from "@/office/fonts/matchFonts";
@@ -16,7 +16,7 @@ export class DocxWriter {
 		this.style = matchDocumentStyle(pages);
 	}
 
-	addTextPage(page: TextPage, options: LayoutOptions): void {
+	addTextPage(page: IllustratedPage, options: LayoutOptions): void {
 		this.sections.push(createTextSection(page, this.style.family, options));
 	}
 

@@ -1,13 +1,7 @@
-import {
-	ImageRun,
-	type ISectionOptions,
-	type ISectionPropertiesOptions,
-	PageOrientation,
-	Paragraph,
-	type Table,
-} from "docx";
+import { type ISectionOptions, type ISectionPropertiesOptions, PageOrientation, Paragraph, type Table } from "docx";
 import { arrangeFlow, type FlowElement, getBoundingBox } from "@/domain/export/arrangeFlow";
-import { rotatePageUpright, type TextPage } from "@/domain/export/rotatePageUpright";
+import { arrangePictures, type InlinePicture } from "@/domain/export/arrangePictures";
+import { type IllustratedPage, rotatePageUpright } from "@/domain/export/rotatePageUpright";
 import { type Rect, type Size, scaleRect } from "@/domain/geometry";
 import { analyzeLayout } from "@/domain/layout/analyzeLayout";
 import type { HorizontalRange, LayoutOptions, LayoutParagraph } from "@/domain/layout/LayoutElement";
@@ -17,8 +11,9 @@ import { clampNumber } from "@/lib/math";
 import { type Font, matchFonts, type TextSample } from "@/office/fonts/matchFonts";
 import type { FontFamily } from "@/office/fonts/measureText";
 import { createParagraph } from "./createParagraph";
+import { createAnchorParagraph, createImageRun, createInlinePicture } from "./createPictures";
 import { createLayoutTable, createTextTable } from "./createTables";
-import { convertToPixels, convertToTwips } from "./units";
+import { convertToTwips } from "./units";
 
 /** Word's limit of 22 inches. */
 const MAX_PAGE_SIDE_POINTS = 1584;
@@ -34,11 +29,12 @@ function getPageScale({ width, height }: Size): number {
 	return Math.min(MAX_PAGE_SIDE_POINTS / Math.max(width, height), 1);
 }
 
-function scalePage({ size, ocrBlocks }: TextPage): TextPage {
+function scalePage({ size, ocrBlocks, pictures }: IllustratedPage): IllustratedPage {
 	const scale = getPageScale(size);
 	return {
 		size: { width: scale * size.width, height: scale * size.height },
 		ocrBlocks: mapOcrBoxes(ocrBlocks, (box) => scaleRect(box, scale)),
+		pictures: pictures.map((picture) => ({ ...picture, box: scaleRect(picture.box, scale) })),
 	};
 }
 
@@ -62,8 +58,13 @@ function measureGapAbove(elements: readonly { box: Rect }[], index: number): num
 	return clampNumber(elements[index].box.y - previousBox.y - previousBox.h, 0, MAX_GAP_POINTS);
 }
 
-function convertElement(element: FlowElement, gapAbove: number, style: PageStyle): (Paragraph | Table)[] {
+function convertElement(
+	element: FlowElement | InlinePicture,
+	gapAbove: number,
+	style: PageStyle,
+): (Paragraph | Table)[] {
 	const { family, textArea, getFont } = style;
+	if (element.kind === "picture") return [createInlinePicture(element, gapAbove, textArea)];
 	if (element.kind === "paragraph") {
 		const leftOffset = element.isInTextColumn ? 0 : element.box.x - textArea.left;
 		return [createParagraph(element, getFont(element), { gapAbove, leftOffset })];
@@ -84,11 +85,12 @@ function convertElement(element: FlowElement, gapAbove: number, style: PageStyle
 	return [spacer, createLayoutTable(blocks, textArea)];
 }
 
-/** Returns a section that starts a new page and has the text of page, which must have some. */
-export function createTextSection(page: TextPage, family: FontFamily, options: LayoutOptions): ISectionOptions {
-	const { size, ocrBlocks } = scalePage(rotatePageUpright(page));
+/** Returns a section that starts a new page and has the content of page, which must not be empty. */
+export function createTextSection(page: IllustratedPage, family: FontFamily, options: LayoutOptions): ISectionOptions {
+	const { size, ocrBlocks, pictures } = scalePage(rotatePageUpright(page));
 	const elements = analyzeLayout(ocrBlocks, options);
-	const textBox = getBoundingBox(elements);
+	const { flow, floatingPictures } = arrangePictures(arrangeFlow(elements), pictures);
+	const textBox = getBoundingBox(flow);
 	const clampMargin = (points: number): number => clampNumber(points, MIN_MARGIN_POINTS, MAX_MARGIN_SHARE * size.width);
 	const leftMargin = clampMargin(textBox.x);
 	const rightMargin = clampMargin(size.width - textBox.x - textBox.w - LINE_TOLERANCE_POINTS);
@@ -100,7 +102,6 @@ export function createTextSection(page: TextPage, family: FontFamily, options: L
 		textArea: { left: leftMargin, right: size.width - rightMargin },
 		getFont: ({ box }) => fonts[paragraphs.findIndex((paragraph) => paragraph.box === box)],
 	};
-	const flow = arrangeFlow(elements);
 	const margin = {
 		left: convertToTwips(leftMargin),
 		right: convertToTwips(rightMargin),
@@ -112,20 +113,21 @@ export function createTextSection(page: TextPage, family: FontFamily, options: L
 	};
 	return {
 		properties: { page: { size: createPageSize(size), margin } },
-		children: flow.flatMap((element, index) => convertElement(element, measureGapAbove(flow, index), style)),
+		children: flow.flatMap((element, index) => {
+			const gapAbove = measureGapAbove(flow, index);
+			const content = convertElement(element, gapAbove, style);
+			const anchoredPictures = floatingPictures.filter(({ anchor }) => anchor === element);
+			return anchoredPictures.length > 0 ? [createAnchorParagraph(anchoredPictures, gapAbove), ...content] : content;
+		}),
 	};
 }
 
 /** Returns a section whose one page is filled by jpegBytes. */
 export function createImageSection(pageSize: Size, jpegBytes: Uint8Array): ISectionOptions {
-	const { size } = scalePage({ size: pageSize, ocrBlocks: [] });
-	const image = new ImageRun({
-		type: "jpg",
-		data: jpegBytes,
-		transformation: { width: convertToPixels(size.width), height: convertToPixels(size.height) },
-		// An inline image of this size would push the section break onto a blank page.
-		floating: { horizontalPosition: { offset: 0 }, verticalPosition: { offset: 0 } },
-	});
+	const { size } = scalePage({ size: pageSize, ocrBlocks: [], pictures: [] });
+	const picture = { box: { x: 0, y: 0, w: size.width, h: size.height }, jpegBytes };
+	// An inline image of this size would push the section break onto a blank page.
+	const image = createImageRun(picture, { horizontalPosition: { offset: 0 }, verticalPosition: { offset: 0 } });
 	const margin = { left: 0, right: 0, top: 0, bottom: 0, header: 0, footer: 0 };
 	return {
 		properties: { page: { size: createPageSize(size), margin } },

@@ -14,7 +14,7 @@ import { isLabelledForm } from "@/domain/export/isLabelledForm";
 import { getWidth } from "@/domain/layout/bounds";
 import type { HorizontalRange, LayoutTable } from "@/domain/layout/LayoutElement";
 import { parseNumber } from "@/domain/text/parseNumber";
-import { sumNumbers } from "@/lib/math";
+import { clampNumber, sumNumbers } from "@/lib/math";
 import type { FontFamily } from "@/office/fonts/measureText";
 import { CELL_PADDING_EM, divideIntoColumns, type FittedCell, fitTable } from "./fitTable";
 import { convertToHalfPoints, convertToTwips } from "./units";
@@ -34,7 +34,6 @@ function createTable(rows: Cell[][], widths: readonly number[], options: Partial
 		columnWidths,
 		width: { size: sumNumbers(columnWidths), type: WidthType.DXA },
 		layout: TableLayoutType.FIXED,
-		alignment: AlignmentType.CENTER,
 		rows: rows.map((row) => new TableRow({ children: row.map(createCell) })),
 	});
 }
@@ -54,7 +53,9 @@ export function createTextTable(table: LayoutTable, family: FontFamily, textArea
 	const sidePadding = convertToTwips(CELL_PADDING_EM * fontSize);
 	const rowPadding = convertToTwips(ROW_PADDING_EM * fontSize);
 	const cells = rows.map((row) => row.map(createCell));
+	const indent = clampNumber(table.box.x - textArea.left, 0, getWidth(textArea) - sumNumbers(widths));
 	return createTable(cells, widths, {
+		indent: { size: convertToTwips(indent), type: WidthType.DXA },
 		borders: isForm ? TableBorders.NONE : undefined,
 		margins: { left: sidePadding, right: sidePadding, top: rowPadding, bottom: rowPadding },
 	});
@@ -66,7 +67,11 @@ export function createLayoutTable(
 	textArea: HorizontalRange,
 ): Table {
 	const cells = blocks.map(({ paragraphs }, columnIndex) => ({ paragraphs, columnIndex, columnSpan: 1 }));
-	return createTable([cells], divideIntoColumns(blocks, textArea), {
+	// Equal space on both sides keeps the first block's centred text where it was printed, clear of a logo beside it.
+	const [first, second] = blocks;
+	const left = Math.max(first.left - (second.left - first.right) / 2, textArea.left);
+	return createTable([cells], divideIntoColumns(blocks, { left, right: textArea.right }), {
+		indent: { size: convertToTwips(left - textArea.left), type: WidthType.DXA },
 		borders: TableBorders.NONE,
 		margins: { left: 0, right: 0 },
 	});

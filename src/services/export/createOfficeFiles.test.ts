@@ -8,6 +8,8 @@ import { decodeRgbaImage } from "@test/inspectPdf";
 import { unzipSync } from "fflate";
 import { importPdf } from "@/services/import/importPdf";
 
+const EMU_PER_POINT = 12_700;
+
 async function exportDrawing(format, drawPage) {
 	const services = await createTestServices();
 	const file = services.platform.fileTransfer.addExternalFile("Slide.pdf", await drawTestPdf(drawPage));
@@ -47,7 +49,7 @@ describe("Word", () => {
 		expect((await exportXml(["Một", "Hai", "Ba"])).match(/<w:sectPr/g)).toHaveLength(3);
 	});
 
-	test("only a page without text appears as its image", async () => {
+	test("a page without text appears as its image", async () => {
 		expect((await exportXml(["Một", ""])).match(/<w:drawing>/g)).toHaveLength(1);
 	});
 
@@ -60,9 +62,66 @@ describe("Word", () => {
 	});
 });
 
+describe("Word pictures", () => {
+	const RED = rgb(0.8, 0, 0);
+
+	async function exportXml(drawPage) {
+		const bytes = await exportDrawing("docx", (page) => {
+			page.setSize(595, 842);
+			page.setFontSize(12);
+			page.drawText("Báo cáo doanh thu", { x: 60, y: 780 });
+			page.drawText("Người lập biểu", { x: 60, y: 400 });
+			drawPage(page);
+		});
+		return readZipText(bytes, "word/document.xml");
+	}
+
+	function drawBarChart(page) {
+		page.drawLine({ start: { x: 100, y: 500 }, end: { x: 400, y: 500 } });
+		for (const [index, label] of ["Bắc", "Trung", "Nam"].entries()) {
+			page.drawRectangle({ x: 120 + 100 * index, y: 500, width: 50, height: 100 + 50 * index, color: RED });
+			page.drawText(label, { x: 130 + 100 * index, y: 485 });
+		}
+	}
+
+	const listContents = (xml) =>
+		listMatches(xml, /<w:t(?: [^>]*)?>([^<]+)<|<wp:inline/g).map((text) => text ?? "picture");
+
+	test("a drawing stays between the paragraphs around it", async () => {
+		const xml = await exportXml((page) => page.drawCircle({ x: 200, y: 600, size: 50, color: RED }));
+		expect(listContents(xml)).toEqual(["Báo cáo doanh thu", "picture", "Người lập biểu"]);
+	});
+
+	test("a drawing keeps its printed size", async () => {
+		const xml = await exportXml((page) => page.drawCircle({ x: 200, y: 600, size: 50, color: RED }));
+		expect(Number(listMatches(xml, /<wp:extent cx="(\d+)"/g)[0]) / EMU_PER_POINT).toBeCloseTo(100, -1);
+	});
+
+	test("the labels of a chart stay in its picture", async () => {
+		const xml = await exportXml(drawBarChart);
+		expect(listContents(xml)).toEqual(["Báo cáo doanh thu", "picture", "Người lập biểu"]);
+		expect(xml).toContain('descr="Bắc Trung Nam"');
+	});
+
+	test("a stamp lies behind the text that it covers", async () => {
+		const xml = await exportXml((page) =>
+			page.drawCircle({ x: 100, y: 400, size: 50, borderColor: RED, borderWidth: 3 }),
+		);
+		expect(xml).toMatch(/behindDoc="1".*>Người lập biểu</);
+	});
+
+	test("a frame and shading are no pictures", async () => {
+		const xml = await exportXml((page) => {
+			page.drawRectangle({ x: 50, y: 300, width: 500, height: 500, borderColor: RED, borderWidth: 1 });
+			page.drawRectangle({ x: 50, y: 594, width: 200, height: 22, color: RED });
+			page.drawText("Tổng cộng cả năm", { x: 60, y: 600, color: rgb(1, 1, 1) });
+		});
+		expect(xml).not.toContain("<w:drawing>");
+	});
+});
+
 describe("PowerPoint", () => {
 	const SLIDE_ENTRY = "ppt/slides/slide1.xml";
-	const EMU_PER_POINT = 12_700;
 	const drawWhiteOnBlack = (page) => {
 		page.drawRectangle({ width: 400, height: 200, color: rgb(0, 0, 0) });
 		page.drawText("Kế hoạch <2027> & ngân sách", { x: 60, y: 100, color: rgb(1, 1, 1) });

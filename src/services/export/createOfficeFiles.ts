@@ -2,6 +2,7 @@ import type { JobContext } from "@/domain/job";
 import type { AppServices } from "@/services/AppServices";
 import type { TextSource } from "./ExportInput";
 import { mapPages } from "./mapPages";
+import { readIllustratedPage } from "./readIllustratedPage";
 import { renderCompletePage } from "./renderCompletePage";
 
 /** About 150 dpi for A4. The writers hold every page's image in memory. */
@@ -16,9 +17,13 @@ export async function createDocxFile(
 	const writer = new DocxWriter(pages);
 	const options = { ...IMAGE_OPTIONS, signal: context.signal };
 	await mapPages(pages, context, async (page) => {
-		if (page.ocrText !== "") return writer.addTextPage(page, layoutOptions);
-		const { bytes } = await renderCompletePage(services, page.documentId, page.index, options);
-		writer.addImagePage(page.size, bytes);
+		if (page.ocrText === "") {
+			const { bytes } = await renderCompletePage(services, page.documentId, page.index, options);
+			return writer.addImagePage(page.size, bytes);
+		}
+		const document = services.documents.getDocument(page.documentId);
+		const content = await services.openPdfs.readPdf(document, (pdf) => readIllustratedPage(pdf, page, context.signal));
+		writer.addTextPage(content, layoutOptions);
 	});
 	return writer.writeFile(name);
 }
