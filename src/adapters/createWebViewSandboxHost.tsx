@@ -41,6 +41,7 @@ export function createWebViewSandboxHost(): SandboxHost {
 					setSupportMultipleWindows={false}
 					textZoom={100}
 					onMessage={(event) => onText(event.nativeEvent.data)}
+					onError={onTerminated}
 					onContentProcessDidTerminate={onTerminated}
 					onRenderProcessGone={onTerminated}
 				/>

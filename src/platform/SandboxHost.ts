@@ -4,7 +4,7 @@ import type { EngineName } from "@/domain/sandbox/protocol";
 
 export type SandboxPageListeners = {
 	onText: (text: string) => void;
-	/** The system killed the page's process, or the process crashed. */
+	/** The page failed to load, or its process crashed or was killed. */
 	onTerminated: () => void;
 };
 
