@@ -4,6 +4,7 @@ import { DocumentRepository } from "./documents/DocumentRepository";
 import { createDocumentIndex } from "./documents/documentIndex";
 import { ExtractionCache } from "./extraction/ExtractionCache";
 import { JobRunner } from "./jobs/JobRunner";
+import { FileKeyCache } from "./pdf/FileKeyCache";
 import { OpenPdfCache } from "./pdf/OpenPdfCache";
 import { PageImageCache } from "./pdf/PageImageCache";
 import { PageTextLoader } from "./pdf/PageTextLoader";
@@ -24,6 +25,7 @@ export type AppServices = {
 	documents: DocumentRepository;
 	drafts: DraftRepository;
 	extractions: ExtractionCache;
+	fileKeys: FileKeyCache;
 	jobs: JobRunner;
 	lightingCache: LightingCache;
 	openPdfs: OpenPdfCache;
@@ -55,6 +57,7 @@ export function createServices(
 		drafts: new DraftRepository(platform.files),
 		documents,
 		extractions: new ExtractionCache(platform.files, documents),
+		fileKeys: new FileKeyCache(platform, passwords),
 		jobs: new JobRunner(platform),
 		lightingCache: new LightingCache(),
 		openPdfs,

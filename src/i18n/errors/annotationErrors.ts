@@ -1,3 +1,13 @@
+export const annotationDraftDamaged = {
+	en: "The marks you had not applied cannot be read. The document itself is not affected.",
+	vi: "Không đọc được các mục bạn chưa áp dụng. Tài liệu vẫn nguyên vẹn.",
+};
+
+export const annotationDraftLocked = {
+	en: "That password opens the PDF but not the draft. Enter its other password.",
+	vi: "Mật khẩu này mở được PDF nhưng không mở được bản nháp. Hãy nhập mật khẩu còn lại.",
+};
+
 export const redactionCoversMark = {
 	en: "A redaction box on page {{pageNumber}} overlaps something you added. Move or delete one of them.",
 	vi: "Một vùng che ở trang {{pageNumber}} đè lên nội dung bạn vừa thêm. Hãy di chuyển hoặc xóa một trong hai.",

@@ -8,7 +8,7 @@ import { ObjectReader } from "./ObjectReader";
 import type { CrossReference } from "./readCrossReference";
 
 /** Reads the objects that value refers to, without decrypting them. */
-function readPlaintextObjects(reader: ObjectReader, value: PDFObject | undefined): void {
+export function readPlaintextObjects(reader: ObjectReader, value: PDFObject | undefined): void {
 	if (value instanceof PDFDict) for (const child of value.values()) readPlaintextObjects(reader, child);
 	if (!(value instanceof PDFRef) || reader.context.lookup(value)) return;
 	const offset = reader.objectOffsets.get(value.objectNumber);

@@ -15,7 +15,10 @@ import type { PdfSecurityOptions } from "./PdfSecurityOptions";
 type DecryptObject = (entry: IndirectObject, yieldIfDue: YieldIfDue) => Promise<PDFObject>;
 
 /** Writers differ in how they normalize and encode a password. The empty one opens a file with only an owner password. */
-function findFileKey(parameters: EncryptionParameters, { crypto, password = "" }: PdfSecurityOptions): Uint8Array {
+export function findFileKey(
+	parameters: EncryptionParameters,
+	{ crypto, password = "" }: PdfSecurityOptions,
+): Uint8Array {
 	const isLegacy = parameters.revision <= 4;
 	const findKey = isLegacy ? findLegacyFileKey : findAes256FileKey;
 	for (const candidate of new Set([password, password.normalize("NFKC"), password.normalize("NFD"), ""])) {

@@ -1,12 +1,20 @@
+import { readFileSync } from "node:fs";
 import { addTestDocument } from "@test/addTestDocument";
-import { applyTestAnnotations } from "@test/annotateTestPdf";
+import { applyTestAnnotations, importPdfBytes } from "@test/annotateTestPdf";
 import { createTestServices } from "@test/createTestServices";
 import encryptedDraftFixture from "@test/fixtures/annotation-draft-encrypted-v1.json";
+import version2Fixture from "@test/fixtures/annotation-draft-encrypted-v2.json";
+import userPasswordFixture from "@test/fixtures/annotation-draft-user-password-v1.json";
 import draftFixture from "@test/fixtures/annotation-draft-v1.json";
 import { importTestPdf } from "@test/importTestPdf";
 import { deleteDocument } from "@/services/documents/deleteDocument";
 import { unlockDocument } from "@/services/pdf/unlockDocument";
-import { commitAnnotationDraftFile, readAnnotationDraft, writeAnnotationDraft } from "./annotationDrafts";
+import {
+	commitAnnotationDraftFile,
+	deleteAnnotationDraft,
+	readAnnotationDraft,
+	writeAnnotationDraft,
+} from "./annotationDrafts";
 
 async function createDraft(addDocument = addTestDocument) {
 	const services = await createTestServices();
@@ -62,5 +70,92 @@ describe("a protected document's draft", () => {
 		const { services, documentId } = await createProtectedDraft();
 		await commitAnnotationDraftFile(services.platform.files, documentId, encryptedDraftFixture);
 		expect(await readAnnotationDraft(services, documentId)).toMatchObject([{ payload: { text: "Xem lại" } }]);
+	});
+});
+
+describe("the draft of a PDF with two passwords", () => {
+	async function openWithUserPassword(fixtureName = "aes-256-object-streams") {
+		const services = await createTestServices();
+		const bytes = new Uint8Array(readFileSync(`test/fixtures/pdf/${fixtureName}.pdf`));
+		const [{ documentId }] = await importPdfBytes(services, bytes, "user");
+		return { services, documentId };
+	}
+
+	async function reopenWithOwnerPassword({ platform }, documentId) {
+		const services = await createTestServices(platform);
+		await unlockDocument(services, documentId, "owner");
+		return services;
+	}
+
+	test.each(["rc4-40", "rc4-128-linearized", "aes-128-plaintext-metadata", "aes-256-object-streams"])(
+		"opens with the other password under %s",
+		async (fixtureName) => {
+			const { services, documentId } = await openWithUserPassword(fixtureName);
+			await writeAnnotationDraft(services, documentId, draftFixture.annotations);
+			const ownerServices = await reopenWithOwnerPassword(services, documentId);
+			expect(await readAnnotationDraft(ownerServices, documentId)).toEqual(draftFixture.annotations);
+		},
+	);
+
+	test("opens in format version 2", async () => {
+		const { services, documentId } = await openWithUserPassword();
+		await commitAnnotationDraftFile(services.platform.files, documentId, version2Fixture);
+		expect(await readAnnotationDraft(services, documentId)).toMatchObject([{ payload: { text: "Xem lại" } }]);
+	});
+
+	describe("in format version 1", () => {
+		async function createVersion1Draft() {
+			const { services, documentId } = await openWithUserPassword();
+			await commitAnnotationDraftFile(services.platform.files, documentId, userPasswordFixture);
+			return { services, documentId, ownerServices: await reopenWithOwnerPassword(services, documentId) };
+		}
+
+		test("is reported as locked under the other password", async () => {
+			const { ownerServices, documentId } = await createVersion1Draft();
+			await expect(readAnnotationDraft(ownerServices, documentId)).rejects.toMatchObject({
+				code: "annotationDraftLocked",
+			});
+		});
+
+		test("survives a write under the other password", async () => {
+			const { services, ownerServices, documentId } = await createVersion1Draft();
+			await Promise.allSettled([writeAnnotationDraft(ownerServices, documentId, draftFixture.annotations)]);
+			expect(await readAnnotationDraft(services, documentId)).toMatchObject([{ payload: { text: "Xem lại" } }]);
+		});
+
+		test("opens with both passwords after it was read once", async () => {
+			const { services, ownerServices, documentId } = await createVersion1Draft();
+			await readAnnotationDraft(services, documentId);
+			expect(await readAnnotationDraft(ownerServices, documentId)).toMatchObject([{ payload: { text: "Xem lại" } }]);
+		});
+	});
+});
+
+describe.each([
+	["truncated", '{"formatVersion":1,"annotations":[{'],
+	["in an unknown format version", '{"formatVersion":9,"annotations":[]}'],
+])("a draft that is %s", (_, text) => {
+	async function createUnreadableDraft() {
+		const { services, documentId } = await createDraft();
+		const path = `documents/${documentId}/annotations/metadata-1.json`;
+		await services.platform.files.writeText(path, text);
+		return { services, documentId, path };
+	}
+
+	test("is reported as damaged", async () => {
+		const { services, documentId } = await createUnreadableDraft();
+		await expect(readAnnotationDraft(services, documentId)).rejects.toMatchObject({ code: "annotationDraftDamaged" });
+	});
+
+	test("is not overwritten", async () => {
+		const { services, documentId, path } = await createUnreadableDraft();
+		await Promise.allSettled([writeAnnotationDraft(services, documentId, draftFixture.annotations)]);
+		expect(await services.platform.files.readText(path)).toBe(text);
+	});
+
+	test("can be discarded", async () => {
+		const { services, documentId } = await createUnreadableDraft();
+		await deleteAnnotationDraft(services, documentId);
+		expect(await readAnnotationDraft(services, documentId)).toEqual([]);
 	});
 });

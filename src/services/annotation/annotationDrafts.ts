@@ -1,9 +1,7 @@
+import { AppError } from "@/domain/AppError";
 import type { Annotation } from "@/domain/annotation/Annotation";
-import {
-	type AnnotationDraftFile,
-	annotationDraftFileSchema,
-	DRAFT_FORMAT_VERSION,
-} from "@/domain/annotation/AnnotationDraftFile";
+import { type AnnotationDraftFile, annotationDraftFileSchema } from "@/domain/annotation/AnnotationDraftFile";
+import type { DocumentRecord } from "@/domain/document";
 import type { FileStorage } from "@/platform/FileStorage";
 import type { AppServices } from "@/services/AppServices";
 import { getDocumentDirectory } from "@/services/documents/documentFiles";
@@ -42,36 +40,66 @@ export async function commitAnnotationDraftFile(
 	await commitMetadata(files, directory, revision + 1, draftFile);
 }
 
-/** Returns the unapplied annotations of an unlocked document, without those of pages that were deleted since. */
-export function readAnnotationDraft(
-	{ documents, passwords, platform }: AppServices,
-	documentId: string,
-): Promise<Annotation[]> {
+async function encodeDraftFile(
+	services: AppServices,
+	document: DocumentRecord,
+	annotations: readonly Annotation[],
+): Promise<AnnotationDraftFile> {
+	if (!document.passwordProtected) return { formatVersion: 1, annotations: [...annotations] };
+	return { formatVersion: 2, annotations: await encryptAnnotations(services, document, annotations) };
+}
+
+/** Rejects with the code "annotationDraftLocked" or "annotationDraftDamaged" if a draft exists and cannot be read. */
+async function loadDraft(
+	services: AppServices,
+	document: DocumentRecord,
+): Promise<{ annotations: Annotation[]; needsMigration?: boolean }> {
+	const draftFile = await readAnnotationDraftFile(services.platform.files, document.id).catch((cause) => {
+		throw new AppError("annotationDraftDamaged", `The draft of documentId ${document.id} is unreadable`, { cause });
+	});
+	if (!draftFile) return { annotations: [] };
+	if (Array.isArray(draftFile.annotations)) return { annotations: draftFile.annotations };
+	const annotations = await decryptAnnotations(services, document, draftFile.annotations);
+	const hasPasswordKey = draftFile.formatVersion === 1;
+	if (annotations) return { annotations, needsMigration: hasPasswordKey };
+	throw new AppError(
+		hasPasswordKey ? "annotationDraftLocked" : "annotationDraftDamaged",
+		`The draft of documentId ${document.id}, formatVersion ${draftFile.formatVersion}, failed authentication`,
+	);
+}
+
+/** Returns the unapplied annotations of an unlocked document, without those of pages that it no longer has. */
+export function readAnnotationDraft(services: AppServices, documentId: string): Promise<Annotation[]> {
+	const { documents, platform } = services;
 	return documents.runExclusively(async () => {
-		const draftFile = await readAnnotationDraftFile(platform.files, documentId);
-		if (!draftFile) return [];
 		const document = documents.getDocument(documentId);
-		const annotations = Array.isArray(draftFile.annotations)
-			? draftFile.annotations
-			: await decryptAnnotations(platform, draftFile.annotations, passwords.getPassword(document) ?? "");
-		return annotations?.filter(({ page }) => page < document.pageCount) ?? [];
+		const { annotations, needsMigration } = await loadDraft(services, document);
+		if (needsMigration) {
+			const draftFile = await encodeDraftFile(services, document, annotations);
+			// The draft must also open on a full disk. The next read repeats the migration.
+			await Promise.allSettled([commitAnnotationDraftFile(platform.files, documentId, draftFile)]);
+		}
+		return annotations.filter(({ page }) => page < document.pageCount);
 	});
 }
 
-/** Writes run in call order. An empty list deletes the draft. A protected document's is encrypted with its password. */
+/** Writes run in call order. An empty list deletes the draft. Rejects instead of replacing a draft that cannot be read. */
 export function writeAnnotationDraft(
-	{ documents, passwords, platform }: AppServices,
+	services: AppServices,
 	documentId: string,
 	annotations: readonly Annotation[],
 ): Promise<void> {
+	const { documents, platform } = services;
 	return documents.runExclusively(async () => {
 		// getDocument rejects a late write, which would recreate the directory of a deleted document.
 		const document = documents.getDocument(documentId);
+		await loadDraft(services, document);
 		if (annotations.length === 0) return deleteCommittedDirectory(platform.files, getDraftDirectory(documentId));
-		const password = passwords.getPassword(document);
-		await commitAnnotationDraftFile(platform.files, documentId, {
-			formatVersion: DRAFT_FORMAT_VERSION,
-			annotations: password ? await encryptAnnotations(platform, annotations, password) : [...annotations],
-		});
+		await commitAnnotationDraftFile(platform.files, documentId, await encodeDraftFile(services, document, annotations));
 	});
+}
+
+/** Deletes the draft even if it cannot be read. */
+export function deleteAnnotationDraft({ documents, platform }: AppServices, documentId: string): Promise<void> {
+	return documents.runExclusively(() => deleteCommittedDirectory(platform.files, getDraftDirectory(documentId)));
 }
