@@ -33,6 +33,11 @@ export function getOverlapSize(first: Rect, second: Rect): Size {
 	};
 }
 
+export function getOverlapArea(first: Rect, second: Rect): number {
+	const { width, height } = getOverlapSize(first, second);
+	return width * height;
+}
+
 /** Moves rect onto the page, and shrinks it proportionally if it is larger than pageSize. */
 export function constrainRect(rect: Rect, pageSize: Size): Rect {
 	const scale = Math.min(1, pageSize.width / rect.w, pageSize.height / rect.h);

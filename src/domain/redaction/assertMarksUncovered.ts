@@ -2,13 +2,12 @@ import { AppError } from "@/domain/AppError";
 import type { Annotation } from "@/domain/annotation/Annotation";
 import { listPathPoints } from "@/domain/annotation/markGeometry";
 import type { Rect } from "@/domain/geometry";
-import { containsPoint, getOverlapSize } from "@/domain/rects";
+import { containsPoint, getOverlapArea } from "@/domain/rects";
 import { getRedactionRects } from "./coveredWords";
 
 function hasContentIn(annotation: Annotation, rect: Rect): boolean {
 	if (annotation.kind === "highlight") return false;
-	const { width, height } = getOverlapSize(annotation.rect, rect);
-	if (width * height === 0) return false;
+	if (getOverlapArea(annotation.rect, rect) === 0) return false;
 	if (annotation.kind !== "ink" && annotation.kind !== "signature") return true;
 	return listPathPoints(annotation).some((point) => containsPoint(rect, point));
 }

@@ -40,9 +40,9 @@ async function createRedactedOutput(
 	const { signal } = context;
 	const { assets, crypto } = services.platform;
 	assertMarksUncovered(annotations);
-	const { replacements, pageTexts, terms } = await redactPages(services, documentId, annotations, context);
-	const fontBytes = await assets.readPdfFont();
 	const source = await loadDocumentPdf(services, documentId, signal);
+	const { replacements, pageTexts, terms } = await redactPages(services, { documentId, source, annotations }, context);
+	const fontBytes = await assets.readPdfFont();
 	const pdf = await replacePagesWithImages(source, replacements, fontBytes, signal);
 	await writeAnnotations(pdf, annotations, fontBytes, signal);
 	await removeRedactedTerms(pdf, terms, signal);

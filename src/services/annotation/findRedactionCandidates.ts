@@ -1,7 +1,7 @@
 import type { Annotation } from "@/domain/annotation/Annotation";
 import type { Page } from "@/domain/document";
 import { filterOcrWords } from "@/domain/filterOcrWords";
-import { getOverlapSize } from "@/domain/rects";
+import { getOverlapArea } from "@/domain/rects";
 import { getRedactionRects, isWordCovered, listCoveredPhrases } from "@/domain/redaction/coveredWords";
 import { findMachineReadableZones, findPersonalData } from "@/domain/redaction/findPersonalData";
 import { findTextCandidates } from "@/domain/redaction/findTextCandidates";
@@ -22,9 +22,9 @@ export type MarkedPages = { pages: readonly Page[]; annotations: readonly Annota
 
 function isRedacted({ pageIndex, rects }: RedactionCandidate, annotations: readonly Annotation[]): boolean {
 	return rects.every((rect) =>
-		getRedactionRects(annotations, pageIndex)
-			.map((redactionRect) => getOverlapSize(rect, redactionRect))
-			.some(({ width, height }) => width * height >= rect.w * rect.h * MIN_REDACTED_AREA_SHARE),
+		getRedactionRects(annotations, pageIndex).some(
+			(redactionRect) => getOverlapArea(rect, redactionRect) >= rect.w * rect.h * MIN_REDACTED_AREA_SHARE,
+		),
 	);
 }
 

@@ -3,8 +3,9 @@ import type { Page } from "@/domain/document";
 import { filterOcrWords } from "@/domain/filterOcrWords";
 import type { Rect } from "@/domain/geometry";
 import { listOcrWords, type OcrBlock } from "@/domain/ocr";
-import { getOverlapSize } from "@/domain/rects";
-import { isWordCovered } from "@/domain/redaction/coveredWords";
+import { getOverlapArea } from "@/domain/rects";
+import { dropUnreliableWords, isWordCovered } from "@/domain/redaction/coveredWords";
+import type { PdfPageText } from "@/domain/sandbox/pdfMethods";
 import { sumNumbers } from "@/lib/math";
 import type { AppServices } from "@/services/AppServices";
 import { recognizePages } from "@/services/tools/recognizeDocumentText";
@@ -12,8 +13,8 @@ import { recognizePages } from "@/services/tools/recognizeDocumentText";
 /** Words fill more than this share of a box that was made by tapping or searching them. */
 const MIN_WORD_AREA_SHARE = 0.5;
 
-function isFilledWithWords(rect: Rect, wordBoxes: readonly Rect[]): boolean {
-	const overlapAreas = wordBoxes.map((box) => getOverlapSize(box, rect)).map(({ width, height }) => width * height);
+function isFilledWithWords(rect: Rect, blocks: readonly OcrBlock[]): boolean {
+	const overlapAreas = listOcrWords(blocks).map(({ box }) => getOverlapArea(box, rect));
 	return sumNumbers(overlapAreas) >= rect.w * rect.h * MIN_WORD_AREA_SHARE;
 }
 
@@ -27,9 +28,18 @@ async function recognizeBlocks(services: AppServices, page: Page, signal: AbortS
 	}
 }
 
+/** Returns the text in the PDF itself. The stored text of page may come from OCR and differ from it. */
+export function readOwnText(
+	{ documents, openPdfs }: AppServices,
+	page: Page,
+	signal: AbortSignal,
+): Promise<PdfPageText> {
+	return openPdfs.readPdf(documents.getDocument(page.documentId), (pdf) => pdf.readPageText(page.index, signal));
+}
+
 /**
- * Returns the page's blocks, completed by OCR if it has no text or one of redactionRects covers something else, such as
- * a picture. A title or a QR code may repeat the words in that picture.
+ * Returns the page's blocks, completed by OCR unless they reliably tell what redactionRects cover. They do not if the
+ * page has no text, if its text is an invisible layer, or if a box covers something else, such as a picture.
  */
 export async function readVisibleBlocks(
 	services: AppServices,
@@ -38,9 +48,15 @@ export async function readVisibleBlocks(
 	signal: AbortSignal,
 ): Promise<OcrBlock[]> {
 	if (page.ocrText === "") return recognizeBlocks(services, page, signal);
-	const wordBoxes = listOcrWords(page.ocrBlocks).map(({ box }) => box);
 	const isRecognizedScan = page.imagePath !== null;
-	if (isRecognizedScan || redactionRects.every((rect) => isFilledWithWords(rect, wordBoxes))) return page.ocrBlocks;
+	if (isRecognizedScan || redactionRects.length === 0) return page.ocrBlocks;
+	const { hasInvisibleText } = await readOwnText(services, page, signal);
+	if (!hasInvisibleText && redactionRects.every((rect) => isFilledWithWords(rect, page.ocrBlocks)))
+		return page.ocrBlocks;
 	const recognizedBlocks = await recognizeBlocks(services, page, signal);
-	return [...page.ocrBlocks, ...filterOcrWords(recognizedBlocks, (word) => !isWordCovered(word, wordBoxes))];
+	const blocks = hasInvisibleText
+		? dropUnreliableWords(page.ocrBlocks, recognizedBlocks, redactionRects)
+		: page.ocrBlocks;
+	const wordBoxes = listOcrWords(blocks).map(({ box }) => box);
+	return [...blocks, ...filterOcrWords(recognizedBlocks, (word) => !isWordCovered(word, wordBoxes))];
 }

@@ -98,6 +98,18 @@ test("a word that a box covers partly is removed from the text", async () => {
 	expect((await readPdfTexts(bytes))[0].split(/\s/)).toEqual(["Client", "pays"]);
 });
 
+test.each([
+	["beside the box, although OCR misreads it", "200 185", "Zebu1on"],
+	["far from the box", "200 20", "Zebulon"],
+])("a printed word is removed from an invisible text layer that has it %s", async (_, position, recognizedText) => {
+	const source = writeOnePagePdf({ content: `BT 3 Tr /F1 12 Tf ${position} Td (Zebulon) Tj ET` });
+	const redactPrintedWord = ([page], services) => {
+		services.platform.ocr.text = recognizedText;
+		return [createRedaction(page, { x: 0, y: 0, w: 60, h: 20 })];
+	};
+	expect(await readPdfTexts((await annotateTestPdf(source, redactPrintedWord)).bytes)).toEqual([""]);
+});
+
 test("a redacted copy of a protected document keeps its password", async () => {
 	const source = await createTextPdf({ pageTexts: ["Điều khoản"], password: "mật khẩu" });
 	const { bytes } = await annotateTestPdf(source, redactPhrase("khoan"), { password: "mật khẩu" });

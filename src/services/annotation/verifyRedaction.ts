@@ -4,7 +4,7 @@ import { filterOcrWords } from "@/domain/filterOcrWords";
 import { type Rect, scaleRect } from "@/domain/geometry";
 import type { OcrWord } from "@/domain/ocr";
 import type { RgbaImage } from "@/domain/RgbaImage";
-import { getOverlapSize, inflateRect } from "@/domain/rects";
+import { getOverlapArea, inflateRect } from "@/domain/rects";
 import { getRedactionRects } from "@/domain/redaction/coveredWords";
 import { decodeImage, readRgbaImage, runAndDispose } from "@/imaging/skiaImages";
 import { loadPdf } from "@/pdf/loadPdf";
@@ -35,8 +35,7 @@ function isAreaBlack({ width, height, pixels }: RgbaImage, pixelRect: Rect): boo
 }
 
 function isWordInside({ box }: OcrWord, rect: Rect): boolean {
-	const { width, height } = getOverlapSize(box, rect);
-	return width * height > box.w * box.h * MAX_WORD_AREA_SHARE;
+	return getOverlapArea(box, rect) > box.w * box.h * MAX_WORD_AREA_SHARE;
 }
 
 /** Reads the saved bytes back. Rejects with "redactionUnverified" if a box has text or is not black, or a string has a term. */
