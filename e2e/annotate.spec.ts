@@ -1,9 +1,11 @@
+import { readFileSync } from "node:fs";
 import { degrees } from "@cantoo/pdf-lib";
 import { findInkRect, getMaxSideDistance } from "@test/findInkRect";
 import { readPdfTexts, renderPdfPage } from "@test/inspectPdf";
 import { scaleRect } from "@/domain/geometry";
 import { getButton } from "./support/app";
 import { captureScreen } from "./support/captureScreen";
+import { listDocuments } from "./support/documents";
 import { getImage, getScreenPoint, getScreenRect, selectOption } from "./support/editor";
 import { loadSampleDocuments } from "./support/samples";
 import { expect, test } from "./support/test";
@@ -46,6 +48,31 @@ test("marks made before a restart are applied, and the note is readable in the n
 	await getButton(page, "1 note").click();
 	await expect(page.getByText("Kiểm tra lại địa chỉ")).toBeVisible();
 	await captureScreen(page, "document-notes");
+});
+
+test("a version 1 draft asks for the password that encrypted it", async ({ page }) => {
+	async function enterPassword(password: string) {
+		await page.getByLabel("Password", { exact: true }).last().fill(password);
+		await page.keyboard.press("Enter");
+	}
+	await openToolWithPdf(page, "Note", readFileSync("test/fixtures/pdf/aes-256-object-streams.pdf"));
+	await page.getByRole("dialog").getByLabel("Password", { exact: true }).waitFor();
+	await enterPassword("owner");
+	await getButton(page, "Add note").waitFor();
+	await getButton(page, "Close").click();
+	const [{ id }] = await listDocuments(page);
+	await page.evaluate(
+		([path, text]) => window.previewApi.instance.services.platform.files.writeText(path, text),
+		[
+			`documents/${id}/annotations/metadata-1.json`,
+			readFileSync("test/fixtures/annotation-draft-user-password-v1.json", "utf8"),
+		],
+	);
+	await getButton(page, /^Report/).click();
+	await getButton(page, "Start again").waitFor();
+	await captureScreen(page, "annotate-lockedDraft");
+	await enterPassword("user");
+	await expect(getImage(page, "Note")).toHaveCount(1);
 });
 
 test("a box drawn on a zoomed, rotated and offset page is within 1 pt of the finger", async ({ page }) => {

@@ -14,9 +14,7 @@ test("a signature dragged to page 2 and pinched larger is at that spot in the ne
 	await openToolWithPdf(page, "Sign", await createLabeledPdf(["Cover", ""]));
 	await drawSignature(page);
 	await getButton(page, "Save").click();
-	await getButton(page, "Undo").click();
 	await getButton(page, "Next page").click();
-	await getButton(page, "Place Signature 1").click();
 	const [paper, signature] = [getImage(page, "Page 2"), getImage(page, "Signature")];
 	const initialRect = await getScreenRect(signature);
 	const target = await getScreenPoint(paper, 0.6, 0.75);
@@ -36,6 +34,18 @@ test("a signature dragged to page 2 and pinched larger is at that spot in the ne
 
 	const inkRect = findInkRect(await renderPdfPage(await runTool(page, "Confirm"), 1));
 	expect(getMaxSideDistance(inkRect, expectedRect)).toBeLessThan(1);
+});
+
+test("a tap signs the page that a swipe turned to", async ({ page }) => {
+	await openToolWithPdf(page, "Sign", await createLabeledPdf(["Cover", ""]));
+	await drawSignature(page);
+	await getButton(page, "Save").click();
+	await getButton(page, "Delete").click();
+	await moveFingers(page, createLinePath({ x: 300, y: 300 }, { x: 100, y: 310 }));
+	const { x, y } = await getScreenPoint(getImage(page, "Page 2"), 0.7, 0.8);
+	await page.touchscreen.tap(x, y);
+	const center = await getScreenPoint(getImage(page, "Signature"), 0.5, 0.5);
+	expect(Math.hypot(center.x - x, center.y - y)).toBeLessThan(1.5);
 });
 
 test("a saved signature can be renamed and deleted", async ({ page }) => {

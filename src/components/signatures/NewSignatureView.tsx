@@ -45,10 +45,15 @@ export function NewSignatureView({ onSave, onClose }: NewSignatureViewProps): Re
 	const pen = { color, strokeWidth: STROKE_WIDTH_DP };
 	const isEmpty = strokes.length === 0;
 
+	function findUnusedName(number: number): string {
+		const name = t("signatures.defaultName", { number });
+		return signatures.some((signature) => signature.name === name) ? findUnusedName(number + 1) : name;
+	}
+
 	const saveMutation = useMutation({
 		mutationFn: async () => {
 			const pngBytes = await services.platform.viewCapture.capturePng(inkRef);
-			const name = t("signatures.defaultName", { number: signatures.length + 1 });
+			const name = findUnusedName(signatures.length + 1);
 			return createSignature(services, { name, drawing: createDrawing(strokes, pen).drawing, pngBytes });
 		},
 		onSuccess: async (signature) => {

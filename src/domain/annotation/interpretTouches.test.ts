@@ -1,5 +1,5 @@
 import { createOcrBlocks } from "@test/createOcrBlocks";
-import { interpretDrag, markWordAt } from "./interpretTouches";
+import { getSwipeDirection, interpretDrag, markWordAt } from "./interpretTouches";
 import { getHighlightRects } from "./markGeometry";
 
 const PAGE = {
@@ -35,6 +35,23 @@ test("a highlight away from text is a free rectangle", () => {
 
 test("a redaction stroke along a line covers the full height of its words", () => {
 	expect(dragBetween([42, 46], [75, 47], { tool: "redact" }).rect.h).toBeGreaterThan(12);
+});
+
+test.each(["highlight", "redact"])("a flat %s stroke where there is no text is one line high", (tool) => {
+	expect(dragBetween([100, 400], [300, 400], { tool }).rect).toEqual({ x: 100, y: 392, w: 200, h: 16 });
+});
+
+test("a tap where there is no text redacts nothing", () => {
+	expect(markWordAt({ x: 300, y: 400 }, { ...CONTEXT, tool: "redact" })).toBeNull();
+});
+
+test.each([
+	["on the page shows the next page", 600, SIGNING, 1],
+	["on a mark turns no page", 350, SIGNING, 0],
+	["with the highlighter turns no page", 600, { tool: "highlight" }, 0],
+])("a leftward swipe %s", (_, y, context, expectedDirection) => {
+	const points = [200, 50].map((x) => ({ x, y }));
+	expect(getSwipeDirection(points, { ...CONTEXT, ...context })).toBe(expectedDirection);
 });
 
 test("a tap redacts one word", () => {

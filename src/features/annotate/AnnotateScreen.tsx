@@ -1,21 +1,32 @@
 import { useQuery } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useEffectEvent } from "react";
+import { useTranslation } from "react-i18next";
 import { DocumentLoader } from "@/components/documents/DocumentLoader";
 import { PasswordGate } from "@/components/documents/PasswordGate";
-import { ErrorMessage } from "@/components/errors/ErrorMessage";
 import type { StackParams, StackScreenProps } from "@/components/navigation/routes";
 import { LoadingIndicator } from "@/components/ui/LoadingIndicator";
 import { Screen } from "@/components/ui/Screen";
+import { useShowToast } from "@/components/ui/ToastProvider";
 import { TopBar } from "@/components/ui/TopBar";
 import type { Annotation } from "@/domain/annotation/Annotation";
 import { readAnnotationDraft } from "@/services/annotation/annotationDrafts";
 import { useServices } from "@/stores/ServicesContext";
 import { PageEditor } from "./components/PageEditor";
+import { UnreadableDraft } from "./components/UnreadableDraft";
 import { useEditorState } from "./hooks/useEditorState";
 
 /** Holds the state above DocumentLoader, which unmounts its children when the document's text changes. */
 function EditorSession({ params, draft }: { params: StackParams["Annotate"]; draft: Annotation[] }): ReactNode {
+	const { t } = useTranslation();
+	const showToast = useShowToast();
 	const editor = useEditorState(params, draft);
+	// Apply also writes the restored marks of pages that the user does not open.
+	const announceDraft = useEffectEvent(() => {
+		const pageNumbers = [...new Set(draft.map(({ page }) => page + 1))].sort((left, right) => left - right);
+		if (pageNumbers.length === 0) return;
+		showToast(t("annotate.draft.restored", { count: pageNumbers.length, pageNumbers: pageNumbers.join(", ") }));
+	});
+	useEffect(() => announceDraft(), []);
 	return (
 		<DocumentLoader allowsPendingText documentId={params.documentId}>
 			{(loadedDocument) => <PageEditor {...loadedDocument} editor={editor} />}
@@ -35,9 +46,13 @@ function DraftLoader({ route: { key, params } }: Pick<StackScreenProps<"Annotate
 	});
 	if (draft) return <EditorSession params={params} draft={draft} />;
 	return (
-		<Screen background="recessedBackground">
+		<Screen background={error ? "background" : "recessedBackground"}>
 			<TopBar navigationAction="close" />
-			{error ? <ErrorMessage error={error} onRetry={refetch} /> : <LoadingIndicator />}
+			{error ? (
+				<UnreadableDraft documentId={params.documentId} error={error} onRetry={() => refetch()} />
+			) : (
+				<LoadingIndicator />
+			)}
 		</Screen>
 	);
 }

@@ -9,6 +9,8 @@ export const redaction = defineMessages({
 		matches: "Matches",
 		noSuggestions: "No unmarked phone numbers, e-mail addresses, ID numbers or tax codes were found.",
 		noMatches: "No unmarked text matches. Try a shorter phrase, or draw a box.",
+		noText:
+			"These pages are pictures. Once their text is recognised, Trang can find names, phone numbers and ID numbers.",
 		textlessPages: "{{count}} pages have no text to search.",
 		textlessPages_one: "{{count}} page has no text to search.",
 		mark: "Mark",
@@ -29,7 +31,7 @@ export const redaction = defineMessages({
 		},
 		reviewTitle: "Redact a copy?",
 		reviewDescription:
-			"What the boxes cover is removed from the copy for good. Those pages become images whose other words stay searchable. Their notes, the file’s details and its attachments are removed too.",
+			"What the boxes cover is removed from the copy for good. Those pages become images whose other words stay searchable. The file’s details and attachments are removed too.",
 		repetitions: "The same details are also in",
 		checking: "Looking for repeats",
 		checkFailed: "Trang could not look for repeats. Check QR codes and other pages yourself.",
@@ -44,6 +46,7 @@ export const redaction = defineMessages({
 		matches: "Kết quả",
 		noSuggestions: "Không thấy số điện thoại, email, số căn cước hay mã số thuế nào chưa che.",
 		noMatches: "Không có kết quả nào chưa che. Hãy thử cụm từ ngắn hơn hoặc kéo khung.",
+		noText: "Các trang này là ảnh. Hãy nhận dạng chữ để tìm tên, số điện thoại và số căn cước.",
 		textlessPages: "{{count}} trang chưa có văn bản để tìm.",
 		mark: "Đánh dấu",
 		markCount: "Đánh dấu {{count}} chỗ",
@@ -60,7 +63,7 @@ export const redaction = defineMessages({
 		},
 		reviewTitle: "Tạo bản sao đã che?",
 		reviewDescription:
-			"Phần bị che sẽ bị xóa vĩnh viễn khỏi bản sao. Các trang đó chuyển thành ảnh, chữ còn lại vẫn tìm được. Ghi chú trên đó, thông tin tệp và tệp đính kèm cũng bị xóa.",
+			"Phần bị che sẽ bị xóa vĩnh viễn khỏi bản sao. Các trang đó chuyển thành ảnh, chữ còn lại vẫn tìm được. Thông tin tệp và tệp đính kèm cũng bị xóa.",
 		repetitions: "Thông tin này còn có trong",
 		checking: "Đang tìm chỗ lặp lại",
 		checkFailed: "Chưa kiểm tra được các chỗ lặp lại. Hãy tự xem mã QR và các trang khác.",

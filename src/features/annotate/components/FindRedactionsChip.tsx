@@ -1,5 +1,5 @@
 import Search from "lucide-react-native/icons/search";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { LoadedDocument } from "@/components/documents/DocumentLoader";
 import { JobSheet } from "@/components/jobs/JobSheet";
@@ -18,33 +18,36 @@ export function FindRedactionsChip({ document, pages, editor, onTextRecognized }
 	const { t } = useTranslation();
 	const services = useServices();
 	const job = useJob(`recognizeText:${document.id}`);
-	const [isSheetOpen, setIsSheetOpen] = useState(false);
+	const { isSearchOpen, setIsSearchOpen } = editor;
 
 	function markRedactions(redactions: Annotation[]): void {
-		setIsSheetOpen(false);
+		setIsSearchOpen(false);
 		editor.saveAnnotations(redactions);
 		if (!redactions.some(({ page }) => page === editor.pageIndex)) editor.setPageIndex(redactions[0].page);
 	}
 
 	function startRecognition(): void {
-		setIsSheetOpen(false);
+		setIsSearchOpen(false);
 		job.startJob({
 			documentIds: [document.id],
 			runTask: (context) => recognizeDocumentText(services, { documentId: document.id }, context),
-			onSuccess: onTextRecognized,
+			onSuccess: (recognizedPages) => {
+				onTextRecognized(recognizedPages);
+				setIsSearchOpen(true);
+			},
 		});
 	}
 
 	return (
 		<>
-			<FilterChip icon={Search} label={t("redaction.find")} onPress={() => setIsSheetOpen(true)} />
-			{isSheetOpen && (
+			<FilterChip icon={Search} label={t("redaction.find")} onPress={() => setIsSearchOpen(true)} />
+			{isSearchOpen && (
 				<RedactionSearchSheet
 					pages={pages}
 					annotations={editor.annotations}
 					onMark={markRedactions}
 					onRecognizeText={startRecognition}
-					onClose={() => setIsSheetOpen(false)}
+					onClose={() => setIsSearchOpen(false)}
 				/>
 			)}
 			<JobSheet job={job} title={t("tools.recognition.progress")} unit="page" />

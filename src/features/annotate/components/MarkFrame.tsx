@@ -16,7 +16,7 @@ const HANDLE_ICON_SIZE = 13;
 const HANDLE_OFFSET = [{ translateX: 5 }, { translateY: 5 }];
 const ACCESSIBILITY_STEP_DP = 8;
 
-type MarkFrameProps = Omit<CanvasProps, "onPlace"> & { annotation: Annotation };
+type MarkFrameProps = Pick<CanvasProps, "editor" | "page" | "viewport"> & { annotation: Annotation };
 
 /** Lets a screen reader select and move annotation, and shows its outline and handle while it is selected. */
 export function MarkFrame({ annotation, editor, page, viewport }: MarkFrameProps): ReactNode {

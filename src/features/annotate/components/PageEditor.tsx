@@ -1,22 +1,12 @@
-import ZoomIn from "lucide-react-native/icons/zoom-in";
-import ZoomOut from "lucide-react-native/icons/zoom-out";
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { LoadedDocument } from "@/components/documents/DocumentLoader";
-import { PageStepper } from "@/components/documents/PageStepper";
 import { useShowError } from "@/components/errors/useShowError";
-import { useAppNavigation } from "@/components/navigation/routes";
 import { NewSignatureView } from "@/components/signatures/NewSignatureView";
 import { DigitalSignatureNotice } from "@/components/tools/DigitalSignatureNotice";
-import { RoundButton } from "@/components/ui/RoundButton";
 import { Screen } from "@/components/ui/Screen";
-import { useShowToast } from "@/components/ui/ToastProvider";
-import { TopBar } from "@/components/ui/TopBar";
 import { useLayoutSize } from "@/components/ui/useLayoutSize";
-import { createSignatureMark } from "@/domain/annotation/createAnnotations";
 import { findUnoccupiedPoint } from "@/domain/annotation/markGeometry";
-import type { Signature } from "@/domain/annotation/Signature";
 import type { Page } from "@/domain/document";
 import type { Point } from "@/domain/geometry";
 import { formatDate } from "@/i18n/formatters";
@@ -24,8 +14,10 @@ import { useUiLanguage } from "@/i18n/useUiLanguage";
 import { SPACING } from "@/theme/metrics";
 import type { EditorState } from "../hooks/useEditorState";
 import { usePageViewport } from "../hooks/usePageViewport";
+import { type SignatureTarget, useSignatureMarks } from "../hooks/useSignatureMarks";
 import { useTextMarks } from "../hooks/useTextMarks";
 import { ApplyButton } from "./ApplyButton";
+import { EditorTopBar } from "./EditorTopBar";
 import { MarkActionBar } from "./MarkActionBar";
 import { PageCanvas } from "./PageCanvas";
 import { TextEntrySheet } from "./TextEntrySheet";
@@ -37,20 +29,16 @@ export function PageEditor({
 	pages: storedPages,
 	editor,
 }: LoadedDocument & { editor: EditorState }): ReactNode {
-	const { t } = useTranslation();
 	const language = useUiLanguage();
-	const navigation = useAppNavigation();
 	const showError = useShowError();
-	const showToast = useShowToast();
 	// A protected document's recognized text exists only here.
 	const [recognizedPages, setRecognizedPages] = useState<Page[] | null>(null);
-	const [isPadOpen, setIsPadOpen] = useState(false);
 	const [stageSize, handleStageLayout] = useLayoutSize();
 	const pages = recognizedPages ?? storedPages;
 	const page = pages[editor.pageIndex];
 	const viewport = usePageViewport(page, stageSize ?? page.size);
 	const textMarks = useTextMarks(editor, page);
-	const isZoomed = viewport.zoomScale > 1;
+	const { padTarget, setPadTarget, insertSignature, signAt, moveUnpositionedMark } = useSignatureMarks(editor, page);
 
 	function getInsertionPoint(): Point {
 		const { width, height } = viewport.viewportSize;
@@ -58,13 +46,12 @@ export function PageEditor({
 		return findUnoccupiedPoint(viewport.mapToPage({ x: width / 2, y: height / 2 }), pageAnnotations, page.size);
 	}
 
-	function insertSignature(signature: Signature): void {
-		const annotation = createSignatureMark(page, getInsertionPoint(), signature);
-		editor.saveAnnotations([annotation]);
-		editor.selectAnnotation(annotation);
+	function getSignatureTarget(): SignatureTarget {
+		return { center: getInsertionPoint(), isChosen: viewport.zoomScale > 1 };
 	}
 
-	function startTyping(anchor: Point): void {
+	function placeMark(anchor: Point): void {
+		if (editor.tool === "sign") signAt(anchor);
 		if (editor.tool === "text" || editor.tool === "note") textMarks.setEntry({ kind: editor.tool, anchor });
 	}
 
@@ -74,36 +61,42 @@ export function PageEditor({
 			.catch(showError);
 	}
 
-	function closeEditor(): void {
-		if (editor.annotations.length > 0) showToast(t("annotate.draftKept"));
-		navigation.goBack();
+	function showPage(pageIndex: number): void {
+		if (pageIndex < 0 || pageIndex >= pages.length) return;
+		moveUnpositionedMark(pages[pageIndex]);
+		editor.setPageIndex(pageIndex);
 	}
 
-	if (isPadOpen) return <NewSignatureView onSave={insertSignature} onClose={() => setIsPadOpen(false)} />;
+	if (padTarget) {
+		return (
+			<NewSignatureView
+				onSave={(signature) => insertSignature(signature, padTarget)}
+				onClose={() => setPadTarget(null)}
+			/>
+		);
+	}
 	return (
 		<Screen background="recessedBackground">
-			<TopBar
-				navigationAction="close"
-				onNavigate={closeEditor}
-				center={
-					pages.length === 1 ? (
-						document.title
-					) : (
-						<PageStepper pages={pages} pageIndex={page.index} onPageIndexChange={editor.setPageIndex} />
-					)
-				}
-			>
-				<RoundButton
-					icon={isZoomed ? ZoomOut : ZoomIn}
-					label={t(isZoomed ? "document.zoomOut" : "document.zoomIn")}
-					onPress={viewport.toggleZoom}
-				/>
-			</TopBar>
+			<EditorTopBar
+				document={document}
+				pages={pages}
+				editor={editor}
+				viewport={viewport}
+				onPageIndexChange={showPage}
+			/>
 			<View style={styles.notice}>
 				<DigitalSignatureNotice documents={[document]} />
 			</View>
 			<View onLayout={handleStageLayout} style={styles.stage}>
-				{stageSize && <PageCanvas editor={editor} page={page} viewport={viewport} onPlace={startTyping} />}
+				{stageSize && (
+					<PageCanvas
+						editor={editor}
+						page={page}
+						viewport={viewport}
+						onPlace={placeMark}
+						onPageIndexChange={showPage}
+					/>
+				)}
 				{editor.selection && (
 					<MarkActionBar
 						editor={editor}
@@ -120,9 +113,9 @@ export function PageEditor({
 						document={document}
 						pages={pages}
 						editor={editor}
-						onPickSignature={insertSignature}
-						onAddSignature={() => setIsPadOpen(true)}
-						onStartTyping={() => startTyping(getInsertionPoint())}
+						onPickSignature={(signature) => insertSignature(signature, getSignatureTarget())}
+						onAddSignature={() => setPadTarget(getSignatureTarget())}
+						onStartTyping={() => placeMark(getInsertionPoint())}
 						onAddDate={insertDate}
 						onTextRecognized={setRecognizedPages}
 					/>

@@ -86,6 +86,13 @@ export function RedactionSearchSheet({
 	...formProps
 }: RedactionSearchProps & { onClose: () => void }): ReactNode {
 	const { t } = useTranslation();
+	if (formProps.pages.every(({ ocrText, isTextPending }) => ocrText === "" && !isTextPending)) {
+		return (
+			<ModalSheet title={t("redaction.find")} description={t("redaction.noText")} onClose={onClose}>
+				<ActionButton icon={ScanText} label={t("tools.recognition.start")} onPress={formProps.onRecognizeText} />
+			</ModalSheet>
+		);
+	}
 	return (
 		<ModalSheet title={t("redaction.find")} onClose={onClose}>
 			<RedactionSearchForm {...formProps} />

@@ -5,6 +5,7 @@ import type { Annotation } from "@/domain/annotation/Annotation";
 import { createInk } from "@/domain/annotation/createAnnotations";
 import {
 	findAnnotationAt,
+	getSwipeDirection,
 	interpretDrag,
 	isScrollDrag,
 	markWordAt,
@@ -26,6 +27,8 @@ export type CanvasProps = {
 	viewport: PageViewport;
 	/** Receives a tap that neither draws nor changes the selection. */
 	onPlace: (point: Point) => void;
+	/** Receives the neighbour that a swipe asks for, which may not exist. */
+	onPageIndexChange: (pageIndex: number) => void;
 };
 
 type CanvasGestures = {
@@ -34,8 +37,8 @@ type CanvasGestures = {
 	pendingAnnotation: Annotation | null;
 };
 
-/** One finger uses the tool or moves a mark. Two fingers zoom and pan, or resize the selection. */
-export function useCanvasGestures({ editor, page, viewport, onPlace }: CanvasProps): CanvasGestures {
+/** One finger uses the tool, moves a mark or turns the page. Two fingers zoom and pan, or resize the selection. */
+export function useCanvasGestures({ editor, page, viewport, onPlace, onPageIndexChange }: CanvasProps): CanvasGestures {
 	const { selection, tool, style } = editor;
 	const { pointsPerDp } = viewport;
 	const [pinchFactor, setPinchFactor] = useState<number | null>(null);
@@ -51,6 +54,8 @@ export function useCanvasGestures({ editor, page, viewport, onPlace }: CanvasPro
 	}
 
 	function handleStroke(points: Point[]): void {
+		const swipeDirection = viewport.zoomScale > 1 ? 0 : getSwipeDirection(points, context);
+		if (swipeDirection !== 0) onPageIndexChange(page.index + swipeDirection);
 		const annotation = interpretDrag(points, context);
 		if (!annotation) return;
 		editor.saveAnnotations([annotation]);

@@ -12,11 +12,13 @@ const DEFAULT_STYLE = {
 
 type MarkStyle = typeof DEFAULT_STYLE;
 
-export type EditorState = Pick<AnnotationHistory, "annotations" | "canUndo" | "canRedo"> & {
+export type EditorState = Pick<AnnotationHistory, "annotations" | "canUndo" | "canRedo" | "hasDraftWriteFailed"> & {
 	tool: AnnotationTool;
 	pageIndex: number;
 	selection: Annotation | undefined;
 	style: MarkStyle;
+	isSearchOpen: boolean;
+	setIsSearchOpen: (isOpen: boolean) => void;
 	selectTool: (tool: AnnotationTool) => void;
 	setPageIndex: (pageIndex: number) => void;
 	selectAnnotation: (annotation: Annotation | undefined) => void;
@@ -33,6 +35,7 @@ export function useEditorState(params: StackParams["Annotate"], draft: readonly 
 	const [pageIndex, setPageIndex] = useState(params.pageIndex ?? draft.at(-1)?.page ?? 0);
 	const [selectedId, setSelectedId] = useState<string>();
 	const [style, setStyle] = useState(DEFAULT_STYLE);
+	const [isSearchOpen, setIsSearchOpen] = useState(false);
 
 	function listOtherAnnotations(excludedAnnotations: readonly Annotation[]): Annotation[] {
 		const excludedIds = new Set(excludedAnnotations.map(({ id }) => id));
@@ -46,6 +49,8 @@ export function useEditorState(params: StackParams["Annotate"], draft: readonly 
 		pageIndex,
 		selection: annotations.find(({ id, page }) => id === selectedId && page === pageIndex),
 		style,
+		isSearchOpen,
+		setIsSearchOpen,
 		setPageIndex,
 		selectTool: (newTool) => {
 			setTool(newTool);
