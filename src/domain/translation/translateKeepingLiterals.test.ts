@@ -16,6 +16,7 @@ test.each([
 	"www.example.vn/hợp-đồng",
 	"example.com/help",
 	"42/2026/HĐDV",
+	"HR–2026–0412",
 	"Lê Văn Đức",
 	"✅😀",
 	"€1,234.56",
@@ -36,6 +37,13 @@ test("a sentence without words skips the model", async () => {
 
 test("a reformatted number gets its source format back", async () => {
 	expect((await translateSentence("Tax is 8.5%.", () => "Es del 8,5%.")).translation).toBe("Es del 8.5%.");
+});
+
+test("a number whose en dashes became hyphens is restored without another attempt", async () => {
+	expect(await translateSentence("Call 555–010–0199.", () => "Llame al 555-010-0199.")).toEqual({
+		translation: "Llame al 555–010–0199.",
+		inputs: ["Call 555–010–0199."],
+	});
 });
 
 test("a small number may become a word", async () => {

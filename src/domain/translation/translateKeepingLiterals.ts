@@ -24,7 +24,7 @@ function maskLiterals(sentence: string, pattern: RegExp): MaskedSentence {
 }
 
 function removeNumberFormatting(token: string): string {
-	return token.replace(/^0+|[.,:/-]/g, "");
+	return token.replace(/^0+|[.,:/–-]/g, "");
 }
 
 /** Restores the literals and the source's number formats. Returns null if the model lost or changed one of them. */
@@ -86,7 +86,7 @@ export async function translateKeepingLiterals(
 
 	const inputs = [...new Set(sentences)].filter((sentence) => hasLetter(sentence.replace(pattern, "")));
 	const maskedInputs = inputs.map((sentence) => maskLiterals(sentence, pattern));
-	const outputs = inputs.length > 0 ? await translateSentences(maskedInputs.map(({ text }) => text)) : [];
+	const outputs = await translateSentences(maskedInputs.map(({ text }) => text));
 	const translations = new Map<string, string>();
 	for (const [index, sentence] of inputs.entries()) {
 		translations.set(sentence, restoreLiterals(maskedInputs[index], outputs[index]) ?? (await retrySentence(sentence)));

@@ -1,5 +1,6 @@
 import type { EngineCaller } from "@/domain/sandbox/protocol";
 import type { ModelArchives, TranslationMethods } from "@/domain/sandbox/translationMethods";
+import { createBatchTranslator } from "@/domain/translation/createBatchTranslator";
 import { getModelLanguage, type Language, type LanguagePair, listDirections } from "@/domain/translation/languages";
 import { joinSentences, splitSentences } from "@/domain/translation/splitSentences";
 import { translateParagraphs } from "@/domain/translation/translateParagraphs";
@@ -9,27 +10,27 @@ import type { ModelRepository } from "./ModelRepository";
 import { getModelFilePath } from "./modelFiles";
 import type { TranslationOptions, Translator } from "./Translator";
 
-/** The characters per engine call. Results appear after each call. */
-const BATCH_LENGTH = 1200;
+/** In characters. Progress is reported after each chunk. */
+const CHUNK_LENGTH = 1200;
 /**
- * The batches per round. Pivoting loads both models for each round and a load takes seconds, so only the first round
+ * The chunks per round. Pivoting loads both models for each round and a load takes seconds, so only the first round
  * is short, to show the first page early.
  */
-const FIRST_ROUND_BATCH_COUNT = 3;
-const ROUND_BATCH_COUNT = 20;
+const FIRST_ROUND_CHUNK_COUNT = 3;
+const ROUND_CHUNK_COUNT = 20;
 
-function splitIntoBatches(paragraphs: readonly string[]): string[][] {
-	const batches: string[][] = [];
-	let batchLength = BATCH_LENGTH;
+function splitIntoChunks(paragraphs: readonly string[]): string[][] {
+	const chunks: string[][] = [];
+	let chunkLength = CHUNK_LENGTH;
 	for (const paragraph of paragraphs) {
-		if (batchLength >= BATCH_LENGTH) {
-			batches.push([]);
-			batchLength = 0;
+		if (chunkLength >= CHUNK_LENGTH) {
+			chunks.push([]);
+			chunkLength = 0;
 		}
-		batches[batches.length - 1].push(paragraph);
-		batchLength += paragraph.length;
+		chunks[chunks.length - 1].push(paragraph);
+		chunkLength += paragraph.length;
 	}
-	return batches;
+	return chunks;
 }
 
 /** Runs Mozilla's models in the sandbox, with one in memory at a time. */
@@ -68,21 +69,22 @@ export class BergamotTranslator implements Translator {
 	): Promise<string[]> {
 		const abbreviations = await this.readAbbreviations(pair.from);
 		const directions = listDirections(pair);
-		const remainingBatches = splitIntoBatches(paragraphs);
+		const translators = directions.map(() =>
+			createBatchTranslator((sentences) => callMethod("translateSentences", sentences)),
+		);
+		const remainingChunks = splitIntoChunks(paragraphs);
 		const translations: string[] = [];
-		while (remainingBatches.length > 0) {
+		while (remainingChunks.length > 0) {
 			const isFirstRound = translations.length === 0;
-			const batches = remainingBatches
-				.splice(0, isFirstRound ? FIRST_ROUND_BATCH_COUNT : ROUND_BATCH_COUNT)
-				.map((batch) => batch.map((paragraph) => splitSentences(paragraph, abbreviations)));
-			for (const direction of directions) {
+			const chunks = remainingChunks
+				.splice(0, isFirstRound ? FIRST_ROUND_CHUNK_COUNT : ROUND_CHUNK_COUNT)
+				.map((chunk) => chunk.map((paragraph) => splitSentences(paragraph, abbreviations)));
+			for (const [directionIndex, direction] of directions.entries()) {
 				if (isFirstRound || directions.length > 1) await callMethod("loadModel", await this.readArchives(direction));
-				for (const [index, batch] of batches.entries()) {
-					batches[index] = await translateParagraphs(batch, direction.from, (sentences) =>
-						callMethod("translateSentences", sentences),
-					);
+				for (const [index, chunk] of chunks.entries()) {
+					chunks[index] = await translateParagraphs(chunk, direction.from, translators[directionIndex]);
 					if (direction.to !== pair.to) continue;
-					translations.push(...batches[index].map(joinSentences));
+					translations.push(...chunks[index].map(joinSentences));
 					await onProgress?.(translations);
 				}
 			}
