@@ -2,6 +2,7 @@ import type { Page } from "@/domain/document";
 import { analyzeLayout } from "@/domain/layout/analyzeLayout";
 import type { LayoutParagraph } from "@/domain/layout/LayoutElement";
 import { foldText } from "@/domain/text/foldText";
+import { restoreLetterCase } from "@/domain/text/restoreLetterCase";
 
 /** A heading that starts below this fraction of the page's height names a section. */
 const MAX_TOP_FRACTION = 0.45;
@@ -13,8 +14,6 @@ const MIN_LETTER_FRACTION = 0.6;
 const MAX_SUGGESTION_LENGTH = 80;
 /** The folded national name and motto, which head every Vietnamese official document. */
 const NATIONAL_HEADER = /xa hoi chu nghia viet nam|doc lap\W+tu do|socialist republic of/;
-/** A Roman numeral, a code with a digit, or an abbreviation without vowels such as TNHH. */
-const UPPERCASE_WORD = /^[IVX]+$|\d|^[B-DĐF-HJ-NP-TV-XZ]+$/;
 
 function isTitleText(text: string): boolean {
 	const letterCount = text.match(/\p{L}/gu)?.length ?? 0;
@@ -26,19 +25,16 @@ function isTitleText(text: string): boolean {
 	);
 }
 
-function convertToSentenceCase(uppercaseText: string): string {
-	return uppercaseText
-		.replace(/[\p{L}\d]+/gu, (word) => (UPPERCASE_WORD.test(word) ? word : word.toLowerCase()))
-		.replace(/(^|[.:] )\p{L}/gu, (sentenceStart) => sentenceStart.toUpperCase());
-}
-
 /** Returns the most prominent heading in the upper part of page, or null if it has none. */
 export function suggestTitle(page: Pick<Page, "ocrBlocks" | "size">): string | null {
-	const headings = analyzeLayout(page.ocrBlocks)
+	const elements = analyzeLayout(page.ocrBlocks);
+	const headings = elements
 		.filter((element): element is LayoutParagraph => element.kind === "paragraph" && element.isHeading)
 		.filter(({ box, text }) => box.y < page.size.height * MAX_TOP_FRACTION && isTitleText(text));
 	const maxFontSize = Math.max(...headings.map(({ fontSize }) => fontSize));
 	const text = headings.find(({ fontSize }) => fontSize >= maxFontSize * MIN_SIZE_RATIO)?.text;
 	if (!text) return null;
-	return text === text.toUpperCase() ? convertToSentenceCase(text) : text;
+	if (text !== text.toUpperCase()) return text;
+	const bodyTexts = elements.flatMap((element) => (element.kind === "table" ? element.rows.flat() : element.text));
+	return restoreLetterCase(text, bodyTexts.join("\n"));
 }
