@@ -37,8 +37,8 @@ export type FileImport = {
 	sheetControls: { queue: ImportQueue; job: JobControls; continueImport: () => void; completeImport: () => void };
 };
 
-function needsUserAction({ state }: ImportItem): boolean {
-	return ["needsPassword", "needsSplit", "failed"].includes(state.status);
+function isResolved({ state }: ImportItem): boolean {
+	return ["imported", "addedToDraft", "skipped"].includes(state.status);
 }
 
 /** Imports PDFs, photos and Office files. Render FileImportSheet in a component that stays mounted meanwhile. */
@@ -84,17 +84,21 @@ export function useFileImport({
 		queue.finishImport().then(showResult, showError);
 	}
 
+	function completeIfResolved(): void {
+		if (queue.store.getState().every(isResolved)) completeImport();
+	}
+
+	/** A job that is already running also imports the files that are queued meanwhile. */
 	function continueImport(): void {
-		const items = queue.store.getState();
-		if (items.some(({ state }) => state.status === "queued")) {
-			job.startJob({
-				documentIds: [],
-				runTask: (context) => queue.importQueuedFiles(context),
-				onSuccess: continueImport,
-			});
-		} else if (!items.some(needsUserAction)) {
-			completeImport();
+		if (queue.listQueuedItems().length === 0) {
+			completeIfResolved();
+			return;
 		}
+		job.startJob({
+			documentIds: [],
+			runTask: (context) => queue.importQueuedFiles(context),
+			onSuccess: completeIfResolved,
+		});
 	}
 
 	/** Keeps what has been imported so far. */

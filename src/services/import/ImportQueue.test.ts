@@ -27,6 +27,14 @@ test("a file that fails or needs a password does not hold up the next", async ()
 	expect(await runQueue(queue)).toEqual(["fileEmpty", "needsPassword", "imported"]);
 });
 
+test("a file that is added during an import joins it", async () => {
+	const bytes = await createTextPdf();
+	const { services, queue } = await createQueue([bytes]);
+	const running = runQueue(queue);
+	queue.addFiles([services.platform.fileTransfer.addExternalFile("Phụ lục.pdf", bytes)]);
+	expect(await running).toEqual(["imported", "imported"]);
+});
+
 test("a password can be entered after the picker's copy of the file is gone", async () => {
 	const { services, queue, firstItem } = await createQueue([await createTextPdf({ password: "mật khẩu" })]);
 	await runQueue(queue);

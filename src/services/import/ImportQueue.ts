@@ -66,6 +66,10 @@ export class ImportQueue {
 		this.store.setState([...this.store.getState(), ...items], true);
 	}
 
+	listQueuedItems(): ImportItem[] {
+		return this.store.getState().filter(({ state }) => state.status === "queued");
+	}
+
 	/** A job task. It rejects only on cancellation or low storage, and then leaves the remaining files queued. */
 	async importQueuedFiles({ signal, reportProgress }: JobContext): Promise<void> {
 		for (let completedCount = 0; this.listQueuedItems().length > 0; completedCount++) {
@@ -148,10 +152,6 @@ export class ImportQueue {
 		this.draftId ??= (await this.services.drafts.createDraft({ mode: "document", title: getFileTitle(file.name) })).id;
 		await addPhoto(this.services, this.draftId, photoUri);
 		return { status: "addedToDraft" };
-	}
-
-	private listQueuedItems(): ImportItem[] {
-		return this.store.getState().filter(({ state }) => state.status === "queued");
 	}
 
 	private updateItem({ path }: ImportItem, changes: Partial<ImportItem>): void {
