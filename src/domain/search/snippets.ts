@@ -1,6 +1,6 @@
 import { PAGE_SEPARATOR } from "@/domain/document";
 import type { SearchQuery } from "./searchQuery";
-import { containsTerm, findQueryRanges, type TextRange } from "./textRanges";
+import { createTermMatcher, findQueryRanges, type TextRange } from "./textRanges";
 
 const LEADING_CHARACTER_COUNT = 20;
 const TRAILING_CHARACTER_COUNT = 100;
@@ -10,9 +10,10 @@ type Snippet = { text: string; ranges: TextRange[] };
 /** Returns the first page with the query's phrase, else the first with the most terms, or null if no page has any. */
 export function findMatchingPageIndex(foldedText: string, query: SearchQuery): number | null {
 	const pageTexts = foldedText.split(PAGE_SEPARATOR);
-	const phrasePageIndex = pageTexts.findIndex((pageText) => containsTerm(pageText, query.phrase));
+	const phrasePageIndex = pageTexts.findIndex(createTermMatcher(query.phrase));
 	if (phrasePageIndex !== -1) return phrasePageIndex;
-	const termCounts = pageTexts.map((pageText) => query.terms.filter((term) => containsTerm(pageText, term)).length);
+	const termMatchers = query.terms.map(createTermMatcher);
+	const termCounts = pageTexts.map((pageText) => termMatchers.filter((hasTerm) => hasTerm(pageText)).length);
 	const maxTermCount = Math.max(...termCounts);
 	return maxTermCount > 0 ? termCounts.indexOf(maxTermCount) : null;
 }

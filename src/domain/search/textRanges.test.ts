@@ -1,7 +1,7 @@
-import { containsTerm, listTermRanges } from "./textRanges";
+import { createTermMatcher, listTermRanges } from "./textRanges";
 
 test.each(["1.250.000", "1,250,000"])("a number typed without separators matches %s", (amount) => {
-	expect(containsTerm(`tong cong ${amount} d`, "1250000")).toBe(true);
+	expect(createTermMatcher("1250000")(`tong cong ${amount} d`)).toBe(true);
 });
 
 test("the ranges of a number cover its separators and are in text order", () => {

@@ -28,8 +28,10 @@ function findTermOffset(foldedText: string, term: string, startOffset = 0): numb
 	return offset;
 }
 
-export function containsTerm(foldedText: string, term: string): boolean {
-	return listSpellings(term).some((spelling) => findTermOffset(foldedText, spelling) !== -1);
+/** Returns a predicate that is true for folded text that contains any spelling of term. */
+export function createTermMatcher(term: string): (foldedText: string) => boolean {
+	const spellings = listSpellings(term);
+	return (foldedText) => spellings.some((spelling) => findTermOffset(foldedText, spelling) !== -1);
 }
 
 /** Folds text without changing any offset. A character whose folded form has another length stays as it is. */

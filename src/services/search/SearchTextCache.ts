@@ -1,10 +1,12 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { yieldToEventLoop } from "@/lib/cancellation";
 import { createSerialQueue, type SerialQueue } from "@/lib/createSerialQueue";
+import { createTimeSlicer } from "@/lib/createTimeSlicer";
 import type { FileStorage } from "@/platform/FileStorage";
 import type { DocumentRepository } from "@/services/documents/DocumentRepository";
 
 const READ_BATCH_SIZE = 100;
+/** Each publication searches all loaded texts again. Geometric growth between two keeps the total cost linear. */
+const PUBLICATION_GROWTH_FACTOR = 5;
 
 /** Folded text by searchTextPath. A file that could not be read has the value null. */
 type SearchTexts = ReadonlyMap<string, string | null>;
@@ -15,23 +17,31 @@ export class SearchTextCache {
 	private readonly enqueueTask: SerialQueue = createSerialQueue();
 
 	constructor(
-		private readonly files: FileStorage,
-		private readonly documents: DocumentRepository,
+		private readonly files: Pick<FileStorage, "readText">,
+		private readonly documents: Pick<DocumentRepository, "store">,
 	) {
-		documents.store.subscribe(() => this.publishTexts([]));
+		documents.store.subscribe(() => {
+			if (this.store.getState().size > 0) this.publishTexts(new Map());
+		});
 	}
 
 	/** Reads the texts that are not cached yet, and retries those that failed. */
 	loadTexts(): Promise<void> {
 		return this.enqueueTask(async () => {
-			const missingPaths = this.listCurrentPaths().filter(
-				(path) => typeof this.store.getState().get(path) !== "string",
-			);
+			const cachedTexts = this.store.getState();
+			const missingPaths = this.listCurrentPaths().filter((path) => typeof cachedTexts.get(path) !== "string");
+			const newTexts = new Map<string, string | null>();
+			const yieldIfDue = createTimeSlicer(undefined);
+			let publishedCount = 0;
 			for (let offset = 0; offset < missingPaths.length; offset += READ_BATCH_SIZE) {
 				const paths = missingPaths.slice(offset, offset + READ_BATCH_SIZE);
 				const texts = await Promise.all(paths.map((path) => this.files.readText(path).catch(() => null)));
-				this.publishTexts(paths.map((path, index) => [path, texts[index]]));
-				await yieldToEventLoop();
+				for (const [index, path] of paths.entries()) newTexts.set(path, texts[index]);
+				if (newTexts.size >= Math.min(publishedCount * PUBLICATION_GROWTH_FACTOR, missingPaths.length)) {
+					this.publishTexts(newTexts);
+					publishedCount = newTexts.size;
+				}
+				await yieldIfDue();
 			}
 		});
 	}
@@ -40,10 +50,14 @@ export class SearchTextCache {
 		return this.documents.store.getState().documents.map((document) => document.searchTextPath);
 	}
 
-	/** Adds newEntries and evicts every text that no current document references. */
-	private publishTexts(newEntries: [string, string | null][]): void {
-		const currentPaths = new Set(this.listCurrentPaths());
-		const entries = [...this.store.getState(), ...newEntries].filter(([path]) => currentPaths.has(path));
-		this.store.setState(new Map(entries), true);
+	/** Adds newTexts and evicts every text that no current document references. */
+	private publishTexts(newTexts: SearchTexts): void {
+		const cachedTexts = this.store.getState();
+		const texts = new Map<string, string | null>();
+		for (const path of this.listCurrentPaths()) {
+			const text = (newTexts.has(path) ? newTexts : cachedTexts).get(path);
+			if (text !== undefined) texts.set(path, text);
+		}
+		this.store.setState(texts, true);
 	}
 }
