@@ -89,6 +89,20 @@ test("find scrolls the text view to the active match", async ({ page }) => {
 	await captureScreen(page, "document-findText");
 });
 
+test("the page view opens at the page that was being read as text", async ({ page }) => {
+	await openSample(page, "textbook");
+	await page.getByRole("radio", { name: "Text" }).click();
+	await getButton(page, "Show page 1").hover();
+	await expect(async () => {
+		await page.mouse.wheel(0, 600);
+		await expect(page.getByText("giảng đường")).toBeInViewport({ timeout: 500 });
+	}).toPass();
+	await page.mouse.wheel(0, 2000);
+	await expect(getButton(page, "Show page 3")).not.toBeInViewport();
+	await page.getByRole("radio", { name: "Pages" }).click();
+	await expect(getButton(page, "Page 3 of 3")).toBeVisible();
+});
+
 test("a double tap zooms the reader in", async ({ page }) => {
 	await openSample(page, "contract");
 	await getButton(page, "Read page 1 full screen").click();

@@ -1,10 +1,21 @@
 import { readFileSync } from "node:fs";
+import { PDFDocument } from "@cantoo/pdf-lib";
 import type { Page } from "@playwright/test";
 import { createNumberedTexts } from "../test/importTestPdf";
 import { getButton, pickFiles, setDeviceControls, setLifecycleState } from "./support/app";
 import { captureScreen } from "./support/captureScreen";
 import { createPdfFile, createTextPdfFile, enterPassword, importFiles, listDocuments } from "./support/documents";
 import { expect, test } from "./support/test";
+
+const OCR_TIMEOUT_MS = 120_000;
+
+async function importScannedPdf(page: Page) {
+	const pdf = await PDFDocument.create();
+	const image = await pdf.embedJpg(new Uint8Array(readFileSync("dev/public/pages/letter.jpg")));
+	pdf.addPage([595, 842]).drawImage(image, { width: 595, height: 842 });
+	await importFiles(page, [createPdfFile("Bản quét.pdf", await pdf.save())]);
+	await getRenderedPage(page, 1).waitFor();
+}
 
 function getRenderedPage(page: Page, pageNumber: number) {
 	return page.getByLabel(new RegExp(`^Read page ${pageNumber}\\b`)).locator('img[src^="data:image/jpeg"]');
@@ -77,6 +88,26 @@ test("photos open in Review, even one that is named as a PDF", async ({ page }) 
 		createPdfFile("Ảnh.pdf", buffer),
 	]);
 	await expect(getButton(page, "Save 2 pages")).toBeVisible();
+});
+
+test("an imported scan offers text recognition wherever its text is needed", async ({ page }) => {
+	await importScannedPdf(page);
+	await expect(getButton(page, "Recognise text")).toBeVisible();
+	await captureScreen(page, "document-unrecognized");
+	await getButton(page, "Find in text").click();
+	await page.getByRole("searchbox", { name: "Find in text" }).fill("lam giang");
+	await expect(getButton(page, /^Recognise text/)).toContainText("Scanned pages have no text to search yet.");
+	await captureScreen(page, "document-findUnrecognized");
+});
+
+test("a Library search finds an imported scan after recognizing it", async ({ page }) => {
+	await importScannedPdf(page);
+	await getButton(page, "Back").click();
+	await page.getByRole("searchbox").fill("lam giang");
+	await getButton(page, /1 scanned PDF has no text/).waitFor();
+	await captureScreen(page, "library-unrecognized");
+	await getButton(page, /^Recognise text/).click();
+	await expect(page.getByText("1 result")).toBeVisible({ timeout: OCR_TIMEOUT_MS });
 });
 
 test("a cancelled import adds no document", async ({ page }) => {

@@ -90,10 +90,15 @@ test("a document with damaged metadata is reported", async ({ page }) => {
 });
 
 test("a new search returns a scrolled list to its first row", async ({ page }) => {
-	await loadSampleDocuments(page);
+	await loadSampleDocuments(page, ["contract"]);
+	await page.evaluate(() => {
+		const { store } = window.previewApi.instance.services.documents;
+		const [document] = store.getState().documents;
+		store.setState({ documents: Array.from({ length: 300 }, () => ({ ...document, id: crypto.randomUUID() })) });
+	});
 	await getRows(page).first().hover();
-	await page.mouse.wheel(0, 2000);
-	await expect(page.getByText("Letter from Lam Giang")).toBeInViewport();
+	await page.mouse.wheel(0, 20_000);
+	await expect(page.getByRole("heading", { name: /20\d\d/ })).not.toBeInViewport();
 	await page.getByRole("searchbox").fill("t");
-	await expect(page.getByText("8 results")).toBeInViewport();
+	await expect(page.getByText("300 results")).toBeInViewport();
 });

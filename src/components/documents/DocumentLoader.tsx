@@ -1,5 +1,5 @@
 import FileX from "lucide-react-native/icons/file-x";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ErrorMessage } from "@/components/errors/ErrorMessage";
 import { IconBadge } from "@/components/ui/IconBadge";
@@ -14,7 +14,7 @@ import { PasswordGate } from "./PasswordGate";
 export type LoadedDocument = { document: DocumentRecord; pages: Page[] };
 
 type LoaderProps = {
-	/** Renders the screen while pages still have isTextPending, and again when their text has been read. */
+	/** Renders the screen while pages still have isTextPending, and keeps it mounted while newer text is loaded. */
 	allowsPendingText?: boolean;
 	children: (loadedDocument: LoadedDocument) => ReactNode;
 };
@@ -26,7 +26,9 @@ function PagesLoader({
 }: LoaderProps & { document: DocumentRecord }): ReactNode {
 	const { data: completePages, error, refetch } = usePages(document);
 	const { data: storedPages } = useStoredPages(document, allowsPendingText && document.isTextPending === true);
-	const pages = completePages ?? (allowsPendingText ? storedPages : undefined);
+	const [previousPages, setPreviousPages] = useState(completePages);
+	if (completePages && completePages !== previousPages) setPreviousPages(completePages);
+	const pages = completePages ?? (allowsPendingText ? (previousPages ?? storedPages) : undefined);
 	if (pages) {
 		// The stored record of a protected document is never searchable, because its text is not stored.
 		const searchable = document.searchable || pages.some((page) => page.ocrText !== "");
@@ -47,7 +49,7 @@ export function DocumentLoader({ documentId, ...loaderProps }: LoaderProps & { d
 	if (document) {
 		return (
 			<PasswordGate documentIds={[documentId]}>
-				<PagesLoader document={document} {...loaderProps} />
+				<PagesLoader key={document.pdfPath} document={document} {...loaderProps} />
 			</PasswordGate>
 		);
 	}

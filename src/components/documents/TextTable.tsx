@@ -1,5 +1,6 @@
 import { type ComponentRef, type ReactNode, useRef } from "react";
 import { PixelRatio, ScrollView, View } from "react-native";
+import { isNumeric } from "@/domain/layout/textPatterns";
 import { sliceRanges } from "@/domain/search/textRanges";
 import { clampNumber, sumNumbers } from "@/lib/math";
 import { RADIUS, SPACING } from "@/theme/metrics";
@@ -10,7 +11,6 @@ import { HighlightedText, type TextHighlight } from "./HighlightedText";
 const CHARACTER_WIDTH_DP = 8.4;
 const MIN_COLUMN_CHARACTERS = 3;
 const MAX_COLUMN_CHARACTERS = 16;
-const NUMERIC_CELL = /^[-+(]?\d[\d.,\s]*[%)đ₫]?$/;
 
 type TableCell = { text: string; start: number };
 
@@ -81,7 +81,7 @@ export function TextTable({
 									variant={rowIndex === 0 ? "captionStrong" : "caption"}
 									text={text}
 									ranges={sliceRanges(ranges, start, text.length)}
-									style={NUMERIC_CELL.test(text) && styles.number}
+									style={isNumeric(text) && styles.number}
 								/>
 							</View>
 						))}

@@ -16,8 +16,15 @@ export type DocumentSearch = {
 	isLoading: boolean;
 	/** The number of documents whose text could not be read. */
 	failedCount: number;
+	/** The imported scans, which have no text to search until it is recognized. */
+	unrecognizedDocuments: DocumentRecord[];
 	getFoldedText: (document: DocumentRecord) => string;
 };
+
+function isUnrecognized(document: DocumentRecord, foldedText: string | null | undefined): boolean {
+	const isBlank = typeof foldedText === "string" && !/\S/.test(foldedText);
+	return isBlank && document.scanMode === "import" && !document.isTextPending;
+}
 
 /** Folds the titles once per search. The directive makes React Compiler memoize a hook that calls no other hook. */
 function useFoldedTitles(documents: readonly DocumentRecord[], isEnabled: boolean): string[] {
@@ -51,6 +58,7 @@ export function useDocumentSearch(documents: readonly DocumentRecord[], input: s
 		results: rankDocuments(entries, query).map((entry) => entry.document),
 		isLoading: documents.some((document) => !texts.has(document.searchTextPath)),
 		failedCount: documents.filter((document) => texts.get(document.searchTextPath) === null).length,
+		unrecognizedDocuments: documents.filter((document) => isUnrecognized(document, texts.get(document.searchTextPath))),
 		getFoldedText,
 	};
 }

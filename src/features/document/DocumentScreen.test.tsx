@@ -1,8 +1,10 @@
-import { addTestDocument } from "@test/addTestDocument";
+import { addTestDocument, createTextWriter } from "@test/addTestDocument";
 import { createTestServices } from "@test/createTestServices";
 import { fireLayoutEvents } from "@test/fireLayoutEvents";
 import { renderApp } from "@test/renderApp";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+
+const SANDBOX_TIMEOUT = { timeout: 30_000 };
 
 async function openDocument(pageTexts: string[]) {
 	const services = await createTestServices();
@@ -13,6 +15,11 @@ async function openDocument(pageTexts: string[]) {
 	await screen.findByText("Annotate");
 	await fireLayoutEvents();
 	return app;
+}
+
+async function findInText(input: string) {
+	await fireEvent.press(screen.getByLabelText("Find in text"));
+	await fireEvent.changeText(screen.getByPlaceholderText("Find in text"), input);
 }
 
 test("the carousel of 200 pages mounts three of them", async () => {
@@ -34,6 +41,35 @@ test("a blank page among others shows No text found", async () => {
 	await fireEvent.press(screen.getByRole("radio", { name: "Text" }));
 	await fireLayoutEvents();
 	expect(await screen.findByText("No text found")).toBeOnTheScreen();
+});
+
+test("a scanned page among others can be recognized from the text view", async () => {
+	const { platform } = await openDocument(["", "Điều 2"]);
+	platform.ocr.text = "Phụ lục";
+	await fireEvent.press(screen.getByRole("radio", { name: "Text" }));
+	await fireLayoutEvents();
+	await fireEvent.press(await screen.findByText("Recognise text"));
+	expect(await screen.findByText("Phụ lục", {}, SANDBOX_TIMEOUT)).toBeOnTheScreen();
+});
+
+test("find continues in the text that it offers to recognize", async () => {
+	const { platform } = await openDocument([""]);
+	platform.ocr.text = "Phụ lục";
+	await findInText("phu luc");
+	await fireEvent.press(await screen.findByText("Recognise text"));
+	expect(await screen.findByText("Match 1 of 1", {}, SANDBOX_TIMEOUT)).toBeOnTheScreen();
+});
+
+test("find covers text that is stored while it is open", async () => {
+	const { services } = await openDocument(["Điều 1", ""]);
+	await findInText("phu luc");
+	await screen.findByText("No matches");
+	const [document] = services.documents.store.getState().documents;
+	const content = await createTextWriter(services, ["Điều 1", "Phụ lục"])(document.id);
+	await act(() =>
+		services.documents.replaceContent(document.id, async () => ({ ...content, pdfPath: document.pdfPath })),
+	);
+	expect(await screen.findByText("Match 1 of 1")).toBeOnTheScreen();
 });
 
 test("the back button closes the reader", async () => {

@@ -3,7 +3,7 @@ import { defineMessages } from "@/i18n/defineMessages";
 export const library = defineMessages({
 	en: {
 		emptyTitle: "No documents yet",
-		emptyDescription: "Scan a page to make a searchable PDF. Everything stays on this phone.",
+		emptyDescription: "Scan a page or import a file. Everything stays on this phone.",
 		addDocument: "Add a document",
 		scan: "Scan",
 		scanDescription: "Photograph pages with the camera",
@@ -38,12 +38,16 @@ export const library = defineMessages({
 		clearSearch: "Clear search",
 		unreadable: "{{count}} documents could not be read. Their files are kept. Restart or update Trang to try again.",
 		unreadable_one: "{{count}} document could not be read. Its files are kept. Restart or update Trang to try again.",
+		unrecognized: "{{count}} scanned PDFs have no text to search yet.",
+		unrecognized_one: "{{count}} scanned PDF has no text to search yet.",
+		recognized: "Text recognised in {{count}} documents",
+		recognized_one: "Text recognised in {{count}} document",
 		unsearched: "The text of {{count}} documents could not be read, so only their titles were searched.",
 		unsearched_one: "The text of {{count}} document could not be read, so only its title was searched.",
 	},
 	vi: {
 		emptyTitle: "Chưa có tài liệu",
-		emptyDescription: "Quét giấy tờ thành PDF tìm kiếm được. Mọi thứ chỉ lưu trên máy này.",
+		emptyDescription: "Quét giấy tờ hoặc nhập tệp có sẵn. Mọi thứ chỉ lưu trên máy này.",
 		addDocument: "Thêm tài liệu",
 		scan: "Quét",
 		scanDescription: "Chụp các trang bằng máy ảnh",
@@ -73,6 +77,8 @@ export const library = defineMessages({
 		noResultsDescription: "Hãy kiểm tra chính tả hoặc bớt từ khóa. Bạn không cần gõ dấu.",
 		clearSearch: "Xóa từ khóa",
 		unreadable: "Không đọc được {{count}} tài liệu. Tệp vẫn được giữ nguyên. Hãy mở lại hoặc cập nhật ứng dụng.",
+		unrecognized: "{{count}} tệp PDF chưa tìm kiếm được.",
+		recognized: "Đã nhận dạng chữ trong {{count}} tài liệu",
 		unsearched: "Không đọc được nội dung của {{count}} tài liệu nên chỉ tìm theo tên.",
 	},
 });

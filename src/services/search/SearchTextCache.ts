@@ -11,7 +11,7 @@ const PUBLICATION_GROWTH_FACTOR = 5;
 /** Folded text by searchTextPath. A file that could not be read has the value null. */
 type SearchTexts = ReadonlyMap<string, string | null>;
 
-/** Holds the documents' folded text from the first search on. A text is evicted when its document changes or is removed. */
+/** Holds the documents' folded text once it is loaded. A text is evicted when its document changes or is removed. */
 export class SearchTextCache {
 	readonly store: StoreApi<SearchTexts> = createStore<SearchTexts>(() => new Map());
 	private readonly enqueueTask: SerialQueue = createSerialQueue();

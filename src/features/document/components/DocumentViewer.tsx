@@ -1,20 +1,24 @@
 import { type ReactNode, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { LoadedDocument } from "@/components/documents/DocumentLoader";
-import { DocumentTextView } from "@/components/documents/DocumentTextView";
 import { PagePreviewPager } from "@/components/documents/PagePreviewPager";
 import { PageReader } from "@/components/documents/PageReader";
+import { JobSheet } from "@/components/jobs/JobSheet";
 import type { StackParams } from "@/components/navigation/routes";
 import { Screen } from "@/components/ui/Screen";
 import { useIsInVault } from "@/stores/vaultHooks";
 import { SPACING } from "@/theme/metrics";
 import { getRouteHighlights } from "../getRouteHighlights";
 import { useFindInText } from "../hooks/useFindInText";
-import type { ViewModeProps } from "../viewModes";
-import { DocumentNotes } from "./DocumentNotes";
+import { useRecognizedPages } from "../hooks/useRecognizedPages";
+import { needsRecognition } from "../pageTextStates";
+import type { ViewMode } from "../viewModes";
+import { DocumentChips } from "./DocumentChips";
 import { DocumentSummary } from "./DocumentSummary";
+import { DocumentTextView } from "./DocumentTextView";
 import { DocumentToolbar } from "./DocumentToolbar";
 import { DocumentTopBar } from "./DocumentTopBar";
 import { FindField } from "./FindField";
@@ -25,16 +29,17 @@ import { VaultToolbar } from "./VaultToolbar";
 
 export function DocumentViewer({
 	document,
-	pages,
+	pages: storedPages,
 	params,
-	viewMode,
-	onViewModeChange,
-}: LoadedDocument & ViewModeProps & { params: StackParams["Document"] }): ReactNode {
+}: LoadedDocument & { params: StackParams["Document"] }): ReactNode {
+	const { t } = useTranslation();
 	const insets = useSafeAreaInsets();
 	const isInVault = useIsInVault();
+	const { pages, recognitionJob, startRecognition } = useRecognizedPages({ document, pages: storedPages });
+	const [viewMode, setViewMode] = useState<ViewMode>("pages");
 	const [isReaderOpen, setIsReaderOpen] = useState(false);
 	const [requestedPageIndex, setPageIndex] = useState(params.pageIndex ?? 0);
-	// Edit scan can delete the page that was on screen.
+	// Edit scan can delete the page that params names.
 	const pageIndex = Math.min(requestedPageIndex, pages.length - 1);
 	const routeHighlights = getRouteHighlights({ document, pages }, params);
 	const find = useFindInText({ document, pages });
@@ -53,7 +58,7 @@ export function DocumentViewer({
 
 	function showPage(newPageIndex: number): void {
 		setPageIndex(newPageIndex);
-		onViewModeChange("pages");
+		setViewMode("pages");
 	}
 
 	const toolbar = isInVault ? (
@@ -70,7 +75,7 @@ export function DocumentViewer({
 					) : (
 						<DocumentTopBar
 							viewMode={viewMode}
-							onViewModeChange={onViewModeChange}
+							onViewModeChange={setViewMode}
 							onFind={() => find.setQuery(params.highlightQuery ?? "", pageIndex)}
 						>
 							<MoreButton document={document} pages={pages} />
@@ -88,21 +93,28 @@ export function DocumentViewer({
 							<DocumentTextView
 								document={document}
 								pages={pages}
-								initialPageIndex={pageIndex}
+								pageIndex={pageIndex}
 								matches={matches}
 								activeMatch={activeMatch}
+								onPageIndexChange={setPageIndex}
 								onShowPage={showPage}
+								onRecognize={startRecognition}
 							/>
 						)}
 						{viewMode === "pages" && !find.isOpen && (
-							<DocumentNotes document={document} pages={pages} onShowPage={showPage} />
+							<DocumentChips document={document} pages={pages} onShowPage={showPage} onRecognize={startRecognition} />
 						)}
 						<View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.sm }]}>
 							{viewMode === "pages" && !find.isOpen && (
 								<DocumentSummary document={document} action={!isInVault && <ShareButton documentId={document.id} />} />
 							)}
 							{find.isOpen ? (
-								<FindNavigator find={find} viewMode={viewMode} onViewModeChange={onViewModeChange} />
+								<FindNavigator
+									find={find}
+									onRecognize={pages.some(needsRecognition) ? startRecognition : undefined}
+									viewMode={viewMode}
+									onViewModeChange={setViewMode}
+								/>
 							) : (
 								toolbar
 							)}
@@ -110,6 +122,7 @@ export function DocumentViewer({
 					</KeyboardAvoidingView>
 				</Screen>
 			</View>
+			<JobSheet job={recognitionJob} title={t("tools.recognition.progress")} unit="page" />
 			{isReaderOpen && <PageReader {...pageViewProps} title={document.title} onClose={() => setIsReaderOpen(false)} />}
 		</>
 	);

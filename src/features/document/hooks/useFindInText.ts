@@ -6,9 +6,8 @@ import { useSearchQuery } from "@/components/documents/useSearchQuery";
 import type { Page } from "@/domain/document";
 import { findMatches, type TextMatch } from "@/domain/search/findMatches";
 import { getRangeRects } from "@/domain/search/pageText";
-import { readDocumentPages } from "@/services/pdf/readDocumentPages";
+import { sumNumbers } from "@/lib/math";
 import { analyzeDocumentText } from "@/services/search/documentText";
-import { useServices } from "@/stores/ServicesContext";
 
 /** What the text view and the page images mark. */
 export type DocumentHighlights = {
@@ -32,14 +31,11 @@ export type FindControls = DocumentHighlights & {
 type FindState = { input: string; startPageIndex: number; selectedIndex?: number };
 
 export function useFindInText({ document, pages }: LoadedDocument): FindControls {
-	const services = useServices();
 	const [state, setState] = useState<FindState | null>(null);
+	// pages can gain text without a new pagesPath, and can lag behind a new one.
 	const { data: pageTexts, isLoading } = useQuery({
-		queryKey: ["documentText", document.pagesPath],
-		queryFn: async ({ signal }) => {
-			const completePages = document.isTextPending ? await readDocumentPages(services, document.id, { signal }) : pages;
-			return analyzeDocumentText(document, completePages, signal);
-		},
+		queryKey: ["documentText", document.pagesPath, sumNumbers(pages.map((page) => page.ocrText.length))],
+		queryFn: ({ signal }) => analyzeDocumentText(document, pages, signal),
 		enabled: state !== null,
 		throwOnError: true,
 	});
@@ -67,7 +63,7 @@ export function useFindInText({ document, pages }: LoadedDocument): FindControls
 
 	return {
 		isOpen: state !== null,
-		isLoading,
+		isLoading: isLoading || pages.some((page) => page.isTextPending),
 		input,
 		matches,
 		activeIndex,

@@ -3,17 +3,21 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDocumentSearch } from "@/components/documents/useDocumentSearch";
+import { logUnexpectedError } from "@/components/errors/useShowError";
+import { JobSheet } from "@/components/jobs/JobSheet";
 import { SearchInput } from "@/components/ui/SearchInput";
 import { useBackButton } from "@/components/ui/useBackButton";
 import type { DocumentRecord } from "@/domain/document";
 import { sortDocuments } from "@/domain/search/sortDocuments";
 import { formatDate } from "@/i18n/formatters";
 import { useUiLanguage } from "@/i18n/useUiLanguage";
+import { useServices } from "@/stores/ServicesContext";
 import { useSetting } from "@/stores/settingsStore";
 import { useIsInVault } from "@/stores/vaultHooks";
 import { SPACING } from "@/theme/metrics";
 import { useCategoryFilter } from "../categories";
 import { type DocumentSection, groupByMonth } from "../listItems";
+import { useLibraryRecognition } from "../useLibraryRecognition";
 import { useSelection } from "../useSelection";
 import { BulkActionBar } from "./BulkActionBar";
 import { CategoryChips } from "./CategoryChips";
@@ -21,6 +25,7 @@ import { DocumentList } from "./DocumentList";
 import { EmptyCategory } from "./EmptyCategory";
 import { LibraryNotices } from "./LibraryNotices";
 import { NoResults } from "./NoResults";
+import { RecognitionNotice } from "./RecognitionNotice";
 import { SelectionHeader } from "./SelectionHeader";
 
 type DocumentBrowserProps = {
@@ -33,6 +38,7 @@ type DocumentBrowserProps = {
 export function DocumentBrowser({ documents, titleBar }: DocumentBrowserProps): ReactNode {
 	const { t } = useTranslation();
 	const language = useUiLanguage();
+	const { searchTexts } = useServices();
 	const isFocused = useIsFocused();
 	const isInVault = useIsInVault();
 	const [sortOrder] = useSetting("sortOrder");
@@ -42,6 +48,11 @@ export function DocumentBrowser({ documents, titleBar }: DocumentBrowserProps): 
 	const filteredDocuments = category ? documents.filter(({ categoryId }) => categoryId === category.id) : documents;
 	const sortedDocuments = sortDocuments(filteredDocuments, sortOrder);
 	const search = useDocumentSearch(sortedDocuments, searchInput);
+	const unrecognizedDocuments = search?.unrecognizedDocuments ?? [];
+	const { recognitionJob, startRecognition } = useLibraryRecognition(unrecognizedDocuments);
+	const recognitionNotice = (
+		<RecognitionNotice documentCount={unrecognizedDocuments.length} onPress={startRecognition} />
+	);
 
 	useBackButton(isFocused && (selection.isActive || searchInput !== "" || category !== undefined), () => {
 		if (selection.isActive) selection.endSelection();
@@ -81,6 +92,7 @@ export function DocumentBrowser({ documents, titleBar }: DocumentBrowserProps): 
 			return (
 				<>
 					<LibraryNotices search={search} />
+					{recognitionNotice}
 					<NoResults onClear={() => setSearchInput("")} onSearchAll={category && (() => setCategoryId(undefined))} />
 				</>
 			);
@@ -90,6 +102,7 @@ export function DocumentBrowser({ documents, titleBar }: DocumentBrowserProps): 
 				sections={createSections()}
 				search={search}
 				selection={selection}
+				footer={recognitionNotice}
 				dataKey={`${sortOrder}:${category?.id}:${search?.query.phrase}`}
 			/>
 		);
@@ -103,13 +116,19 @@ export function DocumentBrowser({ documents, titleBar }: DocumentBrowserProps): 
 				titleBar
 			)}
 			<View style={styles.search}>
-				<SearchInput placeholder={t("library.searchPlaceholder")} value={searchInput} onChangeText={setSearchInput} />
+				<SearchInput
+					placeholder={t("library.searchPlaceholder")}
+					value={searchInput}
+					onChangeText={setSearchInput}
+					onFocus={() => searchTexts.loadTexts().catch(logUnexpectedError)}
+				/>
 			</View>
 			{!isInVault && (
 				<CategoryChips documentCount={documents.length} categoryId={category?.id} onChange={setCategoryId} />
 			)}
 			{renderDocuments()}
 			{selection.isActive && <BulkActionBar selection={selection} />}
+			<JobSheet job={recognitionJob} title={t("tools.recognition.progress")} unit="page" />
 		</>
 	);
 }

@@ -1,5 +1,5 @@
-import { LegendList } from "@legendapp/list/react-native";
-import { type ReactNode, useState } from "react";
+import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import type { DocumentSearch } from "@/components/documents/useDocumentSearch";
 import { LabeledSection } from "@/components/ui/LabeledSection";
@@ -19,24 +19,31 @@ type DocumentListProps = {
 	sections: readonly DocumentSection[];
 	search: DocumentSearch | null;
 	selection: Selection;
+	footer: ReactElement;
 	/** Identifies the order and filter. The list returns to the top when it changes. */
 	dataKey: string;
 };
 
-export function DocumentList({ sections, search, selection, dataKey }: DocumentListProps): ReactNode {
+export function DocumentList({ sections, search, selection, footer, dataKey }: DocumentListProps): ReactNode {
 	const [menuDocument, setMenuDocument] = useState<DocumentRecord | null>(null);
+	const listRef = useRef<LegendListRef>(null);
+
+	// biome-ignore lint/correctness/useExhaustiveDependencies: a new dataKey is the reason to scroll.
+	useLayoutEffect(() => void listRef.current?.scrollToOffset({ offset: 0, animated: false }), [dataKey]);
+
 	return (
 		<>
 			<LegendList
+				ref={listRef}
 				recycleItems
 				data={createListItems(sections)}
-				dataKey={dataKey}
 				extraData={[search, selection]}
 				keyExtractor={(item) => item.key}
 				getItemType={(item) => item.type}
 				estimatedItemSize={ESTIMATED_ROW_HEIGHT}
 				renderScrollComponent={renderSearchScrollView}
 				ListHeaderComponent={<LibraryNotices search={search} />}
+				ListFooterComponent={footer}
 				renderItem={({ item }) =>
 					item.type === "heading" ? (
 						<View style={styles.heading}>

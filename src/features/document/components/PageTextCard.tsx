@@ -1,9 +1,13 @@
 import Copy from "lucide-react-native/icons/copy";
 import FileImage from "lucide-react-native/icons/file-image";
+import ScanText from "lucide-react-native/icons/scan-text";
 import Table from "lucide-react-native/icons/table";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import { HighlightedText, type TextHighlight } from "@/components/documents/HighlightedText";
+import { TextTable } from "@/components/documents/TextTable";
+import { useCopyText } from "@/components/documents/useCopyText";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Card } from "@/components/ui/Card";
 import { RoundButton } from "@/components/ui/RoundButton";
@@ -13,9 +17,7 @@ import type { LayoutElement } from "@/domain/layout/LayoutElement";
 import { sliceRanges } from "@/domain/search/textRanges";
 import { analyzePageText } from "@/services/search/documentText";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
-import { HighlightedText, type TextHighlight } from "./HighlightedText";
-import { TextTable } from "./TextTable";
-import { useCopyText } from "./useCopyText";
+import { needsRecognition } from "../pageTextStates";
 
 type HighlightProps = {
 	ranges: readonly TextHighlight[];
@@ -58,7 +60,12 @@ function TextElement({
 	);
 }
 
-type PageTextCardProps = HighlightProps & { document: DocumentRecord; page: Page; onShowPage: () => void };
+type PageTextCardProps = HighlightProps & {
+	document: DocumentRecord;
+	page: Page;
+	onShowPage: () => void;
+	onRecognize: () => void;
+};
 
 /** One page's paragraphs and tables. ranges are offsets in its PageText. */
 export function PageTextCard({
@@ -67,6 +74,7 @@ export function PageTextCard({
 	ranges,
 	onActiveRangeLayout,
 	onShowPage,
+	onRecognize,
 }: PageTextCardProps): ReactNode {
 	const { t } = useTranslation();
 	const copyText = useCopyText();
@@ -93,6 +101,9 @@ export function PageTextCard({
 				/>
 			</View>
 			{text === "" && <Typography color="textSecondary">{t("document.noText")}</Typography>}
+			{needsRecognition(page) && (
+				<ActionButton variant="outlined" icon={ScanText} label={t("tools.recognition.start")} onPress={onRecognize} />
+			)}
 			{elements.map(({ element, start, end }) => (
 				<TextElement
 					key={start}

@@ -2,38 +2,43 @@ import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import type { Page } from "@/domain/document";
+import type { LoadedDocument } from "@/components/documents/DocumentLoader";
+import { NoTextMessage } from "@/components/documents/TextRecognitionOffer";
 import type { TextMatch } from "@/domain/search/findMatches";
 import { SPACING } from "@/theme/metrics";
-import type { LoadedDocument } from "./DocumentLoader";
+import { hasText, needsRecognition } from "../pageTextStates";
 import { PageTextCard } from "./PageTextCard";
 import { PendingTextMessage } from "./PendingTextMessage";
-import { TextRecognitionOffer } from "./TextRecognitionOffer";
 
 /** The space, in dp, that stays visible above and below the active match. */
 const MATCH_MARGIN = { start: 80, end: 120 };
 const ESTIMATED_CARD_HEIGHT = 600;
 
 type DocumentTextViewProps = LoadedDocument & {
-	initialPageIndex: number;
+	/** The view opens at this page. */
+	pageIndex: number;
 	matches?: readonly TextMatch[];
 	/** An element of matches. The view scrolls to it. */
 	activeMatch?: TextMatch;
+	/** Receives the page of activeMatch or, without one, the page at the top of the view. */
+	onPageIndexChange: (pageIndex: number) => void;
 	onShowPage: (pageIndex: number) => void;
+	onRecognize: () => void;
 };
 
 /** The recognized text of every page, in a virtualized list. */
 export function DocumentTextView({
 	document,
-	pages: storedPages,
-	initialPageIndex,
+	pages,
+	pageIndex,
 	matches = [],
 	activeMatch,
+	onPageIndexChange,
 	onShowPage,
+	onRecognize,
 }: DocumentTextViewProps): ReactNode {
 	const { t } = useTranslation();
-	const [recognizedPages, setRecognizedPages] = useState<Page[] | null>(null);
-	const pages = recognizedPages ?? storedPages;
+	const [initialPageIndex] = useState(pageIndex);
 	const listRef = useRef<LegendListRef>(null);
 
 	// A card reports the position of the active match only while it is mounted.
@@ -45,15 +50,11 @@ export function DocumentTextView({
 	}, [activeMatch]);
 
 	if (pages.some((page) => page.isTextPending)) return <PendingTextMessage document={document} />;
-	if (pages.every((page) => page.ocrText === "")) {
-		return (
-			<TextRecognitionOffer
-				documentId={document.id}
-				onRecognized={setRecognizedPages}
-				title={t("document.noText")}
-				description={t("document.noTextDescription")}
-			/>
-		);
+	if (!pages.some(hasText)) {
+		const message = pages.some(needsRecognition)
+			? { title: t("tools.recognition.title"), description: t("tools.recognition.description") }
+			: { title: t("document.noText"), description: t("document.noTextDescription") };
+		return <NoTextMessage {...message} onRecognize={onRecognize} />;
 	}
 	return (
 		<LegendList
@@ -61,9 +62,10 @@ export function DocumentTextView({
 			recycleItems={false}
 			data={pages}
 			extraData={[matches, activeMatch]}
-			keyExtractor={(page) => page.id}
+			keyExtractor={(page) => String(page.index)}
 			estimatedItemSize={ESTIMATED_CARD_HEIGHT}
 			initialScrollIndex={initialPageIndex}
+			onFirstVisibleItemChanged={({ index }) => onPageIndexChange(activeMatch?.pageIndex ?? index)}
 			renderItem={({ item: page, index }) => (
 				<PageTextCard
 					document={document}
@@ -75,6 +77,7 @@ export function DocumentTextView({
 						listRef.current?.scrollIndexIntoView({ index, itemOffset, viewportMargin: MATCH_MARGIN, animated: false })
 					}
 					onShowPage={() => onShowPage(index)}
+					onRecognize={onRecognize}
 				/>
 			)}
 			style={styles.list}
