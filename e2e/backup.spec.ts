@@ -34,6 +34,18 @@ test("a backup restores an emptied library with its searchable text", async ({ p
 	await expect(getButton(page, /^Hợp đồng dịch vụ/)).toBeVisible();
 });
 
+test("a restore repairs a document whose PDF is lost", async ({ page }) => {
+	const [{ pdfPath }] = await loadSampleDocuments(page, ["letter"]);
+	await openTab(page, "Settings");
+	await getButton(page, "Backup and restore").click();
+	const backup = await receiveSharedFile(getButton(page, "Back up now"));
+	await getButton(page, "Done").click();
+	await page.evaluate((path) => window.previewApi.instance.services.platform.files.deletePath(path), pdfPath);
+	await pickFiles(getButton(page, "Restore a backup"), backup.path);
+	await expect(page.getByText("1 damaged item was repaired from the backup.")).toBeVisible();
+	await captureScreen(page, "backup-repaired");
+});
+
 test("a damaged backup is refused with its cause", async ({ page }) => {
 	await getButton(page, "Restore a backup").click();
 	await expect(page.getByText("The vault is left out")).toBeVisible();

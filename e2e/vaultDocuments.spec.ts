@@ -4,7 +4,7 @@ import { captureScreen } from "./support/captureScreen";
 import { loadSampleDocuments } from "./support/samples";
 import { openReview, saveReview, takePhotos } from "./support/scan";
 import { expect, test } from "./support/test";
-import { createSampleVault, openSampleVault, unlockVault } from "./support/vault";
+import { createSampleVault, openSampleVault, openVaultWithSamples, unlockVault } from "./support/vault";
 
 test("a document moves from the Library's menu into the vault, is read there, and moves back", async ({ page }) => {
 	await loadSampleDocuments(page, ["id-card"]);
@@ -75,6 +75,18 @@ test("adding from the Library offers the document's copy too", async ({ page }) 
 	await captureScreen(page, "vault-list");
 	await getButton(page, "More for Hợp đồng đã ký").click();
 	await captureScreen(page, "vault-menu");
+});
+
+test("all documents leave the vault in one move", async ({ page }) => {
+	await openVaultWithSamples(page, ["id-card", "letter"]);
+	await getButton(page, "Vault options").click();
+	await captureScreen(page, "vault-options");
+	await getButton(page, /^Move everything to Library/).click();
+	await expect(page.getByText(/^2 documents will no longer be encrypted/)).toBeVisible();
+	await getButton(page, "Move to Library").click();
+	await expect(page.getByText("The vault is empty")).toBeVisible();
+	await openTab(page, "Library");
+	await expect(getButton(page, /^More for /)).toHaveCount(2);
 });
 
 test("a file import completes after the picker has locked the vault", async ({ page }) => {

@@ -70,6 +70,17 @@ test("biometrics unlock the vault until the fingerprints change, and then the PI
 	await expect(page.getByText("The vault is empty")).toBeVisible();
 });
 
+test("after a forgotten PIN, the reset says that biometrics still reach the documents", async ({ page }) => {
+	await createSampleVault(page);
+	await openTab(page, "Settings");
+	await page.getByRole("switch", { name: "Unlock with fingerprint" }).click();
+	await enterPin(page, SAMPLE_PIN);
+	await getButton(page, "Touch the sensor").click();
+	await getButton(page, "Reset the vault").click();
+	await expect(page.getByText(/still opens the vault/)).toBeVisible();
+	await captureScreen(page, "vault-resetWithBiometrics");
+});
+
 test("a changed PIN unlocks the vault", async ({ page }) => {
 	await createSampleVault(page);
 	await openTab(page, "Settings");

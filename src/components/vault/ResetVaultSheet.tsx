@@ -1,8 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
 import { useShowError } from "@/components/errors/useShowError";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { Banner } from "@/components/ui/Banner";
 import { RowCard } from "@/components/ui/Card";
 import { ToggleRow } from "@/components/ui/MenuRow";
 import { ModalSheet } from "@/components/ui/ModalSheet";
@@ -14,6 +16,7 @@ export function ResetVaultSheet({ onClose }: { onClose: () => void }): ReactNode
 	const vault = useVault();
 	const showError = useShowError();
 	const showToast = useShowToast();
+	const hasBiometricKey = useStore(vault.keys.biometricKey.store).isEnabled;
 	const [isAcknowledged, setIsAcknowledged] = useState(false);
 	const reset = useMutation({
 		mutationFn: () => vault.resetVault(),
@@ -25,6 +28,7 @@ export function ResetVaultSheet({ onClose }: { onClose: () => void }): ReactNode
 	});
 	return (
 		<ModalSheet title={t("vault.reset.title")} description={t("vault.reset.description")} onClose={onClose}>
+			{hasBiometricKey && <Banner tone="warning" message={t("vault.reset.biometricsHint")} />}
 			<RowCard>
 				<ToggleRow label={t("vault.reset.acknowledgement")} isOn={isAcknowledged} onChange={setIsAcknowledged} />
 			</RowCard>

@@ -15,6 +15,7 @@ import { AddToVaultSheet } from "./components/AddToVaultSheet";
 import { MoveFlow } from "./components/MoveFlow";
 import { PendingPhotosSheet } from "./components/PendingPhotosSheet";
 import { VaultIllustration } from "./components/VaultIllustration";
+import { VaultMenuButton } from "./components/VaultMenuButton";
 import { usePendingScan } from "./hooks/usePendingScan";
 import { useVaultImport } from "./hooks/useVaultImport";
 
@@ -39,6 +40,7 @@ export function VaultListScreen({ DocumentBrowser, notices }: VaultListScreenPro
 			<TabTitleBar title={t("common.tabs.Vault")}>
 				<RoundButton icon={Lock} label={t("vault.lock")} onPress={() => vault.lockVault()} />
 				<RoundButton icon={Plus} label={t("vault.add")} onPress={openAddSheet} />
+				<VaultMenuButton documents={documents} />
 			</TabTitleBar>
 			{documents.length > 0 ? (
 				<DocumentBrowser documents={documents} />

@@ -4,8 +4,7 @@ export const backup = defineMessages({
 	en: {
 		section: "Your data",
 		title: "Backup and restore",
-		description:
-			"Take your Library to a new phone in one ZIP file. Restoring adds what is missing and repairs what is damaged.",
+		description: "Take your Library to a new phone in one ZIP file. Restoring fills in what is missing or damaged.",
 		unencryptedTitle: "The file is not encrypted",
 		unencryptedDescription: "Anyone who has it can open your documents and signatures.",
 		vaultTitle: "The vault is left out",
@@ -38,7 +37,7 @@ export const backup = defineMessages({
 	vi: {
 		section: "Dữ liệu",
 		title: "Sao lưu và khôi\u00a0phục",
-		description: "Chuyển Thư viện sang máy mới bằng một tệp ZIP. Khôi phục chỉ thêm mục còn thiếu và sửa mục bị hỏng.",
+		description: "Chuyển Thư viện sang máy mới bằng một tệp ZIP. Khôi phục chỉ bù những gì thiếu hoặc hỏng.",
 		unencryptedTitle: "Tệp không được mã hóa",
 		unencryptedDescription: "Ai có tệp này cũng mở được tài liệu và chữ ký của bạn.",
 		vaultTitle: "Không gồm két sắt",

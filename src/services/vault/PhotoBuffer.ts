@@ -27,7 +27,7 @@ export class PhotoBuffer {
 	constructor(private readonly device: Pick<DevicePlatform, "files" | "fileTransfer">) {}
 
 	/**
-	 * Moves the file at sourceUri into memory at once. If storing it fails while isLocked, it becomes pending and the
+	 * Moves the file at sourceUri into memory at once. If a lock prevents storing it, it becomes pending and the
 	 * runner rejects with CancellationError.
 	 */
 	bufferPhoto(sourceUri: string | Promise<string>, getTarget: () => PhotoTarget, isLocked: () => boolean): PhotoRunner {
@@ -36,11 +36,13 @@ export class PhotoBuffer {
 			const photoBytes = await reading;
 			// storePhoto reports why the file cannot be read.
 			if (!photoBytes) return storePhoto(await sourceUri);
-			return this.runWithPhotoFile(photoBytes, storePhoto).catch((error) => {
+			try {
+				if (!isLocked()) return await this.runWithPhotoFile(photoBytes, storePhoto);
+			} catch (error) {
 				if (!isLocked()) throw error;
-				this.store.setState((photos) => [...photos, { ...getTarget(), photoBytes }], true);
-				throw new CancellationError();
-			});
+			}
+			this.store.setState((photos) => [...photos, { ...getTarget(), photoBytes }], true);
+			throw new CancellationError();
 		};
 	}
 

@@ -49,13 +49,14 @@ export function MoveFlow({ move: { target, documentIds } }: { move: DocumentMove
 		return <JobSheet job={controls} title={t(`vault.move.${target}.progress`)} />;
 	}
 	if (documents.length === 0) return null;
-	if (target === "vault") return <MoveToVaultSheet documents={documents} onConfirm={startMove} onClose={endMove} />;
+	const description =
+		documents.length === 1
+			? t(`vault.move.${target}.description`, { title: documents[0].title })
+			: t(`vault.move.${target}.severalDescription`, { documentCount: documents.length });
+	const sheetProps = { title: t(`vault.move.${target}.title`), description, onClose: endMove };
+	if (target === "vault") return <MoveToVaultSheet {...sheetProps} documents={documents} onConfirm={startMove} />;
 	return (
-		<ModalSheet
-			title={t("vault.move.library.title")}
-			description={t("vault.move.library.description", { title: documents[0].title })}
-			onClose={endMove}
-		>
+		<ModalSheet {...sheetProps}>
 			<ActionButton label={t("vault.move.library.action")} onPress={() => startMove(documentIds)} />
 			<ActionButton variant="outlined" label={t("common.cancel")} onPress={endMove} />
 		</ModalSheet>

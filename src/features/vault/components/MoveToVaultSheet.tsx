@@ -12,13 +12,15 @@ import { findRelatedDocuments } from "@/domain/vault/findRelatedDocuments";
 import { useVault } from "@/stores/vaultHooks";
 
 type MoveToVaultSheetProps = {
+	title: string;
+	description: string;
 	documents: readonly DocumentRecord[];
 	/** Receives the IDs of documents and of the related documents that the user left switched on. */
 	onConfirm: (documentIds: string[]) => void;
 	onClose: () => void;
 };
 
-export function MoveToVaultSheet({ documents, onConfirm, onClose }: MoveToVaultSheetProps): ReactNode {
+export function MoveToVaultSheet({ documents, onConfirm, ...sheetProps }: MoveToVaultSheetProps): ReactNode {
 	const { t } = useTranslation();
 	const libraryDocuments = useStore(useVault().library.documents.store, (state) => state.documents);
 	const [excludedIds, setExcludedIds] = useState<string[]>([]);
@@ -31,15 +33,7 @@ export function MoveToVaultSheet({ documents, onConfirm, onClose }: MoveToVaultS
 	}
 
 	return (
-		<ModalSheet
-			title={t("vault.move.vault.title")}
-			description={
-				documents.length === 1
-					? t("vault.move.vault.description", { title: documents[0].title })
-					: t("vault.move.severalDescription", { documentCount: documents.length })
-			}
-			onClose={onClose}
-		>
+		<ModalSheet {...sheetProps}>
 			{relatedDocuments.length > 0 && (
 				<LabeledSection label={t("vault.move.related")}>
 					<RowCard>
@@ -57,7 +51,7 @@ export function MoveToVaultSheet({ documents, onConfirm, onClose }: MoveToVaultS
 			)}
 			<Banner tone="primary" message={t("vault.move.originalsRemain")} />
 			<ActionButton label={t("vault.move.confirm", { count: movedIds.length })} onPress={() => onConfirm(movedIds)} />
-			<ActionButton variant="outlined" label={t("common.cancel")} onPress={onClose} />
+			<ActionButton variant="outlined" label={t("common.cancel")} onPress={sheetProps.onClose} />
 		</ModalSheet>
 	);
 }
