@@ -36,11 +36,13 @@ export function rotateSize(size: Size, rotation: Rotation): Size {
 
 /** Returns the largest size with the aspect ratio of content that fits inside bounds. */
 export function fitSize(content: Size, bounds: Size): Size {
+	"worklet";
 	const scale = Math.min(bounds.width / content.width, bounds.height / content.height);
 	return { width: content.width * scale, height: content.height * scale };
 }
 
 export function scaleRect(rect: Rect, scale: number): Rect {
+	"worklet";
 	return { x: rect.x * scale, y: rect.y * scale, w: rect.w * scale, h: rect.h * scale };
 }
 

@@ -1,22 +1,33 @@
+"worklet";
+
 import type { SkImage } from "@shopify/react-native-skia";
 import { BlendMode, TileMode } from "@shopify/react-native-skia/lib/commonjs/skia/types";
 import type { Point, Size } from "@/domain/geometry";
 import type { RgbaImage } from "@/domain/RgbaImage";
 import { estimateBackground } from "@/domain/scan/estimateBackground";
+import { findPaper } from "@/domain/scan/findPaper";
 import { convertToGray, getQuantile } from "@/domain/scan/GrayImage";
 import { hasLightText } from "@/domain/scan/hasLightText";
-import { scaleToPixels } from "@/domain/scan/pageRegions";
+import { isPageBlurred } from "@/domain/scan/isPageBlurred";
+import { measureInk, type PageInk } from "@/domain/scan/measureInk";
+import { getPhotoResolution, scaleToPixels } from "@/domain/scan/pageRegions";
+import { clampNumber } from "@/lib/math";
 import type { SkiaApi } from "./SkiaApi";
 import { getImageSize, readRgbaImage, renderImage, runAndDispose, runWithResources } from "./skiaImages";
-import { type ImageRegion, warpPage } from "./warpPage";
+import { type ImageRegion, readRegionPixels, warpPage } from "./warpPage";
 
 export const SMALL_PAGE_SIDE_PIXELS = 360;
-/** About 5 mm on A4. */
-const MAX_STROKE_PIXELS = 6;
+/** Ink is measured at up to this multiple of the small page's size, where a pencil stroke keeps its contrast. */
+const MAX_DETAIL_SCALE = 3;
+/** At one pixel per step, the closing removes strokes of up to about 5 mm on A4. */
+const CLOSING_STEP_COUNT = 6;
+/** Blur merges the letters of a word into one wide stroke. */
+const BLURRED_STEP_PIXELS = 3;
 const LOCAL_MEAN_SIGMA_PIXELS = 1.2;
 const HIGHLIGHT_QUANTILE = 0.995;
 /** Limits the gain on a page that has nothing white. */
 const MIN_WHITE_LEVEL = 160;
+const MIN_ARTWORK_FRACTION = 0.08;
 
 type MorphologyPass = { blendMode: BlendMode; direction: Point };
 
@@ -34,22 +45,24 @@ export type PageLighting = {
 	smallPage: RgbaImage;
 	/** The colour that blank paper would have. */
 	background: RgbaImage;
-	/** The mean colour of an area the size of a letter. */
-	localMean: RgbaImage;
+	ink: PageInk;
 	/** The brightness of the page's highlights, from 0 to 255. */
 	whiteLevel: number;
 	hasLightText: boolean;
+	/** True if photos and colour fills cover MIN_ARTWORK_FRACTION of the page. */
+	hasArtwork: boolean;
 };
 
 /** Blends shifted copies of image. On the CPU, this is several times faster than Skia's morphology filters. */
-function applyMorphologyPass(skia: SkiaApi, image: SkImage, { blendMode, direction }: MorphologyPass): SkImage {
-	const width = image.width() + direction.x * MAX_STROKE_PIXELS;
-	const height = image.height() + direction.y * MAX_STROKE_PIXELS;
+function applyMorphologyPass(skia: SkiaApi, image: SkImage, pass: MorphologyPass, stepPixels: number): SkImage {
+	const step = { x: pass.direction.x * stepPixels, y: pass.direction.y * stepPixels };
+	const width = image.width() + step.x * CLOSING_STEP_COUNT;
+	const height = image.height() + step.y * CLOSING_STEP_COUNT;
 	return runAndDispose(skia.Paint(), (paint) => {
-		paint.setBlendMode(blendMode);
+		paint.setBlendMode(pass.blendMode);
 		return renderImage(skia, { width, height }, (canvas) => {
-			for (let offset = 0; offset <= MAX_STROKE_PIXELS; offset++) {
-				canvas.drawImage(image, direction.x * offset, direction.y * offset, paint);
+			for (let index = 0; index <= CLOSING_STEP_COUNT; index++) {
+				canvas.drawImage(image, step.x * index, step.y * index, paint);
 			}
 		});
 	});
@@ -63,20 +76,32 @@ function blurImage(skia: SkiaApi, image: SkImage, sigmaPixels: number): SkImage 
 	});
 }
 
-/** Measures the light on region. Only the aspect ratio of pageSize matters. */
+/** Measures the light and the ink on region. Only the aspect ratio of pageSize matters. */
 export function analyzeLighting(skia: SkiaApi, region: ImageRegion, pageSize: Size): PageLighting {
+	const smallSize = scaleToPixels(pageSize, SMALL_PAGE_SIDE_PIXELS);
+	const photoScale = getPhotoResolution(region.corners, getImageSize(region.image), smallSize);
+	const detailScale = clampNumber(Math.round(photoScale), 1, MAX_DETAIL_SCALE);
+	const detailSize = { width: smallSize.width * detailScale, height: smallSize.height * detailScale };
+	const detailPage = convertToGray(readRegionPixels(skia, region, detailSize));
+	const stepPixels = isPageBlurred(detailPage) ? BLURRED_STEP_PIXELS : 1;
 	return runWithResources((trackResource) => {
-		const smallImage = trackResource(warpPage(skia, region, scaleToPixels(pageSize, SMALL_PAGE_SIDE_PIXELS)));
+		const smallImage = trackResource(warpPage(skia, region, smallSize));
 		let textlessImage = smallImage;
-		for (const pass of CLOSING_PASSES) textlessImage = trackResource(applyMorphologyPass(skia, textlessImage, pass));
+		for (const pass of CLOSING_PASSES) {
+			textlessImage = trackResource(applyMorphologyPass(skia, textlessImage, pass, stepPixels));
+		}
+		const textlessPage = readRgbaImage(textlessImage);
+		const paper = findPaper(textlessPage);
+		const background = estimateBackground(textlessPage, paper);
 		const smallPage = readRgbaImage(smallImage);
 		const localMean = readRgbaImage(trackResource(blurImage(skia, smallImage, LOCAL_MEAN_SIGMA_PIXELS)));
 		return {
 			smallPage,
-			background: estimateBackground(readRgbaImage(textlessImage)),
-			localMean,
+			background,
+			ink: measureInk(detailPage, convertToGray(background)),
 			whiteLevel: Math.max(MIN_WHITE_LEVEL, getQuantile(convertToGray(smallPage).values, HIGHLIGHT_QUANTILE)),
 			hasLightText: hasLightText(smallPage, localMean),
+			hasArtwork: getQuantile(paper.mask, MIN_ARTWORK_FRACTION) === 0,
 		};
 	});
 }

@@ -1,3 +1,5 @@
+"worklet";
+
 import type { SkImage } from "@shopify/react-native-skia";
 import { FilterMode, MipmapMode } from "@shopify/react-native-skia/lib/commonjs/skia/types";
 import { type Rect, type Size, scaleRect } from "@/domain/geometry";

@@ -1,3 +1,5 @@
+"worklet";
+
 import type { SkImage } from "@shopify/react-native-skia";
 import type { PageRegion } from "@/domain/scan/pageRegions";
 import { analyzeLighting } from "./analyzeLighting";

@@ -1,3 +1,5 @@
+"worklet";
+
 import type { SkCanvas, SkImage } from "@shopify/react-native-skia";
 // The package root loads the native module, which Node lacks. This module holds only the enums.
 import {

@@ -1,10 +1,13 @@
+"worklet";
+
 import type { SkImage, SkShader } from "@shopify/react-native-skia";
 import { FilterMode, MipmapMode, TileMode } from "@shopify/react-native-skia/lib/commonjs/skia/types";
 import type { Corners, Size } from "@/domain/geometry";
+import type { RgbaImage } from "@/domain/RgbaImage";
 import { createHomography, invertHomography } from "@/domain/scan/homography";
 import { getPhotoResolution } from "@/domain/scan/pageRegions";
 import type { SkiaApi } from "./SkiaApi";
-import { downscaleImage, getImageSize, renderImage, runAndDispose, runWithResources } from "./skiaImages";
+import { downscaleImage, getImageSize, readRgbaImage, renderImage, runAndDispose, runWithResources } from "./skiaImages";
 
 /** A quadrilateral of image, in coordinates normalized to the range 0 to 1. */
 export type ImageRegion = { image: SkImage; corners: Corners };
@@ -42,4 +45,8 @@ export function warpPage(skia: SkiaApi, region: ImageRegion, size: Size): SkImag
 		paint.setShader(trackResource(createWarpShader(skia, region, size)));
 		return renderImage(skia, size, (canvas) => canvas.drawPaint(paint));
 	});
+}
+
+export function readRegionPixels(skia: SkiaApi, region: ImageRegion, size: Size): RgbaImage {
+	return runAndDispose(warpPage(skia, region, size), readRgbaImage);
 }

@@ -1,5 +1,7 @@
+"worklet";
+
 import type { RgbaImage } from "@/domain/RgbaImage";
-import { findPaper } from "./findPaper";
+import type { Paper } from "./findPaper";
 
 /** This border counts as its own background, which whitens the strip of desk that an inexact crop leaves. */
 const BORDER_PIXELS = 3;
@@ -30,10 +32,9 @@ function propagateColors(pixels: Uint8Array, paperMask: Uint8Array, sums: Float3
  * Returns the colour that blank paper would have at each pixel. textlessPage is a small page image from which thin
  * strokes have been removed. Under photos and colour fills, the colour is interpolated from the surrounding paper.
  */
-export function estimateBackground(textlessPage: RgbaImage): RgbaImage {
+export function estimateBackground(textlessPage: RgbaImage, { mask, color }: Paper): RgbaImage {
 	const { width, height } = textlessPage;
 	const pixels = new Uint8Array(textlessPage.pixels);
-	const { mask, color } = findPaper(textlessPage);
 	const sums = new Float32Array(pixels.length);
 	for (let y = 0; y < height; y++) {
 		propagateColors(pixels, mask, sums, { startIndex: y * width, step: 1, length: width });

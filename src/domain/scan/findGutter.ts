@@ -1,3 +1,5 @@
+"worklet";
+
 import { createIndexes, sumNumbers } from "@/lib/math";
 import { type GrayImage, getQuantile } from "./GrayImage";
 

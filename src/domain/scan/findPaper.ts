@@ -1,3 +1,5 @@
+"worklet";
+
 import type { RgbaImage } from "@/domain/RgbaImage";
 import { convertToGray, type GrayImage, getQuantile } from "./GrayImage";
 
@@ -13,7 +15,7 @@ const NEUTRAL_SHADOW = { maxTint: 0.16, maxStep: 0.18 };
 /** Coloured ambient light tints a shadow, which then counts as paper only if its edge is very soft. */
 const TINTED_SHADOW = { maxTint: 0.45, maxStep: 0.05, maxTintStep: 0.02 };
 
-type Paper = {
+export type Paper = {
 	/** 1 for each pixel of blank paper, lit or in shadow. */
 	mask: Uint8Array;
 	/** Red, green and blue of lit paper. */

@@ -1,3 +1,5 @@
+"worklet";
+
 import { type GrayImage, getImageAxes, getQuantile, type ImageAxis } from "./GrayImage";
 
 export type TextAxis = "horizontal" | "vertical" | "unknown";

@@ -1,3 +1,5 @@
+"worklet";
+
 import type { RgbaImage } from "@/domain/RgbaImage";
 
 /** Below this cubic mean of the deviations, in gray levels, the page is blank or has dark text. */

@@ -1,3 +1,5 @@
+"worklet";
+
 import type { Corners, Point, Rect } from "@/domain/geometry";
 
 /** A row-major 3 × 3 projective matrix. */

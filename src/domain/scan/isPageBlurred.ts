@@ -1,3 +1,5 @@
+"worklet";
+
 import { type GrayImage, getImageAxes, type ImageAxis } from "./GrayImage";
 
 /** The longer side of the image that isPageBlurred expects, unless the photo has fewer pixels. */

@@ -42,12 +42,14 @@ export function getCropRegion(capture: Capture, mode: CaptureMode): PageRegion {
 
 /** Returns whole pixels with the aspect ratio of size and a longer side of sidePixels. */
 export function scaleToPixels(size: Size, sidePixels: number): Size {
+	"worklet";
 	const scale = sidePixels / Math.max(size.width, size.height);
 	return { width: Math.max(1, Math.round(size.width * scale)), height: Math.max(1, Math.round(size.height * scale)) };
 }
 
 /** Returns the most photo pixels that any edge of corners has per unit of size. */
 export function getPhotoResolution(corners: Corners, photoSize: Size, size: Size): number {
+	"worklet";
 	const [top, right, bottom, left] = corners.map((start, index) => {
 		const end = corners[(index + 1) % 4];
 		return Math.hypot((end.x - start.x) * photoSize.width, (end.y - start.y) * photoSize.height);
