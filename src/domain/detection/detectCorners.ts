@@ -3,6 +3,7 @@
 import type { Corners } from "@/domain/geometry";
 import type { RgbaImage } from "@/domain/RgbaImage";
 import { clampNumber } from "@/lib/math";
+import { extendSidesPastText } from "./extendSidesPastText";
 import { denormalizeCorners, normalizeCorners } from "./quadrilateral";
 import { type RankedCandidate, rankCandidates, type SearchLimits } from "./rankCandidates";
 import { refineCorners } from "./refineCorners";
@@ -38,7 +39,8 @@ function detectInPhoto(images: ImagePyramid): Corners | null {
 	const best = searchBothScales(images);
 	if (!best || !isPage(best.features)) return null;
 	const { detail } = images;
-	return normalizeCorners(refineCorners(detail, denormalizeCorners(best.corners, detail)), detail);
+	const corners = refineCorners(detail, denormalizeCorners(best.corners, detail));
+	return normalizeCorners(extendSidesPastText(detail, corners), detail);
 }
 
 /** Returns the page's corners, normalized to the range 0 to 1 and clockwise from the top left, or null for no page. */
