@@ -8,6 +8,7 @@ import { useUiLanguage } from "@/i18n/useUiLanguage";
 import { CancellationError } from "@/lib/cancellation";
 import { createSerialQueue } from "@/lib/createSerialQueue";
 import { addPhoto } from "@/services/scan/addPhoto";
+import { changeDraftMode } from "@/services/scan/changeDraftMode";
 import { useDraft } from "@/stores/draftHooks";
 import { useServices } from "@/stores/ServicesContext";
 import { useSetting } from "@/stores/settingsStore";
@@ -115,7 +116,7 @@ export function useCaptureSession({ initialDraftId, replacedCaptureId, onDone }:
 		const createdAt = new Date(currentDraft.createdAt);
 		const hasDefaultTitle = currentDraft.title === createTitle(currentDraft.mode, createdAt);
 		const title = hasDefaultTitle ? createTitle(newMode, createdAt) : currentDraft.title;
-		await services.drafts.updateDraft(currentDraft.id, () => ({ mode: newMode, title }));
+		await changeDraftMode(services, currentDraft.id, { mode: newMode, title });
 	}
 
 	function startNewDraft(newMode: CaptureMode): void {
