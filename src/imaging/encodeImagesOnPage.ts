@@ -1,20 +1,20 @@
 "worklet";
 
-import type { SkImage } from "@shopify/react-native-skia";
 import { FilterMode, MipmapMode } from "@shopify/react-native-skia/lib/commonjs/skia/types";
 import { type Rect, type Size, scaleRect } from "@/domain/geometry";
 import { scaleToPixels } from "@/domain/scan/pageRegions";
+import { type EncodedPage, encodePageImage, type PageEncoding } from "./encodePageImage";
 import type { SkiaApi } from "./SkiaApi";
 import { decodeImage, renderImage, runAndDispose } from "./skiaImages";
 
 /** Draws each encoded image on a white page. rect and pageSize are in PDF points. */
-export function renderImagesOnPage(
+export function encodeImagesOnPage(
 	skia: SkiaApi,
 	images: readonly { imageBytes: Uint8Array; rect: Rect }[],
-	{ pageSize, pixelsPerPoint }: { pageSize: Size; pixelsPerPoint: number },
-): SkImage {
+	{ pageSize, pixelsPerPoint, encoding }: { pageSize: Size; pixelsPerPoint: number; encoding: PageEncoding },
+): EncodedPage {
 	const pixelSize = scaleToPixels(pageSize, Math.max(pageSize.width, pageSize.height) * pixelsPerPoint);
-	return renderImage(skia, pixelSize, (canvas) => {
+	const pageImage = renderImage(skia, pixelSize, (canvas) => {
 		canvas.clear(skia.Color("white"));
 		for (const { imageBytes, rect } of images) {
 			const { x, y, w, h } = scaleRect(rect, pixelsPerPoint);
@@ -30,4 +30,5 @@ export function renderImagesOnPage(
 			});
 		}
 	});
+	return runAndDispose(pageImage, () => encodePageImage(skia, pageImage, encoding));
 }

@@ -27,15 +27,15 @@ type ToneCurve = {
 type FilterRecipe = ToneCurve & { getReference: (offset: number) => number };
 
 const TONE_CURVES = {
-	paper: { blackPoint: 0.12, whitePoint: 1, gammaWeight: 0.4, saturation: 1 },
-	whiteboard: { blackPoint: 0.25, whitePoint: 0.98, gammaWeight: 1, saturation: 1.3 },
+	paper: { blackPoint: 0.12, whitePoint: 0.99, gammaWeight: 0.4, saturation: 1 },
+	whiteboard: { blackPoint: 0.25, whitePoint: 0.96, gammaWeight: 1, saturation: 1.3 },
 	coloredGround: { blackPoint: 0.1, whitePoint: 0.98, gammaWeight: 0, saturation: 1 },
 } satisfies Record<string, ToneCurve>;
 
-/** The contrast to which the darkest ink of a faint page is raised. */
-const TARGET_INK_CONTRAST = 0.75;
+/** The contrast to which the darkest ink of a faint page is raised, before the gamma curve. */
+const TARGET_INK_CONTRASTS = { paper: 0.65, whiteboard: 0.5 };
 /** Limits that gain, which also applies to stains and creases. */
-const MAX_BLACK_POINT = 0.75;
+const MAX_BLACK_POINT = 0.8;
 /** A fraction of the reference. */
 const BILEVEL_RAMP_RADIUS = 0.025;
 
@@ -53,8 +53,13 @@ function createColorRecipe({ mode, lighting }: PageOptions): FilterRecipe {
 	const { background, ink, whiteLevel, hasLightText, hasArtwork } = lighting;
 	// Whitening the ground would erase light text, and the security print that makes a copy of an ID card acceptable.
 	if (hasLightText || mode === "card") return { ...TONE_CURVES.coloredGround, getReference: () => whiteLevel };
-	const curve = mode === "whiteboard" ? TONE_CURVES.whiteboard : TONE_CURVES.paper;
-	const inkBlackPoint = clampNumber(1 - ink.contrast / TARGET_INK_CONTRAST, curve.blackPoint, MAX_BLACK_POINT);
+	const surface = mode === "whiteboard" ? "whiteboard" : "paper";
+	const curve = TONE_CURVES[surface];
+	const inkBlackPoint = clampNumber(
+		1 - ink.contrast / TARGET_INK_CONTRASTS[surface],
+		curve.blackPoint,
+		MAX_BLACK_POINT,
+	);
 	const getReference = (offset: number): number => background.pixels[offset] - ink.noiseLevels / 2;
 	return { ...curve, blackPoint: hasArtwork ? curve.blackPoint : inkBlackPoint, getReference };
 }

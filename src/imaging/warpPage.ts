@@ -7,7 +7,14 @@ import type { RgbaImage } from "@/domain/RgbaImage";
 import { createHomography, invertHomography } from "@/domain/scan/homography";
 import { getPhotoResolution } from "@/domain/scan/pageRegions";
 import type { SkiaApi } from "./SkiaApi";
-import { downscaleImage, getImageSize, readRgbaImage, renderImage, runAndDispose, runWithResources } from "./skiaImages";
+import {
+	downscaleImage,
+	getImageSize,
+	readRgbaImage,
+	renderImage,
+	runAndDispose,
+	runWithResources,
+} from "./skiaImages";
 
 /** A quadrilateral of image, in coordinates normalized to the range 0 to 1. */
 export type ImageRegion = { image: SkImage; corners: Corners };

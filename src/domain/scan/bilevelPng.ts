@@ -1,6 +1,9 @@
 import { buf as computeCrc32 } from "crc-32";
-import { strFromU8, strToU8, unzlibSync, zlibSync } from "fflate";
+import { strFromU8, strToU8, unzlibSync, Zlib } from "fflate";
+import type { Size } from "@/domain/geometry";
 import type { RgbaImage } from "@/domain/RgbaImage";
+import { concatBytes } from "@/lib/concatBytes";
+import { createTimeSlicer } from "@/lib/createTimeSlicer";
 import { createIndexes } from "@/lib/math";
 
 // Skia cannot encode 1 bit per pixel, and pdf-lib expands a PNG to RGB, so this module handles the container itself.
@@ -11,6 +14,7 @@ const CHUNK_OVERHEAD_BYTES = 12;
 const HEADER_BYTES = 13;
 const HEADER_OFFSET = SIGNATURE.length + 8;
 const DATA_CHUNK_OFFSET = SIGNATURE.length + CHUNK_OVERHEAD_BYTES + HEADER_BYTES;
+const COMPRESSION_BLOCK_BYTES = 32_768;
 
 /** compressedRows is a zlib stream of rows that each start with a PNG filter byte. */
 export type BilevelImage = { width: number; height: number; compressedRows: Uint8Array };
@@ -32,7 +36,9 @@ function writeChunks(chunks: [type: string, data: Uint8Array][]): Uint8Array {
 	return bytes;
 }
 
-function packRows({ width, height, pixels }: RgbaImage): Uint8Array {
+/** Returns the uncompressed PNG rows of a grayscale image. Pixels darker than middle gray become black. */
+export function packBilevelRows({ width, height, pixels }: RgbaImage): Uint8Array {
+	"worklet";
 	const rowBytes = 1 + Math.ceil(width / 8);
 	const rows = new Uint8Array(rowBytes * height).fill(0xff);
 	for (let y = 0, offset = 0; y < height; y++) {
@@ -44,15 +50,27 @@ function packRows({ width, height, pixels }: RgbaImage): Uint8Array {
 	return rows;
 }
 
-/** Encodes a grayscale image as a 1-bit PNG. Pixels darker than middle gray become black. */
-export function encodeBilevelPng(image: RgbaImage): Uint8Array {
+async function compressRows(rows: Uint8Array): Promise<Uint8Array> {
+	const yieldIfDue = createTimeSlicer(undefined);
+	const blocks: Uint8Array[] = [];
+	const compressor = new Zlib((block) => blocks.push(block));
+	for (let start = 0; start < rows.length; start += COMPRESSION_BLOCK_BYTES) {
+		await yieldIfDue();
+		const end = start + COMPRESSION_BLOCK_BYTES;
+		compressor.push(rows.subarray(start, end), end >= rows.length);
+	}
+	return concatBytes(blocks);
+}
+
+/** Returns a 1-bit PNG. rows come from packBilevelRows. */
+export async function encodeBilevelPng(rows: Uint8Array, { width, height }: Size): Promise<Uint8Array> {
 	const header = new DataView(new ArrayBuffer(HEADER_BYTES));
-	header.setUint32(0, image.width);
-	header.setUint32(4, image.height);
+	header.setUint32(0, width);
+	header.setUint32(4, height);
 	header.setUint8(8, 1);
 	return writeChunks([
 		["IHDR", new Uint8Array(header.buffer)],
-		["IDAT", zlibSync(packRows(image))],
+		["IDAT", await compressRows(rows)],
 		["IEND", new Uint8Array()],
 	]);
 }

@@ -1,3 +1,4 @@
+import type { YieldIfDue } from "@/lib/createTimeSlicer";
 import {
 	END_OF_LINE_CODE,
 	type FaxCode,
@@ -79,10 +80,15 @@ function packCodes(codes: readonly FaxCode[]): Uint8Array {
 }
 
 /** Compresses rows, which hold one bit per pixel with 1 for white, with CCITT Group 4 (ITU-T T.6). */
-export function encodeGroup4(rows: readonly Uint8Array[], width: number): Uint8Array {
+export async function encodeGroup4(
+	rows: readonly Uint8Array[],
+	width: number,
+	yieldIfDue: YieldIfDue,
+): Promise<Uint8Array> {
 	const codes: FaxCode[] = [];
 	let edgesAbove: number[] = [];
 	for (const row of rows) {
+		await yieldIfDue();
 		const edges = findEdges(row, width);
 		appendRow(codes, edges, edgesAbove, width);
 		edgesAbove = edges;

@@ -3,7 +3,7 @@ import { decodeRgbaImage, renderPdfPage } from "@test/inspectPdf";
 import { createTestPhoto } from "@test/scanDrafts";
 import type { Size } from "@/domain/geometry";
 import type { RgbaImage } from "@/domain/RgbaImage";
-import { encodeBilevelPng } from "@/domain/scan/bilevelPng";
+import { encodeBilevelPng, packBilevelRows } from "@/domain/scan/bilevelPng";
 import { writeScanPdf } from "./writeScanPdf";
 
 async function writeImagePdf(imageBytes: Uint8Array, size: Size) {
@@ -23,6 +23,8 @@ function countDifferences(actual: RgbaImage, expected: RgbaImage) {
 	return expected.pixels.filter((value, offset) => actual.pixels[offset] !== value).length;
 }
 
+const encodePng = (image: RgbaImage) => encodeBilevelPng(packBilevelRows(image), image);
+
 const RINGS = createBilevelImage(1203, 90, (x, y) => Math.sin(Math.hypot(x - 300, 3 * y) ** 0.5) > 0);
 const HALFTONE = createBilevelImage(203, 90, (x, y) => (x + y) % 2 === 0);
 
@@ -36,11 +38,11 @@ test.each([
 	{ filterName: "CCITTFaxDecode", image: RINGS },
 	{ filterName: "Predictor", image: HALFTONE },
 ])("a 1-bit page that is smallest with $filterName keeps every pixel", async ({ filterName, image }) => {
-	const pdfBytes = await writeImagePdf(encodeBilevelPng(image), image);
+	const pdfBytes = await writeImagePdf(await encodePng(image), image);
 	expect(Buffer.from(pdfBytes).includes(filterName)).toBe(true);
 	expect(countDifferences(await renderPdfPage(pdfBytes, 0), image)).toBe(0);
 });
 
 test("an image decoder reads the 1-bit page file", async () => {
-	expect(countDifferences(await decodeRgbaImage(encodeBilevelPng(RINGS)), RINGS)).toBe(0);
+	expect(countDifferences(await decodeRgbaImage(await encodePng(RINGS)), RINGS)).toBe(0);
 });

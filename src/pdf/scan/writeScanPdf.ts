@@ -1,7 +1,7 @@
 import { PDFDocument, type PDFRef } from "@cantoo/pdf-lib";
 import type { Page } from "@/domain/document";
 import { type BilevelImage, decompressRows, parseBilevelPng } from "@/domain/scan/bilevelPng";
-import { yieldToEventLoop } from "@/lib/cancellation";
+import { createTimeSlicer, type YieldIfDue } from "@/lib/createTimeSlicer";
 import { addTextLayer } from "@/pdf/text/addTextLayer";
 import { embedInterFont } from "@/pdf/text/embedInterFont";
 import { encodeGroup4 } from "./encodeGroup4";
@@ -15,9 +15,13 @@ const PNG_PREDICTOR = 15;
 const GROUP_4_SCHEME = -1;
 
 /** Group 4 is about 40% smaller than Flate on text and larger on halftones. Both are lossless; the smaller is used. */
-function embedBilevelImage({ context }: PDFDocument, image: BilevelImage): PDFRef {
+async function embedBilevelImage(
+	{ context }: PDFDocument,
+	image: BilevelImage,
+	yieldIfDue: YieldIfDue,
+): Promise<PDFRef> {
 	const { width, height, compressedRows } = image;
-	const faxBytes = encodeGroup4(decompressRows(image), width);
+	const faxBytes = await encodeGroup4(decompressRows(image), width, yieldIfDue);
 	const isFaxSmaller = faxBytes.length < compressedRows.length;
 	const encoding = isFaxSmaller
 		? { Filter: "CCITTFaxDecode", DecodeParms: { K: GROUP_4_SCHEME, Columns: width, Rows: height } }
@@ -34,9 +38,9 @@ function embedBilevelImage({ context }: PDFDocument, image: BilevelImage): PDFRe
 	return context.register(stream);
 }
 
-async function embedPageImage(pdf: PDFDocument, imageBytes: Uint8Array): Promise<PDFRef> {
+async function embedPageImage(pdf: PDFDocument, imageBytes: Uint8Array, yieldIfDue: YieldIfDue): Promise<PDFRef> {
 	const bilevelImage = parseBilevelPng(imageBytes);
-	return bilevelImage ? embedBilevelImage(pdf, bilevelImage) : (await pdf.embedJpg(imageBytes)).ref;
+	return bilevelImage ? embedBilevelImage(pdf, bilevelImage, yieldIfDue) : (await pdf.embedJpg(imageBytes)).ref;
 }
 
 /** Returns a searchable PDF. Images are embedded without loss. fontBytes come from BundledAssets.readPdfFont. */
@@ -45,13 +49,14 @@ export async function writeScanPdf(
 	fontBytes: Uint8Array,
 	signal?: AbortSignal,
 ): Promise<Uint8Array> {
+	const yieldIfDue = createTimeSlicer(signal);
 	const pdf = await PDFDocument.create({ updateMetadata: false });
 	pdf.setProducer(PRODUCER);
 	const font = await embedInterFont(pdf, fontBytes);
 	for (const { size, imageBytes, ocrBlocks } of pages) {
-		await yieldToEventLoop(signal);
+		await yieldIfDue();
 		const page = pdf.addPage([size.width, size.height]);
-		const imageKey = page.node.newXObject("Scan", await embedPageImage(pdf, imageBytes));
+		const imageKey = page.node.newXObject("Scan", await embedPageImage(pdf, imageBytes, yieldIfDue));
 		const content = pdf.context.stream(`q ${size.width} 0 0 ${size.height} 0 0 cm ${imageKey} Do Q`);
 		page.node.addContentStream(pdf.context.register(content));
 		addTextLayer(page, font, ocrBlocks, [1, 0, 0, -1, 0, size.height]);

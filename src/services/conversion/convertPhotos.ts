@@ -3,8 +3,7 @@ import type { Capture, DocumentRecord } from "@/domain/document";
 import type { JobContext } from "@/domain/job";
 import { assertPageCount } from "@/domain/limits";
 import { createCapture } from "@/domain/scan/captures";
-import { renderImagesOnPage } from "@/imaging/renderImagesOnPage";
-import { getImageSize, runAndDispose } from "@/imaging/skiaImages";
+import { encodeImagesOnPage } from "@/imaging/encodeImagesOnPage";
 import { yieldToEventLoop } from "@/lib/cancellation";
 import { createId } from "@/lib/createId";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
@@ -13,8 +12,7 @@ import { storeImportExtraction } from "@/services/extraction/automaticExtraction
 import { importPhoto } from "@/services/scan/addPhoto";
 import type { ScannedPage } from "@/services/scan/checkpointFiles";
 import { createScanWriter } from "@/services/scan/createScanWriter";
-import { encodePage, writePageImages } from "@/services/scan/pageImageFiles";
-import { EMPTY_PAGE_TEXT, recognizePageText } from "@/services/scan/recognizePageText";
+import { recognizeEncodedPage, writePageImages } from "@/services/scan/pageImageFiles";
 import { assertFreeSpace } from "@/services/storage/assertFreeSpace";
 import { runWithTemporaryFile } from "@/services/storage/temporaryFiles";
 
@@ -34,19 +32,16 @@ async function createPhotoPage(
 	pageFormat: PhotoPageFormat,
 	outputDirectory: string,
 ): Promise<ScannedPage> {
-	const { files, skia } = platform;
+	const { files, skia, worker } = platform;
 	const { pageSize, rect } = layOutPhoto(photo.photoSize, pageFormat);
 	const imageBytes = await files.readBytes(photo.photoPath);
-	const image = renderImagesOnPage(skia, [{ imageBytes, rect }], {
+	const encodedPage = await worker.runWorklet(encodeImagesOnPage, skia, [{ imageBytes, rect }], {
 		pageSize,
 		pixelsPerPoint: photo.photoSize.width / rect.w,
+		encoding: "photo",
 	});
-	const imageSize = getImageSize(image);
-	const encodedPage = runAndDispose(image, () => encodePage(skia, image, [photo], "document"));
 	const paths = await writePageImages(files, outputDirectory, encodedPage);
-	const text = await recognizePageText(platform, { imagePath: paths.imagePath, imageSize, pageSize }).catch(
-		() => EMPTY_PAGE_TEXT,
-	);
+	const text = await recognizeEncodedPage(platform, encodedPage, { imagePath: paths.imagePath, pageSize });
 	// Without captures the page is not offered for Edit scan, which would stretch the photo over the margins.
 	return { ...paths, ...text, size: pageSize, captures: [] };
 }

@@ -2,11 +2,12 @@ import { setTextRenderingMode, TextRenderingMode } from "@cantoo/pdf-lib";
 import { createTestServices } from "@test/createTestServices";
 import { drawTestPdf } from "@test/drawTestPdf";
 import { createNumberedTexts } from "@test/importTestPdf";
-import { encodeBilevelPng } from "@/domain/scan/bilevelPng";
+import { encodeBilevelPng, packBilevelRows } from "@/domain/scan/bilevelPng";
 import { readPdfPageText } from "./readPdfPageText";
 
 async function coverWithImage(page) {
-	const png = encodeBilevelPng({ width: 8, height: 8, pixels: new Uint8Array(256).fill(255) });
+	const image = { width: 8, height: 8, pixels: new Uint8Array(256).fill(255) };
+	const png = await encodeBilevelPng(packBilevelRows(image), image);
 	page.drawImage(await page.doc.embedPng(png), page.getSize());
 }
 

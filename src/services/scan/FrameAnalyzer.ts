@@ -6,13 +6,12 @@ import {
 } from "@/domain/autoCapture/pageFingerprint";
 import type { FrameSample } from "@/domain/autoCapture/trackPage";
 import type { Capture } from "@/domain/document";
-import type { Corners, Point, Size } from "@/domain/geometry";
-import type { RgbaImage } from "@/domain/RgbaImage";
+import type { Corners, Point } from "@/domain/geometry";
 import { convertToGray } from "@/domain/scan/GrayImage";
 import { isPageBlurred } from "@/domain/scan/isPageBlurred";
 import type { SkiaApi } from "@/imaging/SkiaApi";
-import { decodeImage, readRgbaImage, runAndDispose } from "@/imaging/skiaImages";
-import { type ImageRegion, warpPage } from "@/imaging/warpPage";
+import { decodeImage, runAndDispose } from "@/imaging/skiaImages";
+import { readRegionPixels } from "@/imaging/warpPage";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
 import { detectPage } from "./detectPage";
 
@@ -23,17 +22,22 @@ type AnalysisOptions = {
 	lastCapture?: Capture;
 };
 
-function rectifyPage(skia: SkiaApi, region: ImageRegion, size: Size): RgbaImage {
-	return runAndDispose(warpPage(skia, region, size), readRgbaImage);
+/** Judges the page at the frame's own resolution, because scaling changes the steepness of edges. */
+function isPageSharp(skia: SkiaApi, frameBytes: Uint8Array, corners: Corners): boolean {
+	"worklet";
+	return runAndDispose(decodeImage(skia, frameBytes), (image) => {
+		const getEdgeLength = (start: Point, end: Point): number =>
+			Math.ceil(Math.hypot((end.x - start.x) * image.width(), (end.y - start.y) * image.height()));
+		const size = { width: getEdgeLength(corners[0], corners[1]), height: getEdgeLength(corners[0], corners[3]) };
+		return !isPageBlurred(convertToGray(readRegionPixels(skia, { image, corners }, size)));
+	});
 }
 
-/** Judges the page at the frame's own resolution, because scaling changes the steepness of edges. */
-function isRegionSharp(skia: SkiaApi, region: ImageRegion): boolean {
-	const { image, corners } = region;
-	const getEdgeLength = (start: Point, end: Point): number =>
-		Math.ceil(Math.hypot((end.x - start.x) * image.width(), (end.y - start.y) * image.height()));
-	const size = { width: getEdgeLength(corners[0], corners[1]), height: getEdgeLength(corners[0], corners[3]) };
-	return !isPageBlurred(convertToGray(rectifyPage(skia, region, size)));
+function fingerprintPage(skia: SkiaApi, imageBytes: Uint8Array, corners: Corners): PageFingerprint {
+	"worklet";
+	return runAndDispose(decodeImage(skia, imageBytes), (image) =>
+		createPageFingerprint(readRegionPixels(skia, { image, corners }, FINGERPRINT_SIZE)),
+	);
 }
 
 /** Finds the page in consecutive preview frames and compares it with the previous frame and the last captured page. */
@@ -52,11 +56,11 @@ export class FrameAnalyzer {
 			this.latestFrame = undefined;
 			return { timeMs, corners, content: null };
 		}
-		const fingerprint = await this.createFingerprint(frameBytes, corners);
+		const fingerprint = await worker.runWorklet(fingerprintPage, skia, frameBytes, corners);
 		const matchesFingerprint = async (other: PageFingerprint | undefined): Promise<boolean> =>
 			other !== undefined && worker.runWorklet(isSamePage, fingerprint, other);
 		const content = {
-			isSharp: runAndDispose(decodeImage(skia, frameBytes), (image) => isRegionSharp(skia, { image, corners })),
+			isSharp: await worker.runWorklet(isPageSharp, skia, frameBytes, corners),
 			matchesPreviousSample: await matchesFingerprint(this.latestFrame),
 			matchesCapturedPage:
 				(await matchesFingerprint(this.capturedFrame)) ||
@@ -78,18 +82,11 @@ export class FrameAnalyzer {
 	private async getPhotoFingerprint(capture: Capture | undefined): Promise<PageFingerprint | undefined> {
 		if (!capture?.detectedCorners) return undefined;
 		if (capture.id !== this.capturedPhoto?.captureId) {
-			const photoBytes = await this.platform.files.readBytes(capture.photoPath);
-			const fingerprint = await this.createFingerprint(photoBytes, capture.detectedCorners);
+			const { files, skia, worker } = this.platform;
+			const photoBytes = await files.readBytes(capture.photoPath);
+			const fingerprint = await worker.runWorklet(fingerprintPage, skia, photoBytes, capture.detectedCorners);
 			this.capturedPhoto = { captureId: capture.id, fingerprint };
 		}
 		return this.capturedPhoto.fingerprint;
-	}
-
-	private createFingerprint(imageBytes: Uint8Array, corners: Corners): Promise<PageFingerprint> {
-		const { skia, worker } = this.platform;
-		const page = runAndDispose(decodeImage(skia, imageBytes), (image) =>
-			rectifyPage(skia, { image, corners }, FINGERPRINT_SIZE),
-		);
-		return worker.runWorklet(createPageFingerprint, page);
 	}
 }

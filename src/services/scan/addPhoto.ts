@@ -19,7 +19,7 @@ const MAX_PHOTO_SIDE_PIXELS = 3200;
 const TRIMMED_OUTLINE = { x: 0.003, y: 0.003, w: 0.994, h: 0.994 };
 
 type PhotoOptions = {
-	/** Retake: the new capture takes the index and card side of this capture, and its filter if both are sharp. */
+	/** Retake: the new capture takes the index, filter and card side of this capture. */
 	replacedCaptureId?: string;
 	/** Card mode: the photo shows the back of the preceding capture. */
 	isBackSide?: boolean;
@@ -39,18 +39,14 @@ export async function importPhoto(platform: DevicePlatform, sourceUri: string, p
 async function analyzeCapture(platform: DevicePlatform, capture: Capture, mode: CaptureMode): Promise<Capture> {
 	const { textAxis, ...measurements } = await measureCapture(platform, capture, mode);
 	const rotation = textAxis === "vertical" ? await searchUprightRotation(platform, capture, { mode, textAxis }) : 0;
-	// The other filters take blurred strokes for shadow and erase part of them.
-	const filter = measurements.isBlurred ? "original" : capture.filter;
-	return applyRotation(platform, { ...capture, ...measurements, filter }, mode, rotation);
+	return applyRotation(platform, { ...capture, ...measurements }, mode, rotation);
 }
 
 function insertCapture(captures: readonly Capture[], capture: Capture, replacedCaptureId?: string): Capture[] {
 	if (!captures.some(({ id }) => id === replacedCaptureId)) return [...captures, capture];
-	return captures.map((current) => {
-		if (current.id !== replacedCaptureId) return current;
-		const filter = current.isBlurred || capture.isBlurred ? capture.filter : current.filter;
-		return { ...capture, filter, isBackSide: current.isBackSide };
-	});
+	return captures.map((current) =>
+		current.id === replacedCaptureId ? { ...capture, filter: current.filter, isBackSide: current.isBackSide } : current,
+	);
 }
 
 /** Stores the photo at sourceUri in the draft with an automatic crop. A failure leaves the draft unchanged. */

@@ -3,18 +3,17 @@ import { mapOcrBoxes } from "@/domain/ocr";
 import { listCaptures } from "@/domain/scan/captures";
 import { layOutCardSides } from "@/domain/scan/layOutCardSides";
 import { PAPER_SIZES, POINTS_PER_INCH } from "@/domain/scan/paperSizes";
-import { renderImagesOnPage } from "@/imaging/renderImagesOnPage";
-import { runAndDispose } from "@/imaging/skiaImages";
+import { encodeImagesOnPage } from "@/imaging/encodeImagesOnPage";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
 import type { ScannedPage } from "./checkpointFiles";
-import { encodePage, writePageImages } from "./pageImageFiles";
+import { selectPageEncoding, writePageImages } from "./pageImageFiles";
 
 /** Cards have smaller print than documents, so their page has 300 dpi. */
 const CARD_PAGE = { pageSize: PAPER_SIZES.a4, pixelsPerPoint: 300 / POINTS_PER_INCH };
 
 /** Combines the separately scanned sides of a card, and their text, on one A4 page at true size. */
 export async function composeCardPage(
-	{ files, skia }: DevicePlatform,
+	{ files, skia, worker }: DevicePlatform,
 	sides: readonly ScannedPage[],
 	outputDirectory: string,
 ): Promise<ScannedPage> {
@@ -23,9 +22,8 @@ export async function composeCardPage(
 		sides.map(async (side, index) => ({ imageBytes: await files.readBytes(side.imagePath), rect: rects[index] })),
 	);
 	const captures = listCaptures(sides);
-	const encodedPage = runAndDispose(renderImagesOnPage(skia, sideImages, CARD_PAGE), (image) =>
-		encodePage(skia, image, captures, "card"),
-	);
+	const encoding = selectPageEncoding(captures, "card");
+	const encodedPage = await worker.runWorklet(encodeImagesOnPage, skia, sideImages, { ...CARD_PAGE, encoding });
 	const ocrBlocks = sides.flatMap((side, index) =>
 		mapOcrBoxes(side.ocrBlocks, (sideBox) => {
 			const box = scaleRect(sideBox, rects[index].w / side.size.width);

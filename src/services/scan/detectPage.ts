@@ -9,6 +9,7 @@ import type { DevicePlatform } from "@/platform/DevicePlatform";
 export type DetectionQuality = DetectionInput["quality"];
 
 export function createDetectionInput(skia: SkiaApi, imageBytes: Uint8Array, quality: DetectionQuality): DetectionInput {
+	"worklet";
 	return runWithResources((trackResource) => {
 		const photo = trackResource(decodeImage(skia, imageBytes));
 		const readDownscaledImage = (image: SkImage, sidePixels: number): RgbaImage =>
@@ -24,11 +25,16 @@ export function createDetectionInput(skia: SkiaApi, imageBytes: Uint8Array, qual
 	});
 }
 
+function detectEncodedPage(skia: SkiaApi, imageBytes: Uint8Array, quality: DetectionQuality): Corners | null {
+	"worklet";
+	return detectCorners(createDetectionInput(skia, imageBytes, quality));
+}
+
 /** Returns the page's corners, normalized to the range 0 to 1 and clockwise from the top left, or null for no page. */
 export async function detectPage(
 	{ skia, worker }: Pick<DevicePlatform, "skia" | "worker">,
 	imageBytes: Uint8Array,
 	quality: DetectionQuality,
 ): Promise<Corners | null> {
-	return worker.runWorklet(detectCorners, createDetectionInput(skia, imageBytes, quality));
+	return worker.runWorklet(detectEncodedPage, skia, imageBytes, quality);
 }

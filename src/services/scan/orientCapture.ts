@@ -3,16 +3,14 @@ import { addRotations, type Rotation } from "@/domain/geometry";
 import type { TextAxis } from "@/domain/scan/findTextAxis";
 import { inferTextRotation } from "@/domain/scan/inferTextRotation";
 import { getCropRegion, getPagePixelSize, scaleToPixels } from "@/domain/scan/pageRegions";
-import { renderPhotoRegion } from "@/imaging/renderPhotoRegion";
-import { encodeJpegImage, runAndDispose } from "@/imaging/skiaImages";
-import { yieldToEventLoop } from "@/lib/cancellation";
+import { encodePhotoRegion } from "@/imaging/encodePhotoRegion";
+import { throwIfCancelled } from "@/lib/cancellation";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
 import { runWithTemporaryFile } from "@/services/storage/temporaryFiles";
 import { measureCapture } from "./measureCapture";
 import { recognizePageText } from "./recognizePageText";
 
 const PROBE_SIDE_PIXELS = 1400;
-const PROBE_JPEG_QUALITY = 80;
 
 const CANDIDATE_ROTATIONS: Record<TextAxis, Rotation[]> = {
 	horizontal: [180],
@@ -22,12 +20,13 @@ const CANDIDATE_ROTATIONS: Record<TextAxis, Rotation[]> = {
 
 /** Recognizes a reduced image of capture and returns the result of inferTextRotation. */
 async function probeCapture(platform: DevicePlatform, capture: Capture, mode: CaptureMode): Promise<Rotation | null> {
-	const { skia, files } = platform;
+	const { skia, files, worker } = platform;
 	const crop = getCropRegion(capture, mode);
 	const { width, height } = getPagePixelSize(crop, capture);
 	const size = scaleToPixels(crop.size, Math.min(PROBE_SIDE_PIXELS, Math.max(width, height)));
-	const image = renderPhotoRegion(skia, await files.readBytes(capture.photoPath), crop, { size, filter: "gray", mode });
-	const imageBytes = runAndDispose(image, () => encodeJpegImage(image, PROBE_JPEG_QUALITY));
+	const photoBytes = await files.readBytes(capture.photoPath);
+	const pageOptions = { size, mode, filter: "gray", encoding: "text" } as const;
+	const { imageBytes } = await worker.runWorklet(encodePhotoRegion, skia, photoBytes, crop, pageOptions);
 	return runWithTemporaryFile(files, "orientation.jpg", async (imagePath) => {
 		await files.writeBytes(imagePath, imageBytes);
 		const { ocrBlocks } = await recognizePageText(platform, { imagePath, imageSize: size, pageSize: crop.size });
@@ -42,7 +41,7 @@ export async function searchUprightRotation(
 	{ mode, textAxis, signal }: { mode: CaptureMode; textAxis: TextAxis; signal?: AbortSignal },
 ): Promise<Rotation> {
 	for (const candidate of CANDIDATE_ROTATIONS[textAxis]) {
-		await yieldToEventLoop(signal);
+		throwIfCancelled(signal);
 		const rotatedCapture = { ...capture, rotation: addRotations(capture.rotation, candidate) };
 		try {
 			const remainingRotation = await probeCapture(platform, rotatedCapture, mode);

@@ -1,53 +1,43 @@
-import type { SkImage } from "@shopify/react-native-skia";
 import type { Capture, CaptureMode } from "@/domain/document";
+import type { Size } from "@/domain/geometry";
 import { encodeBilevelPng } from "@/domain/scan/bilevelPng";
-import type { SkiaApi } from "@/imaging/SkiaApi";
-import { downscaleImage, encodeJpegImage, readRgbaImage, runAndDispose } from "@/imaging/skiaImages";
+import type { EncodedPage, PageEncoding } from "@/imaging/encodePageImage";
 import { createId } from "@/lib/createId";
+import type { DevicePlatform } from "@/platform/DevicePlatform";
 import type { FileStorage } from "@/platform/FileStorage";
+import { runWithTemporaryFile } from "@/services/storage/temporaryFiles";
+import { EMPTY_PAGE_TEXT, recognizePageText, type StoredPageText } from "./recognizePageText";
 
-/** With their text layers, 200 pages of this size take about half of the import limit. */
-const TARGET_JPEG_BYTES = 250_000;
-/** Tried in order until a page fits TARGET_JPEG_BYTES. Text on whitened paper tolerates more compression than photos. */
-const JPEG_QUALITIES = { text: [75, 55, 40, 30, 22], photo: [85, 60] };
-const THUMBNAIL_JPEG_QUALITY = 75;
-const THUMBNAIL_SIDE_PIXELS = 480;
-
-type EncodedPage = { imageBytes: Uint8Array; extension: string; thumbnailBytes: Uint8Array };
-
-function encodeWithinTarget(image: SkImage, [quality, ...lowerQualities]: readonly number[]): Uint8Array {
-	const bytes = encodeJpegImage(image, quality);
-	const isFinal = bytes.length <= TARGET_JPEG_BYTES || lowerQualities.length === 0;
-	return isFinal ? bytes : encodeWithinTarget(image, lowerQualities);
-}
-
-/** Encodes the page image of captures: at 1 bit if all of them use the B/W filter, or else as a JPEG. */
-export function encodePage(
-	skia: SkiaApi,
-	image: SkImage,
-	captures: readonly Capture[],
-	mode: CaptureMode,
-): EncodedPage {
-	const isBilevel = captures.every((capture) => capture.filter === "bw");
-	const isPhoto = mode === "card" || captures[0].filter === "original";
-	const qualities = isPhoto ? JPEG_QUALITIES.photo : JPEG_QUALITIES.text;
-	return {
-		imageBytes: isBilevel ? encodeBilevelPng(readRgbaImage(image)) : encodeWithinTarget(image, qualities),
-		extension: isBilevel ? "png" : "jpg",
-		thumbnailBytes: runAndDispose(downscaleImage(skia, image, THUMBNAIL_SIDE_PIXELS), (thumbnail) =>
-			encodeJpegImage(thumbnail, THUMBNAIL_JPEG_QUALITY),
-		),
-	};
+/** A page has 1 bit per pixel if all of its captures use the B/W filter. */
+export function selectPageEncoding(captures: readonly Capture[], mode: CaptureMode): PageEncoding {
+	if (captures.every((capture) => capture.filter === "bw")) return "bilevel";
+	return mode === "card" || captures[0].filter === "original" ? "photo" : "text";
 }
 
 export async function writePageImages(
 	files: FileStorage,
 	directory: string,
-	page: EncodedPage,
+	{ encoding, size, imageBytes, thumbnailBytes }: EncodedPage,
 ): Promise<{ imagePath: string; thumbnailPath: string }> {
-	const imagePath = `${directory}/${createId()}.${page.extension}`;
+	const isBilevel = encoding === "bilevel";
+	const imagePath = `${directory}/${createId()}.${isBilevel ? "png" : "jpg"}`;
 	const thumbnailPath = `${directory}/${createId()}.jpg`;
-	await files.writeBytes(imagePath, page.imageBytes);
-	await files.writeBytes(thumbnailPath, page.thumbnailBytes);
+	await files.writeBytes(imagePath, isBilevel ? await encodeBilevelPng(imageBytes, size) : imageBytes);
+	await files.writeBytes(thumbnailPath, thumbnailBytes);
 	return { imagePath, thumbnailPath };
+}
+
+/** Returns the text of page, which is stored at imagePath, or no text if the engine fails. pageSize is in PDF points. */
+export function recognizeEncodedPage(
+	platform: DevicePlatform,
+	{ size, recognitionBytes }: EncodedPage,
+	{ imagePath, pageSize }: { imagePath: string; pageSize: Size },
+): Promise<StoredPageText> {
+	const recognizeFile = (path: string): Promise<StoredPageText> =>
+		recognizePageText(platform, { imagePath: path, imageSize: size, pageSize }).catch(() => EMPTY_PAGE_TEXT);
+	if (!recognitionBytes) return recognizeFile(imagePath);
+	return runWithTemporaryFile(platform.files, "recognition.jpg", async (temporaryPath) => {
+		await platform.files.writeBytes(temporaryPath, recognitionBytes);
+		return recognizeFile(temporaryPath);
+	});
 }

@@ -79,6 +79,39 @@ test("B/W turns a faint pencil line in a shadow black", async () => {
 	expect((await renderRects([pencilLine, ...SHADOW], { filter: "bw" }))(320, 100)[0]).toBeLessThan(128);
 });
 
+function createStrokes(top: number, color: string) {
+	return createIndexes(20).map((index) => ({ x: 40 + index * 8, y: top, w: 3, h: 12, color }));
+}
+
+/** Eight lines of print whose edges are spread over 8 pixels. The first is darkest at y = 48. */
+const BLURRED_LINES = createIndexes(8).flatMap((offset) =>
+	createIndexes(8).map((index) => ({ x: 40, y: 40 + index * 40 + offset, w: 320, h: 9, color: "#00000006" })),
+);
+
+test.each(["enhance", "bw"] as const)("%s darkens the faded print of a receipt", async (filter) => {
+	expect((await renderRects(createStrokes(100, "#C4C4C4"), { filter }))(81, 106)[0]).toBeLessThan(190);
+});
+
+test.each(["enhance", "bw"] as const)("%s keeps blurred text", async (filter) => {
+	expect((await renderRects(BLURRED_LINES, { filter }))(200, 48)[0]).toBeLessThan(128);
+});
+
+test("Enhance keeps very light pencil beside black print", async () => {
+	const getColor = await renderRects([...createStrokes(60, "black"), ...createStrokes(100, "#D0D0D0")]);
+	expect(getColor(81, 106)[0]).toBeLessThan(245);
+});
+
+test("B/W drops print that shows through from the back of the sheet", async () => {
+	const rects = [...createStrokes(60, "black"), ...createStrokes(100, "#D2D2D2")];
+	expect((await renderRects(rects, { filter: "bw" }))(81, 106)).toEqual([255, 255, 255]);
+});
+
+test.each(["#DCDC50", "#C03030"])("B/W separates black text from a fill of %s", async (color) => {
+	const rects = [{ x: 20, y: 80, w: 300, h: 50, color }, ...createStrokes(100, "black")];
+	const getColor = await renderRects(rects, { filter: "bw" });
+	expect([81, 85].map((x) => getColor(x, 106)[0] < 128)).toEqual([true, false]);
+});
+
 test("a rotation of 90 degrees moves the top left corner to the top right", async () => {
 	const getColor = await renderRects([{ x: 20, y: 20, w: 40, h: 40, color: "black" }], { rotation: 90 });
 	expect(getColor(360, 40)).toEqual([0, 0, 0]);

@@ -1,17 +1,31 @@
-import type { SkImage } from "@shopify/react-native-skia";
 import type { Capture, CaptureMode } from "@/domain/document";
 import { FULL_FRAME_CORNERS, type Size } from "@/domain/geometry";
-import { getCropRegion, scaleToPixels } from "@/domain/scan/pageRegions";
-import { analyzeLighting, SMALL_PAGE_SIDE_PIXELS } from "@/imaging/analyzeLighting";
-import { renderPage } from "@/imaging/renderPage";
-import { createImageFromRgba, decodeImage, encodeJpegDataUri, runWithResources } from "@/imaging/skiaImages";
-import type { ImageRegion } from "@/imaging/warpPage";
+import { getCropRegion, type PageRegion, scaleToPixels } from "@/domain/scan/pageRegions";
+import { analyzeLighting, type PageLighting, SMALL_PAGE_SIDE_PIXELS } from "@/imaging/analyzeLighting";
+import { type PageOptions, renderPage } from "@/imaging/renderPage";
+import type { SkiaApi } from "@/imaging/SkiaApi";
+import { createImageFromRgba, decodeImage, encodeJpegDataUri, runAndDispose } from "@/imaging/skiaImages";
 import type { AppServices } from "@/services/AppServices";
 
 const PREVIEW_JPEG_QUALITY = 85;
 
 /** uri is a data URI. size is in pixels. */
 export type CapturePreview = { uri: string; size: Size };
+
+function analyzeCrop(skia: SkiaApi, photoBytes: Uint8Array, { corners, size }: PageRegion): PageLighting {
+	"worklet";
+	return runAndDispose(decodeImage(skia, photoBytes), (image) => analyzeLighting(skia, { image, corners }, size));
+}
+
+/** Returns a data URI. If photoBytes is null, the source is the small page of options.lighting. */
+function renderCrop(skia: SkiaApi, photoBytes: Uint8Array | null, crop: PageRegion, options: PageOptions): string {
+	"worklet";
+	const region = photoBytes
+		? { image: decodeImage(skia, photoBytes), corners: crop.corners }
+		: { image: createImageFromRgba(skia, options.lighting.smallPage), corners: FULL_FRAME_CORNERS };
+	const preview = runAndDispose(region.image, () => renderPage(skia, region, options));
+	return runAndDispose(preview, () => encodeJpegDataUri(preview, PREVIEW_JPEG_QUALITY));
+}
 
 /** Renders capture with the crop, rotation and filter that saving applies. A book spread is not split. */
 export async function renderCapturePreview(
@@ -20,24 +34,13 @@ export async function renderCapturePreview(
 	mode: CaptureMode,
 	maxSidePixels: number,
 ): Promise<CapturePreview> {
-	const { skia, files } = platform;
+	const { skia, files, worker } = platform;
 	const crop = getCropRegion(capture, mode);
 	const size = scaleToPixels(crop.size, maxSidePixels);
-	const photoBytes = await files.readBytes(capture.photoPath);
-	return runWithResources((trackResource) => {
-		let photo: SkImage | undefined;
-		function getPhotoRegion(): ImageRegion {
-			photo ??= trackResource(decodeImage(skia, photoBytes));
-			return { image: photo, corners: crop.corners };
-		}
-		const lighting = lightingCache.getLighting(JSON.stringify([capture.id, crop, mode]), () =>
-			analyzeLighting(skia, getPhotoRegion(), crop.size),
-		);
-		const region =
-			maxSidePixels > SMALL_PAGE_SIDE_PIXELS
-				? getPhotoRegion()
-				: { image: trackResource(createImageFromRgba(skia, lighting.smallPage)), corners: FULL_FRAME_CORNERS };
-		const preview = trackResource(renderPage(skia, region, { size, filter: capture.filter, mode, lighting }));
-		return { uri: encodeJpegDataUri(preview, PREVIEW_JPEG_QUALITY), size };
-	});
+	const lighting = await lightingCache.getLighting(JSON.stringify([capture.id, crop]), async () =>
+		worker.runWorklet(analyzeCrop, skia, await files.readBytes(capture.photoPath), crop),
+	);
+	const photoBytes = maxSidePixels > SMALL_PAGE_SIDE_PIXELS ? await files.readBytes(capture.photoPath) : null;
+	const options = { size, filter: capture.filter, mode, lighting };
+	return { uri: await worker.runWorklet(renderCrop, skia, photoBytes, crop, options), size };
 }

@@ -1,15 +1,13 @@
 import type { Capture, CaptureMode } from "@/domain/document";
 import { inferTextRotation } from "@/domain/scan/inferTextRotation";
 import { getPagePixelSize, getPageRegions } from "@/domain/scan/pageRegions";
-import { renderPhotoRegion } from "@/imaging/renderPhotoRegion";
-import { runAndDispose } from "@/imaging/skiaImages";
-import { yieldToEventLoop } from "@/lib/cancellation";
+import { encodePhotoRegion } from "@/imaging/encodePhotoRegion";
+import { throwIfCancelled } from "@/lib/cancellation";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
 import type { ScannedPage } from "./checkpointFiles";
 import { measureCapture } from "./measureCapture";
 import { applyRotation, searchUprightRotation } from "./orientCapture";
-import { encodePage, writePageImages } from "./pageImageFiles";
-import { EMPTY_PAGE_TEXT, recognizePageText } from "./recognizePageText";
+import { recognizeEncodedPage, selectPageEncoding, writePageImages } from "./pageImageFiles";
 
 type ScanOptions = { mode: CaptureMode; outputDirectory: string; signal: AbortSignal };
 
@@ -18,18 +16,17 @@ async function scanPages(
 	capture: Capture,
 	{ mode, outputDirectory, signal }: ScanOptions,
 ): Promise<ScannedPage[]> {
-	const { skia, files } = platform;
+	const { skia, files, worker } = platform;
+	const encoding = selectPageEncoding([capture], mode);
 	const photoBytes = await files.readBytes(capture.photoPath);
 	const pages: ScannedPage[] = [];
 	for (const region of getPageRegions(capture, mode)) {
-		await yieldToEventLoop(signal);
-		const size = getPagePixelSize(region, capture);
-		const image = renderPhotoRegion(skia, photoBytes, region, { size, filter: capture.filter, mode });
-		const encodedPage = runAndDispose(image, () => encodePage(skia, image, [capture], mode));
+		throwIfCancelled(signal);
+		const pageOptions = { size: getPagePixelSize(region, capture), filter: capture.filter, mode, encoding };
+		const encodedPage = await worker.runWorklet(encodePhotoRegion, skia, photoBytes, region, pageOptions);
 		const paths = await writePageImages(files, outputDirectory, encodedPage);
-		await yieldToEventLoop(signal);
-		const imageFile = { imagePath: paths.imagePath, imageSize: size, pageSize: region.size };
-		const text = await recognizePageText(platform, imageFile).catch(() => EMPTY_PAGE_TEXT);
+		throwIfCancelled(signal);
+		const text = await recognizeEncodedPage(platform, encodedPage, { ...paths, pageSize: region.size });
 		pages.push({ ...paths, ...text, size: region.size, captures: [capture] });
 	}
 	return pages;
