@@ -9,6 +9,7 @@ import { PageReader } from "@/components/documents/PageReader";
 import { JobSheet } from "@/components/jobs/JobSheet";
 import type { StackParams } from "@/components/navigation/routes";
 import { Screen } from "@/components/ui/Screen";
+import { VaultShareButton } from "@/components/vault/VaultShareButton";
 import { useIsInVault } from "@/stores/vaultHooks";
 import { SPACING } from "@/theme/metrics";
 import { getRouteHighlights } from "../getRouteHighlights";
@@ -61,6 +62,11 @@ export function DocumentViewer({
 		setViewMode("pages");
 	}
 
+	const shareButton = isInVault ? (
+		<VaultShareButton documentId={document.id} />
+	) : (
+		<ShareButton documentId={document.id} />
+	);
 	const toolbar = isInVault ? (
 		<VaultToolbar document={document} pages={pages} />
 	) : (
@@ -105,9 +111,7 @@ export function DocumentViewer({
 							<DocumentChips document={document} pages={pages} onShowPage={showPage} onRecognize={startRecognition} />
 						)}
 						<View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.sm }]}>
-							{viewMode === "pages" && !find.isOpen && (
-								<DocumentSummary document={document} action={!isInVault && <ShareButton documentId={document.id} />} />
-							)}
+							{viewMode === "pages" && !find.isOpen && <DocumentSummary document={document} action={shareButton} />}
 							{find.isOpen ? (
 								<FindNavigator
 									find={find}
