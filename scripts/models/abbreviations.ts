@@ -7,7 +7,7 @@ const GERMAN_ORDINALS = createIndexes(31).map((index) => index + 1);
 /** Words whose full stop does not end a sentence. */
 const ABBREVIATIONS: Record<Language, string> = {
 	vi: "TP Tp TX TT KP GS PGS TS ThS Th.S BS KS LS CN NXB Nxb Cty ĐT KT TM TL TUQ Ô tr St Mr Mrs Ms Dr No",
-	en: "Mr Mrs Ms Dr Prof Sr Jr St Mt Co No Nos Art Sec Ch Fig Eq Vol Ref Tel Dept approx vs cf pp e.g i.e Jan Feb Mar Apr Jun Jul Aug Sep Sept Oct Nov Dec",
+	en: "Mr Mrs Ms Dr Prof Sr Jr St Mt Co No Nos Art Sec Ch Fig Figs Eq Eqs Vol Ref Tel Dept Univ al approx vs cf pp e.g i.e Jan Feb Mar Apr Jun Jul Aug Sep Sept Oct Nov Dec",
 	zh: "Mr Mrs Ms Dr No Co",
 	ja: "Mr Mrs Ms Dr No Co",
 	ko: "Mr Mrs Ms Dr No Co",

@@ -11,4 +11,5 @@ export const HEADING_PHRASES: readonly string[] = `bài giảng, bài kiểm tra
 	nghỉ việc, nghiệm thu, nguyên tắc, nội quy, ôn tập, phiếu chi, phiếu nhập kho, phiếu thu, phiếu xuất kho,
 	phụ lục, quy chế, quy định, quy trình, quyết định, quyết toán, sơ yếu lý lịch, sử dụng, tài chính, tài sản,
 	tạm ứng, thanh lý, thanh toán, thiết bị, thiết kế, thỏa thuận, thông báo, thông tư, thu nhập cá nhân, thuê nhà,
-	thư mời, thử việc, tổng kết, tờ khai thuế, tờ trình, tư vấn, về việc, cho, của, ngày, quý, số, tại, tháng, và`.split(/,\s+/);
+	thư mời, thử việc, tổng kết, tờ khai thuế, tờ trình, tư vấn, về việc,
+	cho, của, ngày, quý, số, tại, tháng, và`.split(/,\s+/);

@@ -60,6 +60,20 @@ test("the back button leaves selection mode", async () => {
 	expect(screen.queryByText("1 selected")).not.toBeOnTheScreen();
 });
 
+test("a selection above the page limit stays selected instead of opening Merge", async () => {
+	const services = await createTestServices();
+	await addTestDocument(services, { title: "Biên bản" });
+	await addTestDocument(services, { pageTexts: Array(200).fill("") });
+	await renderApp(services.platform);
+	await fireLayoutEvents();
+	await fireEvent(await screen.findByText("Biên bản"), "longPress");
+	await fireEvent.press(await screen.findByText("Select"));
+	await fireEvent.press(await screen.findByLabelText("Select all"));
+	await fireEvent.press(screen.getByText("Merge"));
+	expect(await screen.findByText("A document holds up to 200 pages. This one would have 201.")).toBeOnTheScreen();
+	expect(screen.getByText("2 selected")).toBeOnTheScreen();
+});
+
 test("a PDF whose share launched the app is imported", async () => {
 	const platform = await createTestPlatform();
 	platform.incomingShare.sendFiles([platform.fileTransfer.addExternalFile("Báo giá.pdf", await createTextPdf())]);

@@ -9,7 +9,7 @@ import { analyzeDocumentText, analyzePageText } from "@/services/search/document
 import { recognizePages } from "@/services/tools/recognizeDocumentText";
 import type { TranslationKey } from "./translationFiles";
 
-export const CJK_SCRIPTS: Partial<Record<Language, OcrScript>> = { zh: "chinese", ja: "japanese", ko: "korean" };
+const CJK_SCRIPTS: Partial<Record<Language, OcrScript>> = { zh: "chinese", ja: "japanese", ko: "korean" };
 
 /** Returns the untranslated paragraphs and tables of pages. The layout analysis joins wrapped lines. */
 export async function listSourcePages(

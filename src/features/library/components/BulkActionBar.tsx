@@ -13,6 +13,8 @@ import { useAppNavigation } from "@/components/navigation/routes";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { useShowToast } from "@/components/ui/ToastProvider";
 import { Toolbar, ToolbarButton } from "@/components/ui/Toolbar";
+import { MAX_PAGE_COUNT } from "@/domain/limits";
+import { sumNumbers } from "@/lib/math";
 import { deleteDocuments } from "@/services/documents/deleteDocument";
 import { shareDocument } from "@/services/documents/shareDocument";
 import { useServices } from "@/stores/ServicesContext";
@@ -43,6 +45,11 @@ export function BulkActionBar({ selection: { documents, endSelection } }: { sele
 	}
 
 	function mergeSelection(): void {
+		const pageCount = sumNumbers(documents.map((document) => document.pageCount));
+		if (pageCount > MAX_PAGE_COUNT) {
+			showToast(t("errors.tooManyPages", { pageCount, maxPageCount: MAX_PAGE_COUNT }), "error");
+			return;
+		}
 		endSelection();
 		navigation.navigate("Tool", { toolId: "merge", selectedIds: documentIds });
 	}
