@@ -1,11 +1,11 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useBufferPhoto } from "@/components/vault/useBufferPhoto";
 import type { Capture, CaptureMode } from "@/domain/document";
 import { countPages } from "@/domain/scan/captures";
 import type { ScanDraft } from "@/domain/scan/ScanDraft";
 import { formatDate } from "@/i18n/formatters";
 import { useUiLanguage } from "@/i18n/useUiLanguage";
-import { CancellationError } from "@/lib/cancellation";
 import { createSerialQueue } from "@/lib/createSerialQueue";
 import { addPhoto } from "@/services/scan/addPhoto";
 import { changeDraftMode } from "@/services/scan/changeDraftMode";
@@ -45,6 +45,7 @@ export function useCaptureSession({ initialDraftId, replacedCaptureId, onDone }:
 	const { t } = useTranslation();
 	const language = useUiLanguage();
 	const services = useServices();
+	const bufferPhoto = useBufferPhoto();
 	const [enqueueTask] = useState(createSerialQueue);
 	const [draftId, setDraftId] = useState(initialDraftId);
 	// Queued tasks outlive the render that created them, so they read the ID from here.
@@ -79,16 +80,12 @@ export function useCaptureSession({ initialDraftId, replacedCaptureId, onDone }:
 		return `${modeLabel} ${formatDate(date, "dateTime", language)}`;
 	}
 
-	function createDraft(): Promise<ScanDraft> {
-		return services.drafts.createDraft({ mode, title: createTitle(mode, new Date()) }).catch(async (error) => {
-			// The vault locked while the camera was writing the photo to the system cache, where it is not encrypted.
-			if (error instanceof CancellationError) await services.platform.fileTransfer.clearSystemCache();
-			throw error;
-		});
+	function describeNewDraft(): Pick<ScanDraft, "mode" | "title"> {
+		return { mode, title: createTitle(mode, new Date()) };
 	}
 
 	async function storePhoto(sourceUri: string, isBackSide: boolean): Promise<void> {
-		const { id } = findCurrentDraft() ?? (await createDraft());
+		const { id } = findCurrentDraft() ?? (await services.drafts.createDraft(describeNewDraft()));
 		selectDraft(id);
 		await addPhoto(services, id, sourceUri, { replacedCaptureId, isBackSide });
 	}
@@ -102,7 +99,13 @@ export function useCaptureSession({ initialDraftId, replacedCaptureId, onDone }:
 			expectedPageCount: (photoCount > 0 ? expectedPageCount : storedPageCount) + (isBackSide ? 0 : pagesPerPhoto),
 			endsWithBackSide: isBackSide,
 		}));
-		const storing = enqueueTask(async () => storePhoto(await sourceUri, isBackSide));
+		const options = { replacedCaptureId, isBackSide };
+		const runWithPhoto = bufferPhoto(sourceUri, () => ({
+			...describeNewDraft(),
+			draftId: draftIdRef.current,
+			options,
+		}));
+		const storing = enqueueTask(() => runWithPhoto((photoUri) => storePhoto(photoUri, isBackSide)));
 		// Including sourceUri reports a camera failure without waiting for the earlier photos.
 		return Promise.all([sourceUri, storing]).finally(() =>
 			setQueue((current) => ({ ...current, photoCount: current.photoCount - 1 })),
