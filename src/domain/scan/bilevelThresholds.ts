@@ -4,7 +4,7 @@ import type { GrayImage } from "./GrayImage";
 import type { PageInk } from "./measureInk";
 
 /** A stroke is black where it has this fraction of its full contrast. Below one half, thin tone marks stay whole. */
-const STROKE_EDGE_FRACTION = 0.45;
+const STROKE_EDGE_FRACTION = 0.37;
 /** Print on the back of a sheet shows through with up to this fraction of its contrast. */
 const SHOW_THROUGH_FRACTION = 0.07;
 const MIN_STROKE_CONTRAST = 0.015;
