@@ -7,11 +7,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useRequiredContext } from "@/lib/useRequiredContext";
 import { FADE_IN, FADE_OUT } from "@/theme/animations";
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
+import { ThemeProvider, useAppTheme } from "@/theme/ThemeProvider";
 import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
 import { ThemedIcon } from "./ThemedIcon";
 import { Typography } from "./Typography";
 
 type ToastTone = "success" | "error";
+type Toast = { message: string; tone: ToastTone };
 type ShowToast = (message: string, tone?: ToastTone) => void;
 
 const DURATIONS_MS: Record<ToastTone, number> = { success: 2200, error: 6000 };
@@ -24,10 +26,24 @@ export function useShowToast(): ShowToast {
 	return useRequiredContext(ToastContext, "ToastContext");
 }
 
+function ToastCard({ message, tone }: Toast): ReactNode {
+	const styles = useThemedStyles(themedStyles);
+	return (
+		<Animated.View role="alert" entering={FADE_IN} exiting={FADE_OUT} style={styles.toast}>
+			<ThemedIcon icon={tone === "error" ? CircleAlert : CircleCheck} color={tone} />
+			<Typography variant="label" style={styles.message}>
+				{message}
+			</Typography>
+		</Animated.View>
+	);
+}
+
+/** A toast uses the opposite theme, which distinguishes it from the cards and fields that it covers. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+	const { isDark } = useAppTheme();
 	const styles = useThemedStyles(themedStyles);
 	const insets = useSafeAreaInsets();
-	const [toast, setToast] = useState<{ message: string; tone: ToastTone } | null>(null);
+	const [toast, setToast] = useState<Toast | null>(null);
 	useEffect(() => {
 		if (!toast) return;
 		AccessibilityInfo.announceForAccessibility(toast.message);
@@ -39,12 +55,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 			{children}
 			<View style={[styles.container, { top: insets.top + TOP_BAR_HEIGHT }]}>
 				{toast && (
-					<Animated.View role="alert" entering={FADE_IN} exiting={FADE_OUT} style={styles.toast}>
-						<ThemedIcon icon={toast.tone === "error" ? CircleAlert : CircleCheck} color={toast.tone} />
-						<Typography variant="label" style={styles.message}>
-							{toast.message}
-						</Typography>
-					</Animated.View>
+					<ThemeProvider name={isDark ? "light" : "dark"}>
+						<ToastCard {...toast} />
+					</ThemeProvider>
 				)}
 			</View>
 		</ToastContext>
@@ -61,8 +74,6 @@ const themedStyles = defineStyles(({ colors, shadows }) => ({
 		paddingHorizontal: SPACING.lg,
 		paddingVertical: SPACING.md,
 		borderRadius: RADIUS.bar,
-		borderWidth: 1,
-		borderColor: colors.outline,
 		backgroundColor: colors.cardBackground,
 		boxShadow: shadows.low,
 	},
