@@ -1,6 +1,6 @@
 import { getBoundingRect, type Rect } from "@/domain/geometry";
 import { groupRows } from "@/domain/layout/groupRows";
-import { mapOcrBoxes, type OcrBlock } from "@/domain/ocr";
+import { mapOcrBoxes, type OcrBlock, type OcrLine } from "@/domain/ocr";
 import { foldText } from "@/domain/text/foldText";
 import type { Field } from "./Extraction";
 import { estimateSkew } from "./estimateSkew";
@@ -26,6 +26,7 @@ const LEGIBLE_TEXT = /[a-z\d]{3}|\d[.,/ ]\d|:\s?\d/;
 const DIGIT_LIKE_TOKEN = /(?<![a-z\d])[\doil](?:[\doil.,/]|-(?=[\do]\d)){2,}(?![a-ce-z\d])/g;
 /** Short codes such as "12B5" are common, so "S" and "B" count as digits only inside a long number. */
 const NUMBER_WITH_LETTER = /(?<![a-z\d])(?=[\dsb.,/]{6})\d[\d.,/]*[sb][.,/]?\d[\d.,/]*(?![a-ce-z\d])/g;
+const MIN_MARGIN_LINE_ASPECT_RATIO = 3;
 
 function repairDigits(foldedText: string): string {
 	return foldedText
@@ -48,7 +49,13 @@ function shearBox(box: Rect, slope: number): Rect {
 	return { ...box, y: box.y + slope * (box.x + box.w / 2) };
 }
 
-function readBlockRows(blocks: readonly OcrBlock[], pageIndex: number): Row[] {
+/** Without word boxes to show its direction, a line printed along the margin would join the row at its centre. */
+function isMarginLine({ words, box, text }: OcrLine): boolean {
+	return words.length === 0 && text.includes(" ") && box.h > MIN_MARGIN_LINE_ASPECT_RATIO * box.w;
+}
+
+function readBlockRows(pageBlocks: readonly OcrBlock[], pageIndex: number): Row[] {
+	const blocks = pageBlocks.map(({ box, lines }) => ({ box, lines: lines.filter((line) => !isMarginLine(line)) }));
 	const slope = estimateSkew(blocks.flatMap((block) => block.lines.map((line) => line.box)));
 	return groupRows(mapOcrBoxes(blocks, (box) => shearBox(box, -slope))).map(({ segments }) => {
 		let text = "";

@@ -1,80 +1,17 @@
 import { CONFIDENCE, type Field, type FieldsOf, MISSING_FIELD, OMITTED_FIELD } from "@/domain/extraction/Extraction";
 import { ESTABLISHMENT, LEGAL_FORM } from "@/domain/extraction/organizationNames";
-import {
-	createField,
-	findSpans,
-	getFoldedText,
-	getPrefix,
-	getText,
-	hasMatch,
-	listSegments,
-	type Row,
-	type Span,
-} from "@/domain/extraction/Row";
+import { createField, getFoldedText, getText, listSegments, type Row, type Span } from "@/domain/extraction/Row";
 import { isAllCapitals } from "@/domain/layout/textPatterns";
 import { findMaximum } from "@/lib/sequences";
+import { findInternetAddresses, getDomainName } from "./findInternetAddresses";
 import { findPhone } from "./findPhone";
 
-const TOP_LEVEL_DOMAIN =
-	"com|vn|net|org|edu|gov|info|biz|io|co|me|dev|app|ai|asia|shop|store|studio|design|tech|online|site|xyz";
-/** OCR can insert a space beside the at sign or a dot. */
-const EMAIL = new RegExp(
-	String.raw`[a-z\d][\w.+-]* ?@ ?[a-z\d-]+(?:\.[a-z\d-]+| ?\. ?(?:${TOP_LEVEL_DOMAIN})\b)+`,
-	"g",
-);
-const PATH = String.raw`(?:/[\w./-]*\w)?`;
-const PREFIXED_WEBSITE = new RegExp(
-	String.raw`(?:https?:/+(?:www\.)?|\bw{3}\. ?)((?:[a-z\d-]+\.)+[a-z]{2,}${PATH})`,
-	"g",
-);
-const BARE_WEBSITE = new RegExp(
-	String.raw`(?<![\w.-]|@ ?)(?:[a-z\d-]{2,}\.)+(?:${TOP_LEVEL_DOMAIN})(?:\.[a-z]{2})?(?![\w.-]* ?@|\w)${PATH}`,
-	"g",
-);
-const SOCIAL_NETWORK = /^(facebook|fb|zalo|instagram|linkedin|tiktok|youtube)\./;
 const HONORIFIC = /^(?:(?:ths|ts|pgs|gs|bs|ls|ks|kts|ds|ck[i12]+|mr|mrs|ms|dr)\b[. ]+)+/;
 const SURNAME =
 	/\b(nguyen|tran|le|pham|hoang|huynh|phan|vu|vo|dang|bui|do|ho|ngo|duong|ly|dinh|doan|trinh|truong|luong|lam|mai|dao|cao|ha|luu|ta|chu|to|thai|vuong|phung|quach|ton|kieu|la|lai)\b/;
 const JOB_TITLE =
 	/giam doc|truong (phong|khoa|nhom|ban|van phong)|chu tich|nhan vien|chuyen vien|ke toan|ky su|kien truc su|luat su|bac si|tu van|kinh doanh|quan ly|\b(ceo|cto|cfo|founder|director|manager|engineer|designer|executive|sales|consultant|officer|head)\b/;
 const PERSON_NAME = /^\p{Lu}[\p{L}'.]*( \(?\p{Lu}[\p{L}'.]*\)?){1,4}$/u;
-
-function getDomainName(address: string): string {
-	return address.replace(/^.*@/, "").split(".")[0];
-}
-
-/** Equal domains confirm each other. Domains that differ in one or two characters suggest that one is misread. */
-function rateDomains(email: string, website: string): number {
-	const [first, second] = [email, website].map(getDomainName);
-	if (first === second) return CONFIDENCE.verified;
-	const isSimilar =
-		Math.abs(first.length - second.length) <= 1 &&
-		(first.slice(0, 3) === second.slice(0, 3) || first.slice(-3) === second.slice(-3));
-	return isSimilar ? CONFIDENCE.uncertain : CONFIDENCE.likely;
-}
-
-/** True if the label "E." may be attached to the mailbox, or OCR may have split a word off its start. */
-function hasUncertainStart(emailSpan: Span): boolean {
-	return /^E[.-]/.test(getText(emailSpan)) || /[a-z]{2}(?<!mail|\.vn|\.com)[._]? $/.test(getPrefix(emailSpan));
-}
-
-function findInternetAddresses(rows: readonly Row[]): Pick<FieldsOf<"bizcard">, "email" | "website"> {
-	const emailSpan = findSpans(rows, EMAIL).at(0);
-	const websiteSpan = [...findSpans(rows, PREFIXED_WEBSITE), ...findSpans(rows, BARE_WEBSITE)].find(
-		(span) => !SOCIAL_NETWORK.test(getFoldedText(span)) && !/mail\W*\S*$/.test(getPrefix(span)),
-	);
-	const [email, website] = [emailSpan, websiteSpan].map((span) =>
-		span ? getFoldedText(span).replaceAll(" ", "") : "",
-	);
-	const confidence = rateDomains(email, website);
-	const getAbsentField = (hint: RegExp): Field => (hasMatch(rows, hint) ? MISSING_FIELD : OMITTED_FIELD);
-	return {
-		email: emailSpan
-			? createField(email, hasUncertainStart(emailSpan) ? CONFIDENCE.uncertain : confidence, emailSpan)
-			: getAbsentField(/@|mail/),
-		website: websiteSpan ? createField(website, confidence, websiteSpan) : getAbsentField(/www|\bweb|http/),
-	};
-}
 
 /** Counts the signs that segments[index] is the holder's name. */
 function scoreName(segments: readonly Span[], index: number, email: string): number {

@@ -5,7 +5,7 @@ import {
 	getCheckConfidence,
 	MISSING_FIELD,
 } from "@/domain/extraction/Extraction";
-import { findDates, formatDayFirst } from "@/domain/extraction/findDates";
+import { findDates, formatDayFirst, hasFutureYear } from "@/domain/extraction/findDates";
 import { getBirthYear, isPersonalNumber } from "@/domain/extraction/identifiers";
 import {
 	createField,
@@ -13,10 +13,12 @@ import {
 	getFoldedText,
 	getPrefix,
 	getText,
+	hasMatch,
 	listRowsAfter,
 	type Row,
 	type Span,
 } from "@/domain/extraction/Row";
+import { isVietnameseSpelling, restoreDiacritics } from "@/domain/extraction/vietnameseSpelling";
 import { foldText } from "@/domain/text/foldText";
 import { findAddress } from "./findAddress";
 import { type MachineReadableZone, readMachineReadableZone } from "./readMachineReadableZone";
@@ -24,20 +26,21 @@ import { type MachineReadableZone, readMachineReadableZone } from "./readMachine
 const ID_NUMBER = /(?<![\d/-])(?:\d(?: ?\d){11}|\d(?: ?\d){8})(?![\d/-])/g;
 const NAME_LABEL = /\bho,? ?(va |chu dem va )?ten|ten khai sinh|full ?name/;
 const BIRTH_LABEL = /(ngay|nam) sinh|sinh ngay|date of birth/;
+const LABEL_AFTER_NAME = new RegExp(`goi khac|${BIRTH_LABEL.source}|gioi tinh|nationality`);
 const OTHER_DATE_LABEL = /(gia tri|den|expiry|het han|cap|issue|year)\W*$/;
 const CAPITALIZED_WORDS = /(?<!\p{L})\p{Lu}[\p{Lu}']*(?: \p{Lu}[\p{Lu}']*)+(?!\p{L})/u;
 const PRINTED_HEADING =
 	/cong hoa|chu nghia|socialist|can cuoc|chung minh|identity|cong an|canh sat|ngon tro|quan ly|ministry/;
+/** No other surname has the letters of one of these, and OCR often loses one of their stacked diacritics. */
+const UNAMBIGUOUS_SURNAMES = ["NGUYỄN", "TRẦN", "PHẠM", "HOÀNG", "HUỲNH", "BÙI"];
 
-function findIdNumber(rows: readonly Row[], zone: MachineReadableZone): Field {
+function findIdNumber(rows: readonly Row[]): Field {
 	const spans = findSpans(rows, ID_NUMBER);
 	const readDigits = (span: Span): string => getFoldedText(span).replaceAll(" ", "");
 	const span = spans.find((other) => readDigits(other).length === 12) ?? spans.at(0);
-	if (!span) return zone.idNumber ?? MISSING_FIELD;
+	if (!span) return MISSING_FIELD;
 	const idNumber = readDigits(span);
-	if (zone.idNumber) return createField(idNumber, getCheckConfidence(zone.idNumber.value === idNumber), span);
-	const isWellFormed =
-		idNumber.length === 9 ? rows.every((row) => !/can cuoc/.test(row.foldedText)) : isPersonalNumber(idNumber);
+	const isWellFormed = idNumber.length === 9 ? !hasMatch(rows, /can cuoc/) : isPersonalNumber(idNumber);
 	return createField(idNumber, isWellFormed ? CONFIDENCE.likely : CONFIDENCE.uncertain, span);
 }
 
@@ -54,7 +57,7 @@ function findCapitalizedWords(rows: readonly Row[]): Span | undefined {
 function findLabelledName(rows: readonly Row[]): Span | undefined {
 	const labelRow = rows.find((row) => NAME_LABEL.test(row.foldedText));
 	if (!labelRow) return undefined;
-	const nextRows = listRowsAfter(rows, labelRow, 1).filter((row) => !BIRTH_LABEL.test(row.foldedText));
+	const nextRows = listRowsAfter(rows, labelRow, 1).filter((row) => !LABEL_AFTER_NAME.test(row.foldedText));
 	return (
 		findSpans([labelRow], /:[\s.]*([a-z']+(?: [a-z\d']+)+)(?=\W*$)/g).find(
 			(span) => !NAME_LABEL.test(getFoldedText(span)),
@@ -75,32 +78,43 @@ function findName(rows: readonly Row[], zone: MachineReadableZone): Field {
 	const span = labelledSpan ?? findCapitalizedWords(rows);
 	if (!span) return zone.name ?? MISSING_FIELD;
 	const spans = [span, ...findWrappedName(rows, span)];
-	const name = spans.map(getText).join(" ").toUpperCase();
-	// Nearly every Vietnamese name has a diacritic, and the machine-readable zone cannot confirm them.
-	const isWellFormed = !/\d/.test(name) && foldText(name) !== name.toLowerCase();
-	if (!isWellFormed) return createField(name, CONFIDENCE.uncertain, ...spans);
-	if (zone.name) return createField(name, getCheckConfidence(foldText(zone.name.value) === foldText(name)), ...spans);
+	const printedName = spans.map(getText).join(" ").toUpperCase();
+	const name = printedName.replace(/^\S+/, (surname) => restoreDiacritics(surname, UNAMBIGUOUS_SURNAMES));
+	// The machine-readable zone cannot confirm diacritics.
+	if (name !== printedName || /\d/.test(name) || !isVietnameseSpelling(name)) {
+		return createField(name, CONFIDENCE.uncertain, ...spans);
+	}
+	if (zone.name) {
+		return createField(name, getCheckConfidence(foldText(name).startsWith(foldText(zone.name.value))), ...spans);
+	}
 	return createField(name, labelledSpan && spans.length === 1 ? CONFIDENCE.likely : CONFIDENCE.uncertain, ...spans);
 }
 
-function findDateOfBirth(rows: readonly Row[], zone: MachineReadableZone): Field {
+function findDateOfBirth(rows: readonly Row[]): Field {
 	const dates = findDates(rows).filter(({ isWorded, span }) => !isWorded && !OTHER_DATE_LABEL.test(getPrefix(span)));
 	const labelRow = rows.find((row) => BIRTH_LABEL.test(row.foldedText));
 	const labelledRows = labelRow ? [labelRow, ...listRowsAfter(rows, labelRow, 1)] : [];
 	const labelledDate = dates.find(({ span }) => labelledRows.includes(span.row));
-	const date = labelledDate ?? (zone.dateOfBirth ? undefined : dates.at(0));
-	if (!date) return zone.dateOfBirth ?? MISSING_FIELD;
-	const value = formatDayFirst(date.isoDate);
-	if (zone.dateOfBirth) return createField(value, getCheckConfidence(zone.dateOfBirth.value === value), date.span);
-	return createField(value, labelledDate ? CONFIDENCE.likely : CONFIDENCE.uncertain, date.span);
+	const date = labelledDate ?? dates.at(0);
+	if (!date) return MISSING_FIELD;
+	const confidence = labelledDate && !hasFutureYear(date) ? CONFIDENCE.likely : CONFIDENCE.uncertain;
+	return createField(formatDayFirst(date.isoDate), confidence, date.span);
+}
+
+/** zoneField has passed its own check, so its value takes precedence if the two differ. */
+function reconcileFields(printedField: Field, zoneField: Field | null): Field {
+	if (!zoneField) return printedField;
+	if (printedField.value === "") return zoneField;
+	const confidence = getCheckConfidence(printedField.value === zoneField.value);
+	return { ...printedField, value: zoneField.value, confidence };
 }
 
 /** Reads the printed text of an identity card of any generation. The sides may be in either order. */
 export function parseIdCard(rows: readonly Row[]): FieldsOf<"idcard"> {
 	const zone = readMachineReadableZone(rows);
 	const printedRows = rows.filter((row) => !/<<|vnm\d/.test(row.foldedText));
-	const idNumber = findIdNumber(printedRows, zone);
-	const dateOfBirth = findDateOfBirth(printedRows, zone);
+	const idNumber = reconcileFields(findIdNumber(printedRows), zone.idNumber);
+	const dateOfBirth = reconcileFields(findDateOfBirth(printedRows), zone.dateOfBirth);
 	const fields = { name: findName(printedRows, zone), idNumber, dateOfBirth, address: findAddress(printedRows) };
 
 	const isComparable = idNumber.value.length === 12 && dateOfBirth.value !== "";

@@ -1,14 +1,14 @@
-import { getFoldedText } from "@/domain/extraction/Row";
 import { findMaximum } from "@/lib/sequences";
 import type { AmountInWords } from "./amountInWords";
 import type { FigureRole } from "./figureRoles";
-import { type Figure, filterByRole } from "./figures";
+import { type Figure, filterByRole, isPrice } from "./figures";
 import { findVatBreakdown, isSumEqual } from "./vatArithmetic";
 
 const LABEL_SCORES: Partial<Record<FigureRole, number>> = { payable: 4, sum: 3, price: 2, subtotal: 1 };
 const WORDS_SCORE = 4.5;
 const VAT_ARITHMETIC_SCORE = 3.5;
 const RECEIPT_ARITHMETIC_SCORE = 2;
+const EXACT_PAYMENT_SCORE = 0.5;
 /** A count or a page number that follows a label is not a total. */
 const SMALL_INTEGER_LIMIT = 100;
 /** Bounds the search in a document that is full of sums, such as a financial statement. */
@@ -32,16 +32,6 @@ export function matchesReceiptArithmetic(figures: readonly Figure[], figure: Fig
 	);
 }
 
-/** True if total is followed by a discount, a fee, or cash and change. OCR may have lost the line of their result. */
-export function hasLaterAdjustment(figures: readonly Figure[], total: Figure): boolean {
-	return filterByRole(figures, "discount", "fee", "change").some(
-		(figure) =>
-			figure.rowIndex > total.rowIndex &&
-			figure.magnitude >= SMALL_INTEGER_LIMIT &&
-			(figure.role !== "change" || filterByRole(figures, "tendered").length > 0),
-	);
-}
-
 /** A balance that includes earlier purchases is not this invoice's total. */
 function includesDebt(figures: readonly Figure[], figure: Figure): boolean {
 	const debts = filterByRole(figures, "debt");
@@ -53,8 +43,10 @@ function scoreTotal(figures: readonly Figure[], figure: Figure, words: AmountInW
 	const isSmallInteger = Number.isInteger(figure.magnitude) && figure.magnitude < SMALL_INTEGER_LIMIT;
 	const labelScore = (LABEL_SCORES[figure.role] ?? 0) * (figure.isLastInRow ? 1 : 0.5);
 	if (isSmallInteger) return labelScore / 4;
+	const isPaidExactly = filterByRole(figures, "tendered").some(({ magnitude }) => magnitude === figure.magnitude);
 	return (
 		labelScore +
+		(isPaidExactly ? EXACT_PAYMENT_SCORE : 0) +
 		(figure.magnitude === words?.magnitude ? WORDS_SCORE : 0) +
 		(findVatBreakdown(figures, figure) ? VAT_ARITHMETIC_SCORE : 0) +
 		(matchesReceiptArithmetic(figures, figure) ? RECEIPT_ARITHMETIC_SCORE : 0)
@@ -75,8 +67,6 @@ export function chooseTotal(figures: readonly Figure[], words: AmountInWords | n
 	}
 	if (candidates.length > 0) return findMaximum(candidates.reverse(), (figure) => scoreTotal(figures, figure, words));
 
-	const prices = filterByRole(figures, "none", "fee", "rateSubtotal").filter(({ span }) =>
-		/\d[., ]\d{3}/.test(getFoldedText(span)),
-	);
+	const prices = filterByRole(figures, "none", "fee", "rateSubtotal").filter(isPrice);
 	return prices.length > 0 ? findMaximum(prices, (figure) => figure.magnitude) : null;
 }

@@ -1,13 +1,13 @@
 /** The first pattern that matches a figure's folded label gives its role. */
 const ROLE_PATTERNS = [
-	["unrelated", /\bcon (lai|phai|thieu)|balance due|\bkm\b|quang duong|thoi gian|(trong|khoi) luong|so (mon|mat hang)/],
+	["unrelated", /\bcon (lai|phai|thieu)|balance due|so km|quang duong|thoi gian|(trong|khoi) luong|so (mon|mat hang)/],
 	["vat", /^\W*(trong do.*|(da )?(bao )?gom |incl\w*\.? )(thue|vat)/],
 	["beforeVat", /(chua|truoc|khong) (co |gom |bao gom |tinh )?(thue|vat)|(before|excl\w*\.?|without) (vat|tax)/],
 	[
 		"payable",
 		/(sau|da co|gom|da tinh|tien co) (thue|vat)|(after|incl\w*\.?) (vat|tax)|(phai|can) (tra|thu|thanh toan)/,
 	],
-	["subtotal", /(sau|da tru) (giam|chiet khau|ck|khuyen mai)/],
+	["subtotal", /(sau|da tru) (giam|chiet khau|ck|khuyen mai|km)/],
 	["debt", /\bno (cu|truoc|dau|ky truoc)|previous balance/],
 	["change", /thoi lai|tien (thoi|thua|du)\b|tra lai|\bchange/],
 	["discount", /giam(?! (dinh|sat|doc))|chiet khau|khuyen mai|discount|voucher|coupon|tiet kiem/],
@@ -27,7 +27,7 @@ const ROLE_PATTERNS = [
 	],
 	["subtotal", /tien (hang|dich vu)|sub.?total|tam tinh|net (amount|total)/],
 	["fee", /\bphi\b(?<!(cuoc|muc|chi) phi)|phu thu|thu ho|service|\btip\b/],
-	["sum", /\bt?ong (cong|tien|so)|\btong\b|\btotal|^\W*cong\W*$/],
+	["sum", /\bt?ong (cong|tien|so)|\bcong tien|\btong\b|\btotal|^\W*cong\W*$/],
 	["price", /thanh tien|t\. ?tien|so tien|gia ve|menh gia|muc (thu|phi)|(tien|gia) cuoc|cuoc phi|\bamount|\bfare/],
 ] as const;
 
@@ -36,13 +36,21 @@ const VAT_HOMOGRAPH = /\bvat (tu|lieu|pham|dung|nuoi|ly|chat)\b|\b(an|thuc|hien|
 
 export type FigureRole = (typeof ROLE_PATTERNS)[number][0] | "none";
 
+/** OCR can lose the space between two words. */
+const ROLE_MATCHERS = ROLE_PATTERNS.map(([role, { source }]) => ({
+	role,
+	pattern: new RegExp(source.replace(/ (?!\?)/g, " ?")),
+}));
+/** A label starts after a wide gap or after the amount of another label. */
+const LABEL_BOUNDARY = /\t|\d[.,]\d{3}\b/;
+
 function matchRole(label: string): FigureRole {
-	return ROLE_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0] ?? "none";
+	return ROLE_MATCHERS.find(({ pattern }) => pattern.test(label))?.role ?? "none";
 }
 
 /** The nearest label decides. An English gloss counts last, because many invoices gloss the subtotal as "Total". */
 export function findRole(label: string): FigureRole {
-	const segments = label.replace(VAT_HOMOGRAPH, "").split("\t").reverse();
+	const segments = label.replace(VAT_HOMOGRAPH, "").split(LABEL_BOUNDARY).reverse();
 	const texts = [...segments.map((segment) => segment.replace(/\(.*/, "")), ...segments];
 	return texts.map(matchRole).find((role) => role !== "none") ?? "none";
 }

@@ -17,7 +17,7 @@ const GROUPED_NUMBER = String.raw`[1-9]\d{0,2}(?:(?: ?[.,] ?\d{3})+|(?: \d{3})+)
 const NUMBER = String.raw`(?:${GROUPED_NUMBER}|[1-9]\d{0,8}|0)(?:[.,]\d{1,2})?`;
 /** Excludes parts of dates, times, codes, percentages and measurements. */
 const FIGURE = new RegExp(
-	String.raw`\(${GROUPED_NUMBER}\)|(?<![a-z\d/]|\d[.,:-])-?${NUMBER}(?![.,:/-]?\d| ?%|(?!d\b|dong|vnd|usd)[a-z])`,
+	String.raw`\(${GROUPED_NUMBER}\)|(?:(?<![a-z\d/]|\d[.,:-])|(?<=\b[uv]nd))-?${NUMBER}(?![.,:/-]?\d| ?%|(?!d\b|dong|vnd|usd)[a-z])`,
 	"g",
 );
 
@@ -67,6 +67,11 @@ export function listFigures(rows: readonly Row[]): Figure[] {
 
 export function filterByRole(figures: readonly Figure[], ...roles: FigureRole[]): Figure[] {
 	return figures.filter((figure) => roles.includes(figure.role));
+}
+
+/** Unlike a quantity or a code, a price in đồng has a thousands separator. */
+export function isPrice({ span }: Figure): boolean {
+	return /\d[., ]\d{3}/.test(getFoldedText(span));
 }
 
 export function sumMagnitudes(figures: readonly Figure[]): number {

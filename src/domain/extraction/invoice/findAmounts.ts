@@ -8,26 +8,20 @@ import {
 } from "@/domain/extraction/Extraction";
 import { createField, hasMatch, type Row } from "@/domain/extraction/Row";
 import { type AmountInWords, findAmountInWords } from "./amountInWords";
-import { chooseTotal, hasLaterAdjustment, matchesReceiptArithmetic } from "./chooseTotal";
+import { chooseTotal } from "./chooseTotal";
 import { type Figure, filterByRole, listFigures, sumMagnitudes } from "./figures";
 import { findCurrency } from "./findCurrency";
 import { VAT_INVOICE_TITLE } from "./invoiceHeader";
-import { findVatBreakdown, matchesVatRate, type VatBreakdown } from "./vatArithmetic";
+import { CASH_UNIT, matchesWords, rateTotal } from "./rateTotal";
+import { findVatBreakdown, isPossibleAmount, matchesVatRate, type VatBreakdown } from "./vatArithmetic";
 
 type Amounts = Pick<FieldsOf<"invoice">, "amount" | "vatAmount" | "total">;
 
 const VAT_INCLUDED = /(gom|da co) (thue|vat)|incl\w*\.? (vat|tax)|(vat|tax) incl/;
-/** Cash prices are multiples of this many đồng, so any other unconfirmed total may have a misread digit. */
-const CASH_UNIT = 100;
 
 function convertToField(figure: Figure, confidence: number): Field {
 	const magnitude = Number(figure.magnitude.toFixed(2));
 	return createField(String(figure.isNegative ? -magnitude : magnitude), confidence, figure.span);
-}
-
-/** The words of a negative total may omit its sign, but not the other way round. */
-function matchesWords(total: Figure, words: AmountInWords): boolean {
-	return words.magnitude === Math.round(total.magnitude) && (total.isNegative || !words.isNegative);
 }
 
 function readBreakdown(
@@ -46,21 +40,6 @@ function readBreakdown(
 		vatAmount: convertToField(vat, confidence),
 		total: convertToField(total, isSuperseded ? CONFIDENCE.uncertain : confidence),
 	};
-}
-
-/** Rates a total that no printed amount and VAT add up to. */
-function rateTotal(figures: readonly Figure[], total: Figure, words: AmountInWords | null, hasVat: boolean): number {
-	if (words) return getCheckConfidence(matchesWords(total, words) && figures.includes(total));
-	if (total.role === "none" || total.isNegative) return CONFIDENCE.uncertain;
-	if (matchesReceiptArithmetic(figures, total)) return CONFIDENCE.verified;
-	const hasConflictingTotal = filterByRole(figures, "payable", "sum").some(
-		({ magnitude }) => magnitude !== total.magnitude && magnitude >= CASH_UNIT,
-	);
-	if (hasVat || hasConflictingTotal || total.role === "subtotal" || hasLaterAdjustment(figures, total))
-		return CONFIDENCE.uncertain;
-	const isRepeated = figures.some((figure) => figure !== total && figure.magnitude === total.magnitude);
-	const isCashPrice = total.magnitude >= 10 * CASH_UNIT && total.magnitude % CASH_UNIT === 0;
-	return isRepeated || isCashPrice ? CONFIDENCE.likely : CONFIDENCE.uncertain;
 }
 
 /** A receipt can print the VAT of each rate without their sum, which is then expectedMagnitude. */
@@ -101,9 +80,11 @@ function readUnbalancedAmounts(
 	words: AmountInWords | null,
 ): Amounts {
 	const amount =
+		figures.find(
+			(figure) => figure !== total && figure.span.row === total.span.row && isPossibleAmount(figure, total),
+		) ??
 		filterByRole(figures, "beforeVat").at(-1) ??
-		filterByRole(figures, "subtotal").at(-1) ??
-		figures.find((figure) => figure.span.row === total.span.row && figure !== total);
+		filterByRole(figures, "subtotal").at(-1);
 	const vat = findLabelledVat(figures, total.magnitude - (amount?.magnitude ?? 0));
 	const isVatLineLost =
 		amount !== undefined &&

@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { CONFIDENCE, type Field, getCheckConfidence, MISSING_FIELD } from "@/domain/extraction/Extraction";
-import { findDates, formatDayFirst, type PrintedDate } from "@/domain/extraction/findDates";
+import { findDates, formatDayFirst, hasFutureYear, type PrintedDate } from "@/domain/extraction/findDates";
 import { createField, getPrefix, type Row } from "@/domain/extraction/Row";
 
 const ISSUE_LABEL = /ngay (lap|xuat|ban|hoa don|hd|phat hanh)|(invoice|issued?) date|date of issue/;
@@ -8,7 +8,9 @@ const DATE_LABEL = /^\W*(ngay|date|thoi gian|gio ra)/;
 const SIGNING_LABEL = /\bky (ngay|boi|dien tu)|ngay ky|\bsign(ed|ing)|\bky\s*$/;
 /** Dates of other documents and events: contracts, laws, replaced invoices, billing periods and deadlines. */
 const OTHER_EVENT =
-	/hop dong|bang ke|thong tu|nghi (dinh|quyet)|quyet dinh|thay the|dieu chinh|chuyen doi|giao hang|\b(han|hsd|exp|due|valid|theo|vao|arrival|departure|check.?in)\b\D*$|\b(tu|den)( ngay)?\W*$|ngay (den|di|sinh|dat)\b/;
+	/hop dong|bang ke|thong tu|nghi (dinh|quyet)|quyet dinh|thay the|dieu chinh|chuyen doi|giao hang|\b(han|hsd|exp|due|valid|theo|vao|arrival|departure|check.?in)\b\D*$|\b(tu|den)( ngay)?\W*$|ngay (den|di|sinh|dat|bay|giao(?! dich))\b/;
+/** Matches unfolded text that cites another document by its number and date, in lowercase. */
+const CITATION = /s[ốôo] \S*\d\S* ng[àa]y/;
 
 /** A till with United States settings prints the month first, and then a 12-hour time. */
 const POSSIBLY_MONTH_FIRST = /^(0?\d|1[0-2])\/(?!\1\/)\d+\/\d+\s[\d:]+ ?[ap]m\b/;
@@ -19,7 +21,7 @@ const SCORES = { otherEvent: -2, signing: -1, unlabelled: 0, labelled: 1, issue:
 
 function scoreDate({ isWorded, span }: PrintedDate): number {
 	const label = getPrefix(span).trimEnd().split("\t").at(-1) ?? "";
-	if (OTHER_EVENT.test(label)) return SCORES.otherEvent;
+	if (OTHER_EVENT.test(label) || CITATION.test(span.row.text.slice(0, span.end))) return SCORES.otherEvent;
 	if (SIGNING_LABEL.test(label)) return SCORES.signing;
 	if (ISSUE_LABEL.test(label) || isWorded) return SCORES.issue;
 	return DATE_LABEL.test(label) ? SCORES.labelled : SCORES.unlabelled;
@@ -46,17 +48,21 @@ function rateYear(date: PrintedDate, series: string): number {
  * series, which may be empty, contains the year of issue.
  */
 export function findIssueDate(rows: readonly Row[], series: string): Field {
-	const dates = findDates(rows).filter((date) => date.isoDate.startsWith("20"));
-	if (dates.length === 0) return MISSING_FIELD;
+	const allDates = findDates(rows).filter((date) => date.isoDate.startsWith("20"));
+	if (allDates.length === 0) return MISSING_FIELD;
+	const signingDate = allDates.find((date) => scoreDate(date) === SCORES.signing);
+	const dates = allDates.filter(
+		(date) => scoreDate(date) !== SCORES.unlabelled || !contradictsSigningDate(date, signingDate),
+	);
 	const bestScore = Math.max(...dates.map(scoreDate));
 	const candidates = dates.filter((date) => scoreDate(date) === bestScore);
-	const signingDate = dates.find((date) => scoreDate(date) === SCORES.signing);
 	const signedCandidate = candidates.find((candidate) => candidate.isoDate === signingDate?.isoDate);
 	const date = signedCandidate ?? candidates[0];
 	const isAmbiguous = !signedCandidate && candidates.some((candidate) => candidate.isoDate !== date.isoDate);
 	const isUncertain =
 		isAmbiguous ||
 		bestScore < SCORES.unlabelled ||
+		hasFutureYear(date) ||
 		isPossiblyMonthFirst(date) ||
 		contradictsSigningDate(date, signingDate);
 	const confidence = isUncertain ? CONFIDENCE.uncertain : rateYear(date, series);

@@ -1,5 +1,5 @@
 import { CONFIDENCE, type Field, MISSING_FIELD } from "@/domain/extraction/Extraction";
-import { ESTABLISHMENT, LEGAL_FORM } from "@/domain/extraction/organizationNames";
+import { ESTABLISHMENT, LEGAL_FORM, shortenOrganizationName } from "@/domain/extraction/organizationNames";
 import {
 	createField,
 	findSpans,
@@ -10,8 +10,8 @@ import {
 	type Row,
 	type Span,
 } from "@/domain/extraction/Row";
+import { hasImpossibleDiacritics, restoreDiacritics } from "@/domain/extraction/vietnameseSpelling";
 import { isAllCapitals } from "@/domain/layout/textPatterns";
-import { foldText } from "@/domain/text/foldText";
 import { INVOICE_TITLE } from "./invoiceHeader";
 import { isProviderNotice } from "./parties";
 
@@ -20,13 +20,16 @@ const SIGNER_NAME = /ky boi:?\s([a-z][^\t=]{4,})$/g;
 const UNLABELLED_NAME = /(?:^|\t|: )[^\w\t]*(\w[^\t:]{4,})(?=$|\t)/g;
 const HEADER_END = /nguoi mua|don vi mua|ten khach hang|\bstt\b|thanh tien|(?<!hoa )don gia/;
 const MAX_WRAPPED_ROW_COUNT = 3;
-const LEGAL_WORDS = ["công ty", "cổ phần", "chi nhánh", "thương mại", "dịch vụ", "thành viên"];
-
-/** Stray symbols, or wrong diacritics in the words that many names share, suggest more errors in the rest. */
-function isMisread(name: string): boolean {
-	if (/[^\p{L}\d &().,/'–-]/u.test(name)) return true;
-	return LEGAL_WORDS.some((word) => foldText(name).includes(foldText(word)) && !name.toLowerCase().includes(word));
-}
+/** OCR often loses one of two stacked diacritics on a capital. */
+const COMMON_PHRASES = `
+	CÔNG TY, CỔ PHẦN, TRÁCH NHIỆM HỮU HẠN, MỘT THÀNH VIÊN, DOANH NGHIỆP, TƯ NHÂN, HỘ KINH DOANH, CHI NHÁNH, TẬP ĐOÀN,
+	TỔNG CÔNG TY, THƯƠNG MẠI, DỊCH VỤ, SẢN XUẤT, XUẤT NHẬP KHẨU, ĐẦU TƯ, PHÁT TRIỂN, XÂY DỰNG, VẬN TẢI, QUỐC TẾ,
+	TỔNG HỢP, PHÂN PHỐI, THIẾT BỊ, THỰC PHẨM, ẨM THỰC, XĂNG DẦU, DẦU KHÍ, VIỄN THÔNG, THÀNH PHỐ, HỒ CHÍ MINH, VIỆT NAM`
+	.split(",")
+	.map((phrase) => phrase.trim());
+const STRAY_SYMBOL = /[^\p{L}\d &().,/'–-]/u;
+/** A name that is shorter than this without its legal form is incomplete. */
+const MIN_SHORT_NAME_LENGTH = 3;
 
 /** A name in capitals can wrap. A following row with its own legal form is the name in English. */
 function findWrappedParts(rows: readonly Row[], name: Span): Span[] {
@@ -34,9 +37,23 @@ function findWrappedParts(rows: readonly Row[], name: Span): Span[] {
 	const endIndex = nextRows.findIndex(
 		({ text, foldedText }) =>
 			!isAllCapitals(text) ||
-			[/[:\t]|\d{3}|^(ve|\d+) /, INVOICE_TITLE, LEGAL_FORM].some((pattern) => pattern.test(foldedText)),
+			[/[:\t[]|\d{3}|^(ve|\d+) /, INVOICE_TITLE, LEGAL_FORM].some((pattern) => pattern.test(foldedText)),
 	);
 	return listSegments(endIndex < 0 ? nextRows : nextRows.slice(0, endIndex));
+}
+
+/** A lost word leaves a gap in the name. One misread diacritic or symbol suggests more. */
+function readName(rows: readonly Row[], firstPart: Span): Field {
+	const isIncomplete = shortenOrganizationName(`${getText(firstPart)} `).trim().length < MIN_SHORT_NAME_LENGTH;
+	const partsAfterGap = listSegments([firstPart.row]).filter(
+		(span) => isIncomplete && span.start === firstPart.end + 1 && isAllCapitals(getText(span)),
+	);
+	const spans = [firstPart, ...partsAfterGap, ...findWrappedParts(rows, firstPart)];
+	const printedName = spans.map(getText).join(" ");
+	const name = restoreDiacritics(printedName, COMMON_PHRASES);
+	const isMisread =
+		partsAfterGap.length > 0 || name !== printedName || STRAY_SYMBOL.test(name) || hasImpossibleDiacritics(name);
+	return createField(name, isMisread ? CONFIDENCE.uncertain : CONFIDENCE.likely, ...spans);
 }
 
 export function findSellerName(rows: readonly Row[]): Field {
@@ -50,11 +67,7 @@ export function findSellerName(rows: readonly Row[]): Field {
 		names.find((name) => LEGAL_FORM.test(getFoldedText(name))) ??
 		names.find((name) => name.start === 0 && ESTABLISHMENT.test(getFoldedText(name))) ??
 		findSpans(rows, SIGNER_NAME).at(-1);
-	if (span) {
-		const spans = [span, ...findWrappedParts(rows, span)];
-		const name = spans.map(getText).join(" ");
-		return createField(name, isMisread(name) ? CONFIDENCE.uncertain : CONFIDENCE.likely, ...spans);
-	}
+	if (span) return readName(rows, span);
 	const firstLine = names.find((name) => name.start === 0 && /^[a-z][a-z &'.-]+$/.test(getFoldedText(name)));
 	if (!firstLine || INVOICE_TITLE.test(firstLine.row.foldedText)) return MISSING_FIELD;
 	return createField(getText(firstLine), CONFIDENCE.uncertain, firstLine);

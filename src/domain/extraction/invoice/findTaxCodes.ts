@@ -21,6 +21,13 @@ const DIGIT_RUN = /(?<![a-z\d])\d(?:[\s.|[\]-]{0,3}\d){9,}/;
 const UNLABELLED_CODE = /(?<![\w.,-])\d{10}(?:-\d{3})?(?![\w,])|(?<!\d\s?)\d(?:\s\d){9}(?:\s?-(?:\s?\d){3})?(?!\s?\d)/g;
 const OTHER_NUMBER_LABEL =
 	/dien thoai|\b(s?dt|tel|fax|s?tk)\b|phone|hotline|khoan|account|ngan hang|bank|tra cuu:|khach hang|hop dong|qhns|cccd nguoi/;
+/** A label with its gloss is shorter than this. */
+const MIN_SENTENCE_LENGTH = 70;
+
+/** A code inside a sentence probably belongs to a provider's notice whose first words are illegible. */
+function isInSentence(span: Span): boolean {
+	return span.start - getPrefix(span).lastIndexOf("\t") >= MIN_SENTENCE_LENGTH;
+}
 
 function readCodeAfter(label: Span): Pick<LabelledCode, "taxCode" | "span"> {
 	const { row } = label;
@@ -86,13 +93,18 @@ function convertToField({ taxCode, span }: LabelledCode): Field {
 export function findTaxCodes(rows: readonly Row[]): Record<Party, Field | null> {
 	const unlabelledCodes = listUnlabelledCodes(rows);
 	const codes = assignColumnParties(rows, listLabelledCodes(rows, unlabelledCodes));
-	const seller = codes.find((code) => code.party === "seller") ?? codes.find((code) => code.party === null);
+	const seller =
+		codes.find((code) => code.party === "seller") ??
+		codes.find((code) => code.party === null && !isInSentence(code.span)) ??
+		codes.find((code) => code.party === null);
 	const otherCodes = codes.filter((code) => code !== seller && code.taxCode !== seller?.taxCode);
 	const buyer = otherCodes.find((code) => code.party === "buyer") ?? otherCodes.at(0);
 	// A private buyer's tax code is left blank.
 	const buyerField = buyer && /\d\W?\d\W?\d/.test(getFoldedText(buyer.span)) ? convertToField(buyer) : null;
 
-	const guess = unlabelledCodes.find((code) => code.party !== "buyer" && code.taxCode !== buyer?.taxCode);
+	const guess = unlabelledCodes.find(
+		(code) => code.party !== "buyer" && code.taxCode !== buyer?.taxCode && !isInSentence(code.span),
+	);
 	if (!seller?.taxCode && guess?.taxCode && codes.length > 0) {
 		return { seller: createField(guess.taxCode, CONFIDENCE.uncertain, guess.span), buyer: buyerField };
 	}

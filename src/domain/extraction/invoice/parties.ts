@@ -4,7 +4,7 @@ import { hasMatch, type Row } from "@/domain/extraction/Row";
 export type Party = "seller" | "buyer";
 
 const PROVIDER_NOTICE =
-	/(cung cap|giai phap|phan mem|khoi tao|truyen nhan).*(hoa don|hddt|invoice)|(phat hanh|cung cap|khoi tao|phat trien) boi\b|tu (phan mem|he thong)|(provided|powered) by|don dien tu.{40}/;
+	/(cung cap|giai phap|phan mem|khoi tao|truyen nhan).*(hoa don|hddt|invoice)|(phat hanh|cung cap|khoi tao|phat trien) boi\b|tu (phan mem|he thong)|(provided|powered) by|don dien tu[^\t]{40}/;
 const SELLER_HEADING = /(don vi|nguoi|ben) ban\b|\bseller|\bsupplier/;
 const BUYER_HEADING =
 	/(?<!giao (cho )?)(don vi|nguoi|ben) mua\b|(^|\t|ten |tin |thue |mst )khach hang|\bbuyer|customer('?s)?( name|:)|(bill|sold) to|kinh gui|nguoi nop tien|\bten kh\b/;
@@ -32,11 +32,13 @@ export function isProviderNotice(rows: readonly Row[], row: Row): boolean {
 	});
 }
 
-/** "Tên đơn vị" can introduce either party. After the seller's address, it introduces the buyer. */
+/** "Tên đơn vị" can introduce either party. After any of the seller's details, it introduces the buyer. */
 function startsSecondParty(rows: readonly Row[], text: string): boolean {
 	if (!text.includes("ten don vi")) return false;
 	const rowIndex = rows.findIndex((row) => row.foldedText === text);
-	return hasMatch(rows.slice(0, rowIndex), /dia chi/);
+	return [/dia chi|^ma so thue/, SELLER_HEADING, LEGAL_FORM].some((pattern) =>
+		hasMatch(rows.slice(0, rowIndex), pattern),
+	);
 }
 
 /** Returns the party of the nearest heading. A row that names both is a pair of columns or the signatures. */

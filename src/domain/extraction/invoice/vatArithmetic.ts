@@ -24,6 +24,11 @@ export function matchesVatRate(amount: number, vat: number): boolean {
 	return vat > 0 && VAT_RATES.some((rate) => Math.abs(amount * rate - vat) <= tolerance);
 }
 
+/** True if VAT could account for the difference between amount and total. */
+export function isPossibleAmount(amount: Figure, total: Figure): boolean {
+	return amount.magnitude <= total.magnitude && amount.magnitude * (1 + MAX_VAT_RATE) >= total.magnitude;
+}
+
 /** Two unrelated prices can add up to the total by chance, so a pair needs labels or a common row as evidence. */
 function countEvidence({ amount, vat }: VatBreakdown, total: Figure): number {
 	// A quantity of 1 would otherwise pass as VAT that was lost in rounding.
