@@ -15,18 +15,25 @@ function getIssueMonth(extraction: Extraction): string {
 	return getIssueDate(extraction).slice(0, "yyyy-mm".length);
 }
 
+/** Undated extractions count as the earliest. The sort is stable. */
+export function sortByIssueDate(extractions: readonly Extraction[], order: "ascending" | "descending"): Extraction[] {
+	const sign = order === "ascending" ? 1 : -1;
+	return extractions
+		.map((extraction) => ({ extraction, dateNumber: Number(getIssueDate(extraction).replaceAll("-", "")) }))
+		.sort((first, second) => sign * (first.dateNumber - second.dateNumber))
+		.map(({ extraction }) => extraction);
+}
+
 /** Returns the matching extractions, the latest issued first and undated ones last. */
 export function filterExtractions(
 	extractions: readonly Extraction[],
 	{ type, month, status }: ExtractionFilter,
 ): Extraction[] {
-	return extractions
+	const matches = extractions
 		.filter((extraction) => extraction.type === type)
 		.filter((extraction) => month === null || getIssueMonth(extraction) === month)
-		.filter((extraction) => status === null || extraction.status === status)
-		.map((extraction) => ({ extraction, dateNumber: Number(getIssueDate(extraction).replaceAll("-", "")) }))
-		.sort((first, second) => second.dateNumber - first.dateNumber)
-		.map(({ extraction }) => extraction);
+		.filter((extraction) => status === null || extraction.status === status);
+	return sortByIssueDate(matches, "descending");
 }
 
 /** Returns the months in which the invoices among extractions were issued, the latest first and UNDATED last. */

@@ -1,3 +1,4 @@
+import { createOcrBlocks } from "@test/createOcrBlocks";
 import { getFieldValues } from "@/domain/extraction/Extraction";
 import { extractFields } from "@/domain/extraction/extractFields";
 
@@ -70,4 +71,44 @@ test("an address of three lines is read whole", () => {
 	expect(extractFields("idcard", ["Nơi cư trú: Lô B,\nKhu phố 5,\nAn Phú, Thủ Đức"]).address.value).toBe(
 		"Lô B, Khu phố 5, An Phú, Thủ Đức",
 	);
+});
+
+test("a surname that lost a diacritic is restored for review", () => {
+	expect(extractFields("idcard", ["Họ tên: NGUYÊN THẢO NGUYÊN"]).name).toMatchObject({
+		value: "NGUYỄN THẢO NGUYÊN",
+		confidence: 0.45,
+	});
+});
+
+test.each([
+	["a misspelled word", "12 Hoa Sữa, Dịch Vọnq, Hà Nội"],
+	["no province", "12 Hoa Sữa, Dịch Vọng, Cầu Giấy"],
+])("an address with %s needs review", (_, address) => {
+	expect(extractFields("idcard", [`Nơi cư trú: ${address}`]).address.confidence).toBe(0.45);
+});
+
+test("an illegible expiry date to the left of the address is not part of it", () => {
+	const ocrBlocks = createOcrBlocks(
+		`${" ".repeat(20)}Nơi thường trú: 12 Hoa Sữa\n${"Dafe ot cxpirv".padEnd(20)}Ba Đình, Hà Nội`,
+	);
+	expect(extractFields("idcard", [{ ocrBlocks }]).address.value).toBe(VALUES.address);
+});
+
+test("the issuer's title on the back is not the address label", () => {
+	const back = "CỤC TRƯỞNG CỤC CẢNH SÁT\nĐKQL CƯ TRÚ VÀ DLQG VỀ DÂN CƯ";
+	expect(extractFields("idcard", [CHIP_CARD, back]).address.value).toBe(VALUES.address);
+});
+
+test("the machine-readable zone corrects a misread number", () => {
+	const pages = [CHIP_CARD.replace("012345", "072345"), "IDVNM1900123453001190012345<<4"];
+	expect(extractFields("idcard", pages).idNumber.value).toBe("001190012345");
+});
+
+test("a date in the machine-readable zone that fails its check digit is ignored", () => {
+	const pages = [CHIP_CARD, "9008187F3008155VNM<<<<<<<<<<<4"];
+	expect(extractFields("idcard", pages).dateOfBirth.value).toBe("15/08/1990");
+});
+
+test("the machine-readable zone gives the date of birth without the front", () => {
+	expect(extractFields("idcard", ["9008157F3008155VNM<<<<<<<<<<<4"]).dateOfBirth.value).toBe("15/08/1990");
 });

@@ -23,6 +23,8 @@ test.each([
 		"Tiền chịu thuế 5%: 200.000  Tiền thuế: 10.000\nTiền chịu thuế 10%: 300.000  Tiền thuế: 30.000\nTổng cộng: 540.000",
 	],
 	["VAT included in the total", "Tổng cộng: 540.000\nTrong đó đã gồm VAT: 40.000"],
+	["labels without spaces", "Cộngtiềnhàng: 500.000\nTiềnthuế: 40.000\nTổngcộng: 540.000"],
+	["a row with an exchange rate", "Tỷ giá: 25.000 Tiền hàng: 500.000\nTiền thuế: 40.000\nTổng cộng: 540.000"],
 	["a discount before VAT", "Cộng tiền hàng: 600.000\nChiết khấu: 100.000\nTiền thuế: 40.000\nTổng cộng: 540.000"],
 ])("amount, VAT and total are read from %s", (_, text) => {
 	expect(listValues(text)).toEqual(["500000", "40000", "540000"]);
@@ -35,6 +37,7 @@ test.each([
 	["the sum before a fee", "Tổng cộng: 60.000\nPhí giao hàng: 12.000\nThành tiền: 72.000"],
 	["a balance with an earlier debt", "Tổng cộng: 72.000\nNợ cũ: 500.000\nTổng thanh toán: 572.000"],
 	["the balance after a deposit", "Total  72,000\nDeposit  -50,000\nBalance due  22,000"],
+	["the sum of a VAT table", "Tổng cộng  72.000\nTiền mặt  72.000\nTổng  65.455  6.565"],
 	["a hotline or an item count", "Total: 72.000\nTổng số lượng: 120\nTổng đài: 1900 6017"],
 ])("the total is not %s", (_, text) => {
 	expect(parseAmounts(text).total.value).toBe("72000");
@@ -120,4 +123,15 @@ test.each([
 
 test("a total with a misread last digit needs review", () => {
 	expect(parseAmounts("Tiền hàng: 500.000\nVAT: 40.000\nTổng cộng: 540.008").total.confidence).toBe(0.45);
+});
+
+test("a figure that is attached to its currency code is read", () => {
+	expect(parseAmounts("TỔNG CỘNG: VND75,500").total.value).toBe("75500");
+});
+
+test.each([
+	["60.000", 0.95],
+	["80.000", 0.45],
+])("a total of %s for items that add up to 60.000 has confidence %s", (total, expected) => {
+	expect(parseAmounts(`Phở  55.000\nTrà  5.000\nTổng cộng: ${total}`).total.confidence).toBe(expected);
 });

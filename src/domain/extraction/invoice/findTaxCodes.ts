@@ -9,7 +9,7 @@ import {
 	type Row,
 	type Span,
 } from "@/domain/extraction/Row";
-import { findParty, findPartyColumns, isProviderNotice, type Party } from "./parties";
+import { findParty, findPartyColumns, followsBothParties, isProviderNotice, type Party } from "./parties";
 
 /** taxCode is null when the digits after the label are illegible. */
 type LabelledCode = { taxCode: string | null; span: Span; party: Party | null };
@@ -108,8 +108,8 @@ export function findTaxCodes(rows: readonly Row[]): Record<Party, Field | null> 
 	if (!seller?.taxCode && guess?.taxCode && codes.length > 0) {
 		return { seller: createField(guess.taxCode, CONFIDENCE.uncertain, guess.span), buyer: buyerField };
 	}
-	const isInUnknownColumn = seller?.party === null && !buyer && findPartyColumns(rows, seller.span.row) !== null;
-	if (seller?.taxCode && (isInUnknownColumn || hasConflictingCode(codes, seller))) {
+	const isPartyUnknown = seller?.party === null && !buyer && followsBothParties(rows, seller.span.row);
+	if (seller?.taxCode && (isPartyUnknown || hasConflictingCode(codes, seller))) {
 		return { seller: createField(seller.taxCode, CONFIDENCE.uncertain, seller.span), buyer: buyerField };
 	}
 	return { seller: seller ? convertToField(seller) : null, buyer: buyerField };

@@ -110,3 +110,46 @@ test("a date that may have its month first needs review", () => {
 test("the number of a shop is not the invoice number", () => {
 	expect(parseLines({ title: "Cửa hàng xăng dầu số: 14" }).invoiceNumber.value).toBe("00000313");
 });
+
+test.each(["Ngày 0l tháng l2 năm 2025", "Ngày....1....tháng....12....năm 20..25..", "1 tháng 12, 2025"])(
+	"the date is read from %j",
+	(date) => {
+		expect(parseLines({ date }).date.value).toBe("01/12/2025");
+	},
+);
+
+test("the date of a cited document is ignored", () => {
+	expect(parseLines({ title: "Báo giá số 15/BG ngày 02 tháng 01 năm 2026" }).date.value).toBe("05/01/2026");
+});
+
+test("a date in a future year needs review", () => {
+	expect(parseInvoice(readRows(["Ngày: 05/01/2086"])).date.confidence).toBe(0.45);
+});
+
+test("a provider's tax code is ignored although the start of its notice is illegible", () => {
+	const title = "ơi vi cng cáq: Trung tâm Kinh doanh Mây - Chi nhánh Tổng Công ty Mây Trắng, MST: 0317654322";
+	expect(parseLines({ title }).taxCode.value).toBe("0101234565");
+});
+
+test("a provider's notice along the margin does not hide the seller's tax code", () => {
+	const box = { x: 10, y: 0, w: 12, h: 92 };
+	const marginBlock = { box, lines: [{ text: "Giải pháp hóa đơn Mây, MST: 0317654322", box, words: [] }] };
+	const rows = readRows([{ ocrBlocks: [...createOcrBlocks("MST: 0101234565"), marginBlock] }]);
+	expect(parseInvoice(rows).taxCode.value).toBe("0101234565");
+});
+
+test("the only tax code needs review if it follows two company names", () => {
+	expect(parseLines({ sellerTaxCode: "", buyer: "Công ty Lam Giang" }).taxCode.confidence).toBe(0.45);
+});
+
+test("the common words of a seller's name get their diacritics back", () => {
+	expect(parseLines({ seller: "CÔNG TY CÓ PHÀN GIẤY MẪU" }).sellerName.value).toBe("CÔNG TY CỔ PHẦN GIẤY MẪU");
+});
+
+test("a seller's name with an impossible syllable needs review", () => {
+	expect(parseLines({ seller: "CÔNG TY TNHH GIẤY BẢC" }).sellerName.confidence).toBe(0.45);
+});
+
+test("a seller's name continues after a gap that follows its legal form", () => {
+	expect(parseLines({ seller: "CÔNG TY TNHH    GIẤY MẪU" }).sellerName.value).toBe("CÔNG TY TNHH GIẤY MẪU");
+});

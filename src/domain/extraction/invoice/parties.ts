@@ -60,3 +60,9 @@ export function findPartyColumns(rows: readonly Row[], row: Row): Party[] | null
 	if (!heading || !SELLER_HEADING.test(heading) || !BUYER_HEADING.test(heading)) return null;
 	return heading.search(SELLER_HEADING) < heading.search(BUYER_HEADING) ? ["seller", "buyer"] : ["buyer", "seller"];
 }
+
+/** True if row could belong to either party, because both headings or two company names are above it. */
+export function followsBothParties(rows: readonly Row[], row: Row): boolean {
+	const nameCount = rows.slice(0, rows.indexOf(row)).filter(({ foldedText }) => LEGAL_FORM.test(foldedText)).length;
+	return nameCount > 1 || findPartyColumns(rows, row) !== null;
+}
