@@ -39,8 +39,8 @@ test("two reviewed invoices export as a header and two rows with their diacritic
 	const { path } = await receiveSharedFile(getButton(page, "Export CSV"));
 	expect(readFileSync(path, "utf8").trimEnd().split("\r\n")).toEqual([
 		expect.stringMatching(/^\ufeffSeller tax code,Date,/),
-		expect.stringContaining("4860000,VND,1C26TTX,CÔNG TY CỔ PHẦN NỘI THẤT TRE XANH"),
 		expect.stringContaining("1250000,VND,1C26TSM,CÔNG TY TNHH VĂN PHÒNG PHẨM SAO MAI"),
+		expect.stringContaining("4860000,VND,1C26TTX,CÔNG TY CỔ PHẦN NỘI THẤT TRE XANH"),
 	]);
 });
 
@@ -93,6 +93,18 @@ test("the list sums and exports the invoices of one month", async ({ page }) => 
 	await expect(page.getByRole("dialog", { name: "1 row is not reviewed" })).toBeVisible();
 	await captureScreen(page, "extractedData-unreviewed");
 	expect((await receiveSharedFile(getButton(page, "Export anyway"))).name).toMatch(/^Invoices .*\.xlsx$/);
+});
+
+test("a month's list links to the invoices that have no date", async ({ page }) => {
+	await reviewSampleInvoices(page);
+	await getField(page, "Date").clear();
+	await getButton(page, "Save and next").click();
+	await getButton(page, "Save").click();
+	await getButton(page, "All months").click();
+	await page.getByRole("radio", { name: "October 2026" }).click();
+	await captureScreen(page, "extractedData-undated");
+	await getButton(page, "1 invoice has no date").click();
+	await expect(page.getByRole("heading", { name: "4.860.000 ₫" })).toBeVisible();
 });
 
 test("the list shows each type apart", async ({ page }) => {

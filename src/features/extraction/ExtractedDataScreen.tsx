@@ -1,3 +1,4 @@
+import CalendarOff from "lucide-react-native/icons/calendar-off";
 import Contact from "lucide-react-native/icons/contact";
 import IdCard from "lucide-react-native/icons/id-card";
 import ListFilter from "lucide-react-native/icons/list-filter";
@@ -9,14 +10,16 @@ import { StyleSheet, View } from "react-native";
 import { type StackScreenProps, useAppNavigation } from "@/components/navigation/routes";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Banner } from "@/components/ui/Banner";
+import { RowCard } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { LoadingIndicator } from "@/components/ui/LoadingIndicator";
+import { MenuRow } from "@/components/ui/MenuRow";
 import { Screen } from "@/components/ui/Screen";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { TopBar } from "@/components/ui/TopBar";
 import { Typography } from "@/components/ui/Typography";
 import { type ExtractionType, extractionTypeSchema } from "@/domain/extraction/Extraction";
-import { type ExtractionFilter, filterExtractions } from "@/domain/extraction/filterExtractions";
+import { type ExtractionFilter, filterExtractions, UNDATED } from "@/domain/extraction/filterExtractions";
 import type { ExtractionList } from "@/services/extraction/ExtractionCache";
 import { useExtractionList } from "@/stores/extractionHooks";
 import { SPACING } from "@/theme/metrics";
@@ -56,12 +59,26 @@ function DataBrowser({
 		status: null,
 	});
 	const matches = filterExtractions(extractions, filter);
+	const hiddenUndatedCount = filter.month ? filterExtractions(extractions, { ...filter, month: UNDATED }).length : 0;
 	return (
 		<>
 			<DataFilters extractions={extractions} filter={filter} onChange={setFilter} />
 			{unreadableCount > 0 && (
 				<View style={styles.notice}>
 					<Banner tone="warning" message={t("extractedData.unreadable", { count: unreadableCount })} />
+				</View>
+			)}
+			{hiddenUndatedCount > 0 && (
+				<View style={styles.notice}>
+					<RowCard>
+						<MenuRow
+							icon={CalendarOff}
+							tone="warning"
+							label={t("extractedData.undatedCount", { count: hiddenUndatedCount })}
+							hasChevron
+							onPress={() => setFilter({ ...filter, month: UNDATED })}
+						/>
+					</RowCard>
 				</View>
 			)}
 			{matches.length > 0 && (

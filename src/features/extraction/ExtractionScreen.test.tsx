@@ -50,3 +50,11 @@ test("the list's sum shows a saved correction", async () => {
 	await fireEvent.press(screen.getByText("Save"));
 	expect(await screen.findByRole("heading", { name: /1\.400\.000/ })).toBeOnTheScreen();
 });
+
+test("a double tap on Save and next does not save the next invoice", async () => {
+	await openInvoices([createInvoiceText(), createInvoiceText({ number: "Số: 00000314" })]);
+	jest.useFakeTimers();
+	await fireEvent.press(screen.getByText("Save and next"));
+	expect(await screen.findByRole("button", { name: "Save" })).toBeDisabled();
+	jest.useRealTimers();
+});

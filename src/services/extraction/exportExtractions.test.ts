@@ -47,3 +47,22 @@ test("deleting a document deletes the exported file", async () => {
 	await deleteDocument(services, id);
 	expect(await services.platform.files.getFileSize(path)).toBeNull();
 });
+
+test("invoices are exported in order of issue", async () => {
+	const lines = await exportLines([createExtraction({ date: "01/02/2026" }), createExtraction({ date: "05/01/2026" })]);
+	expect(lines.slice(1).map((line) => line.split(",")[1])).toEqual(["2026-01-05", "2026-02-01"]);
+});
+
+test("a file with the invoices of one month is named after that month", async () => {
+	expect(await exportCsv(await createTestServices(), [createExtraction(INVOICE)])).toMatch(/\/Invoices 2026-01\.csv$/);
+});
+
+test("the exported fields of a protected document are deleted after sharing", async () => {
+	const services = await createTestServices();
+	jest.spyOn(services.documents, "findDocument").mockReturnValue({ passwordProtected: true });
+	jest.useFakeTimers({ advanceTimers: true });
+	const path = await exportCsv(services, [createExtraction(INVOICE)]);
+	await jest.runAllTimersAsync();
+	jest.useRealTimers();
+	expect(await services.platform.files.getFileSize(path)).toBeNull();
+});

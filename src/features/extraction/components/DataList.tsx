@@ -11,10 +11,11 @@ import type { Extraction } from "@/domain/extraction/Extraction";
 import { findDuplicateIds } from "@/domain/extraction/invoice/invoiceRegister";
 import { toggleItem } from "@/lib/toggleItem";
 import { SPACING } from "@/theme/metrics";
+import { useSpreadsheetExport } from "../hooks/useSpreadsheetExport";
 import { Checkbox } from "./Checkbox";
 import { DataRow } from "./DataRow";
 import { DataSummary } from "./DataSummary";
-import { ExportConfirmSheet, useSpreadsheetExport } from "./ExportConfirmSheet";
+import { ExportConfirmSheet } from "./ExportConfirmSheet";
 
 const ESTIMATED_ROW_HEIGHT = 90;
 

@@ -18,19 +18,27 @@ import { RoundButton } from "@/components/ui/RoundButton";
 import { Screen, ScreenContent, ScreenFooter } from "@/components/ui/Screen";
 import { useShowToast } from "@/components/ui/ToastProvider";
 import { TopBar } from "@/components/ui/TopBar";
+import { Typography } from "@/components/ui/Typography";
 import { useMoveToVault } from "@/components/vault/useMoveToVault";
 import type { Extraction, ExtractionType } from "@/domain/extraction/Extraction";
+import { createInvoiceTitle } from "@/domain/extraction/invoice/createInvoiceTitle";
 import type { SpreadsheetFormat } from "@/services/extraction/exportExtractions";
 import { useServices } from "@/stores/ServicesContext";
+import { useIsInVault } from "@/stores/vaultHooks";
 import type { Batch } from "../hooks/useBatch";
 import { useDiscardGuard } from "../hooks/useDiscardGuard";
 import { useExtractionForm } from "../hooks/useExtractionForm";
-import { ExportConfirmSheet, useSpreadsheetExport } from "./ExportConfirmSheet";
+import { useHasElapsed } from "../hooks/useHasElapsed";
+import { useSpreadsheetExport } from "../hooks/useSpreadsheetExport";
+import { ExportConfirmSheet } from "./ExportConfirmSheet";
 import { ExtractionHeading } from "./ExtractionHeading";
 import { ExtractionMenu } from "./ExtractionMenu";
 import { FieldCards } from "./FieldCards";
 import { FIELD_CROP_HEIGHT } from "./FieldCrop";
 import { SplitSheet } from "./SplitSheet";
+
+/** The second press of a double tap must not mark the next document of a batch as reviewed. */
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 type ExtractionFormProps = LoadedDocument & {
 	initialExtraction: Extraction;
@@ -51,6 +59,8 @@ export function ExtractionForm({
 	const { extraction, control, setFocus, isDirty, readIsDirty, isSaving, saveForm } =
 		useExtractionForm(initialExtraction);
 	const { guardAction, pendingAction, clearPendingAction } = useDiscardGuard(isDirty, readIsDirty);
+	const isInVault = useIsInVault();
+	const canSave = useHasElapsed(batch.index > 0 ? DOUBLE_TAP_INTERVAL_MS : 0) && !isSaving;
 	const moveToVault = useMoveToVault();
 	const spreadsheetExport = useSpreadsheetExport();
 	// Stored fields are readable without the password of a protected PDF.
@@ -86,12 +96,18 @@ export function ExtractionForm({
 
 	return (
 		<Screen>
-			<TopBar>
+			<TopBar
+				center={
+					<Typography variant="captionStrong" numberOfLines={2} isCentered>
+						{createInvoiceTitle(extraction.fields) || document.title}
+					</Typography>
+				}
+			>
 				<RoundButton icon={EllipsisVertical} label={t("common.more")} onPress={() => setOpenSheet("menu")} />
 			</TopBar>
 			<ScreenContent inputAttachmentHeight={FIELD_CROP_HEIGHT}>
 				<ExtractionHeading extraction={extraction} firstPage={pages[0]} batch={batch} />
-				{extraction.hasFurtherInvoices && (
+				{extraction.hasFurtherInvoices && !isInVault && (
 					<RowCard>
 						<MenuRow
 							icon={Split}
@@ -104,7 +120,7 @@ export function ExtractionForm({
 					</RowCard>
 				)}
 				<FieldCards extraction={extraction} pages={pages} control={control} setFocus={setFocus} />
-				{extraction.type === "idcard" && (
+				{extraction.type === "idcard" && !isInVault && (
 					<RowCard>
 						<MenuRow
 							icon={Shield}
@@ -119,16 +135,18 @@ export function ExtractionForm({
 			</ScreenContent>
 			<ScreenFooter>
 				<ButtonRow>
-					<ActionButton
-						variant="outlined"
-						icon={Sheet}
-						label={t("extractedData.exportCsv")}
-						isDisabled={isSaving || spreadsheetExport.isExporting}
-						onPress={() => saveAndContinue(() => exportBatch("csv"))}
-					/>
+					{!isInVault && (
+						<ActionButton
+							variant="outlined"
+							icon={Sheet}
+							label={t("extractedData.exportCsv")}
+							isDisabled={isSaving || spreadsheetExport.isExporting}
+							onPress={() => saveAndContinue(() => exportBatch("csv"))}
+						/>
+					)}
 					<ActionButton
 						label={t(batch.hasNext ? "extraction.saveAndNext" : "common.save")}
-						isDisabled={isSaving}
+						isDisabled={!canSave}
 						onPress={() => saveAndContinue(openNext)}
 					/>
 				</ButtonRow>

@@ -15,6 +15,7 @@ import type { DocumentRecord } from "@/domain/document";
 import { type ExtractionType, extractionTypeSchema } from "@/domain/extraction/Extraction";
 import { findPreviousInvoiceScan } from "@/services/extraction/regroupInvoices";
 import { useDocumentStore } from "@/stores/documentHooks";
+import { useIsInVault } from "@/stores/vaultHooks";
 import type { Batch } from "../hooks/useBatch";
 
 type ExtractionMenuProps = {
@@ -41,6 +42,8 @@ export function ExtractionMenu({
 }: ExtractionMenuProps): ReactNode {
 	const { t } = useTranslation();
 	const [step, setStep] = useState<"menu" | "type" | "join">("menu");
+	const isInVault = useIsInVault();
+	const canRegroup = type === "invoice" && !isInVault;
 	const previousScan = useDocumentStore(({ documents }) => findPreviousInvoiceScan(documents, document));
 
 	if (step === "type") {
@@ -69,13 +72,15 @@ export function ExtractionMenu({
 		<ModalSheet title={document.title} onClose={onClose}>
 			<RowCard>
 				<MenuRow icon={Shapes} label={t("extraction.changeType")} hasChevron onPress={() => setStep("type")} />
-				{type === "invoice" && previousScan && (
+				{canRegroup && previousScan && (
 					<MenuRow icon={Merge} label={t("extraction.join")} onPress={() => setStep("join")} />
 				)}
-				{type === "invoice" && document.pageCount > 1 && (
+				{canRegroup && document.pageCount > 1 && (
 					<MenuRow icon={Split} label={t("extraction.split")} onPress={onSplit} />
 				)}
-				<MenuRow icon={FileSpreadsheet} label={t("extractedData.exportExcel")} onPress={onExportExcel} />
+				{!isInVault && (
+					<MenuRow icon={FileSpreadsheet} label={t("extractedData.exportExcel")} onPress={onExportExcel} />
+				)}
 			</RowCard>
 			{batch.documentIds.length > 1 && (
 				<RowCard>
