@@ -27,3 +27,7 @@ export function isValidTaxCode(taxCode: string): boolean {
 export function getBirthYear(personalNumber: string): number {
 	return 1900 + 100 * Math.floor(Number(personalNumber[3]) / 2) + Number(personalNumber.slice(4, 6));
 }
+
+export function removeZeroPadding(invoiceNumber: string): string {
+	return invoiceNumber.replace(/^0+(?=\d)/, "");
+}

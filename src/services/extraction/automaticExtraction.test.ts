@@ -48,6 +48,11 @@ test("each card's text decides its type", async () => {
 	]);
 });
 
+test("a card is titled with its holder's name", async () => {
+	const [document] = await scanTexts(await createTestServices(), "card", ["CĂN CƯỚC CÔNG DÂN\nHọ và tên: LÊ MINH AN"]);
+	expect(document.title).toBe("Lê Minh An");
+});
+
 test("an ID card's fields come from the QR code in its photo", async () => {
 	const services = await createTestServices();
 	services.platform.ocr.text = "CĂN CƯỚC CÔNG DÂN";

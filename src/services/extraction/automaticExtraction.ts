@@ -1,7 +1,7 @@
 import type { DocumentRecord } from "@/domain/document";
+import { createExtractionTitle } from "@/domain/extraction/createExtractionTitle";
 import { isInvoicePage } from "@/domain/extraction/detectExtractionType";
 import { type Extraction, FIELD_NAMES } from "@/domain/extraction/Extraction";
-import { createInvoiceTitle } from "@/domain/extraction/invoice/createInvoiceTitle";
 import type { AppServices } from "@/services/AppServices";
 import { extractDocument } from "./extractDocument";
 import { applyTypedValues, NO_EDITS, type UserEdits } from "./userEdits";
@@ -15,6 +15,16 @@ function updateRegions(reviewed: Extraction, current: Extraction): Extraction {
 	return { ...reviewed, fields: Object.fromEntries(entries) };
 }
 
+/** An empty title keeps the document's title. */
+async function storeExtraction(
+	{ documents }: AppServices,
+	extraction: Extraction,
+	title: string,
+): Promise<DocumentRecord> {
+	const document = await documents.replaceExtraction(extraction.documentId, extraction);
+	return title ? documents.updateDocument(document.id, { title }) : document;
+}
+
 /** Stores an invoice's fields as read from its pages and names it after its seller and number, except as in edits. */
 export async function storeInvoiceExtraction(
 	services: AppServices,
@@ -22,9 +32,7 @@ export async function storeInvoiceExtraction(
 	edits: UserEdits = NO_EDITS,
 ): Promise<DocumentRecord> {
 	const extraction = applyTypedValues(await extractDocument(services, documentId, "invoice"), edits.typedValues);
-	const document = await services.documents.replaceExtraction(documentId, extraction);
-	const title = edits.title ?? createInvoiceTitle(extraction.fields);
-	return title ? services.documents.updateDocument(documentId, { title }) : document;
+	return storeExtraction(services, extraction, edits.title ?? createExtractionTitle(extraction.fields));
 }
 
 /** Stores the fields of a saved card or invoice scan, or of an edited scan that had fields. Reviewed values are kept. */
@@ -33,12 +41,11 @@ export async function storeScanExtraction(
 	document: DocumentRecord,
 	{ keepsTitle }: { keepsTitle: boolean },
 ): Promise<DocumentRecord> {
-	if (document.scanMode === "invoice" && !keepsTitle) return storeInvoiceExtraction(services, document.id);
 	const stored = await services.extractions.readExtraction(document);
 	if (!stored && document.scanMode !== "card" && document.scanMode !== "invoice") return document;
 	const current = await extractDocument(services, document.id, stored?.type);
 	const extraction = stored?.status === "reviewed" ? updateRegions(stored, current) : current;
-	return services.documents.replaceExtraction(document.id, extraction);
+	return storeExtraction(services, extraction, keepsTitle ? "" : createExtractionTitle(extraction.fields));
 }
 
 /** Stores the fields of an imported PDF if it is an invoice. A protected PDF has no stored text, so it gets none. */

@@ -1,5 +1,5 @@
+import { createExtractionTitle } from "@/domain/extraction/createExtractionTitle";
 import { CONFIDENCE, type Extraction, FIELD_NAMES, type FieldValues } from "@/domain/extraction/Extraction";
-import { createInvoiceTitle } from "@/domain/extraction/invoice/createInvoiceTitle";
 import type { AppServices } from "@/services/AppServices";
 import { assertFreeSpace } from "@/services/storage/assertFreeSpace";
 
@@ -18,8 +18,8 @@ export async function saveReviewedExtraction(
 	);
 	const reviewed: Extraction = { ...extraction, fields, status: "reviewed", updatedAt: new Date().toISOString() };
 	const document = await documents.replaceExtraction(extraction.documentId, reviewed);
-	const title = createInvoiceTitle(fields);
-	if (title && title !== document.title && document.title === createInvoiceTitle(extraction.fields)) {
+	const title = createExtractionTitle(fields);
+	if (title && title !== document.title && document.title === createExtractionTitle(extraction.fields)) {
 		await documents.updateDocument(document.id, { title });
 	}
 	return reviewed;

@@ -1,5 +1,5 @@
+import { createExtractionTitle } from "@/domain/extraction/createExtractionTitle";
 import { CONFIDENCE, type Extraction, FIELD_NAMES, type FieldValues } from "@/domain/extraction/Extraction";
-import { createInvoiceTitle } from "@/domain/extraction/invoice/createInvoiceTitle";
 import type { AppServices } from "@/services/AppServices";
 import { extractDocument } from "./extractDocument";
 
@@ -13,7 +13,7 @@ export async function readUserEdits(services: AppServices, documentId: string): 
 	const document = services.documents.getDocument(documentId);
 	const stored = await services.extractions.readExtraction(document);
 	if (stored?.type !== "invoice") return NO_EDITS;
-	const automaticTitle = createInvoiceTitle(stored.fields);
+	const automaticTitle = createExtractionTitle(stored.fields);
 	const title = automaticTitle && automaticTitle !== document.title ? document.title : null;
 	if (stored.status !== "reviewed") return { title, typedValues: {} };
 	const { fields } = await extractDocument(services, documentId, "invoice");

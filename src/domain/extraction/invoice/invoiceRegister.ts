@@ -1,6 +1,6 @@
 import { type Extraction, type FieldValues, getFieldValues } from "@/domain/extraction/Extraction";
+import { removeZeroPadding } from "@/domain/extraction/identifiers";
 import { foldText } from "@/domain/text/foldText";
-import { removeZeroPadding } from "./createInvoiceTitle";
 import { isSumEqual } from "./vatArithmetic";
 
 type CurrencySum = { currency: string; sum: number };

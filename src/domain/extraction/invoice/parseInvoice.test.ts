@@ -1,7 +1,7 @@
 import { createOcrBlocks } from "@test/createOcrBlocks";
 import { createInvoiceText } from "@test/invoiceTexts";
+import { createExtractionTitle } from "@/domain/extraction/createExtractionTitle";
 import { readRows } from "@/domain/extraction/Row";
-import { createInvoiceTitle } from "./createInvoiceTitle";
 import { parseInvoice } from "./parseInvoice";
 
 function parseLines(lines) {
@@ -77,7 +77,7 @@ test("a year that differs from the series needs review", () => {
 });
 
 test("the title has the seller without its legal form and the number without zeros", () => {
-	expect(createInvoiceTitle(parseLines({}))).toBe("Giấy Mẫu · HĐ 313");
+	expect(createExtractionTitle(parseLines({}))).toBe("Giấy Mẫu · HĐ 313");
 });
 
 test("a field's region is the box of its value", () => {

@@ -7,9 +7,9 @@ import { MetadataTag } from "@/components/ui/MetadataTag";
 import { ThemedIcon } from "@/components/ui/ThemedIcon";
 import { Touchable } from "@/components/ui/Touchable";
 import { Typography } from "@/components/ui/Typography";
+import { createExtractionTitle } from "@/domain/extraction/createExtractionTitle";
 import { type Extraction, getFieldValues, needsReview } from "@/domain/extraction/Extraction";
 import { formatMoney } from "@/domain/extraction/fieldFormats";
-import { createInvoiceTitle } from "@/domain/extraction/invoice/createInvoiceTitle";
 import { listWarnings } from "@/domain/extraction/invoice/invoiceRegister";
 import { useDocument } from "@/stores/documentHooks";
 import { SPACING } from "@/theme/metrics";
@@ -23,7 +23,7 @@ export function DataRow({ extraction, isDuplicate, isSelected, onToggle }: DataR
 	const document = useDocument(extraction.documentId);
 	const { type, fields, status } = extraction;
 	const values = getFieldValues(fields);
-	const title = createInvoiceTitle(fields) || values.name || document?.title;
+	const title = values.name || createExtractionTitle(fields) || document?.title;
 	const total = values.total ? formatMoney(Number(values.total), values.currency ?? "") : t("extractedData.noTotal");
 	const [mainValue, detail] = {
 		invoice: [total, values.date || t("extractedData.undated")],

@@ -20,8 +20,8 @@ import { useShowToast } from "@/components/ui/ToastProvider";
 import { TopBar } from "@/components/ui/TopBar";
 import { Typography } from "@/components/ui/Typography";
 import { useMoveToVault } from "@/components/vault/useMoveToVault";
+import { createExtractionTitle } from "@/domain/extraction/createExtractionTitle";
 import type { Extraction, ExtractionType } from "@/domain/extraction/Extraction";
-import { createInvoiceTitle } from "@/domain/extraction/invoice/createInvoiceTitle";
 import type { SpreadsheetFormat } from "@/services/extraction/exportExtractions";
 import { useServices } from "@/stores/ServicesContext";
 import { useIsInVault } from "@/stores/vaultHooks";
@@ -99,7 +99,7 @@ export function ExtractionForm({
 			<TopBar
 				center={
 					<Typography variant="captionStrong" numberOfLines={2} isCentered>
-						{createInvoiceTitle(extraction.fields) || document.title}
+						{createExtractionTitle(extraction.fields) || document.title}
 					</Typography>
 				}
 			>
