@@ -33,9 +33,9 @@ function clearDictionary(dictionary: PDFDict, keptKeys: readonly PDFName[] = [])
 	for (const key of dictionary.keys()) if (!keptKeys.includes(key)) dictionary.delete(key);
 }
 
-function clearPage(page: PDFPage, { size, redactionRects }: PageReplacement): void {
+function clearPage(page: PDFPage, { size, ocrBlocks, redactionRects }: PageReplacement): void {
 	const annotations = getElements(page.node, "Annots");
-	const keptIndexes = redactionRects ? findKeptAnnotationIndexes(page, redactionRects) : [];
+	const keptIndexes = redactionRects ? findKeptAnnotationIndexes(page, redactionRects, ocrBlocks) : [];
 	const keptAnnotations = keptIndexes.map((index) => annotations[index]);
 	const { visibleBox, rotation }: PageGeometry = redactionRects
 		? getPageGeometry(page)

@@ -1,43 +1,71 @@
-import { PDFDict, type PDFPage } from "@cantoo/pdf-lib";
+import { PDFDict, PDFName, type PDFPage } from "@cantoo/pdf-lib";
 import { filterOcrWords } from "@/domain/filterOcrWords";
 import type { Rect } from "@/domain/geometry";
-import type { OcrBlock } from "@/domain/ocr";
-import { mapPageBoxToDisplay } from "@/domain/pageCoordinates";
+import { listOcrWords, type OcrBlock, type OcrWord } from "@/domain/ocr";
+import { getDisplaySize, mapPageBoxToDisplay } from "@/domain/pageCoordinates";
 import { containsPoint, getOverlapArea, getRectCenter } from "@/domain/rects";
+import { compactText } from "@/domain/redaction/redactedTerms";
 import { getAnnotations, isWidget } from "@/pdf/forms/fieldTree";
-import { getDictionary, getElements, getName, getText } from "@/pdf/objects/entries";
+import { getDictionary, getElements, getEntry, getName, getText } from "@/pdf/objects/entries";
 import { getBox, getPageGeometry } from "@/pdf/pages/getPageGeometry";
 import { isHiddenAnnotation } from "./textStrings";
 
 /** An image cannot replace these. Others, such as stamps, can embed any content and become part of the image. */
-const KEPT_SUBTYPES = ["Highlight", "Ink", "Link", "Squiggly", "StrikeOut", "Text", "Underline", "Widget"];
+const KEPT_SUBTYPES = ["Highlight", "Ink", "Link", "Squiggly", "StrikeOut", "Text", "Underline"];
 
 function getDisplayRect(page: PDFPage, annotation: PDFDict): Rect {
 	return mapPageBoxToDisplay(getBox(annotation, "Rect") ?? [0, 0, 0, 0], getPageGeometry(page));
 }
 
-/** Returns the indexes in /Annots of the visible comments, links and form fields that no redaction touches. */
-export function findKeptAnnotationIndexes(page: PDFPage, redactionRects: readonly Rect[]): number[] {
-	return getElements(page.node, "Annots").flatMap((element, index) => {
-		const annotation = page.doc.context.lookup(element);
-		if (!(annotation instanceof PDFDict) || isHiddenAnnotation(annotation)) return [];
+function listWordsInRect(blocks: readonly OcrBlock[], rect: Rect): OcrWord[] {
+	return listOcrWords(blocks).filter(({ box }) => containsPoint(rect, getRectCenter(box)));
+}
+
+/** Returns widget, or its parent if widget inherits key. */
+function findEntryOwner(widget: PDFDict, key: string): PDFDict | undefined {
+	return getEntry(widget, key) ? widget : getDictionary(widget, "Parent");
+}
+
+/** Returns false for a value that the user could not see to redact: a password, overflowing text or a certificate. */
+function isValueVisible(widget: PDFDict, words: readonly OcrWord[]): boolean {
+	const field = findEntryOwner(widget, "V");
+	const value = getEntry(field, "V");
+	if (value === undefined || value instanceof PDFName) return true;
+	const text = getText(field, "V");
+	return text !== undefined && compactText(words.map((word) => word.text).join("")).includes(compactText(text));
+}
+
+/** Returns the indexes in /Annots of the comments, links and form fields that stay live. blocks is the page's kept text. */
+export function findKeptAnnotationIndexes(
+	page: PDFPage,
+	redactionRects: readonly Rect[],
+	blocks: readonly OcrBlock[],
+): number[] {
+	const { width, height } = getDisplaySize(getPageGeometry(page));
+	function isKept(annotation: PDFDict): boolean {
 		const rect = getDisplayRect(page, annotation);
 		const isTouched = redactionRects.some((redactionRect) => getOverlapArea(rect, redactionRect) > 0);
-		return !isTouched && KEPT_SUBTYPES.includes(getName(annotation, "Subtype") ?? "") ? [index] : [];
-	});
+		const isOffPage = getOverlapArea(rect, { x: 0, y: 0, w: width, h: height }) === 0;
+		if (isTouched || isOffPage || isHiddenAnnotation(annotation)) return false;
+		if (isWidget(annotation)) return isValueVisible(annotation, listWordsInRect(blocks, rect));
+		return KEPT_SUBTYPES.includes(getName(annotation, "Subtype") ?? "");
+	}
+	return getElements(page.node, "Annots")
+		.map((element) => page.doc.context.lookup(element))
+		.flatMap((annotation, index) => (annotation instanceof PDFDict && isKept(annotation) ? [index] : []));
+}
+
+/** A text or signature field can lie over the page's own words. Buttons and choices show captions and options. */
+function listFieldWords(page: PDFPage, widget: PDFDict, blocks: readonly OcrBlock[]): OcrWord[] {
+	const words = listWordsInRect(blocks, getDisplayRect(page, widget));
+	const fieldType = getName(findEntryOwner(widget, "FT"), "FT");
+	const value = (getText(findEntryOwner(widget, "V"), "V") ?? "").normalize("NFC");
+	return fieldType === "Btn" || fieldType === "Ch" ? words : words.filter(({ text }) => value.includes(text));
 }
 
 /** Returns blocks without the words that the form fields of page show, which would outlast a change of their values. */
 export function omitFieldValues(page: PDFPage, blocks: readonly OcrBlock[]): OcrBlock[] {
-	const fields = getAnnotations([page])
-		.filter(isWidget)
-		.map((widget) => ({
-			rect: getDisplayRect(page, widget),
-			value: (getText(widget, "V") ?? getText(getDictionary(widget, "Parent"), "V") ?? "").normalize("NFC"),
-		}));
-	return filterOcrWords(
-		blocks,
-		({ text, box }) =>
-			!fields.some(({ rect, value }) => value.includes(text) && containsPoint(rect, getRectCenter(box))),
-	);
+	const widgets = getAnnotations([page]).filter(isWidget);
+	const fieldWords = new Set(widgets.flatMap((widget) => listFieldWords(page, widget, blocks)));
+	return filterOcrWords(blocks, (word) => !fieldWords.has(word));
 }

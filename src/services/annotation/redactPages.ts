@@ -64,13 +64,13 @@ export async function redactPages(
 	for (const [completedCount, page] of affectedPages.entries()) {
 		reportProgress(completedCount, affectedPages.length);
 		const rects = getRedactionRects(annotations, page.index);
-		const hiddenAnnotationIndexes = findKeptAnnotationIndexes(source.getPage(page.index), rects);
-		const image = await renderRedactedPage(services, page, { hiddenAnnotationIndexes, redactionRects: rects }, signal);
 		const visibleBlocks = await readVisibleBlocks(services, page, rects, signal);
 		const ownText = await readOwnText(services, page, signal);
 		phrases.push(...listCoveredPhrases([...visibleBlocks, ...ownText.blocks], rects));
 		const ocrBlocks = filterOcrWords(visibleBlocks, (word) => !isWordCovered(word, rects));
 		pageTexts[page.index] = { ocrBlocks, ocrText: getReadingOrderText(ocrBlocks) };
+		const hiddenAnnotationIndexes = findKeptAnnotationIndexes(source.getPage(page.index), rects, ocrBlocks);
+		const image = await renderRedactedPage(services, page, { hiddenAnnotationIndexes, redactionRects: rects }, signal);
 		replacements.push({
 			pageIndex: page.index,
 			size: page.size,

@@ -47,7 +47,8 @@ describe("a hairline rule", () => {
 		["inside the box", "320 50 60 0.5 re f"],
 		["under other content", "20 50 60 0.5 re f 10 40 80 20 re f"],
 		["outside the clipping path", "0 0 10 10 re W n 20 50 60 0.5 re f"],
-	])("%s is not in the output", async (_, content) => {
+		["clipped to half its thickness", "20 50 60 0.5 re W n 20 50 60 1 re f"],
+	])("%s is not drawn as a vector", async (_, content) => {
 		expect(await readRuleWidths(content)).toEqual([]);
 	});
 });
@@ -65,8 +66,11 @@ describe("on a redacted page", () => {
 		expect(readNotes(pdf)).toMatchObject([{ text: "Check the date" }]);
 	});
 
-	test("a note that touches the box is removed", async () => {
-		expect(await dumpPdf(await redactBox({ page: createNoteEntry("290 20 310 40") }))).not.toContain("Check");
+	test.each([
+		["touches the box", "290 20 310 40"],
+		["is off the page", "-40 20 -20 40"],
+	])("a note that %s is removed", async (_, box) => {
+		expect(await dumpPdf(await redactBox({ page: createNoteEntry(box) }))).not.toContain("Check");
 	});
 
 	test("a highlight keeps its position under /Rotate and an offset crop box", async () => {
@@ -84,6 +88,14 @@ describe("on a redacted page", () => {
 	test("the value of a kept field is not repeated in the invisible text", async () => {
 		const pdf = await loadTestPdf(await redactBox(FIELD_PARTS));
 		expect(readPageContent(pdf.getPage(0))).not.toContain("BT");
+	});
+
+	test("a field whose appearance does not show its value is removed", async () => {
+		const objects = {
+			5: "<</Subtype /Widget /FT /Tx /T (city) /V (Hanoi) /Rect [20 20 120 40] /AP <</N 6 0 R>>>>",
+			6: formatStream("", "/Subtype /Form /BBox [0 0 100 20]"),
+		};
+		expect(await dumpPdf(await redactBox({ ...FIELD_PARTS, objects }))).not.toContain("Hanoi");
 	});
 
 	test("a radio group does not name its selected button if that is under the box", async () => {
