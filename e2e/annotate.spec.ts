@@ -9,7 +9,14 @@ import { listDocuments } from "./support/documents";
 import { getImage, getScreenPoint, getScreenRect, selectOption } from "./support/editor";
 import { loadSampleDocuments } from "./support/samples";
 import { expect, test } from "./support/test";
-import { createLabeledPdf, openTool, openToolWithPdf, openToolWithSample, runTool } from "./support/tools";
+import {
+	createImagePdf,
+	createLabeledPdf,
+	openTool,
+	openToolWithPdf,
+	openToolWithSample,
+	runTool,
+} from "./support/tools";
 import { createLinePath, moveFingers, pinchOutward } from "./support/touch";
 
 test("marks made before a restart are applied, and the note is readable in the new document", async ({ page }) => {
@@ -107,6 +114,25 @@ test("a suggested ID number is redacted with the codes that repeat it", async ({
 	await captureScreen(page, "redact-result");
 	expect(text).not.toContain("001190012345");
 	expect(text).toContain("VIỆT NAM");
+});
+
+test("the search of a scanned page reopens after recognition", async ({ page }) => {
+	await openToolWithPdf(page, "Redact", await createImagePdf("dev/public/pages/business-card.jpg"));
+	await getButton(page, "Find private details").click();
+	await captureScreen(page, "redact-noText");
+	await getButton(page, "Recognise text").click();
+	await expect(page.getByRole("textbox", { name: "Search all pages" })).toBeVisible({ timeout: 240_000 });
+});
+
+test("closing the editor asks first if a full disk kept the draft from being saved", async ({ page }) => {
+	await openToolWithPdf(page, "Add text", await createLabeledPdf([""]));
+	await getButton(page, "Date").waitFor();
+	await page.evaluate(() => window.previewApi.controls.setState({ isDiskFull: true }));
+	await getButton(page, "Date").click();
+	await page.getByRole("alert").filter({ hasText: /space/ }).waitFor();
+	await getButton(page, "Close").click();
+	await expect(page.getByRole("heading", { name: "Discard your latest changes?" })).toBeVisible();
+	await captureScreen(page, "annotate-unsaved");
 });
 
 test("redacted words are not found in the output's text", async ({ page }) => {

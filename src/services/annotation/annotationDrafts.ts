@@ -5,6 +5,7 @@ import type { DocumentRecord } from "@/domain/document";
 import type { FileStorage } from "@/platform/FileStorage";
 import type { AppServices } from "@/services/AppServices";
 import { getDocumentDirectory } from "@/services/documents/documentFiles";
+import { assertFreeSpace } from "@/services/storage/assertFreeSpace";
 import {
 	commitMetadata,
 	deleteCommittedDirectory,
@@ -37,7 +38,12 @@ export async function commitAnnotationDraftFile(
 ): Promise<void> {
 	const directory = getDraftDirectory(documentId);
 	const [revision = 0] = await listRevisions(files, directory);
-	await commitMetadata(files, directory, revision + 1, draftFile);
+	try {
+		await commitMetadata(files, directory, revision + 1, draftFile);
+	} catch (error) {
+		await assertFreeSpace(files);
+		throw error;
+	}
 }
 
 async function encodeDraftFile(

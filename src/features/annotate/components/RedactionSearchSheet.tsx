@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import ScanText from "lucide-react-native/icons/scan-text";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -28,10 +28,13 @@ function RedactionSearchForm({ pages, annotations, onMark, onRecognizeText }: Re
 		data: candidates,
 		error,
 		isPending,
+		isPlaceholderData,
 	} = useQuery({
 		queryKey: ["redactionCandidates", pages[0].id, queryText],
 		queryFn: ({ signal }) => searchCandidates({ pages, annotations }, queryText, signal),
 		enabled: !isTextPending,
+		// Emptying the list would resize the sheet at each keystroke.
+		placeholderData: keepPreviousData,
 	});
 	const selection = useCandidateSelection(candidates ?? [], () => true);
 	const count = selection.selectedCandidates.length;
@@ -73,7 +76,7 @@ function RedactionSearchForm({ pages, annotations, onMark, onRecognizeText }: Re
 			<ActionButton
 				label={count > 0 ? t("redaction.markCount", { count }) : t("redaction.mark")}
 				isDisabled={count === 0}
-				isLoading={isPending}
+				isLoading={isPending || isPlaceholderData}
 				onPress={() => onMark(createCandidateRedactions(selection.selectedCandidates, pages))}
 			/>
 		</>
