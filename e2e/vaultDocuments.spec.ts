@@ -1,5 +1,6 @@
+import { readFileSync } from "node:fs";
 import { PDFDocument } from "@cantoo/pdf-lib";
-import { getButton, openTab, pickFiles, setLifecycleState } from "./support/app";
+import { getButton, openTab, pickFiles, receiveSharedFile, setLifecycleState } from "./support/app";
 import { captureScreen } from "./support/captureScreen";
 import { loadSampleDocuments } from "./support/samples";
 import { openReview, saveReview, takePhotos } from "./support/scan";
@@ -75,6 +76,27 @@ test("adding from the Library offers the document's copy too", async ({ page }) 
 	await captureScreen(page, "vault-list");
 	await getButton(page, "More for Hợp đồng đã ký").click();
 	await captureScreen(page, "vault-menu");
+});
+
+test("a vault document's details are corrected without leaving the vault", async ({ page }) => {
+	await openVaultWithSamples(page, ["id-card"]);
+	await getButton(page, /^Căn cước mẫu/).click();
+	await getButton(page, "Details").click();
+	await getButton(page, "Edit details").click();
+	await page.getByRole("textbox", { name: /Full name/ }).fill("TRẦN THỊ MẪU");
+	await captureScreen(page, "vault-extraction");
+	await getButton(page, "Save").click();
+	await getButton(page, "Details").click();
+	await expect(page.getByRole("dialog").getByText("TRẦN THỊ MẪU")).toBeVisible();
+});
+
+test("a vault document is shared as a readable PDF after a confirmation", async ({ page }) => {
+	await openVaultWithSamples(page, ["id-card"]);
+	await getButton(page, /^Căn cước mẫu/).click();
+	await getButton(page, "Share").click();
+	await captureScreen(page, "vault-share");
+	const file = await receiveSharedFile(getButton(page, "Share the PDF"));
+	expect(readFileSync(file.path, "latin1")).toMatch(/^%PDF-.*%%EOF\s*$/s);
 });
 
 test("all documents leave the vault in one move", async ({ page }) => {
