@@ -111,3 +111,8 @@ test("a page gets the size that it inherits", async () => {
 test("an aborted signal cancels loading", async () => {
 	await expect(loadPdf(LINKED_PDF, { crypto: nodeCrypto }, AbortSignal.abort())).rejects.toThrow(CancellationError);
 });
+
+test("an array without its closing bracket ends with its dictionary", async () => {
+	const pdf = await loadTestPdf(writeOnePagePdf({ page: "/CropBox [0 0 100 50" }));
+	expect(getPageGeometry(pdf.getPage(0)).visibleBox).toEqual([0, 0, 100, 50]);
+});

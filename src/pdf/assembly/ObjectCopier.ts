@@ -2,7 +2,9 @@ import {
 	PDFArray,
 	type PDFContext,
 	PDFDict,
+	PDFName,
 	PDFNull,
+	PDFNumber,
 	type PDFObject,
 	PDFRawStream,
 	PDFRef,
@@ -22,7 +24,7 @@ export class ObjectCopier {
 
 	/** Returns undefined for an omitted object. References in the result resolve after copyPendingObjects. */
 	copyValue(value: PDFObject | undefined): PDFObject | undefined {
-		if (!value) return undefined;
+		if (!value || value instanceof PDFNumber || value instanceof PDFName) return value;
 		const object = this.sourceContext.lookup(value) ?? PDFNull;
 		if (object instanceof PDFDict && this.isOmitted(object)) return undefined;
 		const isContainer = object instanceof PDFDict || object instanceof PDFArray || object instanceof PDFStream;

@@ -1,21 +1,18 @@
 import {
 	CharCodes,
+	PDFArray,
 	PDFBool,
-	type PDFContext,
 	type PDFDict,
 	PDFName,
 	PDFNull,
 	PDFNumber,
 	type PDFObject,
-	PDFParser,
 	PDFRawStream,
 	PDFRef,
-	typedArrayFor,
 } from "@cantoo/pdf-lib";
+import { IS_NUMERIC, TokenReader } from "./TokenReader";
 
 export type IndirectObject = { objectNumber: number; generationNumber: number; object: PDFObject };
-
-const NUMBER_BYTES = new Set(typedArrayFor("0123456789+-."));
 
 function isLetter(byte: number): boolean {
 	return /[a-z]/i.test(String.fromCharCode(byte));
@@ -25,85 +22,31 @@ function isLetter(byte: number): boolean {
  * Gives pdf-lib's object parser random access. Its own document parser ignores the cross-reference table, copies every
  * stream, and tests each byte of a stream whose /Length is indirect.
  */
-export class ObjectReader extends PDFParser {
+export class ObjectReader extends TokenReader {
 	/** File offsets by object number. They resolve an indirect /Length. */
 	objectOffsets: ReadonlyMap<number, number> = new Map();
-
-	constructor(
-		readonly fileBytes: Uint8Array,
-		override readonly context: PDFContext,
-	) {
-		super(fileBytes);
-	}
-
-	get offset(): number {
-		return this.bytes.offset();
-	}
-
-	moveTo(offset: number): void {
-		this.bytes.moveTo(offset);
-	}
-
-	/** Consumes keyword if it is the next token. */
-	readKeyword(keyword: string): boolean {
-		this.skipWhitespaceAndComments();
-		if (!this.hasKeywordAt(keyword, this.offset)) return false;
-		this.moveTo(this.offset + keyword.length);
-		return true;
-	}
-
-	readInteger(): number {
-		this.skipWhitespaceAndComments();
-		return this.parseRawInt();
-	}
 
 	readIndirectObject(offset: number): IndirectObject {
 		const { objectNumber, generationNumber } = this.readObjectHeader(offset);
 		return { objectNumber, generationNumber, object: this.parseObject() };
 	}
 
-	/** Returns the offset of the first keyword that starts in the range, or -1. */
-	findKeyword(keyword: string, startOffset: number, endOffset = this.fileBytes.length): number {
-		const bytes = this.fileBytes.subarray(0, endOffset);
-		let offset = bytes.indexOf(keyword.charCodeAt(0), startOffset);
-		while (offset >= 0 && !this.hasKeywordAt(keyword, offset))
-			offset = bytes.indexOf(keyword.charCodeAt(0), offset + 1);
-		return offset;
-	}
-
-	/** Like a viewer, reads a missing dictionary value or a bare word such as "NaN" as null. */
 	override parseObject(): PDFObject {
-		this.skipWhitespaceAndComments();
-		const byte = this.bytes.peek();
-		if (byte === CharCodes.ForwardSlash) return this.parseName();
-		if (NUMBER_BYTES.has(byte)) return this.parseNumberOrRef();
-		if (byte === CharCodes.GreaterThan) return PDFNull;
-		if (!isLetter(byte)) return super.parseObject();
-		if (this.readKeyword("true")) return PDFBool.True;
-		if (this.readKeyword("false")) return PDFBool.False;
-		while (isLetter(this.bytes.peek())) this.bytes.next();
-		return PDFNull;
+		return this.parseValue(this.peekToken());
 	}
 
-	/** Also accepts an exponent, and reads a malformed number such as "--5" as 0. */
-	protected override parseRawNumber(): number {
-		const { fileBytes } = this;
-		let offset = this.offset;
-		let text = "";
-		while (NUMBER_BYTES.has(fileBytes[fileBytes[offset] === CharCodes.e ? offset + 1 : offset])) {
-			text += String.fromCharCode(fileBytes[offset++]);
+	/** Like a viewer, ends an array that lacks its bracket at the end of the enclosing dictionary. */
+	protected override parseArray(): PDFArray {
+		const array = PDFArray.withContext(this.context);
+		this.bytes.next();
+		for (let byte = this.peekToken(); byte !== CharCodes.GreaterThan; byte = this.peekToken()) {
+			if (byte === CharCodes.RightSquareBracket) {
+				this.bytes.next();
+				break;
+			}
+			array.push(this.parseValue(byte));
 		}
-		this.moveTo(offset);
-		return Number.parseFloat(text) || 0;
-	}
-
-	/** Like a viewer, identifies an object by its number alone. */
-	protected override parseNumberOrRef(): PDFNumber | PDFRef {
-		const value = super.parseNumberOrRef();
-		if (!(value instanceof PDFRef)) return value;
-		// A new object must not take the number of a deleted one that the file still refers to.
-		this.context.largestObjectNumber = Math.max(this.context.largestObjectNumber, value.objectNumber);
-		return value.generationNumber > 0 ? PDFRef.of(value.objectNumber) : value;
+		return array;
 	}
 
 	protected override parseDictOrStream(): PDFDict | PDFRawStream {
@@ -119,11 +62,27 @@ export class ObjectReader extends PDFParser {
 		return PDFRawStream.of(dictionary, this.fileBytes.subarray(startOffset, endOffset));
 	}
 
-	private hasKeywordAt(keyword: string, offset: number): boolean {
-		for (let index = 0; index < keyword.length; index++) {
-			if (this.fileBytes[offset + index] !== keyword.charCodeAt(index)) return false;
+	/** Moves to the next token and returns its first byte. */
+	private peekToken(): number {
+		this.skipWhitespaceAndComments();
+		return this.bytes.peek();
+	}
+
+	/** Like a viewer, reads a missing dictionary value or a bare word such as "NaN" as null. */
+	private parseValue(firstByte: number): PDFObject {
+		if (IS_NUMERIC[firstByte]) return this.parseNumberOrRef();
+		if (firstByte === CharCodes.ForwardSlash) return this.parseName();
+		if (firstByte === CharCodes.LeftSquareBracket) return this.parseArray();
+		if (firstByte === CharCodes.LeftParen) return this.parseString();
+		if (firstByte === CharCodes.LessThan) {
+			return this.bytes.peekAhead(1) === CharCodes.LessThan ? this.parseDictOrStream() : this.parseHexString();
 		}
-		return true;
+		if (firstByte === CharCodes.GreaterThan) return PDFNull;
+		if (!isLetter(firstByte)) throw new Error(`No value starts with firstByte ${firstByte} at offset ${this.offset}`);
+		if (this.readKeyword("true")) return PDFBool.True;
+		if (this.readKeyword("false")) return PDFBool.False;
+		while (isLetter(this.bytes.peek())) this.bytes.next();
+		return PDFNull;
 	}
 
 	private readObjectHeader(offset: number): Omit<IndirectObject, "object"> {

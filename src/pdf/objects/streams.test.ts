@@ -22,3 +22,8 @@ test("invalid Flate data is reported as pdfDamaged", () => {
 		expect.objectContaining({ code: "pdfDamaged" }),
 	);
 });
+
+test("a stream that inflates beyond 64 MiB is reported as pdfDamaged", () => {
+	const stream = createFlateStream(deflateSync(new Uint8Array(65 * 1024 * 1024), { level: 1 }));
+	expect(() => decodeStream(stream)).toThrow(expect.objectContaining({ code: "pdfDamaged" }));
+});

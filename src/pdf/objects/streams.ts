@@ -1,10 +1,14 @@
-import { decodePDFRawStream, type PDFDict, PDFRawStream, PDFStream } from "@cantoo/pdf-lib";
+import { decodePDFRawStream, type PDFDict, PDFName, type PDFObject, PDFRawStream, PDFStream } from "@cantoo/pdf-lib";
 import { Inflate, strFromU8, zlibSync } from "fflate";
 import { AppError } from "@/domain/AppError";
 import { concatBytes } from "@/lib/concatBytes";
 import { deleteEntries, getDictionaries, getElements, getEntry, getNumber, setEntry } from "./entries";
 
 const ZLIB_HEADER_BYTES = 2;
+/** Deflate expands its input up to 1032 times, so one chunk adds at most 17 MB. */
+const INFLATE_CHUNK_BYTES = 16 * 1024;
+/** A small file must not exhaust the phone's memory. */
+const MAX_INFLATED_BYTES = 64 * 1024 * 1024;
 const FIRST_PNG_PREDICTOR = 10;
 
 function predictPaeth(left: number, above: number, aboveLeft: number): number {
@@ -40,14 +44,29 @@ function reversePngPredictor(bytes: Uint8Array, columnCount: number): Uint8Array
 	return output;
 }
 
-function applyFilters(dictionary: PDFDict, contents: Uint8Array): Uint8Array {
-	if (getElements(dictionary, "Filter").join() !== "/FlateDecode") {
-		return decodePDFRawStream(PDFRawStream.of(dictionary, contents)).decode();
-	}
-	// Some writers omit the final block. Viewers and a streaming inflater accept that, but pdf-lib's decoder does not.
+/** Some writers omit the final block. Viewers and a streaming inflater accept that, but pdf-lib's decoder does not. */
+function inflateBytes(bytes: Uint8Array): Uint8Array {
 	const chunks: Uint8Array[] = [];
-	new Inflate((chunk) => chunks.push(chunk)).push(contents.subarray(ZLIB_HEADER_BYTES));
+	let byteCount = 0;
+	const inflater = new Inflate((chunk) => {
+		byteCount += chunk.length;
+		if (byteCount > MAX_INFLATED_BYTES)
+			throw new RangeError(`byteCount exceeds MAX_INFLATED_BYTES ${MAX_INFLATED_BYTES}`);
+		chunks.push(chunk);
+	});
+	for (let offset = ZLIB_HEADER_BYTES; offset < bytes.length; offset += INFLATE_CHUNK_BYTES) {
+		inflater.push(bytes.subarray(offset, offset + INFLATE_CHUNK_BYTES));
+	}
 	return concatBytes(chunks);
+}
+
+/** Returns the contents of stream after decoding with filters, which are its first filters or all of them. */
+export function applyFilters(stream: PDFStream, filters: readonly PDFObject[]): Uint8Array {
+	const { context } = stream.dict;
+	if (filters.every((filter) => filter === PDFName.FlateDecode))
+		return filters.reduce(inflateBytes, stream.getContents());
+	const dictionary = context.obj({ Filter: [...filters], DecodeParms: getElements(stream.dict, "DecodeParms") });
+	return decodePDFRawStream(PDFRawStream.of(dictionary, stream.getContents())).decode();
 }
 
 export function getStream(dictionary: PDFDict | undefined, key: string): PDFStream | undefined {
@@ -60,7 +79,7 @@ export function decodeStream(stream: PDFStream): Uint8Array {
 	const contents = stream.getContents();
 	if (contents.length === 0) return contents;
 	try {
-		const bytes = applyFilters(stream.dict, contents);
+		const bytes = applyFilters(stream, getElements(stream.dict, "Filter"));
 		const parameters = getDictionaries(stream.dict, "DecodeParms").at(-1);
 		const hasPngPredictor = (getNumber(parameters, "Predictor") ?? 1) >= FIRST_PNG_PREDICTOR;
 		return hasPngPredictor ? reversePngPredictor(bytes, getNumber(parameters, "Columns") ?? 1) : bytes;

@@ -1,4 +1,14 @@
-import { PDFArray, type PDFContext, PDFDict, PDFHexString, type PDFObject, PDFRef, PDFStream } from "@cantoo/pdf-lib";
+import {
+	PDFArray,
+	type PDFContext,
+	PDFDict,
+	PDFHexString,
+	PDFName,
+	PDFNumber,
+	type PDFObject,
+	PDFRef,
+	PDFStream,
+} from "@cantoo/pdf-lib";
 import { concatBytes } from "@/lib/concatBytes";
 import { isPdfString } from "@/pdf/objects/entries";
 import type { Encryption } from "@/pdf/security/createEncryption";
@@ -17,6 +27,7 @@ export class ObjectSerializer {
 	}
 
 	serializeValue(value: PDFObject, encryption: Encryption | null): string {
+		if (value instanceof PDFNumber || value instanceof PDFName) return value.toString();
 		if (value instanceof PDFRef || value instanceof PDFStream) return this.serializeReference(value);
 		if (value instanceof PDFDict) return `<<${this.serializeEntries(value, encryption)}>>`;
 		if (value instanceof PDFArray) {
