@@ -29,3 +29,12 @@ test.each([
 ])("removing metadata keeps %s", async (_name, expected) => {
 	expect(await dumpPdf(await editTestPdf(SOURCE, removeMetadata))).toContain(expected);
 });
+
+test("a photo inside another filter loses its Exif data", async () => {
+	const hexadecimal = Buffer.from("\xff\xd8\xff\xe1\0\x0bsecretGps\xff\xdapixels", "latin1").toString("hex");
+	const source = writeOnePagePdf({
+		resources: "/XObject <</Photo 5 0 R>>",
+		objects: { 5: formatStream(`${hexadecimal}>`, "/Subtype /Image /Filter [/ASCIIHexDecode /DCTDecode]") },
+	});
+	expect(await dumpPdf(await editTestPdf(source, removeMetadata))).toContain("\xff\xd8\xff\xdapixels");
+});

@@ -1,14 +1,16 @@
-import { type PDFDict, type PDFDocument, PDFName, PDFStream } from "@cantoo/pdf-lib";
+import { type PDFDocument, PDFName, PDFNull, PDFStream } from "@cantoo/pdf-lib";
 import { concatBytes } from "@/lib/concatBytes";
 import { createTimeSlicer } from "@/lib/createTimeSlicer";
 import { getAnnotations, isWidget } from "./forms/fieldTree";
-import { deleteEntries, getDictionary, getElements } from "./objects/entries";
+import { deleteEntries, getDictionary, getElements, setEntry } from "./objects/entries";
 import { findDictionaries } from "./objects/findDictionaries";
+import { applyFilters } from "./objects/streams";
 
 /** XMP, and the private data of the application that last edited an object. */
 const METADATA_KEYS = ["Metadata", "PieceInfo", "LastModified"];
 /** A comment's author and dates. */
 const COMMENT_KEYS = ["T", "M", "CreationDate"];
+const JPEG_FILTER = PDFName.of("DCTDecode");
 const JPEG_START_OF_SCAN = 0xda;
 /** APP1 (Exif and XMP), APP13 (IPTC) and COM. */
 const JPEG_METADATA_MARKERS = [0xe1, 0xed, 0xfe];
@@ -26,8 +28,15 @@ function removeJpegMetadata(jpeg: Uint8Array): Uint8Array {
 	return hasMetadata ? concatBytes([...keptSegments, jpeg.subarray(offset)]) : jpeg;
 }
 
-function isJpeg(dictionary: PDFDict): boolean {
-	return dictionary.context.lookup(getElements(dictionary, "Filter")[0]) === PDFName.of("DCTDecode");
+/** Some writers wrap a JPEG in further filters, such as ASCII85. The result has none of those. */
+function removePhotoMetadata(stream: PDFStream): void {
+	const { dict } = stream;
+	const filters = getElements(dict, "Filter");
+	if (dict.context.lookup(filters.at(-1)) !== JPEG_FILTER) return;
+	stream.updateContents(removeJpegMetadata(applyFilters(stream, filters.slice(0, -1))));
+	if (filters.length === 1) return;
+	setEntry(dict, "Filter", JPEG_FILTER);
+	setEntry(dict, "DecodeParms", getElements(dict, "DecodeParms")[filters.length - 1] ?? PDFNull);
 }
 
 /** Removes the document information, all XMP, comment authors and dates, attachment dates and the Exif data of photos. */
@@ -44,7 +53,7 @@ export async function removeMetadata(pdf: PDFDocument, signal?: AbortSignal): Pr
 	for (const [, object] of context.enumerateIndirectObjects()) {
 		if (!(object instanceof PDFStream)) continue;
 		deleteEntries(getDictionary(object.dict, "Params"), ["CreationDate", "ModDate"]);
-		if (isJpeg(object.dict)) object.updateContents(removeJpegMetadata(object.getContents()));
+		removePhotoMetadata(object);
 		await yieldIfDue();
 	}
 }
