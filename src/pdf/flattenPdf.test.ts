@@ -83,3 +83,8 @@ test("a note keeps its text", async () => {
 		"Call back",
 	);
 });
+
+test("a check box whose state has no stream is drawn", async () => {
+	const bytes = await flattenField("", "/FT /Btn /V /Yes /AS /Yes /MK <</BG [1 0 0]>> /AP <</N <</Yes <<>>>>>>");
+	expect(await readAnnotationColor(bytes)).toEqual([255, 0, 0]);
+});

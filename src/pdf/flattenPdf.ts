@@ -11,7 +11,7 @@ import { type PdfBox, transformBox } from "@/domain/pageCoordinates";
 import { createTimeSlicer } from "@/lib/createTimeSlicer";
 import { drawInUserSpace, formatOperands } from "./content/drawOnPage";
 import { createMarkupAppearance } from "./forms/createMarkupAppearance";
-import { isWidget } from "./forms/fieldTree";
+import { getAnnotations, isWidget } from "./forms/fieldTree";
 import { updateFieldAppearances } from "./forms/updateFieldAppearances";
 import { deleteEntries, getDictionary, getElements, getName, getNumber, getNumbers, setEntry } from "./objects/entries";
 import { getStream } from "./objects/streams";
@@ -26,6 +26,13 @@ const INTERACTIVE_SUBTYPES = new Set(["Link", "Text", "FileAttachment", "Sound",
 function isInteractive(annotation: PDFDict): boolean {
 	const owner = getName(annotation, "Subtype") === "Popup" ? getDictionary(annotation, "Parent") : annotation;
 	return INTERACTIVE_SUBTYPES.has(getName(owner, "Subtype") ?? "");
+}
+
+/** Returns the fields and marks that flattenPdf turns into page content. */
+export function getFlattenableAnnotations(pdf: PDFDocument): PDFDict[] {
+	return getAnnotations(pdf.getPages()).filter(
+		(annotation) => !isInteractive(annotation) && getName(annotation, "Subtype") !== "Popup",
+	);
 }
 
 function getAppearance(annotation: PDFDict): PDFStream | undefined {

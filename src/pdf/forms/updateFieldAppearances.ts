@@ -1,15 +1,17 @@
 import {
 	PDFBool,
+	PDFDict,
 	type PDFDocument,
 	PDFDropdown,
 	type PDFField,
 	PDFOptionList,
 	PDFSignature,
+	PDFStream,
 	PDFTextField,
 } from "@cantoo/pdf-lib";
 import type { YieldIfDue } from "@/lib/createTimeSlicer";
 import { encodeVisibleText } from "@/pdf/content/encodeVisibleText";
-import { deleteEntries, getEntry, setEntry } from "@/pdf/objects/entries";
+import { deleteEntries, getDictionary, getEntry, setEntry } from "@/pdf/objects/entries";
 import { collectTreeNodes } from "@/pdf/objects/nameTrees";
 import { embedInterFont } from "@/pdf/text/embedInterFont";
 import { getRootFields } from "./fieldTree";
@@ -41,11 +43,18 @@ function prepareTextField(field: PDFTextField): void {
 	}
 }
 
+/** LaTeX names a check box's states without giving a stream for any. */
+function hasAppearance(widget: PDFDict): boolean {
+	const appearance = getEntry(getDictionary(widget, "AP"), "N");
+	const states = appearance instanceof PDFDict ? appearance.values() : [appearance];
+	return states.some((state) => widget.context.lookup(state) instanceof PDFStream);
+}
+
 function needsNewAppearance(field: PDFField, areAppearancesStale: boolean): boolean {
 	// pdf-lib would draw a password in plain text.
 	if (field instanceof PDFSignature || (field instanceof PDFTextField && field.isPassword())) return false;
 	if (areAppearancesStale && getDisplayedText(field) !== "") return true;
-	return field.acroField.getWidgets().some((widget) => !getEntry(widget.dict, "AP"));
+	return field.acroField.getWidgets().some((widget) => !hasAppearance(widget.dict));
 }
 
 /** Draws the fields whose appearance the PDF leaves to the viewer, and removes the form's XFA version. */

@@ -1,12 +1,11 @@
 import { PDFDict } from "@cantoo/pdf-lib";
-import { getAnnotations, isWidget } from "@/pdf/forms/fieldTree";
-import { getName, getText } from "@/pdf/objects/entries";
+import { getFlattenableAnnotations } from "@/pdf/flattenPdf";
+import { isWidget } from "@/pdf/forms/fieldTree";
+import { getText } from "@/pdf/objects/entries";
 import type { AppServices } from "@/services/AppServices";
 import { loadDocumentPdf } from "@/services/pdf/loadDocumentPdf";
 
 const INFORMATION_KEYS = ["Title", "Author", "Subject", "Keywords", "Creator", "Producer"] as const;
-/** Flattening leaves these as they are. */
-const INTERACTIVE_SUBTYPES = ["Link", "Popup", "Text", "FileAttachment"];
 
 export type PdfProperties = {
 	/** The entries of the document information that are not blank. */
@@ -28,9 +27,7 @@ export async function readPdfProperties(
 		const value = dictionary instanceof PDFDict && getText(dictionary, key)?.trim();
 		return value ? [{ key, value }] : [];
 	});
-	const annotations = getAnnotations(pdf.getPages()).filter(
-		(annotation) => !INTERACTIVE_SUBTYPES.includes(getName(annotation, "Subtype") ?? ""),
-	);
+	const annotations = getFlattenableAnnotations(pdf);
 	const fieldCount = annotations.filter(isWidget).length;
 	return { information, fieldCount, markupCount: annotations.length - fieldCount };
 }
