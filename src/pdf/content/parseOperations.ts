@@ -19,9 +19,11 @@ function findStringEnd(content: string, startIndex: number): number {
 }
 
 /** The data of an inline image has no declared length. It ends at an "EI" that is followed by text. */
-function findInlineImageEnd(content: string, startIndex: number): number {
+function findInlineImageEnd(content: string, startIndex: number, imageEntries: string): number {
 	const endPattern = /EI(?=\s[\s -~]{8}|(\s[\s -~]*)?$)/g;
-	endPattern.lastIndex = startIndex;
+	// ASCII85 data is text, and its lines can end in "EI".
+	const isAscii85 = /\/A(SCII)?85/.test(imageEntries);
+	endPattern.lastIndex = isAscii85 ? Math.max(content.indexOf("~>", startIndex), startIndex) : startIndex;
 	return endPattern.exec(content)?.index ?? content.length;
 }
 
@@ -33,8 +35,9 @@ export function* parseOperations(content: string): Generator<Operation> {
 		const operator = match[1];
 		if (match[0] === "(") tokenPattern.lastIndex = findStringEnd(content, end);
 		if (!operator || OPERAND_KEYWORDS.has(operator)) continue;
-		if (operator === "ID") tokenPattern.lastIndex = findInlineImageEnd(content, end);
-		yield { operator, operands: content.slice(start, match.index), start, end };
+		const operands = content.slice(start, match.index);
+		if (operator === "ID") tokenPattern.lastIndex = findInlineImageEnd(content, end, operands);
+		yield { operator, operands, start, end };
 		start = end;
 	}
 }
