@@ -88,3 +88,17 @@ test("a check box whose state has no stream is drawn", async () => {
 	const bytes = await flattenField("", "/FT /Btn /V /Yes /AS /Yes /MK <</BG [1 0 0]>> /AP <</N <</Yes <<>>>>>>");
 	expect(await readAnnotationColor(bytes)).toEqual([255, 0, 0]);
 });
+
+test("the last line of a full multiline field is drawn inside its box", async () => {
+	const words = await readPdfWords(await flattenField("Một\nHai\nBa", "/FT /Tx /Ff 4096"), 0);
+	const { box } = words.find(({ text }) => text === "Ba");
+	expect(box.y + box.h).toBeLessThanOrEqual(120);
+});
+
+test("a field has the font size of its form", async () => {
+	const bytes = await flattenAnnotation(
+		"/Subtype /Widget /FT /Tx /T (city) /V (Hanoi)",
+		"/AcroForm <</Fields [5 0 R] /DA (/F1 7 Tf)>>",
+	);
+	expect(await dumpPdf(bytes)).toMatch(/Inter\S* 7 Tf/);
+});

@@ -9,14 +9,11 @@ import {
 } from "@cantoo/pdf-lib";
 import type { YieldIfDue } from "@/lib/createTimeSlicer";
 import { NAME_PATTERN } from "@/pdf/content/readContent";
-import { getAcroForm, getRootFields } from "@/pdf/forms/fieldTree";
+import { getAcroForm, getRootFields, inheritFormDefaults } from "@/pdf/forms/fieldTree";
 import { getDictionary, getElements, getEntry, getText, setEntry } from "@/pdf/objects/entries";
 import { collectTreeNodes } from "@/pdf/objects/nameTrees";
 import type { PageCopier } from "./PageCopier";
 import { createUniqueName, renameConflicts } from "./uniqueNames";
-
-/** The default appearance and the alignment, which a field inherits from its form. */
-const INHERITED_KEYS = ["DA", "Q"];
 
 /** Adds the default fonts of copier's form to fonts, and updates rootFields where a font has to be renamed. */
 function copyDefaultFonts(
@@ -47,6 +44,7 @@ export async function copyForm(
 	const calculationOrder: PDFObject[] = [];
 	const fonts = new Map<string, PDFObject | undefined>();
 	const usedNames = new Set<string>();
+	let defaultAppearance: PDFObject | undefined;
 	let needsAppearances = false;
 	for (const copier of copiers) {
 		const sourceForm = getAcroForm(copier.source);
@@ -55,10 +53,9 @@ export async function copyForm(
 		const rootRefs = keptFields.map((field) => copier.copyIndirectObject(field));
 		await copier.copyPendingObjects(yieldIfDue);
 		const rootFields = rootRefs.map((ref) => context.lookup(ref, PDFDict));
-		for (const key of INHERITED_KEYS) {
-			const value = copier.copyValue(getEntry(sourceForm, key));
-			for (const field of rootFields) if (value && !getEntry(field, key)) setEntry(field, key, value);
-		}
+		inheritFormDefaults(rootFields, (key) => copier.copyValue(getEntry(sourceForm, key)));
+		// The fonts of the first form keep their names.
+		if (fieldRefs.length === 0) defaultAppearance = copier.copyValue(getEntry(sourceForm, "DA"));
 		// Fields with one name would share one value.
 		renameConflicts(rootFields, "T", usedNames);
 		copyDefaultFonts(copier, rootFields, fonts);
@@ -70,6 +67,7 @@ export async function copyForm(
 	const form = context.obj({
 		Fields: fieldRefs,
 		CO: calculationOrder,
+		DA: defaultAppearance,
 		DR: { Font: Object.fromEntries(fonts) },
 		NeedAppearances: needsAppearances,
 	});

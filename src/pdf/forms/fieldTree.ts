@@ -1,6 +1,9 @@
-import type { PDFDict, PDFDocument, PDFPage } from "@cantoo/pdf-lib";
-import { getDictionaries, getDictionary, getName } from "@/pdf/objects/entries";
+import type { PDFDict, PDFDocument, PDFObject, PDFPage } from "@cantoo/pdf-lib";
+import { getDictionaries, getDictionary, getEntry, getName, setEntry } from "@/pdf/objects/entries";
 import { collectTreeNodes } from "@/pdf/objects/nameTrees";
+
+/** The default appearance and the alignment, which a field inherits from its form. */
+const INHERITED_KEYS = ["DA", "Q"];
 
 export function getAcroForm(pdf: PDFDocument): PDFDict | undefined {
 	return getDictionary(pdf.catalog, "AcroForm");
@@ -30,4 +33,15 @@ export function getRootFields(pdf: PDFDocument): PDFDict[] {
 /** Returns every field and widget. */
 export function getAllFields(pdf: PDFDocument): PDFDict[] {
 	return [...collectTreeNodes(getRootFields(pdf))];
+}
+
+/** Writes the defaults of their form into those of rootFields that have no value of their own. */
+export function inheritFormDefaults(
+	rootFields: readonly PDFDict[],
+	getDefault: (key: string) => PDFObject | undefined,
+): void {
+	for (const key of INHERITED_KEYS) {
+		const value = getDefault(key);
+		for (const field of rootFields) if (value && !getEntry(field, key)) setEntry(field, key, value);
+	}
 }

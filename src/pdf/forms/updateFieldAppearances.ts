@@ -14,7 +14,8 @@ import { encodeVisibleText } from "@/pdf/content/encodeVisibleText";
 import { deleteEntries, getDictionary, getEntry, setEntry } from "@/pdf/objects/entries";
 import { collectTreeNodes } from "@/pdf/objects/nameTrees";
 import { embedInterFont } from "@/pdf/text/embedInterFont";
-import { getRootFields } from "./fieldTree";
+import { getRootFields, inheritFormDefaults } from "./fieldTree";
+import { fitFieldText, setFieldFontSize } from "./fitFieldText";
 
 /** One line of 12-point text with its padding. */
 const MIN_UNCLIPPED_HEIGHT_POINTS = 18;
@@ -22,7 +23,7 @@ const MIN_UNCLIPPED_HEIGHT_POINTS = 18;
 function getDisplayedText(field: PDFField): string {
 	if (field instanceof PDFTextField) return field.acroField.getValue()?.decodeText() ?? "";
 	if (field instanceof PDFDropdown) return field.getSelected().join("");
-	return field instanceof PDFOptionList ? field.getOptions().join("") : "";
+	return field instanceof PDFOptionList ? field.getOptions().join("\n") : "";
 }
 
 /** A viewer shows the label of the selected option, but pdf-lib draws its export value. */
@@ -31,16 +32,13 @@ function replaceValueWithLabel(field: PDFDropdown): void {
 	if (option) setEntry(field.acroField.dict, "V", option.display);
 }
 
-/** pdf-lib rejects rich text, and clips a line that is taller than its box. Font size 0 makes it fit the text instead. */
+/** pdf-lib rejects rich text, and clips a line that is taller than its box. */
 function prepareTextField(field: PDFTextField): void {
 	field.disableRichFormatting();
 	const widgets = field.acroField.getWidgets();
 	if (widgets.every((widget) => widget.getRectangle().height >= MIN_UNCLIPPED_HEIGHT_POINTS)) return;
 	field.disableMultiline();
-	for (const owner of [field.acroField, ...widgets]) {
-		const appearance = owner.getDefaultAppearance();
-		if (appearance) owner.setDefaultAppearance(appearance.replace(/[\d.]+\s+Tf/g, "0 Tf"));
-	}
+	setFieldFontSize(field, 0);
 }
 
 /** LaTeX names a check box's states without giving a stream for any. */
@@ -75,6 +73,7 @@ export async function updateFieldAppearances(
 		rootFields.map((field) => pdf.context.register(field)),
 	);
 	deleteEntries(form, ["XFA"]);
+	inheritFormDefaults(rootFields, (key) => getEntry(form, key));
 	const areAppearancesStale = getEntry(form, "NeedAppearances") === PDFBool.True;
 	const allFields = pdf.getForm().getFields();
 	const fields = allFields.filter((field) => needsNewAppearance(field, areAppearancesStale));
@@ -86,6 +85,8 @@ export async function updateFieldAppearances(
 		// This throws for a character that pdf-lib would draw as a blank.
 		encodeVisibleText(font, getDisplayedText(field).replace(/\s/g, ""));
 		if (field instanceof PDFTextField) prepareTextField(field);
+		const hasSeveralLines = field instanceof PDFOptionList || (field instanceof PDFTextField && field.isMultiline());
+		if (hasSeveralLines) fitFieldText(field, getDisplayedText(field), font.pdfFont);
 		field.defaultUpdateAppearances(font.pdfFont);
 	}
 }
