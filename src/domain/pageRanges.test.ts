@@ -23,6 +23,13 @@ test.each([
 	["2..3", [1, 2]],
 	["2 đến 3".normalize("NFD"), [1, 2]],
 	["２，３", [1, 2]],
+	["1 - 3; 5", [0, 1, 2, 4]],
+	["１－３、５", [0, 1, 2, 4]],
+	["1. 3.", [0, 2]],
+	["Trang 2 tới 3 và 5", [1, 2, 4]],
+	["2 den 3", [1, 2]],
+	["2->3", [1, 2]],
+	["pages 1 and 3", [0, 2]],
 	["3, 1-3", [2, 0, 1]],
 ])("%j selects the page indexes %j", (text, expected) => {
 	expect(parsePageIndexes(text, 8)).toEqual(expected);

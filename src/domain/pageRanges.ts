@@ -1,5 +1,6 @@
 import { createIndexes } from "@/lib/math";
 import { AppError } from "./AppError";
+import { foldText } from "./text/foldText";
 
 /** Zero-based and inclusive. */
 export type PageRange = { firstIndex: number; lastIndex: number };
@@ -7,8 +8,12 @@ export type PageRange = { firstIndex: number; lastIndex: number };
 /** ranges is empty if error is present. */
 type ParsedPageRanges = { ranges: PageRange[]; error: AppError | null };
 
-const DASH_PATTERN = /\s*(?:[-‐-―−~]+|\.{2,}|to|đến)\s*/gi;
-const SEPARATOR_PATTERN = /[\s,;]+/;
+// The patterns apply to folded text, which is lowercase and has no diacritics.
+/** The word "page" and its abbreviations. */
+const PAGE_WORD_PATTERN = /\b(?:trang|tr\.?|pages?|pp?\.)(?![a-z])/g;
+const DASH_PATTERN = /\s*(?:[-‐-―−~]+>?|→|\.{2,}|toi?|den)\s*/g;
+/** A keyboard turns two spaces into a full stop and a space. */
+const SEPARATOR_PATTERN = /[\s,;、&]|\.(?=\s|$)|\b(?:va|and)\b/;
 const RANGE_PATTERN = /^(?:\d+|\d+-\d*|-\d+)$/;
 
 function parseRange(token: string, pageCount: number): PageRange | AppError {
@@ -34,7 +39,8 @@ function parseRange(token: string, pageCount: number): PageRange | AppError {
 
 /** Parses page numbers as people type them, such as "1-3, 5", "2–4" or "7-". Blank text has no ranges and no error. */
 export function parsePageRanges(text: string, pageCount: number): ParsedPageRanges {
-	const tokens = text.normalize("NFKC").replace(DASH_PATTERN, "-").split(SEPARATOR_PATTERN).filter(Boolean);
+	const foldedText = foldText(text.normalize("NFKC")).replace(PAGE_WORD_PATTERN, "");
+	const tokens = foldedText.replace(DASH_PATTERN, "-").split(SEPARATOR_PATTERN).filter(Boolean);
 	const ranges: PageRange[] = [];
 	for (const token of tokens) {
 		const range = parseRange(token, pageCount);

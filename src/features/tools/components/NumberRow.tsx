@@ -32,7 +32,7 @@ export function NumberRow({ label, value, minimum, maximum, step = 1, onChange }
 	}
 
 	function changeText(text: string): void {
-		const digits = text.replace(/\D/g, "");
+		const digits = text.normalize("NFKC").replace(/\D/g, "");
 		changeValue(Number(digits));
 		if (Number(digits) < minimum) setPartialText(digits);
 	}
