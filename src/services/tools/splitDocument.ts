@@ -16,14 +16,18 @@ export async function splitDocument(
 	const documents: DocumentRecord[] = [];
 	const partContext = { signal, reportProgress: () => {} };
 	try {
-		for (const { title, firstIndex, lastIndex } of parts) {
-			reportProgress(documents.length, parts.length);
-			const pages = sourcePages.slice(firstIndex, lastIndex + 1);
-			documents.push(await assembleDocument(services, { title, sourceDocumentIds: [documentId], pages }, partContext));
-		}
+		await services.documents.runBatch(async () => {
+			for (const { title, firstIndex, lastIndex } of parts) {
+				reportProgress(documents.length, parts.length);
+				const pages = sourcePages.slice(firstIndex, lastIndex + 1);
+				documents.push(
+					await assembleDocument(services, { title, sourceDocumentIds: [documentId], pages }, partContext),
+				);
+			}
+		});
 		return documents;
 	} catch (error) {
-		await Promise.allSettled(documents.map(({ id }) => services.documents.removeDocument(id)));
+		await Promise.allSettled([services.documents.removeDocuments(documents.map(({ id }) => id))]);
 		throw error;
 	}
 }
