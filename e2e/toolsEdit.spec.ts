@@ -1,5 +1,6 @@
 import { PDFDocument } from "@cantoo/pdf-lib";
 import { readPdfTexts } from "@test/inspectPdf";
+import { editTestPdf } from "@test/pdfDocuments";
 import { getButton } from "./support/app";
 import { captureScreen } from "./support/captureScreen";
 import { expect, test } from "./support/test";
@@ -118,13 +119,10 @@ test("cancelling a tool returns to its options and adds no document", async ({ p
 	expect(await readDocumentTitles(page)).toEqual(["Giáo trình Kinh tế học"]);
 });
 
-test("Compress says so when a file cannot get smaller", async ({ page }) => {
-	await openToolWithPdf(page, "Compress", await createLabeledPdf(["One"]));
-	await runTool(page, "Compress PDF");
-	await getButton(page, "Close").click();
-	await openTool(page, "Compress");
-	await getButton(page, /^Report \(compressed\)/).click();
+test("Compress saves no copy of a file that cannot get smaller", async ({ page }) => {
+	await openToolWithPdf(page, "Compress", await editTestPdf(await createLabeledPdf(["One"])));
 	await getButton(page, "Compress PDF").click();
 	await expect(page.getByText("Already compact")).toBeVisible();
-	await captureScreen(page, "tool-result-not-smaller");
+	await captureScreen(page, "tool-compress-not-smaller");
+	expect(await readDocumentTitles(page)).toEqual(["Report"]);
 });

@@ -27,7 +27,7 @@ export const TOOL_PASSWORD = "mật khẩu";
 const CROP_AREA = { x: 0, y: 0, w: 0.5, h: 0.25 };
 const MARK_RECT = { x: 15, y: 28, w: 28, h: 16 };
 const SHEET_NAMES = { table: "Bảng", text: "Văn bản" };
-const WATERMARK = { text: "BẢN SAO", color: "#FF0000", opacity: 0.3, layout: "diagonal", scale: 0.8 } as const;
+export const WATERMARK = { text: "BẢN SAO", color: "#FF0000", opacity: 0.3, layout: "diagonal", scale: 0.8 } as const;
 const NUMBERING = { edge: "bottom", alignment: "end", template: "{page}", firstPageIndex: 0, firstNumber: 1 } as const;
 
 /** pageIndexes lists every page. Merge and Insert combine the document with itself. */

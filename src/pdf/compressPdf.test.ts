@@ -25,24 +25,24 @@ async function compressBytes(bytes, level, password) {
 	});
 }
 
-test("each stronger level gives a smaller file", async () => {
+test("each lower quality gives a smaller file", async () => {
 	const scan = await createScan();
-	const [low, medium, high] = await Promise.all(["low", "medium", "high"].map((level) => compressBytes(scan, level)));
-	expect(medium.length).toBeLessThan(low.length);
-	expect(high.length).toBeLessThan(medium.length);
+	const [high, medium, low] = await Promise.all(["high", "medium", "low"].map((level) => compressBytes(scan, level)));
+	expect(medium.length).toBeLessThan(high.length);
+	expect(low.length).toBeLessThan(medium.length);
 });
 
 test("text stays selectable", async () => {
-	expect(await readPdfTexts(await compressBytes(await createScan(), "high"))).toEqual(["Thư mời"]);
+	expect(await readPdfTexts(await compressBytes(await createScan(), "low"))).toEqual(["Thư mời"]);
 });
 
 test("a file that cannot be made smaller is returned as it is", async () => {
 	const bytes = await saveTestPdf(await loadTestPdf(writeOnePagePdf({})));
-	expect(await compressBytes(bytes, "high")).toBe(bytes);
+	expect(await compressBytes(bytes, "low")).toBe(bytes);
 });
 
 test("a protected file stays protected", async () => {
-	const bytes = await compressBytes(await saveTestPdf(await loadTestPdf(await createScan()), "key"), "high", "key");
+	const bytes = await compressBytes(await saveTestPdf(await loadTestPdf(await createScan()), "key"), "low", "key");
 	await expect(readPdfTexts(bytes)).rejects.toMatchObject({ code: "pdfPasswordRequired" });
 });
 
@@ -52,7 +52,7 @@ test("a CMYK image is not converted", async () => {
 		resources: "/XObject <</Photo 5 0 R>>",
 		objects: { 5: formatStream("\0".repeat(40_000), entries) },
 	});
-	expect(await dumpPdf(await compressBytes(source, "high"))).toContain("/DeviceCMYK");
+	expect(await dumpPdf(await compressBytes(source, "low"))).toContain("/DeviceCMYK");
 });
 
 test("a re-encoded image keeps its transparency", async () => {
@@ -69,4 +69,12 @@ test("a re-encoded image keeps its transparency", async () => {
 		[255, 0, 0],
 		[0, 0, 0],
 	]);
+});
+
+test("an image that PDFium cannot decode is kept", async () => {
+	const source = writeOnePagePdf({
+		resources: "/XObject <</Photo 5 0 R>>",
+		objects: { 5: formatStream("x".repeat(20_000), `${IMAGE_ENTRIES} /Width 200 /Height 200 /Filter /BrotliDecode`) },
+	});
+	expect(Buffer.from(await compressBytes(source, "medium")).includes("x".repeat(20_000))).toBe(true);
 });

@@ -18,21 +18,23 @@ import { getStream } from "@/pdf/objects/streams";
 import { savePdfToBytes } from "@/pdf/savePdf";
 import type { CryptoProvider } from "@/platform/CryptoProvider";
 
-/** Named after the strength of the compression. An image keeps at most as many pixels as an A4 page has at dpi. */
+/** Named after the quality of the result. An image keeps at most as many pixels as an A4 page has at dpi. */
 const COMPRESSION_LEVELS = {
-	low: { quality: 0.8, dpi: 200 },
+	high: { quality: 0.8, dpi: 200 },
 	medium: { quality: 0.6, dpi: 140 },
-	high: { quality: 0.4, dpi: 110 },
+	low: { quality: 0.4, dpi: 110 },
 };
 
 export type CompressionLevel = keyof typeof COMPRESSION_LEVELS;
+
+type Jpeg = Size & { bytes: Uint8Array };
 
 /** Has the contract of PdfReader.reencodeImage. */
 type ReencodeImage = (
 	imagePdf: Uint8Array,
 	options: { maxSidePixels: number; quality: number },
 	signal?: AbortSignal,
-) => Promise<Size & { bytes: Uint8Array }>;
+) => Promise<Jpeg>;
 
 export type CompressionOptions = { crypto: CryptoProvider; level: CompressionLevel; reencodeImage: ReencodeImage };
 
@@ -41,6 +43,9 @@ const A4_AREA_SQUARE_INCHES = 8.27 * 11.69;
 const MIN_IMAGE_BYTES = 16 * 1024;
 /** A smaller gain is not worth another lossy generation. */
 const MAX_SIZE_RATIO = 0.95;
+/** A white JPEG has about 0.03 bytes per pixel, and a header. */
+const MAX_BLANK_BYTES_PER_PIXEL = 0.035;
+const MAX_JPEG_HEADER_BYTES = 4096;
 const INK_COLOR_SPACES = ["/DeviceCMYK", "/Separation", "/DeviceN"];
 /** These entries do not depend on the image's encoding or size, so they move to the new image unchanged. */
 const COMPOSITING_KEYS = ["SMask", "Mask", "OC", "Interpolate", "StructParent"];
@@ -97,23 +102,39 @@ async function createImagePdf(image: PDFStream, signal: AbortSignal | undefined)
 	return pdf;
 }
 
+/** Returns null if the result is blank, which is how PDFium renders an image that it cannot decode. */
+async function encodeJpeg(
+	image: PDFStream,
+	{ crypto, level, reencodeImage }: CompressionOptions,
+	signal: AbortSignal | undefined,
+): Promise<Jpeg | null> {
+	const { quality, dpi } = COMPRESSION_LEVELS[level];
+	const { width, height } = getImageSize(image);
+	const scale = Math.min(dpi * Math.sqrt(A4_AREA_SQUARE_INCHES / (width * height)), 1);
+	const maxSidePixels = Math.round(scale * Math.max(width, height));
+	const imagePdf = await createImagePdf(image, signal);
+	async function renderImagePdf(): Promise<Jpeg> {
+		return reencodeImage(await savePdfToBytes(imagePdf, { crypto }, signal), { maxSidePixels, quality }, signal);
+	}
+
+	const jpeg = await renderImagePdf();
+	if (jpeg.bytes.length > MAX_JPEG_HEADER_BYTES + MAX_BLANK_BYTES_PER_PIXEL * jpeg.width * jpeg.height) return jpeg;
+	deleteEntries(imagePdf.getPage(0).node, ["Contents"]);
+	const blankJpeg = await renderImagePdf();
+	return jpeg.bytes.every((byte, index) => byte === blankJpeg.bytes[index]) ? null : jpeg;
+}
+
 /** Replaces each colour or greyscale image with a JPEG, if that is smaller. Reports progress in images. */
 export async function compressImages(
 	pdf: PDFDocument,
-	{ crypto, level, reencodeImage }: CompressionOptions,
+	options: CompressionOptions,
 	context?: JobContext,
 ): Promise<void> {
-	const { quality, dpi } = COMPRESSION_LEVELS[level];
-	const signal = context?.signal;
 	const images = findImages(pdf);
 	for (const [index, { ref, image }] of images.entries()) {
-		const { width, height } = getImageSize(image);
-		const scale = Math.min(dpi * Math.sqrt(A4_AREA_SQUARE_INCHES / (width * height)), 1);
-		const maxSidePixels = Math.round(scale * Math.max(width, height));
-		const imagePdf = await savePdfToBytes(await createImagePdf(image, signal), { crypto }, signal);
-		const jpeg = await reencodeImage(imagePdf, { maxSidePixels, quality }, signal);
+		const jpeg = await encodeJpeg(image, options, context?.signal);
 		context?.reportProgress(index + 1, images.length);
-		if (jpeg.bytes.length > MAX_SIZE_RATIO * image.getContentsSize()) continue;
+		if (!jpeg || jpeg.bytes.length > MAX_SIZE_RATIO * image.getContentsSize()) continue;
 		const compressedImage = pdf.context.stream(jpeg.bytes, {
 			...Object.fromEntries(COMPOSITING_KEYS.map((key) => [key, image.dict.get(PDFName.of(key))])),
 			Type: "XObject",

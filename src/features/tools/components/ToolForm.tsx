@@ -28,9 +28,11 @@ type ToolFormProps = {
 	/** For a tool that adds pages. Above the limit, the form explains it and does not run. */
 	resultPageCount?: number;
 	progressUnit?: "page" | "percent";
-	/** Returns the new documents. */
-	runTool: (context: JobContext) => Promise<DocumentRecord | DocumentRecord[]>;
+	/** Returns the new documents, or null if the tool had nothing to change. */
+	runTool: (context: JobContext) => Promise<DocumentRecord | DocumentRecord[] | null>;
 	result: ToolResultDetails | ((newDocuments: DocumentRecord[]) => ToolResultDetails);
+	/** Called instead of showing a result if runTool returns null. */
+	onUnchanged?: () => void;
 	/** Replaces the back button's default action. */
 	onBack?: () => void;
 	/** The options and their preview, which fill the space above the action button. */
@@ -66,7 +68,7 @@ export function ToolForm(props: ToolFormProps): ReactNode {
 		job.startJob({
 			documentIds: documents.map(({ id }) => id),
 			runTask: runTool,
-			onSuccess: (output) => showResult([output].flat()),
+			onSuccess: (output) => (output ? showResult([output].flat()) : props.onUnchanged?.()),
 		});
 	}
 

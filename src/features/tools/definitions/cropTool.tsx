@@ -18,6 +18,7 @@ import { CropAreaEditor } from "../components/CropAreaEditor";
 import { OptionsContent } from "../components/OptionsContent";
 import { ToolForm } from "../components/ToolForm";
 import { insetArea, isWholePage } from "../cropArea";
+import { formatResultTitle } from "../formatResultTitle";
 import type { ToolDefinition, ToolOptionsProps } from "../ToolDefinition";
 
 const WHOLE_PAGE = { x: 0, y: 0, w: 1, h: 1 };
@@ -37,7 +38,7 @@ function CropOptions({ tool, document, pages }: ToolOptionsProps): ReactNode {
 	const area = currentAreas[pageIndex];
 	const areas = currentAreas.map((pageArea) => (isWholePage(pageArea) ? null : pageArea));
 	const count = areas.filter(Boolean).length;
-	const title = t("organizeTools.crop.documentTitle", { title: document.title });
+	const title = formatResultTitle(t, "organizeTools.crop.documentTitle", { title: document.title });
 
 	function changeArea(newArea: Rect): void {
 		if (appliesToAll) setSharedArea(newArea);

@@ -8,6 +8,7 @@ import { createIndexes } from "@/lib/math";
 import { extractPages } from "@/services/tools/extractPages";
 import { useServices } from "@/stores/ServicesContext";
 import { ToolForm } from "../components/ToolForm";
+import { formatResultTitle } from "../formatResultTitle";
 import type { ToolDefinition, ToolOptionsProps } from "../ToolDefinition";
 
 function DeleteOptions({ tool, document, pages }: ToolOptionsProps): ReactNode {
@@ -17,7 +18,7 @@ function DeleteOptions({ tool, document, pages }: ToolOptionsProps): ReactNode {
 	const deletedIndexes = parsePageIndexes(rangeText, pages.length);
 	const pageIndexes = createIndexes(pages.length).filter((pageIndex) => !deletedIndexes.includes(pageIndex));
 	const count = deletedIndexes.length;
-	const title = t("organizeTools.delete.documentTitle", { title: document.title });
+	const title = formatResultTitle(t, "organizeTools.delete.documentTitle", { title: document.title });
 	return (
 		<ToolForm
 			tool={tool}

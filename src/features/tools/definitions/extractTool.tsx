@@ -6,6 +6,7 @@ import { formatPageIndexes, parsePageIndexes } from "@/domain/pageRanges";
 import { extractPages } from "@/services/tools/extractPages";
 import { useServices } from "@/stores/ServicesContext";
 import { ToolForm } from "../components/ToolForm";
+import { formatResultTitle } from "../formatResultTitle";
 import type { ToolDefinition, ToolOptionsProps } from "../ToolDefinition";
 
 function ExtractOptions({ tool, document, pages }: ToolOptionsProps): ReactNode {
@@ -13,7 +14,7 @@ function ExtractOptions({ tool, document, pages }: ToolOptionsProps): ReactNode 
 	const services = useServices();
 	const [rangeText, setRangeText] = useState("");
 	const pageIndexes = parsePageIndexes(rangeText, pages.length);
-	const title = t("organizeTools.extract.documentTitle", {
+	const title = formatResultTitle(t, "organizeTools.extract.documentTitle", {
 		title: document.title,
 		pages: formatPageIndexes(pageIndexes),
 	});

@@ -12,6 +12,7 @@ import { useServices } from "@/stores/ServicesContext";
 import { OptionsContent } from "../components/OptionsContent";
 import { PagePreview } from "../components/PagePreview";
 import { ToolForm } from "../components/ToolForm";
+import { formatResultTitle } from "../formatResultTitle";
 import type { ToolDefinition, ToolOptionsProps } from "../ToolDefinition";
 import { usePdfProperties } from "../usePdfProperties";
 
@@ -24,7 +25,7 @@ function FlattenOptions({ tool, document, pages }: ToolOptionsProps): ReactNode 
 	const { t } = useTranslation();
 	const services = useServices();
 	const { data: properties } = usePdfProperties(document);
-	const title = t("markTools.flatten.documentTitle", { title: document.title });
+	const title = formatResultTitle(t, "markTools.flatten.documentTitle", { title: document.title });
 	const isFlat = COUNTS.every(({ name }) => properties?.[name] === 0);
 	return (
 		<ToolForm

@@ -16,6 +16,7 @@ import { useServices } from "@/stores/ServicesContext";
 import { InsertSourceButtons } from "../components/InsertSourceButtons";
 import { InsertedDocumentCard, InsertedDraftCard } from "../components/InsertSourceCard";
 import { ToolForm } from "../components/ToolForm";
+import { formatResultTitle } from "../formatResultTitle";
 import type { ToolDefinition, ToolOptionsProps } from "../ToolDefinition";
 
 const SIDES = ["before", "after"] as const;
@@ -49,7 +50,7 @@ function InsertOptions({ tool, document, pages }: ToolOptionsProps): ReactNode {
 	const count = draft ? countPages(draft.captures, draft.mode) : (insertedDocument?.pageCount ?? 0);
 	const input = {
 		documentId: document.id,
-		title: t("organizeTools.insert.documentTitle", { title: document.title }),
+		title: formatResultTitle(t, "organizeTools.insert.documentTitle", { title: document.title }),
 		source: draft ? { draftId: sourceId } : { documentId: sourceId },
 		pageIndex: side === "before" ? anchorIndex : anchorIndex + 1,
 	};

@@ -12,6 +12,7 @@ import { useServices } from "@/stores/ServicesContext";
 import { MergeOrderList } from "../components/MergeOrderList";
 import { ToolForm } from "../components/ToolForm";
 import { ToolHint } from "../components/ToolHint";
+import { formatResultTitle } from "../formatResultTitle";
 import type { StandaloneToolProps, ToolDefinition } from "../ToolDefinition";
 import { useDocuments } from "../useDocuments";
 
@@ -38,7 +39,7 @@ function MergeFlow({ tool, documentId, selectedIds }: StandaloneToolProps): Reac
 			/>
 		);
 	}
-	const title = t("organizeTools.merge.documentTitle", { title: documents[0].title });
+	const title = formatResultTitle(t, "organizeTools.merge.documentTitle", { title: documents[0].title });
 	return (
 		<PasswordGate documentIds={documentIds} onCancel={() => setIsPicking(true)}>
 			<ToolForm

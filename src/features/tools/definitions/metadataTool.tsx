@@ -9,6 +9,7 @@ import { useServices } from "@/stores/ServicesContext";
 import { OptionsContent } from "../components/OptionsContent";
 import { PagePreview } from "../components/PagePreview";
 import { ToolForm } from "../components/ToolForm";
+import { formatResultTitle } from "../formatResultTitle";
 import type { ToolDefinition, ToolOptionsProps } from "../ToolDefinition";
 import { usePdfProperties } from "../usePdfProperties";
 
@@ -16,7 +17,7 @@ function MetadataOptions({ tool, document, pages }: ToolOptionsProps): ReactNode
 	const { t } = useTranslation();
 	const services = useServices();
 	const { data: properties } = usePdfProperties(document);
-	const title = t("protectTools.metadata.documentTitle", { title: document.title });
+	const title = formatResultTitle(t, "protectTools.metadata.documentTitle", { title: document.title });
 	return (
 		<ToolForm
 			tool={tool}

@@ -14,6 +14,7 @@ import { NumberRow } from "../components/NumberRow";
 import { OptionsContent } from "../components/OptionsContent";
 import { PagePreview } from "../components/PagePreview";
 import { ToolForm } from "../components/ToolForm";
+import { formatResultTitle } from "../formatResultTitle";
 import type { ToolDefinition, ToolOptionsProps } from "../ToolDefinition";
 
 const EDGES = ["top", "bottom"] as const;
@@ -31,7 +32,7 @@ function NumbersOptions({ tool, document, pages }: ToolOptionsProps): ReactNode 
 		firstPageIndex: 0,
 		firstNumber: 1,
 	});
-	const title = t("markTools.numbers.documentTitle", { title: document.title });
+	const title = formatResultTitle(t, "markTools.numbers.documentTitle", { title: document.title });
 	const placeholders = { pageNumber: "{page}", pageCount: "{total}" };
 	const templates = [
 		"{page}",

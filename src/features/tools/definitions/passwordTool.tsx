@@ -14,6 +14,7 @@ import { useServices } from "@/stores/ServicesContext";
 import { SPACING } from "@/theme/metrics";
 import { OptionsContent } from "../components/OptionsContent";
 import { ToolForm } from "../components/ToolForm";
+import { formatResultTitle } from "../formatResultTitle";
 import type { ToolDefinition, ToolOptionsProps } from "../ToolDefinition";
 
 const passwordFormSchema = z
@@ -34,7 +35,7 @@ function PasswordOptions({ tool, document }: ToolOptionsProps): ReactNode {
 	const { field: confirmation, fieldState } = useController({ control, name: "confirmation" });
 	const isConfirmationComplete = fieldState.isTouched || confirmation.value.length >= password.value.length;
 	const hasMismatch = !isValid && confirmation.value !== "" && isConfirmationComplete;
-	const title = t("protectTools.password.documentTitle", { title: document.title });
+	const title = formatResultTitle(t, "protectTools.password.documentTitle", { title: document.title });
 	return (
 		<ToolForm
 			tool={tool}

@@ -11,13 +11,14 @@ import { useServices } from "@/stores/ServicesContext";
 import { getOrderCellHeight, PageOrderCell } from "../components/PageOrderCell";
 import { PageOrderHeader } from "../components/PageOrderHeader";
 import { ToolForm } from "../components/ToolForm";
+import { formatResultTitle } from "../formatResultTitle";
 import type { ToolDefinition, ToolOptionsProps } from "../ToolDefinition";
 
 function ReorderOptions({ tool, document, pages }: ToolOptionsProps): ReactNode {
 	const { t } = useTranslation();
 	const services = useServices();
 	const [pageIndexes, setPageIndexes] = useState(createIndexes(pages.length));
-	const title = t("organizeTools.reorder.documentTitle", { title: document.title });
+	const title = formatResultTitle(t, "organizeTools.reorder.documentTitle", { title: document.title });
 
 	function renderCell({ item: pageIndex, earlierButton, laterButton }: SortableCell<number>): ReactNode {
 		return (

@@ -8,6 +8,7 @@ import { formatAllPages, parsePageIndexes } from "@/domain/pageRanges";
 import { rotatePages } from "@/services/tools/rotatePages";
 import { useServices } from "@/stores/ServicesContext";
 import { ToolForm } from "../components/ToolForm";
+import { formatResultTitle } from "../formatResultTitle";
 import type { ToolDefinition, ToolOptionsProps } from "../ToolDefinition";
 
 const ROTATIONS = [
@@ -23,7 +24,7 @@ function RotateOptions({ tool, document, pages }: ToolOptionsProps): ReactNode {
 	const [rangeText, setRangeText] = useState(formatAllPages(pages.length));
 	const pageIndexes = parsePageIndexes(rangeText, pages.length);
 	const count = pageIndexes.length;
-	const title = t("organizeTools.rotate.documentTitle", { title: document.title });
+	const title = formatResultTitle(t, "organizeTools.rotate.documentTitle", { title: document.title });
 	return (
 		<ToolForm
 			tool={tool}

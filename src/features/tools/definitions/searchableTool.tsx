@@ -11,6 +11,7 @@ import { useServices } from "@/stores/ServicesContext";
 import { OptionsContent } from "../components/OptionsContent";
 import { PagePreview } from "../components/PagePreview";
 import { ToolForm } from "../components/ToolForm";
+import { formatResultTitle } from "../formatResultTitle";
 import type { ToolDefinition, ToolOptionsProps } from "../ToolDefinition";
 
 const SCRIPTS: OcrScript[] = ["latin", "chinese", "japanese", "korean"];
@@ -22,7 +23,7 @@ function SearchableOptions({ tool, document, pages }: ToolOptionsProps): ReactNo
 	const [script, setScript] = useState<OcrScript>("latin");
 	const [isChoosingScript, setIsChoosingScript] = useState(false);
 	const [replacesText, setReplacesText] = useState(false);
-	const title = t("optimizeTools.searchable.documentTitle", { title: document.title });
+	const title = formatResultTitle(t, "optimizeTools.searchable.documentTitle", { title: document.title });
 	const scope = replacesText ? "all" : "missing";
 	return (
 		<ToolForm

@@ -16,6 +16,7 @@ import { splitDocument } from "@/services/tools/splitDocument";
 import { useServices } from "@/stores/ServicesContext";
 import { NumberRow } from "../components/NumberRow";
 import { ToolForm } from "../components/ToolForm";
+import { formatResultTitle } from "../formatResultTitle";
 import type { ToolDefinition, ToolOptionsProps } from "../ToolDefinition";
 
 const MODES = ["ranges", "interval"] as const;
@@ -31,7 +32,10 @@ function SplitOptions({ tool, document, pages }: ToolOptionsProps): ReactNode {
 		mode === "ranges" ? parsePageRanges(rangeText, pageCount).ranges : createEqualRanges(pageCount, rangeLength);
 	const parts = ranges.map((range) => ({
 		...range,
-		title: t("organizeTools.extract.documentTitle", { title: document.title, pages: formatPageRanges([range]) }),
+		title: formatResultTitle(t, "organizeTools.extract.documentTitle", {
+			title: document.title,
+			pages: formatPageRanges([range]),
+		}),
 	}));
 
 	function getCellState(pageIndex: number): PageCellState {

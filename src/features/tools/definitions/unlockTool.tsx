@@ -7,12 +7,13 @@ import { useServices } from "@/stores/ServicesContext";
 import { OptionsContent } from "../components/OptionsContent";
 import { PagePreview } from "../components/PagePreview";
 import { ToolForm } from "../components/ToolForm";
+import { formatResultTitle } from "../formatResultTitle";
 import type { ToolDefinition, ToolOptionsProps } from "../ToolDefinition";
 
 function UnlockOptions({ tool, document, pages }: ToolOptionsProps): ReactNode {
 	const { t } = useTranslation();
 	const services = useServices();
-	const title = t("protectTools.unlock.documentTitle", { title: document.title });
+	const title = formatResultTitle(t, "protectTools.unlock.documentTitle", { title: document.title });
 	return (
 		<ToolForm
 			tool={tool}
