@@ -113,3 +113,9 @@ test("a result that is renamed is shared under its new name", async ({ page }) =
 	await expect(page.getByRole("dialog")).toBeHidden();
 	expect((await receiveSharedFile(getButton(page, "Share"))).name).toBe("Báo cáo.pdf");
 });
+
+test("a result continues in another tool", async ({ page }) => {
+	await openToolWithPdf(page, "Rotate", await createLabeledPdf(["One"]));
+	for (const name of ["Rotate 1 page", "Tools", "Numbers", "Add page numbers"]) await getButton(page, name).click();
+	await expect(page.getByText("Report (rotated) (numbered)").filter({ visible: true })).toBeVisible();
+});

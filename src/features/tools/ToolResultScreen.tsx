@@ -11,6 +11,7 @@ import { Screen, ScreenContent, ScreenFooter } from "@/components/ui/Screen";
 import { TopBar } from "@/components/ui/TopBar";
 import { shareDocument } from "@/services/documents/shareDocument";
 import { useServices } from "@/stores/ServicesContext";
+import { NextToolButtons } from "./components/NextToolButtons";
 import { ResultList } from "./components/ResultList";
 import { ResultSummary } from "./components/ResultSummary";
 import { useDocuments } from "./useDocuments";
@@ -32,7 +33,7 @@ export function ToolResultScreen({ route: { params }, navigation }: StackScreenP
 	const summary = <ResultSummary documents={documents} result={params} />;
 	return (
 		<Screen>
-			<TopBar navigationAction="close" />
+			<TopBar navigationAction="close">{documents.length === 1 && <NextToolButtons document={documents[0]} />}</TopBar>
 			{documents.length === 1 && (
 				<>
 					<ScreenContent>{summary}</ScreenContent>
