@@ -1,13 +1,14 @@
 import { createIndexes, getMedian } from "@/lib/math";
 import { findMaximum, mapAdjacent } from "@/lib/sequences";
-import { getHeight, getPitch, getWidth } from "./bounds";
+import { getCenterX, getHeight, getPitch, getWidth } from "./bounds";
 import { type CellLine, groupByColumn } from "./CellLine";
 import type { HorizontalRange } from "./LayoutElement";
 import type { Line } from "./Line";
 import { startsWithLowercase } from "./textPatterns";
 
 const MAX_WRAP_PITCH_LINES = 1.9;
-/** Applies when no cell of the table is known to wrap. */
+/** These two apply when no cell of the table is known to wrap. */
+const DEFAULT_WRAP_PITCH_LINES = 1.2;
 const DEFAULT_MAX_WRAP_PITCH_LINES = 1.5;
 /** Lines closer than this fraction of the smallest known row pitch belong to one cell. */
 const WRAP_TO_ROW_PITCH_RATIO = 0.88;
@@ -22,6 +23,10 @@ const CONTINUATION_PENALTY_LINES = 0.5;
 const MAX_WORD_LIST_EXCEPTION_SHARE = 0.2;
 /** Of all lines of a number column, its header included. A column of text can wrap just before a number. */
 const MIN_NUMBER_SHARE = 0.15;
+const MAX_HEADER_LINE_COUNT = 7;
+const MIN_TITLE_PITCH_RATIO = 1.1;
+const YEAR = /^(19|20)\d\d([/-]\d+)?$/;
+const MIN_INDENT_EM = 0.3;
 const UNFINISHED_ENDING = /.[,&/(–-]$/;
 
 /** Two consecutive cell lines of one column. */
@@ -63,7 +68,9 @@ function collectPairs(column: readonly CellLine[], columnWidth: number, lines: r
 			!startsNumber &&
 			(isUnfinished ||
 				lower.text.startsWith("(") ||
-				(startsWithLowercase(lower.text) && (hasFewerCells || (isCaseSignificant && !fitsInColumn))));
+				(startsWithLowercase(lower.text) &&
+					lower.text !== upper.text &&
+					(hasFewerCells || (isCaseSignificant && !fitsInColumn))));
 		return { upper, lower, pitch, isDistant, fitsInColumn, startsNumber, continuesText };
 	}).filter(({ upper, lower }) => upper.lineIndex < lower.lineIndex);
 }
@@ -79,11 +86,11 @@ function listRowPitches(pairs: readonly StackedPair[], lines: readonly Line[]): 
 		: lineRuns.map(({ run }) => Math.max(...mapAdjacent(run, getPitch)));
 }
 
-/** Returns the pitch below which a pair is certainly wrapped, and the pitch above which it is certainly not. */
+/** A pair is certainly wrapped below tightPitch, usually has wrapPitch if it is, and certainly is not above loosePitch. */
 function measureSpacing(
 	pairs: readonly StackedPair[],
 	lines: readonly Line[],
-): { tightPitch: number; loosePitch: number } {
+): { tightPitch: number; wrapPitch: number; loosePitch: number } {
 	const numberPairs = pairs.filter((pair) => pair.startsNumber && pair.lower.lineIndex === pair.upper.lineIndex + 1);
 	const rowPitches = listRowPitches(pairs, lines);
 	const medianRowPitch = getMedian(rowPitches);
@@ -93,30 +100,61 @@ function measureSpacing(
 		.filter((pair) => !numberLineIndexes.has(pair.lower.lineIndex) && !pair.isDistant)
 		.filter((pair) => pair.pitch < tightPitch || pair.continuesText)
 		.map((pair) => pair.pitch);
-	if (wrapPitches.length === 0)
+	if (wrapPitches.length === 0) {
+		const lineHeight = getMedian(pairs.map((pair) => getHeight(pair.lower)));
 		return {
 			tightPitch,
-			loosePitch: DEFAULT_MAX_WRAP_PITCH_LINES * getMedian(pairs.map((pair) => getHeight(pair.lower))),
+			wrapPitch: DEFAULT_WRAP_PITCH_LINES * lineHeight,
+			loosePitch: DEFAULT_MAX_WRAP_PITCH_LINES * lineHeight,
 		};
+	}
 	const wrapPitch = getMedian(wrapPitches);
 	const isExact =
 		wrapPitches.length > 2 &&
 		getMedian(wrapPitches.map((pitch) => Math.abs(pitch / wrapPitch - 1))) < EXACT_PITCH_TOLERANCE / 4;
-	return { tightPitch, loosePitch: wrapPitch * (1 + (isExact ? EXACT_PITCH_TOLERANCE : NOISY_PITCH_TOLERANCE)) };
+	return {
+		tightPitch,
+		wrapPitch,
+		loosePitch: wrapPitch * (1 + (isExact ? EXACT_PITCH_TOLERANCE : NOISY_PITCH_TOLERANCE)),
+	};
+}
+
+/** Returns the index of the first line of values, or -1 if the table does not start with a header above numbers. */
+function findBodyStart(pairs: readonly StackedPair[], lines: readonly Line[]): number {
+	const endsHeaderWithYear = ({ upper, lower }: StackedPair): boolean =>
+		!upper.isNumber && lower.firstColumn > 0 && YEAR.test(lower.text);
+	return lines.slice(0, MAX_HEADER_LINE_COUNT + 1).findIndex((_, lineIndex) => {
+		const linePairs = pairs.filter((pair) => pair.lower.lineIndex === lineIndex);
+		const numberCount = linePairs.filter((pair) => pair.startsNumber && !endsHeaderWithYear(pair)).length;
+		return numberCount > 0 && numberCount >= linePairs.filter((pair) => pair.continuesText).length;
+	});
+}
+
+/** Matches a line with only a first cell, which either has extra space above it or indents the next row. */
+function isSectionTitle({ upper, lower, pitch }: StackedPair, lines: readonly Line[], wrapPitch: number): boolean {
+	const nextLine = lines[lower.lineIndex + 1];
+	if (lower.firstColumn > 0 || lines[lower.lineIndex].segments.length > 1 || !nextLine) return false;
+	const minIndent = MIN_INDENT_EM * lower.emWidth;
+	const isCentered = Math.abs(getCenterX(upper) - getCenterX(lower)) < minIndent;
+	const indentsNextRow = !isCentered && lower.left < upper.left + minIndent && nextLine.left > lower.left + minIndent;
+	return indentsNextRow || pitch > MIN_TITLE_PITCH_RATIO * wrapPitch;
 }
 
 /** Returns the pairs whose two lines are in different rows. The rules run from the strongest evidence to the weakest. */
 function findSeparatedPairs(pairs: readonly StackedPair[], lines: readonly Line[]): StackedPair[] {
-	const { tightPitch, loosePitch } = measureSpacing(pairs, lines);
+	const { tightPitch, wrapPitch, loosePitch } = measureSpacing(pairs, lines);
+	const bodyStartIndex = findBodyStart(pairs, lines);
 	const continuedLineIndexes = new Set(pairs.filter((pair) => pair.continuesText).map((pair) => pair.lower.lineIndex));
 	return pairs.filter((pair) => {
 		const { upper, lower, pitch } = pair;
-		if (pair.startsNumber || pair.isDistant) return true;
+		const isInHeader = lower.lineIndex < bodyStartIndex && lines[lower.lineIndex].segments.length > 1;
+		if (pair.isDistant || (pair.startsNumber && !isInHeader)) return true;
 		if (pair.continuesText) return false;
 		if (upper.lastColumn !== lower.lastColumn || upper.text.endsWith(":")) return true;
 		if (pitch < tightPitch) return false;
 		if (Math.min(pitch, lower.top - upper.top) > loosePitch) return true;
-		if (continuedLineIndexes.has(lower.lineIndex)) return false;
+		if (isInHeader || continuedLineIndexes.has(lower.lineIndex)) return false;
+		if (isSectionTitle(pair, lines, wrapPitch)) return true;
 		const cellCount = lines[lower.lineIndex].segments.length;
 		return pair.fitsInColumn || (lower.firstColumn === 0 && cellCount > 1);
 	});

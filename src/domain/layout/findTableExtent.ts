@@ -1,11 +1,12 @@
 import { clampNumber, getMedian } from "@/lib/math";
 import { mapAdjacent } from "@/lib/sequences";
-import { containsRange, getCenterX, getHeight, getPitch } from "./bounds";
+import { getCenterX, getHeight, getPitch, mergeBounds } from "./bounds";
 import { type ColumnGrid, findSpanningSegments, getColumnSpan } from "./ColumnGrid";
 import { findColumnGrid } from "./findColumnGrid";
+import { findHeaderStart } from "./findHeaderStart";
 import type { Line } from "./Line";
 import type { Segment } from "./Segment";
-import { isNumeric } from "./textPatterns";
+import { isCaptionOrSource, isNumeric } from "./textPatterns";
 
 /** Lines this near to the seed, with more than half as many segments, define the first estimate of the columns. */
 const SEED_WINDOW_LINE_COUNT = 4;
@@ -18,10 +19,6 @@ const MAX_SPANNING_LINE_COUNT = 1;
 const MAX_EDGE_PITCH_RATIO = 1.15;
 const MAX_EDGE_PITCH_LINES = 2.2;
 const MAX_WRAP_PITCH_LINES = 1.4;
-/** Vertically centred cells with different line counts put their lines about half a line apart. */
-const MAX_STAGGERED_PITCH_LINES = 0.8;
-const MAX_HALF_ROW_PITCH_RATIO = 0.55;
-const MAX_HEADER_SIZE_RATIO = 1.25;
 
 export interface TableExtent {
 	startIndex: number;
@@ -82,9 +79,11 @@ function countFilledColumns(line: Line, grid: ColumnGrid): number {
 function findOutermostRow(lines: readonly Line[], seedIndex: number, step: 1 | -1, grid: ColumnGrid): number {
 	let rowIndex = seedIndex;
 	let spanningLineCount = 0;
+	let isInterrupted = false;
 	let maxPitchLines = MAX_ROW_PITCH_LINES;
 	for (let index = seedIndex + step; index >= 0 && index < lines.length; index += step) {
 		const line = lines[index];
+		if (isCaptionOrSource(line.text)) break;
 		const followsRow = index === rowIndex + 1;
 		if (followsRow && isTotalsRow(line, lines[rowIndex])) {
 			rowIndex = index;
@@ -99,42 +98,26 @@ function findOutermostRow(lines: readonly Line[], seedIndex: number, step: 1 | -
 		const isAligned =
 			spanningCount === 0 && 2 * alignedCount > line.segments.length && line.right > grid.gutters[0].right;
 		const pitchLines = Math.abs(getPitch(lines[index - step], line)) / getHeight(lines[seedIndex]);
-		if (pitchLines > (isAligned ? MAX_ALIGNED_ROW_PITCH_LINES : maxPitchLines)) break;
-		maxPitchLines = Math.max(maxPitchLines, pitchLines);
+		const isSectionTitle = line.segments.length === 1 && line.right <= grid.gutters[0].right;
+		if (pitchLines > (isAligned || isSectionTitle ? MAX_ALIGNED_ROW_PITCH_LINES : maxPitchLines)) break;
+		if (pitchLines > maxPitchLines && isSectionTitle) isInterrupted = true;
+		else maxPitchLines = Math.max(maxPitchLines, pitchLines);
 		const alignedNumberCount = alignedSegments.filter((segment) => isNumeric(segment.text)).length;
 		const isRow =
 			spanningCount === 0
 				? countFilledColumns(line, grid) > 1
 				: Math.max(alignedCount - spanningCount, alignedNumberCount) > 1;
-		if (isRow && (spanningLineCount === 0 || (alignedCount > 1 && isAligned))) {
+		if (isRow && (!isInterrupted || (alignedCount > 1 && isAligned))) {
 			rowIndex = index;
 			spanningLineCount = 0;
-		} else {
+			isInterrupted = false;
+		} else if (spanningCount > 0) {
+			isInterrupted = true;
 			spanningLineCount += spanningCount;
 			if (spanningLineCount > MAX_SPANNING_LINE_COUNT) break;
 		}
 	}
 	return rowIndex;
-}
-
-/** Matches the upper line of a wrapped header, or a header over a group of columns. A caption starts further left. */
-function extendsHeader(line: Line, topLine: Line, grid: ColumnGrid, maxPitch: number): boolean {
-	const pitch = getPitch(line, topLine);
-	const [firstGutter] = grid.gutters;
-	const fillsEmptyCorner = topLine.left > firstGutter.left && line.segments[0].right < firstGutter.right;
-	const isUpperHeaderRow =
-		line.segments.length > 1 &&
-		!line.text.includes(":") &&
-		findSpanningSegments(line, grid).every((segment) => containsRange(topLine, segment));
-	if (fillsEmptyCorner && isUpperHeaderRow) {
-		return pitch <= MAX_ROW_PITCH_LINES * getHeight(topLine);
-	}
-	// A heading that is centred over two header rows is half a row above the lower one.
-	if (fillsEmptyCorner && pitch <= MAX_HALF_ROW_PITCH_RATIO * maxPitch) return true;
-	if (line.left < firstGutter.left) {
-		return pitch < MAX_STAGGERED_PITCH_LINES * getHeight(topLine) && findSpanningSegments(line, grid).length === 0;
-	}
-	return pitch <= maxPitch && getHeight(line) <= MAX_HEADER_SIZE_RATIO * getHeight(topLine);
 }
 
 /** Returns how far from rowLines a line with one cell may be. A single row may be the top of a letterhead. */
@@ -153,19 +136,24 @@ export function findTableExtent(lines: readonly Line[], seedIndex: number): Tabl
 			.filter((line) => 2 * line.segments.length > lines[seedIndex].segments.length),
 	);
 	if (seedGrid.gutters.length === 0) return undefined;
-	let startIndex = findOutermostRow(lines, seedIndex, -1, seedGrid);
+	const firstRowIndex = findOutermostRow(lines, seedIndex, -1, seedGrid);
 	let endIndex = findOutermostRow(lines, seedIndex, 1, seedGrid) + 1;
-	const rowLines = lines.slice(startIndex, endIndex);
+	const rowLines = lines.slice(firstRowIndex, endIndex);
 
 	const fitsGrid = (line: Line): boolean => findSpanningSegments(line, seedGrid).length === 0;
 	const maxPitch = getMaxEdgePitch(rowLines);
 	const extendsLastRow = (line: Line, bottomLine: Line): boolean =>
-		getPitch(bottomLine, line) <= maxPitch && fitsGrid(line) && isAlignedWith(line.segments[0], rowLines);
-	while (startIndex > 0 && extendsHeader(lines[startIndex - 1], lines[startIndex], seedGrid, maxPitch)) startIndex--;
+		getPitch(bottomLine, line) <= maxPitch &&
+		fitsGrid(line) &&
+		!isCaptionOrSource(line.text) &&
+		isAlignedWith(line.segments[0], rowLines);
+	const startIndex = findHeaderStart(lines, firstRowIndex, { ...mergeBounds(rowLines), grid: seedGrid, maxPitch });
 	while (endIndex < lines.length && extendsLastRow(lines[endIndex], lines[endIndex - 1])) endIndex++;
 	// A number that covers a gutter of seedGrid is evidence against that gutter, and not a merged cell.
 	const unmergedLines = lines
 		.slice(startIndex, endIndex)
-		.filter((line) => findSpanningSegments(line, seedGrid).every((segment) => isNumeric(segment.text)));
+		.filter((line) =>
+			findSpanningSegments(line, seedGrid).every(({ text }) => isNumeric(text) && rowLines.includes(line)),
+		);
 	return { startIndex, endIndex, grid: findColumnGrid(unmergedLines) };
 }

@@ -37,7 +37,8 @@ function haveIndependentRows(left: Columns, right: Columns): boolean {
 function areSeparateTables(left: Columns, right: Columns): boolean {
 	if (!isCompleteTable(right) || !isCompleteTable(left)) return false;
 	const heading = getLastHeading(left);
-	const repeatsHeader = left.length === right.length && heading !== "" && heading === getLastHeading(right);
+	const repeatsHeader =
+		right.length % left.length === 0 && heading !== "" && heading === getLastHeading(right.slice(0, left.length));
 	return repeatsHeader || haveIndependentRows(left, right);
 }
 

@@ -1,6 +1,6 @@
 import { sumNumbers } from "@/lib/math";
 import { findMaximum, splitBetween } from "@/lib/sequences";
-import { containsRange, getHeight, getWidth, mergeBounds, sortLeftToRight, sortTopToBottom } from "./bounds";
+import { containsRange, getHeight, getPitch, getWidth, mergeBounds, sortLeftToRight, sortTopToBottom } from "./bounds";
 import { groupLines } from "./Line";
 import type { Segment } from "./Segment";
 
@@ -14,6 +14,11 @@ const MIN_FULL_LINE_SHARE = 0.25;
 const MIN_COLUMN_WIDTH_RATIO = 0.45;
 /** A blank strip of this height across all columns separates them from a running head, a footer or a table. */
 const MIN_SECTION_GAP_LINES = 1.2;
+const MIN_SIDE_TABLE_ROW_COUNT = 5;
+/** Vertically centred rows beside cells of two or more lines have at most 0.5. */
+const MIN_ROWS_PER_PROSE_LINE = 0.6;
+const MIN_PROSE_SHARE = 0.75;
+const BASELINE_TOLERANCE_LINES = 0.15;
 /** Only a wrapped line starts with a lowercase letter; a script without case gives no evidence against it. */
 const MID_SENTENCE_START = /^[\p{Ll}\p{Lo}]/u;
 
@@ -70,6 +75,21 @@ function areTextColumns(left: readonly Segment[], right: readonly Segment[]): bo
 	);
 }
 
+/** Running text beside a table has its own baselines, whereas a column of long cells shares those of its rows. */
+function isProseBesideTable(prose: readonly Segment[], table: readonly Segment[]): boolean {
+	const proseLines = prose.filter(isProse);
+	if (proseLines.filter(({ text }) => MID_SENTENCE_START.test(text)).length < MIN_SIDE_TABLE_ROW_COUNT) return false;
+	const rows = groupLines(table).filter((line) => line.segments.length > 1);
+	const sharedRows = rows.filter((row) =>
+		prose.some((segment) => Math.abs(getPitch(segment, row)) <= BASELINE_TOLERANCE_LINES * getHeight(row)),
+	);
+	return (
+		rows.length >= Math.max(MIN_SIDE_TABLE_ROW_COUNT, MIN_ROWS_PER_PROSE_LINE * proseLines.length) &&
+		proseLines.length >= MIN_PROSE_SHARE * prose.length &&
+		sharedRows.length < rows.length / 2
+	);
+}
+
 /** Matches a running head or a footer, and a table whose rows continue on the other side of the gutter. */
 function isFullWidthSection(section: readonly Segment[], gutterX: number, isOutermost: boolean): boolean {
 	if (hasWrappedProse(section)) return false;
@@ -100,7 +120,10 @@ function findColumnBands(segments: readonly Segment[], gutterX: number): ColumnB
 			left: run.filter((segment) => segment.left < gutterX),
 			right: run.filter((segment) => segment.left >= gutterX),
 		}))
-		.filter(({ left, right }) => areTextColumns(left, right));
+		.filter(
+			({ left, right }) =>
+				areTextColumns(left, right) || isProseBesideTable(left, right) || isProseBesideTable(right, left),
+		);
 }
 
 function splitSortedSegments(segments: Segment[]): Segment[][] {

@@ -6,6 +6,7 @@ const LETTER = /\p{L}/u;
 const LIST_MARKER =
 	/^([•◦▪■□●○‣·❒➢✓*+–\ue000-\uf8ff-]|\(?(\d{1,2}|[a-zđ]|[ivx]{2,4}|[IVX]{1,4})[.)]|\d{1,2}(\.\d{1,2})+\.?)$/;
 const NUMBER = /^[(+−–△▲$€£¥-]{0,2} ?\d([\d.,/: -]*[\d.,])?(%|đ|₫|€|VND|VNĐ|USD)?\)?$/;
+const CAPTION_OR_SOURCE = /^((table|figure|exhibit|bảng|biểu|hình) (số )?[a-z]?-?\d+([.:–—-]|$)|(sources?|nguồn):)/i;
 
 export function startsWithLowercase(text: string): boolean {
 	return LOWERCASE_START.test(text);
@@ -23,6 +24,11 @@ export function isListMarker(text: string): boolean {
 /** Matches a count, amount, percentage, date or time. */
 export function isNumeric(text: string): boolean {
 	return NUMBER.test(text);
+}
+
+/** Matches the start of a numbered caption above a table, or of the source note below it. */
+export function isCaptionOrSource(text: string): boolean {
+	return CAPTION_OR_SOURCE.test(text);
 }
 
 export function isAllCapitals(text: string): boolean {
