@@ -5,7 +5,7 @@ import { createRotationMatrix, transformRect } from "@/domain/matrices";
 import { mapOcrBoxes } from "@/domain/ocr";
 import type { Picture } from "./Picture";
 
-export type IllustratedPage = Pick<Page, "size" | "ocrBlocks"> & { pictures: Picture[] };
+export type IllustratedPage = Pick<Page, "size" | "ocrBlocks"> & { pictures: Picture[]; rules: Rect[] };
 
 /** Returns page rotated so that most of its text runs left to right. */
 export function rotatePageUpright(page: IllustratedPage): IllustratedPage {
@@ -22,5 +22,6 @@ export function rotatePageUpright(page: IllustratedPage): IllustratedPage {
 		size: { width: pageRect.w, height: pageRect.h },
 		ocrBlocks: mapOcrBoxes(page.ocrBlocks, rotateBox),
 		pictures: page.pictures.map((picture) => ({ ...picture, box: rotateBox(picture.box), rotation })),
+		rules: page.rules.map(rotateBox),
 	};
 }

@@ -37,4 +37,6 @@ export type LayoutElement = LayoutParagraph | LayoutTable;
 export interface LayoutOptions {
 	/** The page is known to hold a table, so text side by side is read as cells and never as text columns. */
 	isTable?: boolean;
+	/** The page's rules, which decide the cells of the tables that they outline. All boxes must then be in points. */
+	rules?: readonly Rect[];
 }

@@ -1,4 +1,4 @@
-import type { Rotation } from "@/domain/geometry";
+import type { Rect, Rotation } from "@/domain/geometry";
 import type { OcrWord } from "@/domain/ocr";
 import type { Bounds } from "./bounds";
 import { estimateTextWidthEm } from "./glyphMetrics";
@@ -13,20 +13,24 @@ export interface Word extends Bounds {
 	source: OcrWord;
 }
 
-export function createWord(source: OcrWord, textRotation: Rotation): Word {
-	const { x, y, w, h } = source.box;
-	const text = source.text.trim();
-	const widthEm = estimateTextWidthEm(text);
+/** Returns box in the frame where text of textRotation runs left to right. */
+export function getUprightBounds({ x, y, w, h }: Rect, textRotation: Rotation): Bounds {
 	switch (textRotation) {
 		case 0:
-			return { left: x, right: x + w, top: y, bottom: y + h, text, widthEm, textRotation, source };
+			return { left: x, right: x + w, top: y, bottom: y + h };
 		case 90:
-			return { left: y, right: y + h, top: -x - w, bottom: -x, text, widthEm, textRotation, source };
+			return { left: y, right: y + h, top: -x - w, bottom: -x };
 		case 180:
-			return { left: -x - w, right: -x, top: -y - h, bottom: -y, text, widthEm, textRotation, source };
+			return { left: -x - w, right: -x, top: -y - h, bottom: -y };
 		case 270:
-			return { left: -y - h, right: -y, top: x, bottom: x + w, text, widthEm, textRotation, source };
+			return { left: -y - h, right: -y, top: x, bottom: x + w };
 	}
+}
+
+export function createWord(source: OcrWord, textRotation: Rotation): Word {
+	const { left, right, top, bottom } = getUprightBounds(source.box, textRotation);
+	const text = source.text.trim();
+	return { left, right, top, bottom, text, widthEm: estimateTextWidthEm(text), textRotation, source };
 }
 
 /** Returns the font size that the widths of words imply. */

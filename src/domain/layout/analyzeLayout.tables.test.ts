@@ -199,3 +199,54 @@ Ink      4      45         5      20
 Pens     6      30         7      10`;
 	expect(getContents(text)).toHaveLength(1);
 });
+
+test("each level of headers gets its own row", () => {
+	const text = `
+                 Sales in the year
+          First half      Second half
+Region    Qty    Sum      Qty     Sum
+North     10     12       14      16`;
+	expect(getContents(text)[0].slice(0, 2)).toEqual([
+		["", "", "Sales in the year", "", ""],
+		["", "First half", "", "Second half", ""],
+	]);
+});
+
+test("a year on a header's second line stays in the header", () => {
+	const text = `
+          Sales    Costs
+          2026     2027
+North     10       12
+South     20       24`;
+	expect(getContents(text)[0][0]).toEqual(["", "Sales 2026", "Costs 2027"]);
+});
+
+test("a section title between blank strips does not end the table", () => {
+	const text = `
+Item      Qty    Price
+Paper     3      45
+
+
+Later
+
+
+Pencils   12     8`;
+	expect(getContents(text)[0].map(([label]) => label)).toEqual(["Item", "Paper", "Later", "Pencils"]);
+});
+
+test("a source note is not a row", () => {
+	const text = `
+Paper and card      90
+Ink                 45
+Source: Sales`;
+	expect(getContents(text)[1]).toBe("Source: Sales");
+});
+
+test("prose with wide spaces is no table", () => {
+	const lines = [
+		"Bên bán giao đủ hàng cho bên mua tại kho",
+		"của bên mua trong vòng mười ngày kể từ",
+		"ngày hai bên ký kết hợp đồng mua bán",
+	];
+	expect(getContents(lines.join("\n").replaceAll(" ", "  "))).toEqual([lines.join(" ")]);
+});

@@ -1,10 +1,12 @@
+import type { Rect } from "@/domain/geometry";
 import type { OcrBlock } from "@/domain/ocr";
 import { createIndexes } from "@/lib/math";
-import { mergeBounds } from "./bounds";
+import { type Bounds, mergeBounds } from "./bounds";
 import { buildParagraphs, type TextColumn } from "./buildParagraphs";
 import { buildTable } from "./buildTable";
 import type { ColumnGrid } from "./ColumnGrid";
 import { collectWords } from "./collectWords";
+import { extractRuledTables } from "./extractRuledTables";
 import { findSegments } from "./findSegments";
 import { findSideBySideBlocks } from "./findSideBySideBlocks";
 import { findTableExtent, type TableExtent } from "./findTableExtent";
@@ -13,6 +15,7 @@ import { groupLines, type Line } from "./Line";
 import { estimateFontSize } from "./Segment";
 import { splitAdjacentTables } from "./splitAdjacentTables";
 import { splitTextColumns } from "./splitTextColumns";
+import { getUprightBounds, type Word } from "./Word";
 
 const MIN_FILLED_ROW_COUNT = 2;
 const MIN_FILLED_ROW_SHARE = 0.3;
@@ -67,17 +70,39 @@ function analyzeLines(lines: readonly Line[], column: TextColumn, options: Layou
 	return buildParagraphs(lines, column);
 }
 
+function analyzeWords(words: readonly Word[], options: LayoutOptions): LayoutElement[] {
+	const segments = findSegments(words);
+	const bodyFontSize = estimateFontSize(
+		segments,
+		words.length >= MIN_FULL_PAGE_WORD_COUNT ? FULL_PAGE_BODY_QUANTILE : 0.5,
+	);
+	const regions = options.isTable ? [segments] : splitTextColumns(segments);
+	return regions.flatMap((region) =>
+		analyzeLines(groupLines(region), { ...mergeBounds(region), bodyFontSize }, options),
+	);
+}
+
+/** Returns the index after the last element that starts above table, in its text column if it shares the page's width. */
+function findTableIndex(elements: readonly Bounds[], table: Bounds): number {
+	const hasColumnBeside = elements.some((element) => element.top < table.bottom && element.bottom > table.top);
+	const precedesTable = (element: Bounds): boolean =>
+		element.top < table.top && (!hasColumnBeside || element.left < table.right);
+	return elements.map(precedesTable).lastIndexOf(true) + 1;
+}
+
 /** Returns the paragraphs and tables of one page in reading order. docs/layout.md describes the stages. */
 export function analyzeLayout(blocks: readonly OcrBlock[], options: LayoutOptions = {}): LayoutElement[] {
 	return collectWords(blocks).flatMap((words) => {
-		const segments = findSegments(words);
-		const bodyFontSize = estimateFontSize(
-			segments,
-			words.length >= MIN_FULL_PAGE_WORD_COUNT ? FULL_PAGE_BODY_QUANTILE : 0.5,
-		);
-		const regions = options.isTable ? [segments] : splitTextColumns(segments);
-		return regions.flatMap((region) =>
-			analyzeLines(groupLines(region), { ...mergeBounds(region), bodyFontSize }, options),
-		);
+		const getBounds = (box: Rect): Bounds => getUprightBounds(box, words[0].textRotation);
+		const { tables, otherWords } = extractRuledTables(words, (options.rules ?? []).map(getBounds));
+		const elements = analyzeWords(otherWords, options);
+		for (const table of tables) {
+			const index = findTableIndex(
+				elements.map(({ box }) => getBounds(box)),
+				getBounds(table.box),
+			);
+			elements.splice(index, 0, table);
+		}
+		return elements;
 	});
 }

@@ -135,7 +135,7 @@ function isSectionTitle({ upper, lower, pitch }: StackedPair, lines: readonly Li
 	const nextLine = lines[lower.lineIndex + 1];
 	if (lower.firstColumn > 0 || lines[lower.lineIndex].segments.length > 1 || !nextLine) return false;
 	const minIndent = MIN_INDENT_EM * lower.emWidth;
-	const isCentered = Math.abs(getCenterX(upper) - getCenterX(lower)) < minIndent;
+	const isCentered = Math.abs(getCenterX(upper) - getCenterX(lower)) < Math.abs(upper.left - lower.left) / 2;
 	const indentsNextRow = !isCentered && lower.left < upper.left + minIndent && nextLine.left > lower.left + minIndent;
 	return indentsNextRow || pitch > MIN_TITLE_PITCH_RATIO * wrapPitch;
 }

@@ -29,12 +29,13 @@ function getPageScale({ width, height }: Size): number {
 	return Math.min(MAX_PAGE_SIDE_POINTS / Math.max(width, height), 1);
 }
 
-function scalePage({ size, ocrBlocks, pictures }: IllustratedPage): IllustratedPage {
+function scalePage({ size, ocrBlocks, pictures, rules }: IllustratedPage): IllustratedPage {
 	const scale = getPageScale(size);
 	return {
 		size: { width: scale * size.width, height: scale * size.height },
 		ocrBlocks: mapOcrBoxes(ocrBlocks, (box) => scaleRect(box, scale)),
 		pictures: pictures.map((picture) => ({ ...picture, box: scaleRect(picture.box, scale) })),
+		rules: rules.map((rule) => scaleRect(rule, scale)),
 	};
 }
 
@@ -87,8 +88,8 @@ function convertElement(
 
 /** Returns a section that starts a new page and has the content of page, which must not be empty. */
 export function createTextSection(page: IllustratedPage, family: FontFamily, options: LayoutOptions): ISectionOptions {
-	const { size, ocrBlocks, pictures } = scalePage(rotatePageUpright(page));
-	const elements = analyzeLayout(ocrBlocks, options);
+	const { size, ocrBlocks, pictures, rules } = scalePage(rotatePageUpright(page));
+	const elements = analyzeLayout(ocrBlocks, { ...options, rules });
 	const { flow, floatingPictures } = arrangePictures(arrangeFlow(elements), pictures);
 	const textBox = getBoundingBox(flow);
 	const clampMargin = (points: number): number => clampNumber(points, MIN_MARGIN_POINTS, MAX_MARGIN_SHARE * size.width);
@@ -124,7 +125,7 @@ export function createTextSection(page: IllustratedPage, family: FontFamily, opt
 
 /** Returns a section whose one page is filled by jpegBytes. */
 export function createImageSection(pageSize: Size, jpegBytes: Uint8Array): ISectionOptions {
-	const { size } = scalePage({ size: pageSize, ocrBlocks: [], pictures: [] });
+	const { size } = scalePage({ size: pageSize, ocrBlocks: [], pictures: [], rules: [] });
 	const picture = { box: { x: 0, y: 0, w: size.width, h: size.height }, jpegBytes };
 	// An inline image of this size would push the section break onto a blank page.
 	const image = createImageRun(picture, { horizontalPosition: { offset: 0 }, verticalPosition: { offset: 0 } });

@@ -8,6 +8,7 @@ import { convertTableCells } from "@/office/spreadsheet/convertTableCells";
 import type { SpreadsheetCell, Worksheet } from "@/office/spreadsheet/SpreadsheetCell";
 import { writeCsv } from "@/office/spreadsheet/writeCsv";
 import { writeXlsx } from "@/office/spreadsheet/writeXlsx";
+import type { AppServices } from "@/services/AppServices";
 import type { TextSource } from "./ExportInput";
 import { mapPages } from "./mapPages";
 
@@ -19,10 +20,17 @@ function isDataTable(element: LayoutElement): element is LayoutTable {
 
 /** textRows has one row for each paragraph or form line outside the tables. */
 async function collectRows(
+	{ documents, openPdfs }: AppServices,
 	{ pages, layoutOptions }: TextSource,
 	context: JobContext,
 ): Promise<{ tables: Rows[]; textRows: Rows }> {
-	const layouts = await mapPages(pages, context, (page) => analyzeLayout(page.ocrBlocks, layoutOptions));
+	const layouts = await mapPages(pages, context, async ({ documentId, index, ocrBlocks }) => {
+		if (ocrBlocks.length === 0) return [];
+		const rules = await openPdfs.readPdf(documents.getDocument(documentId), (pdf) =>
+			pdf.readPageRules(index, ocrBlocks, context.signal),
+		);
+		return analyzeLayout(ocrBlocks, { ...layoutOptions, rules });
+	});
 	const tablesByPage = layouts.map((elements) => elements.filter(isDataTable));
 	const otherElements: LayoutElement[] = layouts.flat().filter((element) => !isDataTable(element));
 	const hasVietnameseText = isVietnamese(pages);
@@ -38,15 +46,23 @@ async function collectRows(
 }
 
 /** Returns a workbook with one sheet per table, and a last sheet with the remaining text. */
-export async function createXlsxFile(source: TextSource, context: JobContext): Promise<Uint8Array> {
-	const { tables, textRows } = await collectRows(source, context);
+export async function createXlsxFile(
+	services: AppServices,
+	source: TextSource,
+	context: JobContext,
+): Promise<Uint8Array> {
+	const { tables, textRows } = await collectRows(services, source, context);
 	const sheets: Worksheet[] = tables.map((rows, index) => ({ name: `${source.sheetNames.table} ${index + 1}`, rows }));
 	if (textRows.length > 0) sheets.push({ name: source.sheetNames.text, rows: textRows });
 	return writeXlsx(sheets);
 }
 
 /** Returns the tables with an empty row between them, or the text if there is no table. */
-export async function createCsvFile(source: TextSource, context: JobContext): Promise<Uint8Array> {
-	const { tables, textRows } = await collectRows(source, context);
+export async function createCsvFile(
+	services: AppServices,
+	source: TextSource,
+	context: JobContext,
+): Promise<Uint8Array> {
+	const { tables, textRows } = await collectRows(services, source, context);
 	return writeCsv(tables.length > 0 ? tables.flatMap((rows, index) => (index > 0 ? [[], ...rows] : rows)) : textRows);
 }

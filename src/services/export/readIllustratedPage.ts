@@ -41,5 +41,5 @@ export async function readIllustratedPage(pdf: OpenPdf, page: Page, signal: Abor
 		box,
 		lines: lines.filter((line) => textLines.has(line)),
 	}));
-	return { size: page.size, ocrBlocks, pictures };
+	return { size: page.size, ocrBlocks, pictures, rules: await pdf.readPageRules(page.index, page.ocrBlocks, signal) };
 }

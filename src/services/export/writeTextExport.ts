@@ -35,11 +35,11 @@ export async function writeTextExport(
 	const layoutOptions = { isTable: services.documents.getDocument(documentId).scanMode === "table" };
 	const source = { name, sheetNames, pages, layoutOptions };
 	const fileFactories = {
-		csv: () => createCsvFile(source, context),
+		csv: () => createCsvFile(services, source, context),
 		docx: () => createDocxFile(services, source, context),
 		pptx: () => createPptxFile(services, source, context),
 		txt: () => createTxtFile(source, context),
-		xlsx: () => createXlsxFile(source, context),
+		xlsx: () => createXlsxFile(services, source, context),
 	};
 	await services.platform.files.writeBytes(input.path, await fileFactories[format]());
 }
