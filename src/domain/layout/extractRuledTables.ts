@@ -1,5 +1,5 @@
 import { getBoundingRect } from "@/domain/geometry";
-import { createIndexes } from "@/lib/math";
+import { createIndexes, sumNumbers } from "@/lib/math";
 import { mapAdjacent } from "@/lib/sequences";
 import { type Bounds, getCenterX, getCenterY, getWidth } from "./bounds";
 import { findRuledGrids, includesColumnEdge, type RuledGrid } from "./findRuledGrids";
@@ -13,8 +13,8 @@ import type { Word } from "./Word";
 
 /** The grid lines of a chart have emptier cells. */
 const MIN_FILLED_CELL_SHARE = 0.25;
-/** More lines in cells that hold several values show that some rows or columns have no rule. */
-const MAX_UNDIVIDED_LINE_SHARE = 0.15;
+/** If more numbers share a cell with another, some rows or columns have no rule. */
+const MAX_UNDIVIDED_NUMBER_SHARE = 0.15;
 /** A first cell with more capitalized lines holds the labels of several rows. */
 const MAX_CELL_ITEM_COUNT = 4;
 const MAX_HEADER_ROW_COUNT = 4;
@@ -54,20 +54,21 @@ function distributeWords(words: readonly Word[], { bands, columnEdges }: RuledGr
 	return cells.map((row) => separateValues(row, columnEdges));
 }
 
-function holdsSeveralValues(cell: readonly Line[]): boolean {
-	return cell.flatMap((line) => line.segments).filter(({ text }) => isNumeric(text)).length > 1;
+function countNumbers(cell: readonly Line[]): number {
+	return cell.flatMap((line) => line.segments).filter(({ text }) => isNumeric(text)).length;
 }
 
 /** Returns false if rules surround only the header or groups of cells, or are no table at all. */
 function isFullyRuled(rows: readonly Line[][][]): boolean {
 	const cells = rows.flat();
+	const numberCounts = cells.map(countNumbers);
 	const isUndividedColumn = (cell: readonly Line[]): boolean =>
 		cell.filter(({ text }) => !startsWithLowercase(text)).length > Math.max(MAX_CELL_ITEM_COUNT, rows.length / 2);
 	return (
 		!rows.some(([firstCell]) => isUndividedColumn(firstCell)) &&
 		rows.filter((row) => row.filter((cell) => cell.length > 0).length > 1).length > 1 &&
 		cells.filter((cell) => cell.length > 0).length >= MIN_FILLED_CELL_SHARE * cells.length &&
-		cells.filter(holdsSeveralValues).flat().length <= MAX_UNDIVIDED_LINE_SHARE * cells.flat().length
+		sumNumbers(numberCounts.filter((count) => count > 1)) <= MAX_UNDIVIDED_NUMBER_SHARE * sumNumbers(numberCounts)
 	);
 }
 

@@ -6,8 +6,10 @@ import { type Bounds, getCenterX, getCenterY, getHeight, getHorizontalOverlap, g
 const RULE_TOLERANCE_POINTS = 4;
 /** A narrower column is the margin that a word processor leaves beside a cell's shading. */
 const MIN_COLUMN_POINTS = 7;
-/** A taller strip without column rules is text below the table, and no section title or total. */
-const MAX_MERGED_ROW_POINTS = 30;
+/** Of a band's height. On a skewed page, the outer rules end above or below the band's centre lines. */
+const MIN_CROSSED_SHARE = 0.6;
+/** Two lines. A taller strip without column rules is text below the table, and no section title or total. */
+const MAX_MERGED_ROW_POINTS = 36;
 
 /** The strip between two horizontal rules. dividers has the x of each vertical rule that crosses it inside the table. */
 type Band = { top: number; bottom: number; topRules: Bounds[]; dividers: number[] };
@@ -72,7 +74,7 @@ function findBands(rules: readonly Bounds[]): Band[] {
 	);
 	return mapAdjacent(rowEdges, (top, bottom) => {
 		const crossingRules = innerRules.filter(
-			(rule) => rule.top <= top + RULE_TOLERANCE_POINTS && rule.bottom >= bottom - RULE_TOLERANCE_POINTS,
+			(rule) => Math.min(rule.bottom, bottom) - Math.max(rule.top, top) >= MIN_CROSSED_SHARE * (bottom - top),
 		);
 		const topRules = horizontalRules.filter((rule) => Math.abs(getCenterY(rule) - top) <= RULE_TOLERANCE_POINTS);
 		return { top, bottom, topRules, dividers: mergePositions(crossingRules.map(getCenterX), MIN_COLUMN_POINTS) };
