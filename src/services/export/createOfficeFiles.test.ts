@@ -45,6 +45,22 @@ describe("Word", () => {
 		]);
 	});
 
+	test("a table's rules decide where its rows end", async () => {
+		const bytes = await exportDrawing("docx", (page) => {
+			for (const [index, text] of ["Nguyễn\nVăn An", "Ba Đình\nHà Nội", "Lê Hoa", "Huế"].entries()) {
+				const [x, y] = [20 + 150 * (index % 2), index < 2 ? 120 : 80];
+				page.drawRectangle({ x, y, width: 150, height: 40, borderColor: rgb(0, 0, 0), borderWidth: 1 });
+				page.drawText(text, { x: x + 6, y: y + 24, size: 12, lineHeight: 16 });
+			}
+		});
+		expect(listTexts(readZipText(bytes, "word/document.xml"))).toEqual([
+			"Nguyễn Văn An",
+			"Ba Đình Hà Nội",
+			"Lê Hoa",
+			"Huế",
+		]);
+	});
+
 	test("each page is a section, which starts a new page", async () => {
 		expect((await exportXml(["Một", "Hai", "Ba"])).match(/<w:sectPr/g)).toHaveLength(3);
 	});
