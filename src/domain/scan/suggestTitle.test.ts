@@ -24,6 +24,7 @@ test.each([
 	["no text", ""],
 	["only body text", BODY],
 	["a heading near the bottom", `${BODY}${"\n".repeat(40)}ĐẠI DIỆN BÊN A`],
+	["OCR noise in place of a heading", `ACT ~ WB${BODY}`],
 	["a code in place of a heading", `MS 0101234567-AB${BODY}`],
 ])("a page with %s has no suggestion", (_description, text) => {
 	expect(suggestFromText(text)).toBeNull();

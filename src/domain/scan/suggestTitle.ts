@@ -14,6 +14,8 @@ const MIN_LETTER_FRACTION = 0.6;
 const MAX_SUGGESTION_LENGTH = 80;
 /** The folded national name and motto, which head every Vietnamese official document. */
 const NATIONAL_HEADER = /xa hoi chu nghia viet nam|doc lap\W+tu do|socialist republic of/;
+/** A lowercase start or a stray symbol, as in the large "words" that OCR finds in a drawing. */
+const OCR_NOISE = /^\p{Ll}|[~|\\^{}©]/u;
 
 function isTitleText(text: string): boolean {
 	const letterCount = text.match(/\p{L}/gu)?.length ?? 0;
@@ -21,6 +23,7 @@ function isTitleText(text: string): boolean {
 		letterCount >= MIN_LETTER_COUNT &&
 		letterCount >= text.replace(/\s/g, "").length * MIN_LETTER_FRACTION &&
 		text.length <= MAX_SUGGESTION_LENGTH &&
+		!OCR_NOISE.test(text) &&
 		!NATIONAL_HEADER.test(foldText(text))
 	);
 }
