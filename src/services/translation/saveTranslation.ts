@@ -7,6 +7,7 @@ import type { Language } from "@/domain/translation/languages";
 import { getTranslatedText, type TranslationPage } from "@/domain/translation/TranslationPage";
 import type { PageSetup } from "@/platform/HtmlPrinter";
 import type { AppServices } from "@/services/AppServices";
+import { sendExportedFile } from "@/services/export/deliverFile";
 import { createDerivedDocument } from "@/services/pdf/createDerivedDocument";
 import { printHtml } from "@/services/pdf/printHtml";
 import { assertFreeSpace } from "@/services/storage/assertFreeSpace";
@@ -19,13 +20,15 @@ export type TranslationOutput = ToolInput & { language: Language; pages: readonl
 
 /** Opens the share sheet with a UTF-8 text file. */
 export async function shareTranslationText(
-	{ platform }: AppServices,
+	services: AppServices,
 	{ documentId, title, pages }: TranslationOutput,
 ): Promise<void> {
+	const { documents, platform } = services;
 	const path = createTemporaryPath(createFileName(title, "txt"), documentId);
 	await assertFreeSpace(platform.files);
 	await platform.files.writeText(path, `${getTranslatedText(pages)}\n`);
-	await platform.share.shareFile({ path, mimeType: "text/plain" });
+	const isUnprotectedCopy = documents.getDocument(documentId).passwordProtected;
+	await sendExportedFile(services, { path, mimeType: "text/plain", isUnprotectedCopy }, "share");
 }
 
 /** Creates a document that is typeset in the system's fonts. It has the source's password, if any. */
