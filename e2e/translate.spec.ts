@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import type { Language } from "../src/domain/translation/languages";
 import { getButton, openTab, receiveSharedFile, setDeviceControls } from "./support/app";
 import { captureScreen } from "./support/captureScreen";
+import { loadSampleDocuments } from "./support/samples";
 import { expect, test } from "./support/test";
 import { createLabeledPdf, openToolWithPdf, openToolWithSample } from "./support/tools";
 
@@ -110,6 +111,18 @@ test("a cancelled translation resumes from the last finished page", async ({ pag
 	await expect(getButton(page, "Save translation")).toBeVisible(ENGINE_TIMEOUT);
 	await getButton(page, "Copy the translation").click();
 	await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toMatch(/^Chapter 2.*Opportunity cost/s);
+});
+
+test("a translation starts at the page that was being read", async ({ page }) => {
+	await downloadModels(page, ["vi"]);
+	const [document] = await loadSampleDocuments(page, ["textbook"]);
+	await page.getByText(document.title).click();
+	await getButton(page, "Next page").click();
+	await getButton(page, "Translate").click();
+	await getButton(page, "Translate from page 2").waitFor();
+	await captureScreen(page, "translate-laterPage");
+	await getButton(page, "Translate from page 2").click();
+	await expect(getButton(page, "Resume from page 1")).toBeVisible(ENGINE_TIMEOUT);
 });
 
 test("Settings lists a model with its size and deletes it", async ({ page }) => {

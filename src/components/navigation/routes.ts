@@ -52,7 +52,7 @@ export type StackParams = {
 		/** Offers to delete this document. */
 		deletableOriginalId?: string;
 	};
-	Translate: { documentId: string };
+	Translate: { documentId: string; pageIndex?: number };
 	VaultPin: { purpose: "changePin" | "enableBiometrics" };
 };
 

@@ -6,7 +6,7 @@ import { TranslationView } from "./components/TranslationView";
 export function TranslateScreen({ route }: StackScreenProps<"Translate">): ReactNode {
 	return (
 		<DocumentLoader documentId={route.params.documentId}>
-			{(loadedDocument) => <TranslationView {...loadedDocument} />}
+			{(loadedDocument) => <TranslationView {...loadedDocument} initialPageIndex={route.params.pageIndex ?? 0} />}
 		</DocumentLoader>
 	);
 }

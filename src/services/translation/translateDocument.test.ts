@@ -24,6 +24,8 @@ beforeEach(async () => {
 	services = { ...(await createTestServices()), translator };
 });
 
+afterEach(() => jest.useRealTimers());
+
 async function restorePages(document: DocumentRecord, pair = VIETNAMESE_PAIR) {
 	const sourcePages = await listSourcePages(document, await readDocumentPages(services, document.id));
 	return restoreTranslationPages(services.platform.files, { document, pair }, sourcePages);
@@ -60,6 +62,13 @@ test("a cancelled translation resumes after the last finished page", async () =>
 	).rejects.toThrow();
 	expect(getTranslatedText(await translatePages(document))).toBe("Article 1\n\nArticle 2\n\nArticle 3");
 	expect(translator.receivedParagraphs).toEqual(["Điều 1", "Điều 2", "Điều 3"]);
+});
+
+test("the pages before startPageIndex are neither recognized nor translated", async () => {
+	const document = await addTestDocument(services, { pageTexts: ["", "Điều 2", "Điều 3"] });
+	const input = { document, pair: VIETNAMESE_PAIR, pages: await restorePages(document), startPageIndex: 2 };
+	const pages = await translateDocument(services, input, JOB_CONTEXT);
+	expect(pages.map((page) => page.status)).toEqual(["pending", "pending", "translated"]);
 });
 
 test("blank pages count as translated", async () => {
@@ -114,6 +123,14 @@ test("a truncated page file is translated again", async () => {
 test("the text file holds the translation", async () => {
 	await shareTranslationText(services, await createOutput(await addTestDocument(services)));
 	expect(await services.platform.files.readText(services.platform.sharedFiles[0].path)).toBe("Article 1\n");
+});
+
+test("the text file of a protected document is deleted after it is shared", async () => {
+	const output = await createOutput(await importTestPdf(services, { password: "secret" }));
+	jest.useFakeTimers({ advanceTimers: true });
+	await shareTranslationText(services, output);
+	await jest.advanceTimersByTimeAsync(61_000);
+	expect(hasStoredTranslation()).toBe(false);
 });
 
 test("markup in a translation is printed as text", async () => {

@@ -11,6 +11,8 @@ export type TranslationStage = "recognizing" | "translating";
 type TranslationInput = TranslationKey & {
 	/** Every page of the document. Translated pages are skipped, which resumes an earlier job. */
 	pages: readonly TranslationPage[];
+	/** Earlier pages are left as they are. Defaults to 0. */
+	startPageIndex?: number;
 	onPagesChange?: (pages: TranslationPage[]) => void;
 	onStageChange?: (stage: TranslationStage) => void;
 };
@@ -27,7 +29,7 @@ function applyTranslations(page: TranslationPage, translations: readonly string[
 /** Recognizes the pages that lack source text, then translates and stores page by page. Each stage reports pages. */
 export async function translateDocument(
 	services: AppServices,
-	{ pages: initialPages, onPagesChange, onStageChange, ...key }: TranslationInput,
+	{ pages: initialPages, startPageIndex = 0, onPagesChange, onStageChange, ...key }: TranslationInput,
 	{ signal, reportProgress }: JobContext,
 ): Promise<TranslationPage[]> {
 	const pages = [...initialPages];
@@ -40,7 +42,9 @@ export async function translateDocument(
 	}
 
 	async function recognizeUnreadPages(): Promise<void> {
-		const unreadPages = pages.filter((page) => page.status === "pending" && !hasSourceText(page, key.pair.from));
+		const unreadPages = pages
+			.slice(startPageIndex)
+			.filter((page) => page.status === "pending" && !hasSourceText(page, key.pair.from));
 		if (unreadPages.length === 0) return;
 		onStageChange?.("recognizing");
 		const documentPages = await services.documents.readPages(key.document.id);
@@ -53,7 +57,7 @@ export async function translateDocument(
 
 	await recognizeUnreadPages();
 	assertSourceText(pages, key.pair.from);
-	const remainingPages = pages.filter((page) => !isTranslated(page));
+	const remainingPages = pages.slice(startPageIndex).filter((page) => !isTranslated(page));
 
 	async function distributeTranslations(translations: readonly string[]): Promise<void> {
 		let offset = 0;

@@ -27,7 +27,7 @@ export function DocumentToolbar({ documentId, pageIndex }: { documentId: string;
 			<ToolbarButton
 				icon={Languages}
 				label={t("document.actions.translate")}
-				onPress={() => navigate("Translate", { documentId })}
+				onPress={() => navigate("Translate", { documentId, pageIndex })}
 			/>
 			<ToolbarButton
 				icon={MessageCircleQuestionMark}

@@ -1,6 +1,6 @@
 import { LegendList } from "@legendapp/list/react-native";
 import Copy from "lucide-react-native/icons/copy";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { PixelRatio, StyleSheet, View } from "react-native";
 import { useCopyText } from "@/components/documents/useCopyText";
@@ -49,16 +49,31 @@ function PageHeader({ page }: { page: TranslationPage }): ReactNode {
 	);
 }
 
-type TranslationListProps = { pages: readonly TranslationPage[]; pair: LanguagePair; isTranslating: boolean };
+type TranslationListProps = {
+	pages: readonly TranslationPage[];
+	pair: LanguagePair;
+	isTranslating: boolean;
+	/** The list opens at this page. */
+	pageIndex: number;
+	/** Receives the page at the top of the list. */
+	onPageIndexChange: (pageIndex: number) => void;
+};
 
 /** One card per page. Each paragraph is a list item, so a long document mounts only what is visible. */
-export function TranslationList({ pages, pair, isTranslating }: TranslationListProps): ReactNode {
+export function TranslationList({
+	pages,
+	pair,
+	isTranslating,
+	pageIndex,
+	onPageIndexChange,
+}: TranslationListProps): ReactNode {
 	const [size, handleLayout] = useLayoutSize();
 	const isStacked = size !== null && size.width / PixelRatio.getFontScale() < MIN_SIDE_BY_SIDE_WIDTH_DP;
 	const rowProps = { pair, isTranslating, isStacked };
 	const items = pages.flatMap((page): ListItem[] =>
 		[null, ...page.blocks.keys()].map((blockIndex) => ({ page, blockIndex })),
 	);
+	const [initialItemIndex] = useState(() => items.findIndex(({ page }) => page.pageIndex === pageIndex));
 	return (
 		<LegendList
 			recycleItems={false}
@@ -67,6 +82,8 @@ export function TranslationList({ pages, pair, isTranslating }: TranslationListP
 			onLayout={handleLayout}
 			keyExtractor={({ page, blockIndex }) => `${page.pageIndex}:${blockIndex}`}
 			estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+			initialScrollIndex={initialItemIndex}
+			onFirstVisibleItemChanged={({ item }) => onPageIndexChange(item.page.pageIndex)}
 			renderItem={({ item: { page, blockIndex } }) =>
 				blockIndex === null ? (
 					<PageHeader page={page} />

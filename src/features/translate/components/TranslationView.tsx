@@ -1,5 +1,5 @@
 import Copy from "lucide-react-native/icons/copy";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { LoadedDocument } from "@/components/documents/DocumentLoader";
 import { useCopyText } from "@/components/documents/useCopyText";
@@ -20,19 +20,29 @@ import { TranslateButton } from "./TranslateButton";
 import { TranslationList } from "./TranslationList";
 import { TranslationProgress } from "./TranslationProgress";
 
-export function TranslationView(loadedDocument: LoadedDocument): ReactNode {
+type TranslationViewProps = LoadedDocument & { initialPageIndex: number };
+
+/** Translates from the page on screen, so a chapter of a long book does not wait for the pages before it. */
+export function TranslationView({ initialPageIndex, ...loadedDocument }: TranslationViewProps): ReactNode {
 	const { t } = useTranslation();
 	const copyText = useCopyText();
 	const { document } = loadedDocument;
 	const [pair, setPair] = useLanguagePair(loadedDocument.pages);
 	const { pages, job, stage, startTranslation } = useDocumentTranslation(loadedDocument, pair);
+	const [visiblePageIndex, setVisiblePageIndex] = useState(initialPageIndex);
 	const translatedPages = pages?.filter(isTranslated) ?? [];
 	const hasTranslation = translatedPages.some((page) => page.blocks.length > 0);
-	const nextPage = pages?.find((page) => !isTranslated(page));
+	const remainingPages = pages?.filter((page) => !isTranslated(page)) ?? [];
+	const nextPage = remainingPages.find((page) => page.pageIndex >= visiblePageIndex) ?? remainingPages.at(0);
 
 	function changePair(newPair: LanguagePair): void {
 		job.dismissFailure();
 		setPair(newPair);
+	}
+
+	function getStartLabel(pageNumber: number): string {
+		if (hasTranslation) return t("translate.resume", { pageNumber });
+		return pageNumber === 1 ? t("translate.start") : t("translate.startAtPage", { pageNumber });
 	}
 
 	return (
@@ -46,7 +56,17 @@ export function TranslationView(loadedDocument: LoadedDocument): ReactNode {
 				/>
 			</TopBar>
 			<LanguageBar pair={pair} isDisabled={job.isActive} onChange={changePair} />
-			{pages ? <TranslationList pages={pages} pair={pair} isTranslating={job.isActive} /> : <LoadingIndicator />}
+			{pages ? (
+				<TranslationList
+					pages={pages}
+					pair={pair}
+					isTranslating={job.isActive}
+					pageIndex={visiblePageIndex}
+					onPageIndexChange={setVisiblePageIndex}
+				/>
+			) : (
+				<LoadingIndicator />
+			)}
 			<ScreenFooter>
 				{job.state?.status === "failed" && <Banner tone="error" message={getErrorMessage(t, job.state.error)} />}
 				{job.isActive ? (
@@ -57,10 +77,8 @@ export function TranslationView(loadedDocument: LoadedDocument): ReactNode {
 						{nextPage && (
 							<TranslateButton
 								pair={pair}
-								label={
-									hasTranslation ? t("translate.resume", { pageNumber: nextPage.pageIndex + 1 }) : t("translate.start")
-								}
-								onStart={startTranslation}
+								label={getStartLabel(nextPage.pageIndex + 1)}
+								onStart={() => startTranslation(nextPage.pageIndex)}
 							/>
 						)}
 					</ButtonRow>

@@ -14,8 +14,8 @@ type DocumentTranslation = {
 	pages: TranslationPage[] | undefined;
 	job: JobControls;
 	stage: TranslationStage;
-	/** Continues after the last finished page. */
-	startTranslation: () => void;
+	/** Translates the unfinished pages from startPageIndex to the end. */
+	startTranslation: (startPageIndex: number) => void;
 };
 
 export function useDocumentTranslation(
@@ -46,13 +46,17 @@ export function useDocumentTranslation(
 	// Jobs run one at a time, so a translation that outlived its screen would delay every save for minutes.
 	useEffect(() => () => void services.jobs.cancelJob(jobKey), [services, jobKey]);
 
-	function startTranslation(): void {
+	function startTranslation(startPageIndex: number): void {
 		if (!pages) return;
 		const onPagesChange = (newPages: TranslationPage[]): void => void queryClient.setQueryData(queryKey, newPages);
 		job.startJob({
 			documentIds: [document.id],
 			runTask: (context) =>
-				translateDocument(services, { document, pair, pages, onPagesChange, onStageChange: setStage }, context),
+				translateDocument(
+					services,
+					{ document, pair, pages, startPageIndex, onPagesChange, onStageChange: setStage },
+					context,
+				),
 			onSuccess: () => services.platform.haptics.playEffect("success"),
 		});
 	}
