@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { PDFDocument } from "@cantoo/pdf-lib";
-import { getButton, openTab, pickFiles, receiveSharedFile, setLifecycleState } from "./support/app";
+import { getButton, openTab, pickFiles, receiveSharedFile, setDeviceControls, setLifecycleState } from "./support/app";
 import { captureScreen } from "./support/captureScreen";
 import { loadSampleDocuments } from "./support/samples";
 import { openReview, saveReview, takePhotos } from "./support/scan";
@@ -84,10 +84,19 @@ test("a vault document's details are corrected without leaving the vault", async
 	await getButton(page, "Details").click();
 	await getButton(page, "Edit details").click();
 	await page.getByRole("textbox", { name: /Full name/ }).fill("TRẦN THỊ MẪU");
+	await expect(getButton(page, /Export CSV|Move to vault/)).toHaveCount(0);
 	await captureScreen(page, "vault-extraction");
 	await getButton(page, "Save").click();
 	await getButton(page, "Details").click();
 	await expect(page.getByRole("dialog").getByText("TRẦN THỊ MẪU")).toBeVisible();
+});
+
+test("a tap copies a field of a vault document", async ({ page }) => {
+	await openVaultWithSamples(page, ["id-card"]);
+	await getButton(page, /^Căn cước mẫu/).click();
+	await getButton(page, "Details").click();
+	await getButton(page, /^ID number/).click();
+	await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe("001190012345");
 });
 
 test("a vault document is shared as a readable PDF after a confirmation", async ({ page }) => {
@@ -148,4 +157,17 @@ test("an interrupted vault scan is offered only after an unlock, and saves into 
 	await getButton(page, /Unfinished scan/).click();
 	await saveReview(page);
 	await expect(getButton(page, "Move to Library")).toBeVisible();
+});
+
+test("a photo that a lock interrupts is in the unfinished scan after the unlock", async ({ page }) => {
+	await openSampleVault(page);
+	await getButton(page, "Add to the vault").click();
+	await getButton(page.getByRole("dialog"), /^Scan/).click();
+	await setDeviceControls(page, { isStoragePaused: true });
+	await takePhotos(page, ["business-card"]);
+	await setLifecycleState(page, "background");
+	await setDeviceControls(page, { isStoragePaused: false });
+	await setLifecycleState(page, "active");
+	await unlockVault(page);
+	await expect(getButton(page, /Unfinished scan.*1 page/)).toBeVisible();
 });
