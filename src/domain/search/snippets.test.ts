@@ -6,6 +6,10 @@ function getHighlightedTexts(pageText: string, input: string) {
 	return ranges.map(({ start, end }) => text.slice(start, end));
 }
 
+function findPageIndex(foldedText: string, input: string, foldedTitle = "") {
+	return findMatchingPageIndex({ foldedTitle, foldedText }, parseSearchQuery(input));
+}
+
 test("a snippet highlights the original spelling across a line break", () => {
 	expect(getHighlightedTexts("Kèm HÓA\nĐƠN đỏ", "hoa don")).toEqual(["HÓA ĐƠN"]);
 });
@@ -24,13 +28,17 @@ test("a snippet from the middle of a page starts at a word", () => {
 });
 
 test("the page with the phrase is preferred to an earlier page with its terms", () => {
-	expect(findMatchingPageIndex("don vi hoa\fhoa don", parseSearchQuery("hoa don"))).toBe(1);
+	expect(findPageIndex("don vi hoa\fhoa don", "hoa don")).toBe(1);
 });
 
 test("without the phrase, the page with the most terms is chosen", () => {
-	expect(findMatchingPageIndex("hoa\f\fdon vi hoa", parseSearchQuery("hoa don"))).toBe(2);
+	expect(findPageIndex("hoa\f\fdon vi hoa", "hoa don")).toBe(2);
 });
 
 test("text without any term has no matching page", () => {
-	expect(findMatchingPageIndex("bien ban", parseSearchQuery("hoa don"))).toBeNull();
+	expect(findPageIndex("bien ban", "hoa don")).toBeNull();
+});
+
+test("a title match does not open at a page that has its words only separately", () => {
+	expect(findPageIndex("muc luc\fquy trinh giao hang", "giao trinh", "giao trinh toan")).toBeNull();
 });

@@ -1,4 +1,5 @@
 import { PAGE_SEPARATOR } from "@/domain/document";
+import type { FoldedDocument } from "./rankDocuments";
 import type { SearchQuery } from "./searchQuery";
 import { createTermMatcher, findQueryRanges, type TextRange } from "./textRanges";
 
@@ -7,12 +8,12 @@ const TRAILING_CHARACTER_COUNT = 100;
 
 type Snippet = { text: string; ranges: TextRange[] };
 
-/** Returns the first page with the query's phrase, else the first with the most terms, or null if no page has any. */
-export function findMatchingPageIndex(foldedText: string, query: SearchQuery): number | null {
+/** Returns the first page with the query's phrase, else the first with the most terms that the title lacks, else null. */
+export function findMatchingPageIndex({ foldedTitle, foldedText }: FoldedDocument, query: SearchQuery): number | null {
 	const pageTexts = foldedText.split(PAGE_SEPARATOR);
 	const phrasePageIndex = pageTexts.findIndex(createTermMatcher(query.phrase));
 	if (phrasePageIndex !== -1) return phrasePageIndex;
-	const termMatchers = query.terms.map(createTermMatcher);
+	const termMatchers = query.terms.map(createTermMatcher).filter((hasTerm) => !hasTerm(foldedTitle));
 	const termCounts = pageTexts.map((pageText) => termMatchers.filter((hasTerm) => hasTerm(pageText)).length);
 	const maxTermCount = Math.max(...termCounts);
 	return maxTermCount > 0 ? termCounts.indexOf(maxTermCount) : null;

@@ -11,6 +11,7 @@ import { RoundButton } from "@/components/ui/RoundButton";
 import type { DocumentRecord } from "@/domain/document";
 import { findMatchingPageIndex } from "@/domain/search/snippets";
 import { findQueryRanges } from "@/domain/search/textRanges";
+import { foldText } from "@/domain/text/foldText";
 import { useServices } from "@/stores/ServicesContext";
 import { TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import type { DocumentItem } from "../listItems";
@@ -34,7 +35,12 @@ export function LibraryRow({
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
 	const { haptics } = useServices().platform;
-	const pageIndex = search && findMatchingPageIndex(search.getFoldedText(document), search.query);
+	const pageIndex =
+		search &&
+		findMatchingPageIndex(
+			{ foldedTitle: foldText(document.title), foldedText: search.getFoldedText(document) },
+			search.query,
+		);
 
 	function openDocument(): void {
 		Keyboard.dismiss();
