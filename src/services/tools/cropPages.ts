@@ -46,14 +46,20 @@ async function renderCrop(
 ): Promise<PageReplacement> {
 	const scale = Math.max(MIN_PIXELS_PER_POINT, MIN_PAGE_SIDE_PIXELS / Math.max(page.size.width, page.size.height));
 	const maxSidePixels = Math.round(scale * Math.max(cropRect.w, cropRect.h));
-	const options = { format: "jpeg", quality: JPEG_QUALITY, maxSidePixels, cropRect, signal } as const;
+	const options = { format: "jpeg", quality: JPEG_QUALITY, maxSidePixels, cropRect, findsRules: true, signal } as const;
 	const image = await renderDocumentPage(services, page.documentId, page.index, options);
 	if (image.hasMissingGlyphs) {
 		throw new AppError("cropFontMissing", `The render of pageIndex ${page.index} lacks glyphs`, {
 			values: { pageNumber: page.index + 1 },
 		});
 	}
-	return { pageIndex: page.index, size: { width: cropRect.w, height: cropRect.h }, jpegBytes: image.bytes, ocrBlocks };
+	return {
+		pageIndex: page.index,
+		size: { width: cropRect.w, height: cropRect.h },
+		jpegBytes: image.bytes,
+		rules: image.rules,
+		ocrBlocks,
+	};
 }
 
 export async function cropPages(
