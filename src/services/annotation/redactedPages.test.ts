@@ -47,7 +47,7 @@ describe("a hairline rule", () => {
 		["inside the box", "320 50 60 0.5 re f"],
 		["under other content", "20 50 60 0.5 re f 10 40 80 20 re f"],
 		["outside the clipping path", "0 0 10 10 re W n 20 50 60 0.5 re f"],
-		["clipped to half its thickness", "20 50 60 0.5 re W n 20 50 60 1 re f"],
+		["clipped to its own thickness", "20 50 m 80 50 l 79 51 l 21 51 l h W n 20 50 60 1 re f"],
 	])("%s is not drawn as a vector", async (_, content) => {
 		expect(await readRuleWidths(content)).toEqual([]);
 	});
