@@ -7,6 +7,7 @@ import { useSignedDocument } from "@/components/tools/DigitalSignatureNotice";
 import { useShowToolResult } from "@/components/tools/useShowToolResult";
 import { ActionButton } from "@/components/ui/ActionButton";
 import type { Annotation } from "@/domain/annotation/Annotation";
+import { fitTitle } from "@/domain/fitTitle";
 import { applyAnnotations } from "@/services/annotation/applyAnnotations";
 import { useServices } from "@/stores/ServicesContext";
 import type { EditorState } from "../hooks/useEditorState";
@@ -28,7 +29,9 @@ export function ApplyButton({ document, pages, editor }: LoadedDocument & { edit
 	const isRedacting = outcome === "redacted";
 
 	function startApplying(annotations: readonly Annotation[]): void {
-		const title = t(`annotate.${outcome}.documentTitle`, { title: document.title });
+		const title = fitTitle(document.title, (sourceTitle) =>
+			t(`annotate.${outcome}.documentTitle`, { title: sourceTitle }),
+		);
 		setIsReviewing(false);
 		job.startJob({
 			documentIds: [document.id],
