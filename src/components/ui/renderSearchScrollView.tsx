@@ -1,7 +1,11 @@
 import type { ReactElement } from "react";
-import { ScrollView, type ScrollViewProps } from "react-native";
+import { Keyboard, ScrollView, type ScrollViewProps } from "react-native";
 
 /** The renderScrollComponent of a list under a search field: a row takes the first tap, and a drag hides the keyboard. */
 export function renderSearchScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
-	return <ScrollView {...props} keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag" />;
+	const handleDragStart: ScrollViewProps["onScrollBeginDrag"] = (event) => {
+		Keyboard.dismiss();
+		props.onScrollBeginDrag?.(event);
+	};
+	return <ScrollView {...props} keyboardShouldPersistTaps="handled" onScrollBeginDrag={handleDragStart} />;
 }
