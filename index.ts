@@ -5,9 +5,10 @@ import { createElement } from "react";
 import { createNativePlatform } from "@/adapters/createNativePlatform";
 import { excludeDataFromBackup } from "@/adapters/excludeDataFromBackup";
 import { App } from "@/app/App";
+import { startAppInstance } from "@/app/appInstance";
 
 preventAutoHideAsync();
 excludeDataFromBackup().catch(console.error);
 
-const platform = createNativePlatform();
-registerRootComponent(() => createElement(App, { platform }));
+const instance = startAppInstance(createNativePlatform());
+registerRootComponent(() => createElement(App, { instance }));

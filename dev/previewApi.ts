@@ -1,4 +1,4 @@
-import { createAppInstance } from "@/app/appInstance";
+import { startAppInstance } from "@/app/appInstance";
 import type { DocumentRecord } from "@/domain/document";
 import { createPreviewPlatform } from "./createPreviewPlatform";
 import { deviceControls } from "./deviceControls";
@@ -8,7 +8,7 @@ import { SAMPLE_PIN } from "./samples/samplePin";
 import { shareFilesWithApp } from "./standIns/previewIncomingShare";
 import { previewLifecycle } from "./standIns/previewLifecycle";
 
-const instance = createAppInstance(createPreviewPlatform());
+const instance = startAppInstance(createPreviewPlatform());
 
 /** What the dev panel and the end-to-end tests control. */
 export const previewApi = {

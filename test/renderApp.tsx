@@ -1,7 +1,7 @@
 import { configure, render, screen } from "@testing-library/react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { AppView } from "@/app/AppView";
-import { createAppInstance } from "@/app/appInstance";
+import { startAppInstance } from "@/app/appInstance";
 import { createTestPlatform, type TestPlatform } from "./createTestPlatform";
 
 const WINDOW_METRICS = {
@@ -15,7 +15,7 @@ configure({ asyncUtilTimeout: 30_000 });
 /** Renders the whole app under jest-expo's native preset. */
 export async function renderApp(existingPlatform?: TestPlatform) {
 	const platform = existingPlatform ?? (await createTestPlatform());
-	const instance = createAppInstance(platform);
+	const instance = startAppInstance(platform);
 	await render(
 		<SafeAreaProvider initialMetrics={WINDOW_METRICS}>
 			<AppView instance={instance} />

@@ -1,11 +1,9 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
-import type { DevicePlatform } from "@/platform/DevicePlatform";
 import { AppView } from "./AppView";
-import { createAppInstance } from "./appInstance";
+import type { AppInstance } from "./appInstance";
 
-export function App({ platform }: { platform: DevicePlatform }): ReactNode {
-	const [instance] = useState(() => createAppInstance(platform));
+export function App({ instance }: { instance: AppInstance }): ReactNode {
 	return (
 		<SafeAreaProvider initialMetrics={initialWindowMetrics}>
 			<AppView instance={instance} />

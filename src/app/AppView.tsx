@@ -1,14 +1,12 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { logUnexpectedError } from "@/components/errors/useShowError";
 import { SheetHost } from "@/components/ui/SheetHost";
 import { ToastProvider } from "@/components/ui/ToastProvider";
 import { VaultCover } from "@/features/vault/VaultCover";
 import { PlatformContext } from "@/platform/PlatformContext";
-import { startServices } from "@/services/startServices";
 import { ServicesContext } from "@/stores/ServicesContext";
 import { SettingsStoreContext } from "@/stores/settingsStore";
 import { VaultContext } from "@/stores/vaultHooks";
@@ -21,12 +19,6 @@ import { ThemedNavigationContainer } from "./ThemedNavigationContainer";
 export function AppView({ instance }: { instance: AppInstance }): ReactNode {
 	const { services, settingsStore, queryClient, vault } = instance;
 	const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-	useEffect(() => {
-		startServices(services)
-			.finally(() => vault.loadVault())
-			.catch(logUnexpectedError);
-	}, [services, vault]);
-
 	if (!areFontsLoaded && !fontError) return null;
 	return (
 		<PlatformContext value={services.platform}>
