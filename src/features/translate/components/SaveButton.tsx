@@ -15,6 +15,7 @@ import { RowCard } from "@/components/ui/Card";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { ModalSheet } from "@/components/ui/ModalSheet";
 import type { DocumentRecord } from "@/domain/document";
+import { fitTitle } from "@/domain/fitTitle";
 import {
 	saveTranslationPdf,
 	shareTranslationText,
@@ -34,7 +35,9 @@ export function SaveButton({ document, language, pages }: SaveButtonProps): Reac
 	const job = useJob(`saveTranslation:${document.id}`);
 	const [isOpen, setIsOpen] = useState(false);
 	const isComplete = pages.length === document.pageCount;
-	const title = t("translate.documentTitle", { title: document.title, language: t(`translate.languages.${language}`) });
+	const title = fitTitle(document.title, (sourceTitle) =>
+		t("translate.documentTitle", { title: sourceTitle, language: t(`translate.languages.${language}`) }),
+	);
 	const output: TranslationOutput = { documentId: document.id, title, language, pages };
 
 	function savePdf(): void {
