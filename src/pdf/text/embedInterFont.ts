@@ -10,11 +10,14 @@ export type InterFont = {
 	findGlyph(character: string): Glyph | null;
 };
 
+// With contextual alternates, "x" and "×" share a glyph and are extracted as the same character.
+// pdf-lib ignores kerning and mark positions, and decoding their tables is most of fontkit's time on Hermes.
+const FONT_FEATURES = { calt: false, kern: false, mark: false, mkmk: false };
+
 /** Embeds the used subset of fontBytes, which come from BundledAssets.readPdfFont. Call it once per PDF. */
 export async function embedInterFont(pdf: PDFDocument, fontBytes: Uint8Array): Promise<InterFont> {
 	pdf.registerFontkit(fontkit);
-	// With contextual alternates, "x" and "×" share a glyph and are extracted as the same character.
-	const pdfFont = await pdf.embedFont(fontBytes, { subset: true, features: { calt: false } });
+	const pdfFont = await pdf.embedFont(fontBytes, { subset: true, features: FONT_FEATURES });
 	const supportedCodePoints = new Set<number | undefined>(pdfFont.getCharacterSet());
 	const glyphs = new Map<string, Glyph>();
 	return {
