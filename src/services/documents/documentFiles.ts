@@ -14,6 +14,7 @@ const TEXT_CACHE_SUFFIX = ".cache";
 
 const metadataFileSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), document: documentSchema });
 const pagesFileSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), pages: z.array(z.unknown()) });
+const compiledPageSchema = z.compile(pageSchema);
 const extractionFileSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), extraction: extractionSchema });
 
 export function getDocumentDirectory(documentId: string): string {
@@ -56,7 +57,7 @@ export async function readPagesFile(files: Pick<FileStorage, "readText">, pagesP
 	const pages: Page[] = [];
 	for (const page of pagesFile.pages) {
 		await yieldIfDue();
-		pages.push(pageSchema.parse(page));
+		pages.push(compiledPageSchema.parse(page));
 	}
 	return pages;
 }
