@@ -2,8 +2,10 @@ import type { DocumentRecord } from "@/domain/document";
 import type { Rotation } from "@/domain/geometry";
 import type { JobContext } from "@/domain/job";
 import { getReadingOrderText } from "@/domain/layout/getReadingOrderText";
+import { transformRect } from "@/domain/matrices";
 import { listOcrLines, mapOcrBoxes, type OcrBlock } from "@/domain/ocr";
-import { mapDisplayRectToPage, mapPageBoxToDisplay, type PageGeometry } from "@/domain/pageCoordinates";
+import { getDisplayToPageMatrix, getPageToDisplayMatrix, type PageGeometry } from "@/domain/pageCoordinates";
+import { createTimeSlicer } from "@/lib/createTimeSlicer";
 import { sumNumbers } from "@/lib/math";
 import { getPageGeometry } from "@/pdf/pages/getPageGeometry";
 import { rotatePage } from "@/pdf/rotatePage";
@@ -25,8 +27,10 @@ function isUpright(blocks: readonly OcrBlock[]): boolean {
 }
 
 function rotateText(text: StoredPageText, oldGeometry: PageGeometry, newGeometry: PageGeometry): StoredPageText {
+	const oldDisplayToPage = getDisplayToPageMatrix(oldGeometry);
+	const pageToNewDisplay = getPageToDisplayMatrix(newGeometry);
 	const ocrBlocks = mapOcrBoxes(text.ocrBlocks, (box) =>
-		mapPageBoxToDisplay(mapDisplayRectToPage(box, oldGeometry), newGeometry),
+		transformRect(transformRect(box, oldDisplayToPage), pageToNewDisplay),
 	);
 	// Reading order is defined for upright text only.
 	return { ocrBlocks, ocrText: isUpright(ocrBlocks) ? getReadingOrderText(ocrBlocks) : text.ocrText };
@@ -39,7 +43,9 @@ export async function rotatePages(
 ): Promise<DocumentRecord> {
 	const pdf = await loadDocumentPdf(services, documentId, context.signal);
 	const pageTexts = await readKnownTexts(services, documentId);
+	const yieldIfDue = createTimeSlicer(context.signal);
 	for (const pageIndex of pageIndexes) {
+		await yieldIfDue();
 		const page = pdf.getPage(pageIndex);
 		const text = pageTexts[pageIndex];
 		const oldGeometry = getPageGeometry(page);
