@@ -39,23 +39,26 @@ function isHorizontal(rule: Bounds): boolean {
 
 function areConnected(first: Bounds, second: Bounds): boolean {
 	return (
-		isHorizontal(first) !== isHorizontal(second) &&
 		getHorizontalOverlap(first, second) >= -RULE_TOLERANCE_POINTS &&
 		Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top) >= -RULE_TOLERANCE_POINTS
 	);
 }
 
-/** Returns the connected components of rules, by a breadth-first search. */
+/** Returns the connected components of rules, by a breadth-first search. Only perpendicular rules connect. */
 function groupConnectedRules(rules: readonly Bounds[]): Bounds[][] {
-	const remainingRules = new Set(rules);
+	const horizontalRules = new Set(rules.filter(isHorizontal));
+	const verticalRules = new Set(rules.filter((rule) => !isHorizontal(rule)));
 	const groups: Bounds[][] = [];
 	for (const firstRule of rules) {
-		if (!remainingRules.delete(firstRule)) continue;
+		if (!horizontalRules.delete(firstRule) && !verticalRules.delete(firstRule)) continue;
 		const group = [firstRule];
 		for (const rule of group) {
-			const connectedRules = [...remainingRules].filter((other) => areConnected(rule, other));
-			for (const other of connectedRules) remainingRules.delete(other);
-			group.push(...connectedRules);
+			const candidates = isHorizontal(rule) ? verticalRules : horizontalRules;
+			for (const candidate of candidates) {
+				if (!areConnected(rule, candidate)) continue;
+				candidates.delete(candidate);
+				group.push(candidate);
+			}
 		}
 		groups.push(group);
 	}
