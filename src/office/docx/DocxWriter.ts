@@ -3,11 +3,13 @@ import type { Page } from "@/domain/document";
 import type { IllustratedPage } from "@/domain/export/rotatePageUpright";
 import type { Size } from "@/domain/geometry";
 import type { LayoutOptions } from "@/domain/layout/LayoutElement";
+import { DeferredImages, type PackageParts } from "@/office/DeferredImages";
 import { type DocumentStyle, matchDocumentStyle } from "@/office/fonts/matchFonts";
 import { createImageSection, createTextSection } from "./createSections";
 
 /** Builds a Word document page by page. Import it dynamically: evaluating docx would slow start-up. */
 export class DocxWriter {
+	private readonly images = new DeferredImages();
 	private readonly sections: ISectionOptions[] = [];
 	private readonly style: DocumentStyle;
 
@@ -17,14 +19,18 @@ export class DocxWriter {
 	}
 
 	addTextPage(page: IllustratedPage, options: LayoutOptions): void {
-		this.sections.push(createTextSection(page, this.style.family, options));
+		const pictures = page.pictures.map((picture) => ({
+			...picture,
+			jpegBytes: this.images.createPlaceholder(picture.jpegBytes),
+		}));
+		this.sections.push(createTextSection({ ...page, pictures }, this.style.family, options));
 	}
 
 	addImagePage(pageSize: Size, jpegBytes: Uint8Array): void {
-		this.sections.push(createImageSection(pageSize, jpegBytes));
+		this.sections.push(createImageSection(pageSize, this.images.createPlaceholder(jpegBytes)));
 	}
 
-	writeFile(title: string): Promise<Uint8Array> {
+	async createParts(title: string): Promise<PackageParts> {
 		const { family, languageTag } = this.style;
 		const document = new Document({
 			title,
@@ -40,6 +46,6 @@ export class DocxWriter {
 			sections: this.sections,
 		});
 		// The other output types need Buffer or a Blob built from bytes.
-		return Packer.pack(document, "uint8array");
+		return this.images.resolveParts(await Packer.pack(document, "uint8array"));
 	}
 }

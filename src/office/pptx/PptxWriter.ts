@@ -1,3 +1,4 @@
+import { strFromU8 } from "fflate";
 import PptxGenJS from "pptxgenjs";
 import type { Page } from "@/domain/document";
 import { fitSize, type Rect, type Size, scaleRect } from "@/domain/geometry";
@@ -6,6 +7,7 @@ import type { OcrBlock } from "@/domain/ocr";
 import { POINTS_PER_INCH } from "@/domain/scan/paperSizes";
 import { clampNumber } from "@/lib/math";
 import { findMaximum } from "@/lib/sequences";
+import { DeferredImages, type PackageParts } from "@/office/DeferredImages";
 import { type DocumentStyle, matchDocumentStyle } from "@/office/fonts/matchFonts";
 import { layOutTextBoxes, type TextBox } from "./layOutTextBoxes";
 
@@ -20,7 +22,7 @@ const ILLEGAL_CHARACTERS = /[\p{Cc}\p{Cs}\ufffe\uffff]/gu;
 type SlideContent = {
 	pageSize: Size;
 	/** A JPEG of the page without the text of textBoxes. */
-	imageBase64: string;
+	jpegBytes: Uint8Array;
 	textBoxes: readonly TextBox[];
 	/** RRGGBB for each of textBoxes. */
 	textColors: readonly string[];
@@ -44,6 +46,7 @@ function getTextFrame({ center, width, font }: TextBox): Rect {
 
 /** Builds a presentation slide by slide. Import it dynamically: evaluating pptxgenjs would slow start-up. */
 export class PptxWriter {
+	private readonly images = new DeferredImages();
 	private readonly presentation = new PptxGenJS();
 	private readonly slideSize: Size;
 	private readonly style: DocumentStyle;
@@ -63,7 +66,7 @@ export class PptxWriter {
 	}
 
 	/** A page of another size is scaled to fit the slide and centred. */
-	addSlide({ pageSize, imageBase64, textBoxes, textColors }: SlideContent): void {
+	addSlide({ pageSize, jpegBytes, textBoxes, textColors }: SlideContent): void {
 		const { width, height } = fitSize(pageSize, this.slideSize);
 		const scale = width / pageSize.width;
 		const pageToSlide: Matrix = [
@@ -78,7 +81,7 @@ export class PptxWriter {
 
 		const slide = this.presentation.addSlide();
 		slide.addImage({
-			data: `image/jpeg;base64,${imageBase64}`,
+			data: `image/jpeg;base64,${btoa(strFromU8(this.images.createPlaceholder(jpegBytes)))}`,
 			...convertToInches({ x: 0, y: 0, w: pageSize.width, h: pageSize.height }),
 		});
 		textBoxes.forEach((textBox, index) => {
@@ -97,7 +100,7 @@ export class PptxWriter {
 		});
 	}
 
-	async writeFile(title: string): Promise<Uint8Array> {
+	async createParts(title: string): Promise<PackageParts> {
 		Object.assign(this.presentation, {
 			title: title.replace(ILLEGAL_CHARACTERS, ""),
 			subject: "",
@@ -105,6 +108,6 @@ export class PptxWriter {
 			company: "",
 		});
 		// The other output types need Buffer or a Blob built from bytes.
-		return (await this.presentation.write({ outputType: "uint8array" })) as Uint8Array;
+		return this.images.resolveParts((await this.presentation.write({ outputType: "uint8array" })) as Uint8Array);
 	}
 }

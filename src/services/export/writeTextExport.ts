@@ -5,10 +5,10 @@ import { getReadingOrderText } from "@/domain/layout/getReadingOrderText";
 import type { AppServices } from "@/services/AppServices";
 import { readDocumentPages } from "@/services/pdf/readDocumentPages";
 import { recognizeDocumentText } from "@/services/tools/recognizeDocumentText";
-import { createDocxFile, createPptxFile } from "./createOfficeFiles";
 import { createCsvFile, createXlsxFile } from "./createSpreadsheetFiles";
 import type { ExportInput, TextSource } from "./ExportInput";
 import { mapPages } from "./mapPages";
+import { writeDocxFile, writePptxFile } from "./writeOfficeFiles";
 
 /** Without it, some viewers read UTF-8 in a legacy code page. */
 const BYTE_ORDER_MARK = "\ufeff";
@@ -34,10 +34,10 @@ export async function writeTextExport(
 	}
 	const layoutOptions = { isTable: services.documents.getDocument(documentId).scanMode === "table" };
 	const source = { name, sheetNames, pages, layoutOptions };
+	if (format === "docx") return writeDocxFile(services, source, input.path, context);
+	if (format === "pptx") return writePptxFile(services, source, input.path, context);
 	const fileFactories = {
 		csv: () => createCsvFile(services, source, context),
-		docx: () => createDocxFile(services, source, context),
-		pptx: () => createPptxFile(services, source, context),
 		txt: () => createTxtFile(source, context),
 		xlsx: () => createXlsxFile(services, source, context),
 	};

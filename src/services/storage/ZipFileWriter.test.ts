@@ -18,6 +18,15 @@ test.each([0, 1, 65_535, 524_288, 1_300_000])("an entry of %i bytes is read back
 	expect(bytes.equals(entries.entry)).toBe(true);
 });
 
+test("a compressed entry of several chunks is read back unchanged", async () => {
+	const files = new MemoryFileStorage();
+	const writer = new ZipFileWriter(files, "archive.zip");
+	const bytes = Buffer.from(randomBytes(100_000).toString("hex"));
+	await writer.addCompressedBytes("entry", bytes);
+	await writer.finishArchive();
+	expect(bytes.equals(unzipSync(await files.readBytes("archive.zip")).entry)).toBe(true);
+});
+
 test("entry names keep their order and diacritics", async () => {
 	const entries = await writeAndUnzip({ "Hợp đồng.pdf": Uint8Array.of(1), "Ảnh.jpg": Uint8Array.of(2) });
 	expect(Object.keys(entries)).toEqual(["Hợp đồng.pdf", "Ảnh.jpg"]);

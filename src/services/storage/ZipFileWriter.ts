@@ -1,10 +1,12 @@
 import { buf as updateCrc32 } from "crc-32";
-import { Zip, type ZipInputFile } from "fflate";
-import { throwIfCancelled } from "@/lib/cancellation";
+import { Zip, ZipDeflate, type ZipInputFile } from "fflate";
 import { concatBytes } from "@/lib/concatBytes";
+import { createTimeSlicer, type YieldIfDue } from "@/lib/createTimeSlicer";
 import type { FileStorage } from "@/platform/FileStorage";
 
 const CHUNK_BYTES = 512 * 1024;
+const COMPRESSED_CHUNK_BYTES = 64 * 1024;
+const FASTEST_DEFLATE_LEVEL = 1;
 const DEFLATE_METHOD = 8;
 const MAX_BLOCK_BYTES = 0xffff;
 
@@ -25,7 +27,7 @@ function createDeflateBlocks(chunk: Uint8Array, isLastChunk: boolean): Uint8Arra
 
 /**
  * Appends a zip archive to a new file at path, with one chunk in memory. Await each call before the next.
- * Entries are not compressed, and their sizes are in the central directory but not in their local headers.
+ * The sizes of entries are in the central directory but not in their local headers.
  */
 export class ZipFileWriter {
 	private readonly pendingChunks: Uint8Array[] = [];
@@ -33,12 +35,27 @@ export class ZipFileWriter {
 		if (error) throw error;
 		this.pendingChunks.push(chunk);
 	});
+	private readonly yieldIfDue: YieldIfDue;
 
 	constructor(
 		private readonly files: Pick<FileStorage, "appendBytes">,
 		private readonly path: string,
-		private readonly signal?: AbortSignal,
-	) {}
+		signal?: AbortSignal,
+	) {
+		this.yieldIfDue = createTimeSlicer(signal);
+	}
+
+	/** For text. The other methods store content without compression. */
+	async addCompressedBytes(name: string, bytes: Uint8Array): Promise<void> {
+		const entry = new ZipDeflate(name, { level: FASTEST_DEFLATE_LEVEL });
+		this.zip.add(entry);
+		for (let offset = 0; offset < bytes.length; offset += COMPRESSED_CHUNK_BYTES) {
+			await this.yieldIfDue();
+			entry.push(bytes.subarray(offset, offset + COMPRESSED_CHUNK_BYTES));
+		}
+		entry.push(new Uint8Array(), true);
+		await this.flushChunks();
+	}
 
 	addBytes(name: string, bytes: Uint8Array): Promise<void> {
 		return this.addEntry(name, async (offset, byteCount) => bytes.subarray(offset, offset + byteCount));
@@ -51,7 +68,7 @@ export class ZipFileWriter {
 		this.zip.add(entry);
 		let isLastChunk = false;
 		for (let offset = 0; !isLastChunk; offset += CHUNK_BYTES) {
-			throwIfCancelled(this.signal);
+			await this.yieldIfDue();
 			const chunk = await readRange(offset, CHUNK_BYTES);
 			isLastChunk = chunk.length < CHUNK_BYTES;
 			entry.size += chunk.length;

@@ -1,5 +1,7 @@
 import type { JobContext } from "@/domain/job";
+import type { PackageParts } from "@/office/DeferredImages";
 import type { AppServices } from "@/services/AppServices";
+import { ZipFileWriter } from "@/services/storage/ZipFileWriter";
 import type { TextSource } from "./ExportInput";
 import { mapPages } from "./mapPages";
 import { readIllustratedPage } from "./readIllustratedPage";
@@ -8,11 +10,20 @@ import { renderCompletePage } from "./renderCompletePage";
 /** About 150 dpi for A4. The writers hold every page's image in memory. */
 const IMAGE_OPTIONS = { format: "jpeg", quality: 0.72, maxSidePixels: 1750 } as const;
 
-export async function createDocxFile(
+async function writePackage(archive: ZipFileWriter, parts: PackageParts): Promise<void> {
+	for (const [name, bytes] of parts) {
+		if (name.endsWith(".xml")) await archive.addCompressedBytes(name, bytes);
+		else await archive.addBytes(name, bytes);
+	}
+	await archive.finishArchive();
+}
+
+export async function writeDocxFile(
 	services: AppServices,
 	{ name, pages, layoutOptions }: TextSource,
+	path: string,
 	context: JobContext,
-): Promise<Uint8Array> {
+): Promise<void> {
 	const { DocxWriter } = await import("@/office/docx/DocxWriter");
 	const writer = new DocxWriter(pages);
 	const options = { ...IMAGE_OPTIONS, signal: context.signal };
@@ -25,22 +36,22 @@ export async function createDocxFile(
 		const content = await services.openPdfs.readPdf(document, (pdf) => readIllustratedPage(pdf, page, context.signal));
 		writer.addTextPage(content, layoutOptions);
 	});
-	return writer.writeFile(name);
+	await writePackage(new ZipFileWriter(services.platform.files, path, context.signal), await writer.createParts(name));
 }
 
-export async function createPptxFile(
+export async function writePptxFile(
 	services: AppServices,
 	{ name, pages }: TextSource,
+	path: string,
 	context: JobContext,
-): Promise<Uint8Array> {
+): Promise<void> {
 	const { PptxWriter } = await import("@/office/pptx/PptxWriter");
 	const writer = new PptxWriter(pages);
-	const { base64 } = services.platform.sandboxHost;
 	await mapPages(pages, context, async (page) => {
 		const textBoxes = writer.layOutText(page.ocrBlocks);
 		const options = { ...IMAGE_OPTIONS, erasedTextRects: textBoxes.map(({ box }) => box), signal: context.signal };
 		const { bytes, textColors = [] } = await renderCompletePage(services, page.documentId, page.index, options);
-		writer.addSlide({ pageSize: page.size, imageBase64: base64.encodeBytes(bytes), textBoxes, textColors });
+		writer.addSlide({ pageSize: page.size, jpegBytes: bytes, textBoxes, textColors });
 	});
-	return writer.writeFile(name);
+	await writePackage(new ZipFileWriter(services.platform.files, path, context.signal), await writer.createParts(name));
 }
