@@ -7,6 +7,7 @@ const MAX_NAME_LENGTH = 80;
 
 /** ID cards print a name in capitals. */
 function convertToTitleCase(name: string): string {
+	if (name !== name.toUpperCase()) return name;
 	return name.replace(/(?<=\p{L})\p{Lu}/gu, (letter) => letter.toLowerCase());
 }
 

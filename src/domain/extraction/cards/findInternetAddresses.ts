@@ -16,7 +16,10 @@ const TOP_LEVEL_DOMAIN =
 const KNOWN_DOMAIN = new RegExp(String.raw`\.(?:${TOP_LEVEL_DOMAIN})(?:/|$)`);
 const MAILBOX = String.raw`[a-z\d][\w.+-]* ?@`;
 /** OCR can insert a space beside a dot, or read a dot as a comma. */
-const DOMAIN = String.raw`[a-z\d-]+(?:\.[a-z\d-]+| ?[.,] ?(?:${TOP_LEVEL_DOMAIN})\b)+`;
+const MISREAD_DOT = " ?[.,] ?";
+/** After a complete domain, that is punctuation unless "vn" follows. */
+const MISREAD_SUFFIX = String.raw`(?:(?<![.,] ?(?:${TOP_LEVEL_DOMAIN}))${MISREAD_DOT}(?:${TOP_LEVEL_DOMAIN})|${MISREAD_DOT}vn)\b`;
+const DOMAIN = String.raw`[a-z\d-]+(?:\.[a-z\d-]+|${MISREAD_SUFFIX})+`;
 const EMAIL = new RegExp(`${MAILBOX} ?${DOMAIN}`, "g");
 const WRAPPED_MAILBOX = new RegExp(`${MAILBOX}$`, "g");
 const WRAPPED_DOMAIN = new RegExp(`^${DOMAIN}`, "g");

@@ -64,3 +64,15 @@ test.each(["http:/Awww.example.com", "ww.example.com", "w.example.com", "www,exa
 test("a landline needs review if the mobile number has lost a digit", () => {
 	expect(extractFields("bizcard", ["Tel: 024 3555 0100\nMobile: 0903 555 01"]).phone.confidence).toBe(0.45);
 });
+
+test("a second address after a comma is not part of the email address", () => {
+	expect(parseValues("Email: ha@example.com, info@example.com").email).toBe("ha@example.com");
+});
+
+test("a second address after a comma is not part of the website", () => {
+	expect(parseValues("www.example.vn, shop.example.vn").website).toBe("example.vn");
+});
+
+test("a comma before the country code is read as a dot", () => {
+	expect(parseValues("ha@example.com, vn").email).toBe("ha@example.com.vn");
+});

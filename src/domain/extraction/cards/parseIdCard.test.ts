@@ -112,3 +112,10 @@ test("a date in the machine-readable zone that fails its check digit is ignored"
 test("the machine-readable zone gives the date of birth without the front", () => {
 	expect(extractFields("idcard", ["9008157F3008155VNM<<<<<<<<<<<4"]).dateOfBirth.value).toBe("15/08/1990");
 });
+
+test.each([
+	["NGUYỄN VĂN ANH", "NGUYEN<<VAN<AN<<<<<<<<<<<<<<<<", 0.45],
+	["NGUYỄN HOÀNG PHƯƠNG THẢO NGUYÊN", "NGUYEN<<HOANG<PHUONG<THAO<NGUY", 0.95],
+])("the name %s with the machine-readable line %s has confidence %d", (name, line, expected) => {
+	expect(extractFields("idcard", [`Họ và tên: ${name}`, line]).name.confidence).toBe(expected);
+});

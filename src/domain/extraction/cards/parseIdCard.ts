@@ -19,9 +19,8 @@ import {
 	type Span,
 } from "@/domain/extraction/Row";
 import { isVietnameseSpelling, restoreDiacritics } from "@/domain/extraction/vietnameseSpelling";
-import { foldText } from "@/domain/text/foldText";
 import { findAddress } from "./findAddress";
-import { type MachineReadableZone, readMachineReadableZone } from "./readMachineReadableZone";
+import { type MachineReadableZone, matchesZoneName, readMachineReadableZone } from "./readMachineReadableZone";
 
 const ID_NUMBER = /(?<![\d/-])(?:\d(?: ?\d){11}|\d(?: ?\d){8})(?![\d/-])/g;
 const NAME_LABEL = /\bho,? ?(va |chu dem va )?ten|ten khai sinh|full ?name/;
@@ -84,9 +83,7 @@ function findName(rows: readonly Row[], zone: MachineReadableZone): Field {
 	if (name !== printedName || /\d/.test(name) || !isVietnameseSpelling(name)) {
 		return createField(name, CONFIDENCE.uncertain, ...spans);
 	}
-	if (zone.name) {
-		return createField(name, getCheckConfidence(foldText(name).startsWith(foldText(zone.name.value))), ...spans);
-	}
+	if (zone.name) return createField(name, getCheckConfidence(matchesZoneName(name, zone.name.value)), ...spans);
 	return createField(name, labelledSpan && spans.length === 1 ? CONFIDENCE.likely : CONFIDENCE.uncertain, ...spans);
 }
 

@@ -1,6 +1,7 @@
 import { CONFIDENCE, type Field } from "@/domain/extraction/Extraction";
 import { formatDayFirst } from "@/domain/extraction/findDates";
 import { createField, findSpans, getFoldedText, type Row } from "@/domain/extraction/Row";
+import { foldText } from "@/domain/text/foldText";
 import { parseDate } from "@/domain/text/parseDate";
 import { sumNumbers } from "@/lib/math";
 
@@ -11,6 +12,8 @@ const ID_NUMBER = /vnm.*(\d{12})(?= ?<)/g;
 const DATE_OF_BIRTH = /\d{7}(?=[mf]\d{7}vnm)/g;
 const NAME = /(?:^|\t)([a-z][a-z0]*<<[a-z][a-z0< ]+)/g;
 const CHECK_DIGIT_WEIGHTS = [7, 3, 1, 7, 3, 1];
+/** The line has 30 characters, two of which separate the surname. */
+const MAX_NAME_LENGTH = 29;
 
 /** The line starts with a copy of the number's last nine digits. */
 function readIdNumber(rows: readonly Row[]): Field | null {
@@ -37,6 +40,10 @@ function readName(rows: readonly Row[]): Field | null {
 	if (!span) return null;
 	const name = getFoldedText(span).replaceAll(" ", "").replaceAll("0", "o").replace(/<+/g, " ");
 	return createField(name.trim().toUpperCase(), CONFIDENCE.uncertain, span);
+}
+
+export function matchesZoneName(printedName: string, zoneName: string): boolean {
+	return foldText(printedName).slice(0, MAX_NAME_LENGTH).trim() === foldText(zoneName);
 }
 
 /** Reads the three ICAO TD1 lines on the back of a chip card. They confirm the front, or stand in for it. */

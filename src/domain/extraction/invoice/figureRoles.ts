@@ -8,6 +8,8 @@ const ROLE_PATTERNS = [
 		/(sau|da co|gom|da tinh|tien co) (thue|vat)|(after|incl\w*\.?) (vat|tax)|(phai|can) (tra|thu|thanh toan)/,
 	],
 	["subtotal", /(sau|da tru) (giam|chiet khau|ck|khuyen mai|km)/],
+	// "KM" stands for kilometres or for a promotion.
+	["unrelated", /\bkm\W*$/],
 	["debt", /\bno (cu|truoc|dau|ky truoc)|previous balance/],
 	["change", /thoi lai|tien (thoi|thua|du)\b|tra lai|\bchange/],
 	["discount", /giam(?! (dinh|sat|doc))|chiet khau|khuyen mai|discount|voucher|coupon|tiet kiem/],

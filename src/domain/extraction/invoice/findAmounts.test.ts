@@ -135,3 +135,7 @@ test.each([
 ])("a total of %s for items that add up to 60.000 has confidence %s", (total, expected) => {
 	expect(parseAmounts(`Phở  55.000\nTrà  5.000\nTổng cộng: ${total}`).total.confidence).toBe(expected);
 });
+
+test.each(["Tổng KM  20.000", "Tổng km: 125,5"])("the promotion or distance in %j is not the total", (line) => {
+	expect(parseAmounts(`Tổng tiền  200.000\n${line}`).total.value).toBe("200000");
+});

@@ -20,10 +20,10 @@ const SIGNER_NAME = /ky boi:?\s([a-z][^\t=]{4,})$/g;
 const UNLABELLED_NAME = /(?:^|\t|: )[^\w\t]*(\w[^\t:]{4,})(?=$|\t)/g;
 const HEADER_END = /nguoi mua|don vi mua|ten khach hang|\bstt\b|thanh tien|(?<!hoa )don gia/;
 const MAX_WRAPPED_ROW_COUNT = 3;
-/** OCR often loses one of two stacked diacritics on a capital. */
+/** OCR often loses one of two stacked diacritics on a capital. VẬN TẢI is omitted: it has the letters of VĂN TÀI. */
 const COMMON_PHRASES = `
 	CÔNG TY, CỔ PHẦN, TRÁCH NHIỆM HỮU HẠN, MỘT THÀNH VIÊN, DOANH NGHIỆP, TƯ NHÂN, HỘ KINH DOANH, CHI NHÁNH, TẬP ĐOÀN,
-	TỔNG CÔNG TY, THƯƠNG MẠI, DỊCH VỤ, SẢN XUẤT, XUẤT NHẬP KHẨU, ĐẦU TƯ, PHÁT TRIỂN, XÂY DỰNG, VẬN TẢI, QUỐC TẾ,
+	TỔNG CÔNG TY, THƯƠNG MẠI, DỊCH VỤ, SẢN XUẤT, XUẤT NHẬP KHẨU, ĐẦU TƯ, PHÁT TRIỂN, XÂY DỰNG, QUỐC TẾ,
 	TỔNG HỢP, PHÂN PHỐI, THIẾT BỊ, THỰC PHẨM, ẨM THỰC, XĂNG DẦU, DẦU KHÍ, VIỄN THÔNG, THÀNH PHỐ, HỒ CHÍ MINH, VIỆT NAM`
 	.split(",")
 	.map((phrase) => phrase.trim());

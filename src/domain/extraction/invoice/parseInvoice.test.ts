@@ -153,3 +153,18 @@ test("a seller's name with an impossible syllable needs review", () => {
 test("a seller's name continues after a gap that follows its legal form", () => {
 	expect(parseLines({ seller: "CÔNG TY TNHH    GIẤY MẪU" }).sellerName.value).toBe("CÔNG TY TNHH GIẤY MẪU");
 });
+
+test.each(["THÔNG TIN NGƯỜI BÁN", "CÔNG TY TNHH GIẤY MẪU"])("the unit named below %j is the seller", (heading) => {
+	const seller = `${heading}\nTên đơn vị: Công ty TNHH Giấy Mẫu`;
+	expect(parseLines({ seller }).taxCode.value).toBe("0101234565");
+});
+
+test("a unit named after the seller is the buyer if no buyer's heading follows", () => {
+	const lines = { sellerTaxCode: "", buyer: "Tên đơn vị: Công ty Lam Giang" };
+	expect(parseLines(lines).buyerTaxCode.value).toBe("0109876532");
+});
+
+test("a person in a seller's name keeps their diacritics", () => {
+	const seller = "HỘ KINH DOANH NGUYỄN VĂN TÀI";
+	expect(parseLines({ seller }).sellerName.value).toBe(seller);
+});

@@ -32,13 +32,25 @@ export function isProviderNotice(rows: readonly Row[], row: Row): boolean {
 	});
 }
 
-/** "Tên đơn vị" can introduce either party. After any of the seller's details, it introduces the buyer. */
+function namesSeller({ foldedText }: Row): boolean {
+	return LEGAL_FORM.test(foldedText) || (SELLER_HEADING.test(foldedText) && /:\s*\w/.test(foldedText));
+}
+
+/** The row of signatures names both parties. */
+function hasOnlyBuyerHeading({ foldedText }: Row): boolean {
+	return BUYER_HEADING.test(foldedText) && !SELLER_HEADING.test(foldedText);
+}
+
+/**
+ * "Tên đơn vị" can introduce either party. It introduces the buyer after the seller's address or tax code. After only
+ * the seller's name, which may be a letterhead, it does so unless the buyer's heading follows.
+ */
 function startsSecondParty(rows: readonly Row[], text: string): boolean {
 	if (!text.includes("ten don vi")) return false;
 	const rowIndex = rows.findIndex((row) => row.foldedText === text);
-	return [/dia chi|^ma so thue/, SELLER_HEADING, LEGAL_FORM].some((pattern) =>
-		hasMatch(rows.slice(0, rowIndex), pattern),
-	);
+	const rowsAbove = rows.slice(0, rowIndex);
+	if (hasMatch(rowsAbove, /dia chi|^ma so thue/)) return true;
+	return rowsAbove.some(namesSeller) && !rows.slice(rowIndex).some(hasOnlyBuyerHeading);
 }
 
 /** Returns the party of the nearest heading. A row that names both is a pair of columns or the signatures. */
