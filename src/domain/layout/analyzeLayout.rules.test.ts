@@ -85,3 +85,10 @@ test("rows without rules between them stay separate", () => {
 		["Mực", "45"],
 	]);
 });
+
+test("one missing rule in a long table does not merge two rows", () => {
+	const rule = "-".repeat(24);
+	const rows = Array.from({ length: 16 }, (_, index) => `| ${10 + index} | Giấy  | ${100 + index}.000 |`);
+	const drawing = [rule, ...rows.map((row, index) => (index === 5 ? row : `${row}\n${rule}`))].join("\n");
+	expect(getContents(drawing)[0][5]).toEqual(["15", "Giấy", "105.000"]);
+});

@@ -58,6 +58,12 @@ function countNumbers(cell: readonly Line[]): number {
 	return cell.flatMap((line) => line.segments).filter(({ text }) => isNumeric(text)).length;
 }
 
+/** Numbers above one another show that the rule between two rows was not found, as on a faint scan. */
+function hasStackedNumbers(row: readonly Line[][]): boolean {
+	const numberCells = row.filter((cell) => cell.length > 0 && cell.every(({ text }) => isNumeric(text)));
+	return numberCells.filter((cell) => cell.length > 1).length > numberCells.length / 2;
+}
+
 /** Returns false if rules surround only the header or groups of cells, or are no table at all. */
 function isFullyRuled(rows: readonly Line[][][]): boolean {
 	const cells = rows.flat();
@@ -66,6 +72,7 @@ function isFullyRuled(rows: readonly Line[][][]): boolean {
 		cell.filter(({ text }) => !startsWithLowercase(text)).length > Math.max(MAX_CELL_ITEM_COUNT, rows.length / 2);
 	return (
 		!rows.some(([firstCell]) => isUndividedColumn(firstCell)) &&
+		!rows.slice(1).some(hasStackedNumbers) &&
 		rows.filter((row) => row.filter((cell) => cell.length > 0).length > 1).length > 1 &&
 		cells.filter((cell) => cell.length > 0).length >= MIN_FILLED_CELL_SHARE * cells.length &&
 		sumNumbers(numberCounts.filter((count) => count > 1)) <= MAX_UNDIVIDED_NUMBER_SHARE * sumNumbers(numberCounts)

@@ -24,3 +24,7 @@ test.each(["", "abc", "1.25.000", "05/01/2027", "1e5", "12345678901234567890"])(
 test("decimalSeparator decides an ambiguous number", () => {
 	expect(parseNumber("1.234", ".")).toBe(1.234);
 });
+
+test("two amounts side by side are not one number", () => {
+	expect(parseNumber("90.000 450.000")).toBeNull();
+});
