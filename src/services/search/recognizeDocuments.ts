@@ -1,13 +1,15 @@
 import { hasErrorCode } from "@/domain/AppError";
 import type { DocumentRecord } from "@/domain/document";
 import type { JobContext } from "@/domain/job";
+import { throwIfCancelled } from "@/lib/cancellation";
 import { sumNumbers } from "@/lib/math";
 import type { AppServices } from "@/services/AppServices";
+import { assertFreeSpace } from "@/services/storage/assertFreeSpace";
 import { recognizeDocumentText } from "@/services/tools/recognizeDocumentText";
 
 /**
  * Recognizes and stores the text of each of documents in turn, so a cancellation keeps the finished ones.
- * Returns the number of documents in which text was found.
+ * Returns the number of documents in which text was found. The first failure is thrown after the last document.
  */
 export async function recognizeDocuments(
 	services: AppServices,
@@ -17,6 +19,7 @@ export async function recognizeDocuments(
 	const totalPageCount = sumNumbers(documents.map((document) => document.pageCount));
 	let completedPageCount = 0;
 	let recognizedCount = 0;
+	const errors: unknown[] = [];
 	const context: JobContext = {
 		signal,
 		reportProgress: (pageCount) => reportProgress(completedPageCount + pageCount, totalPageCount),
@@ -26,9 +29,12 @@ export async function recognizeDocuments(
 			await recognizeDocumentText(services, { documentId: document.id }, context);
 			recognizedCount++;
 		} catch (error) {
-			if (!hasErrorCode(error, "noTextRecognized")) throw error;
+			throwIfCancelled(signal);
+			await assertFreeSpace(services.platform.files);
+			if (!hasErrorCode(error, "noTextRecognized")) errors.push(error);
 		}
 		completedPageCount += document.pageCount;
 	}
+	if (errors.length > 0) throw errors[0];
 	return recognizedCount;
 }
