@@ -9,3 +9,7 @@ test("acronyms, codes and addresses keep their capitals", () => {
 		"Send VAT form A4 as PDF to WWW.EXAMPLE.COM",
 	);
 });
+
+test("VI keeps its capitals only as a Roman numeral", () => {
+	expect(convertToSentenceCase("CHƯƠNG VI PHẠM VI XỬ LÝ VI PHẠM")).toBe("Chương VI phạm vi xử lý vi phạm");
+});
