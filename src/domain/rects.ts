@@ -12,6 +12,10 @@ export function containsPoint(rect: Rect, { x, y }: Point): boolean {
 	return x >= rect.x && x <= rect.x + rect.w && y >= rect.y && y <= rect.y + rect.h;
 }
 
+export function getArea({ w, h }: Rect): number {
+	return w * h;
+}
+
 export function getRectCenter({ x, y, w, h }: Rect): Point {
 	return { x: x + w / 2, y: y + h / 2 };
 }

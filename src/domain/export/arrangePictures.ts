@@ -1,7 +1,6 @@
 import type { Rect } from "@/domain/geometry";
-import { getOverlapSize, inflateRect } from "@/domain/rects";
+import { getOverlapArea, getOverlapSize, inflateRect } from "@/domain/rects";
 import { findMaximum } from "@/lib/sequences";
-import { getSharedArea } from "./areas";
 import type { FlowElement } from "./arrangeFlow";
 import type { Picture } from "./Picture";
 
@@ -40,7 +39,7 @@ export function arrangePictures(
 	for (const picture of [...pictures].sort((first, second) => second.box.h - first.box.h)) {
 		const box = inflateRect(picture.box, -OVERLAP_TOLERANCE_POINTS);
 		const coveredElement = textFlow.find((element) =>
-			listTextBoxes(element).some((textBox) => getSharedArea(textBox, box) > 0),
+			listTextBoxes(element).some((textBox) => getOverlapArea(textBox, box) > 0),
 		);
 		const neighbors = flow.filter((element) => getOverlapSize(element.box, box).height > 0);
 		const anchor = coveredElement ?? neighbors.find((element) => !isInTextColumn(element));

@@ -1,7 +1,6 @@
 import { getBoundingRect, type Rect, type Size } from "@/domain/geometry";
 import type { OcrLine } from "@/domain/ocr";
-import { inflateRect } from "@/domain/rects";
-import { getArea, getSharedArea } from "./areas";
+import { getArea, getOverlapArea, inflateRect } from "@/domain/rects";
 
 /** Text on or beside a smaller picture, such as a logo or a stamp, belongs to the document. */
 const MIN_AREA_SQUARE_POINTS = 140 ** 2;
@@ -15,7 +14,7 @@ const MAX_LABEL_LENGTH = 60;
 export function findPictureLabels(box: Rect, lines: readonly OcrLine[], pageSize: Size): OcrLine[] {
 	const area = getArea(box);
 	if (area < MIN_AREA_SQUARE_POINTS || area > MAX_PAGE_SHARE * pageSize.width * pageSize.height) return [];
-	const findLinesIn = (rect: Rect): OcrLine[] => lines.filter((line) => getSharedArea(line.box, rect) > 0);
+	const findLinesIn = (rect: Rect): OcrLine[] => lines.filter((line) => getOverlapArea(line.box, rect) > 0);
 	const axisLabels = findLinesIn(inflateRect(box, MAX_AXIS_DISTANCE_POINTS)).filter(
 		({ text }) => text.length <= MAX_AXIS_LABEL_LENGTH,
 	);

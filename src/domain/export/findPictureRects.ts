@@ -1,8 +1,7 @@
 import { getBoundingRect, type Rect, scaleRect } from "@/domain/geometry";
 import type { RgbaImage } from "@/domain/RgbaImage";
-import { inflateRect } from "@/domain/rects";
+import { getArea, getOverlapArea, inflateRect } from "@/domain/rects";
 import { createIndexes, sumNumbers } from "@/lib/math";
-import { getArea, getSharedArea } from "./areas";
 import { classifyTiles, TILE_KINDS, TILE_PIXELS, type TileGrid } from "./classifyTiles";
 
 /** Tiles this far apart, or nearer, belong to one region. */
@@ -46,7 +45,7 @@ function findRegions(tileIndexes: readonly number[], columnCount: number): Regio
 }
 
 function measureTextArea(rect: Rect, textRects: readonly Rect[]): number {
-	return sumNumbers(textRects.map((textRect) => getSharedArea(textRect, rect)));
+	return sumNumbers(textRects.map((textRect) => getOverlapArea(textRect, rect)));
 }
 
 function hasEnoughArtwork(rect: Rect, innerRects: readonly Rect[]): boolean {
@@ -60,7 +59,7 @@ function isPicture(
 ): boolean {
 	const isShadedLine = textRects.some(
 		(textRect) =>
-			getSharedArea(textRect, rect) > 0 && rect.h < MAX_SHADING_HEIGHT_LINES * Math.min(textRect.w, textRect.h),
+			getOverlapArea(textRect, rect) > 0 && rect.h < MAX_SHADING_HEIGHT_LINES * Math.min(textRect.w, textRect.h),
 	);
 	if (isShadedLine || measureTextArea(rect, textRects) > MAX_TEXT_SHARE * getArea(rect)) return false;
 	const artworkIndexes = tileIndexes.filter((tileIndex) => kinds[tileIndex] > TILE_KINDS.rule);
@@ -73,8 +72,8 @@ function isPicture(
 /** Joins the parts of one picture: those that overlap, and near ones with no text between them. */
 function joinParts(parts: readonly Rect[], textRects: readonly Rect[]): Rect[] {
 	function belongTogether(first: Rect, second: Rect): boolean {
-		if (getSharedArea(first, second) > 0) return true;
-		if (getSharedArea(inflateRect(first, MAX_PART_DISTANCE_PIXELS), second) === 0) return false;
+		if (getOverlapArea(first, second) > 0) return true;
+		if (getOverlapArea(inflateRect(first, MAX_PART_DISTANCE_PIXELS), second) === 0) return false;
 		return measureTextArea(getBoundingRect([first, second]), textRects) === 0;
 	}
 
