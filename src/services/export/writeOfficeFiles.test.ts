@@ -119,6 +119,14 @@ describe("Word pictures", () => {
 		expect(xml).toContain('descr="Bắc Trung Nam"');
 	});
 
+	test("the text of a coloured card stays editable", async () => {
+		const xml = await exportXml((page) => {
+			page.drawRectangle({ x: 100, y: 500, width: 255, height: 156, color: RED });
+			page.drawText("Nguyễn Thị Thu Hà", { x: 120, y: 600, color: rgb(1, 1, 1) });
+		});
+		expect(listContents(xml)).toContain("Nguyễn Thị Thu Hà");
+	});
+
 	test("a stamp lies behind the text that it covers", async () => {
 		const xml = await exportXml((page) =>
 			page.drawCircle({ x: 100, y: 400, size: 50, borderColor: RED, borderWidth: 3 }),
