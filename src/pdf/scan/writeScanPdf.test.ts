@@ -43,6 +43,7 @@ test.each([
 	expect(countDifferences(await renderPdfPage(pdfBytes, 0), image)).toBe(0);
 });
 
-test("an image decoder reads the 1-bit page file", async () => {
-	expect(countDifferences(await decodeRgbaImage(await encodePng(RINGS)), RINGS)).toBe(0);
+test("an image decoder reads a 1-bit page file of several compression blocks", async () => {
+	const image = createBilevelImage(803, 700, (x, y) => (x * y) % 7 === 0);
+	expect(countDifferences(await decodeRgbaImage(await encodePng(image)), image)).toBe(0);
 });
