@@ -1,8 +1,8 @@
 import { type DocumentRecord, normalizeTitle } from "@/domain/document";
+import { fitTitle } from "@/domain/fitTitle";
 import { getFileTitle } from "@/domain/import/getFileTitle";
 import { type DocumentPart, formatPartRange, splitIntoParts } from "@/domain/import/splitIntoParts";
 import type { JobContext } from "@/domain/job";
-import { MAX_TITLE_LENGTH } from "@/domain/limits";
 import { assemblePages } from "@/pdf/assemblePages";
 import { loadPdf } from "@/pdf/loadPdf";
 import type { AppServices } from "@/services/AppServices";
@@ -10,9 +10,7 @@ import { createDerivedDocument } from "@/services/pdf/createDerivedDocument";
 import type { StagedFile } from "./stageFile";
 
 function createPartTitle(fileName: string, part: DocumentPart): string {
-	const suffix = ` (${formatPartRange(part)})`;
-	const characters = [...normalizeTitle(getFileTitle(fileName))];
-	return characters.slice(0, MAX_TITLE_LENGTH - suffix.length).join("") + suffix;
+	return fitTitle(normalizeTitle(getFileTitle(fileName)), (title) => `${title} (${formatPartRange(part)})`);
 }
 
 /** Imports a PDF that exceeds the page limit as several documents with its password. A failure leaves none of them. */
