@@ -9,7 +9,7 @@ import { drawInDisplaySpace, formatOperands } from "./content/drawOnPage";
 import { getAnnotations } from "./forms/fieldTree";
 import { deleteEntries, getDictionary, getElements, getName, setEntry } from "./objects/entries";
 import { getPageGeometry } from "./pages/getPageGeometry";
-import { findKeptAnnotationIndexes, omitFieldValues } from "./redaction/keptAnnotations";
+import { findKeptAnnotationIndexes, omitFieldValues, removeInvisibleEntries } from "./redaction/keptAnnotations";
 import { addPageText } from "./searchable/addPageText";
 import { embedInterFont } from "./text/embedInterFont";
 
@@ -44,6 +44,7 @@ function clearPage(page: PDFPage, { size, ocrBlocks, redactionRects }: PageRepla
 	setEntry(page.node, "MediaBox", visibleBox);
 	setEntry(page.node, "Rotate", PDFNumber.of(rotation));
 	setEntry(page.node, "Annots", keptAnnotations);
+	removeInvisibleEntries(page);
 }
 
 /** An action or another annotation can refer to an annotation, so removing it from its page is not enough. */

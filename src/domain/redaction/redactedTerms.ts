@@ -8,6 +8,8 @@ const MIN_TERM_LENGTH = 2;
 /** A term of this length also matches inside a longer token, as in "NguyenVanAn2026". */
 const MIN_EMBEDDED_TERM_LENGTH = 5;
 const LONG_NUMBER = /\d{6,}/g;
+/** A Vietnamese phone number with its trunk prefix or country code. The group is the national number. */
+const PHONE_NUMBER = /^(?:0|84)(\d{9,10})$/;
 const MAX_MISREAD_CHARACTER_SHARE = 0.25;
 
 function listTokens(text: string): string[] {
@@ -17,6 +19,11 @@ function listTokens(text: string): string[] {
 /** Returns only the letters and digits of text, without case and diacritics. */
 export function compactText(text: string): string {
 	return listTokens(text).join("");
+}
+
+function listPhoneVariants(term: string): string[] {
+	const nationalNumber = PHONE_NUMBER.exec(term)?.[1];
+	return nationalNumber ? [nationalNumber, `0${nationalNumber}`] : [];
 }
 
 /**
@@ -31,15 +38,16 @@ export function createRedactedTerms(phrases: readonly string[][], keptText: stri
 		const longTokens = phrase.flatMap(listTokens).filter((token) => token.length >= MIN_EMBEDDED_TERM_LENGTH);
 		return [words.join(""), ...wordPairs, ...[...words, ...longTokens].filter((word) => !keptTokens.has(word))];
 	});
-	return [...new Set(terms)].filter((term) => term.length >= MIN_TERM_LENGTH);
+	return [...new Set([...terms, ...terms.flatMap(listPhoneVariants)])].filter((term) => term.length >= MIN_TERM_LENGTH);
 }
 
 /** Returns the long numbers in text that differ from one of terms in a few characters, which OCR may have misread. */
-export function findSimilarNumbers(text: string, terms: readonly string[]): string[] {
+function findSimilarNumbers(text: string, terms: readonly string[]): string[] {
 	return (text.match(LONG_NUMBER) ?? []).filter((digits) =>
 		terms.some((term) => {
+			if (term.length !== digits.length) return false;
 			const mismatchCount = [...digits].filter((digit, index) => digit !== term[index]).length;
-			return term.length === digits.length && mismatchCount <= digits.length * MAX_MISREAD_CHARACTER_SHARE;
+			return mismatchCount <= digits.length * MAX_MISREAD_CHARACTER_SHARE;
 		}),
 	);
 }
@@ -68,10 +76,10 @@ export function containsRedactedTerm(text: string, terms: readonly string[]): bo
 	return findTermOffsets(text.normalize("NFC"), terms).size > 0;
 }
 
-/** Replaces each occurrence of terms with a mask of fixed length. */
+/** Replaces each occurrence of terms, and each long number that is similar to one, with a mask of fixed length. */
 export function maskRedactedTerms(text: string, terms: readonly string[]): string {
 	const composedText = text.normalize("NFC");
-	const offsets = findTermOffsets(composedText, terms);
+	const offsets = findTermOffsets(composedText, [...terms, ...findSimilarNumbers(composedText, terms)]);
 	if (offsets.size === 0) return text;
 	const maskedCharacters = composedText.split("").map((character, offset) => {
 		if (!offsets.has(offset)) return character;

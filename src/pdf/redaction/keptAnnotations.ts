@@ -5,13 +5,15 @@ import { listOcrWords, type OcrBlock, type OcrWord } from "@/domain/ocr";
 import { getDisplaySize, mapPageBoxToDisplay } from "@/domain/pageCoordinates";
 import { containsPoint, getOverlapArea, getRectCenter } from "@/domain/rects";
 import { compactText } from "@/domain/redaction/redactedTerms";
-import { getAnnotations, isWidget } from "@/pdf/forms/fieldTree";
-import { getDictionary, getElements, getEntry, getName, getText } from "@/pdf/objects/entries";
+import { getAnnotations, getFieldsOfPages, isWidget } from "@/pdf/forms/fieldTree";
+import { deleteEntries, getDictionary, getElements, getEntry, getName, getText } from "@/pdf/objects/entries";
 import { getBox, getPageGeometry } from "@/pdf/pages/getPageGeometry";
 import { isHiddenAnnotation } from "./textStrings";
 
 /** An image cannot replace these. Others, such as stamps, can embed any content and become part of the image. */
 const KEPT_SUBTYPES = ["Highlight", "Ink", "Link", "Squiggly", "StrikeOut", "Text", "Underline"];
+/** The part of a URI that a page usually does not print. */
+const URI_PREFIX = /^[a-z]+:(\/\/)?(www\.)?/i;
 
 function getDisplayRect(page: PDFPage, annotation: PDFDict): Rect {
 	return mapPageBoxToDisplay(getBox(annotation, "Rect") ?? [0, 0, 0, 0], getPageGeometry(page));
@@ -19,6 +21,10 @@ function getDisplayRect(page: PDFPage, annotation: PDFDict): Rect {
 
 function listWordsInRect(blocks: readonly OcrBlock[], rect: Rect): OcrWord[] {
 	return listOcrWords(blocks).filter(({ box }) => containsPoint(rect, getRectCenter(box)));
+}
+
+function containsText(words: readonly OcrWord[], text: string): boolean {
+	return compactText(words.map((word) => word.text).join("")).includes(compactText(text));
 }
 
 /** Returns widget, or its parent if widget inherits key. */
@@ -32,7 +38,13 @@ function isValueVisible(widget: PDFDict, words: readonly OcrWord[]): boolean {
 	const value = getEntry(field, "V");
 	if (value === undefined || value instanceof PDFName) return true;
 	const text = getText(field, "V");
-	return text !== undefined && compactText(words.map((word) => word.text).join("")).includes(compactText(text));
+	return text !== undefined && containsText(words, text);
+}
+
+/** An address that the page does not print, such as a profile's, can identify what was redacted without repeating it. */
+function isUriVisible(annotation: PDFDict, blocks: readonly OcrBlock[]): boolean {
+	const uri = getText(getDictionary(annotation, "A"), "URI");
+	return uri === undefined || containsText(listOcrWords(blocks), uri.replace(URI_PREFIX, ""));
 }
 
 /** Returns the indexes in /Annots of the comments, links and form fields that stay live. blocks is the page's kept text. */
@@ -46,13 +58,19 @@ export function findKeptAnnotationIndexes(
 		const rect = getDisplayRect(page, annotation);
 		const isTouched = redactionRects.some((redactionRect) => getOverlapArea(rect, redactionRect) > 0);
 		const isOffPage = getOverlapArea(rect, { x: 0, y: 0, w: width, h: height }) === 0;
-		if (isTouched || isOffPage || isHiddenAnnotation(annotation)) return false;
+		if (isTouched || isOffPage || isHiddenAnnotation(annotation) || !isUriVisible(annotation, blocks)) return false;
 		if (isWidget(annotation)) return isValueVisible(annotation, listWordsInRect(blocks, rect));
 		return KEPT_SUBTYPES.includes(getName(annotation, "Subtype") ?? "");
 	}
 	return getElements(page.node, "Annots")
 		.map((element) => page.doc.context.lookup(element))
 		.flatMap((annotation, index) => (annotation instanceof PDFDict && isKept(annotation) ? [index] : []));
+}
+
+/** Removes what the annotations of page hold but do not show: default values, and rollover and down appearances. */
+export function removeInvisibleEntries(page: PDFPage): void {
+	for (const annotation of getAnnotations([page])) deleteEntries(getDictionary(annotation, "AP"), ["R", "D"]);
+	for (const field of getFieldsOfPages([page])) deleteEntries(field, ["DV"]);
 }
 
 /** A text or signature field can lie over the page's own words. Buttons and choices show captions and options. */

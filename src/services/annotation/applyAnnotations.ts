@@ -4,7 +4,7 @@ import type { DocumentRecord } from "@/domain/document";
 import type { JobContext } from "@/domain/job";
 import { getReadingOrderText } from "@/domain/layout/getReadingOrderText";
 import { assertMarksUncovered } from "@/domain/redaction/assertMarksUncovered";
-import { findSimilarNumbers, maskRedactedTerms } from "@/domain/redaction/redactedTerms";
+import { maskRedactedTerms } from "@/domain/redaction/redactedTerms";
 import { writeAnnotations } from "@/pdf/annotation/writeAnnotations";
 import { removeRedactedTerms } from "@/pdf/redaction/removeRedactedTerms";
 import { replacePagesWithImages } from "@/pdf/replacePagesWithImages";
@@ -15,7 +15,7 @@ import { loadDocumentPdf } from "@/services/pdf/loadDocumentPdf";
 import type { StoredPageText } from "@/services/scan/recognizePageText";
 import { readKnownTexts } from "@/services/tools/readKnownTexts";
 import type { ToolInput } from "@/services/tools/ToolInput";
-import { writeAnnotationDraft } from "./annotationDrafts";
+import { deleteAnnotationDraft } from "./annotationDrafts";
 import { redactPages } from "./redactPages";
 import { verifyRedaction } from "./verifyRedaction";
 
@@ -48,8 +48,7 @@ async function createRedactedOutput(
 	await removeRedactedTerms(pdf, terms, signal);
 	const bytes = await savePdfToBytes(pdf, { crypto }, signal);
 	await verifyRedaction(services, { bytes, annotations, terms }, signal);
-	const titleTerms = [...terms, ...findSimilarNumbers(title, terms)];
-	return { pdf: bytes, title: maskRedactedTerms(title, titleTerms), pageTexts };
+	return { pdf: bytes, title: maskRedactedTerms(title, terms), pageTexts };
 }
 
 function addTypedText(pageText: StoredPageText, pageIndex: number, annotations: readonly Annotation[]): StoredPageText {
@@ -80,6 +79,6 @@ export async function applyAnnotations(
 		context,
 	);
 	// The new document exists, so a draft that cannot be deleted must not fail the job.
-	await Promise.allSettled([writeAnnotationDraft(services, documentId, [])]);
+	await Promise.allSettled([deleteAnnotationDraft(services, documentId)]);
 	return document;
 }

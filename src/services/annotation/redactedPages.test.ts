@@ -45,6 +45,7 @@ describe("a hairline rule", () => {
 
 	test.each([
 		["inside the box", "320 50 60 0.5 re f"],
+		["that is a bar of a barcode in the box", "310 20 1 60 re f 312 20 0.5 60 re f"],
 		["under other content", "20 50 60 0.5 re f 10 40 80 20 re f"],
 		["outside the clipping path", "0 0 10 10 re W n 20 50 60 0.5 re f"],
 		["clipped to its own thickness", "20 50 m 80 50 l 79 51 l 21 51 l h W n 20 50 60 1 re f"],
@@ -73,6 +74,23 @@ describe("on a redacted page", () => {
 		expect(await dumpPdf(await redactBox({ page: createNoteEntry(box) }))).not.toContain("Check");
 	});
 
+	async function redactBesideLink(label, uri) {
+		const bytes = await redactBox({
+			content: `BT /F1 12 Tf 22 26 Td (${label}) Tj ET`,
+			resources: "/Font <</F1 <</Type /Font /Subtype /Type1 /BaseFont /Helvetica>>>>",
+			page: `/Annots [<</Subtype /Link /Rect [20 20 200 40] /A <</S /URI /URI (${uri})>>>>]`,
+		});
+		return dumpPdf(bytes);
+	}
+
+	test("a link whose address the page shows is kept", async () => {
+		expect(await redactBesideLink("example.com/terms", "https://www.example.com/terms")).toContain("https://www");
+	});
+
+	test("a link whose address the page does not show is removed", async () => {
+		expect(await redactBesideLink("Write to me", "mailto:annv88@example.com")).not.toContain("annv88");
+	});
+
 	test("a highlight keeps its position under /Rotate and an offset crop box", async () => {
 		const highlight = "/Subtype /Highlight /C [0 0 0] /Rect [70 40 170 60] /QuadPoints [70 60 170 60 70 40 170 40]";
 		const page = `/Rotate 90 /CropBox [50 20 350 180] /Annots [<<${highlight}>>]`;
@@ -95,6 +113,20 @@ describe("on a redacted page", () => {
 			5: "<</Subtype /Widget /FT /Tx /T (city) /V (Hanoi) /Rect [20 20 120 40] /AP <</N 6 0 R>>>>",
 			6: formatStream("", "/Subtype /Form /BBox [0 0 100 20]"),
 		};
+		expect(await dumpPdf(await redactBox({ ...FIELD_PARTS, objects }))).not.toContain("Hanoi");
+	});
+
+	test("a field loses its rollover appearance, which the user cannot see", async () => {
+		const objects = {
+			5: "<</Subtype /Widget /FT /Btn /Ff 65536 /T (hint) /Rect [20 20 120 40] /AP <</N 6 0 R /R 7 0 R>>>>",
+			6: formatStream("", "/Subtype /Form /BBox [0 0 100 20]"),
+			7: formatStream("BT (Hanoi) Tj ET", "/Subtype /Form /BBox [0 0 100 20]"),
+		};
+		expect(await dumpPdf(await redactBox({ ...FIELD_PARTS, objects }))).not.toContain("Hanoi");
+	});
+
+	test("a field loses its default value, which the user cannot see", async () => {
+		const objects = { 5: "<</Subtype /Widget /FT /Tx /T (city) /DV (Hanoi) /V () /Rect [20 20 120 40]>>" };
 		expect(await dumpPdf(await redactBox({ ...FIELD_PARTS, objects }))).not.toContain("Hanoi");
 	});
 
