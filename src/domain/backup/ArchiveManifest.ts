@@ -6,14 +6,14 @@ import { categorySchema } from "@/domain/DocumentCategory";
 import { documentSchema } from "@/domain/document";
 
 export const MANIFEST_ENTRY_NAME = "trang-backup.json";
-export const BACKUP_FORMAT_VERSION = 1;
+const MAX_FORMAT_VERSION = 2;
 
 function hasUniqueIds(items: readonly { id: string }[]): boolean {
 	return new Set(items.map(({ id }) => id)).size === items.length;
 }
 
 const manifestSchema = z.object({
-	formatVersion: z.literal(BACKUP_FORMAT_VERSION),
+	formatVersion: z.literal([1, 2]),
 	createdAt: z.iso.datetime(),
 	categories: z.array(categorySchema).refine(hasUniqueIds),
 	documents: z.array(documentSchema).refine(hasUniqueIds),
@@ -23,10 +23,15 @@ const manifestSchema = z.object({
 });
 export type ArchiveManifest = z.infer<typeof manifestSchema>;
 
+/** Returns the lowest version that can hold draftFiles, so that the most releases can restore the backup. */
+export function getManifestVersion(draftFiles: ArchiveManifest["annotationDrafts"]): ArchiveManifest["formatVersion"] {
+	return Object.values(draftFiles).some(({ formatVersion }) => formatVersion === 2) ? 2 : 1;
+}
+
 export function parseArchiveManifest(json: string): ArchiveManifest {
 	const manifest = z.looseObject({ formatVersion: z.int() }).parse(JSON.parse(json));
-	if (manifest.formatVersion > BACKUP_FORMAT_VERSION) {
-		throw new AppError("backupTooNew", `formatVersion ${manifest.formatVersion} exceeds ${BACKUP_FORMAT_VERSION}`);
+	if (manifest.formatVersion > MAX_FORMAT_VERSION) {
+		throw new AppError("backupTooNew", `formatVersion ${manifest.formatVersion} exceeds ${MAX_FORMAT_VERSION}`);
 	}
 	return manifestSchema.parse(manifest);
 }

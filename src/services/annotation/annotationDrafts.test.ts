@@ -6,9 +6,13 @@ import encryptedDraftFixture from "@test/fixtures/annotation-draft-encrypted-v1.
 import version2Fixture from "@test/fixtures/annotation-draft-encrypted-v2.json";
 import userPasswordFixture from "@test/fixtures/annotation-draft-user-password-v1.json";
 import draftFixture from "@test/fixtures/annotation-draft-v1.json";
-import { importTestPdf } from "@test/importTestPdf";
+import { importTestPdf, JOB_CONTEXT } from "@test/importTestPdf";
+import { createBackupBytes, restoreBytes } from "@test/testBackups";
+import { createTestVault, getSession } from "@test/testVault";
+import { strFromU8, unzipSync } from "fflate";
 import { deleteDocument } from "@/services/documents/deleteDocument";
 import { unlockDocument } from "@/services/pdf/unlockDocument";
+import { moveDocuments } from "@/services/vault/moveDocuments";
 import {
 	commitAnnotationDraftFile,
 	deleteAnnotationDraft,
@@ -66,6 +70,17 @@ describe("a protected document's draft", () => {
 		expect(await readAnnotationDraft(restartedServices, documentId)).toEqual(draftFixture.annotations);
 	});
 
+	test("opens after a move to the vault and back", async () => {
+		const { vault } = await createTestVault();
+		const { library } = vault;
+		const { id } = await importTestPdf(library, { password });
+		await writeAnnotationDraft(library, id, draftFixture.annotations);
+		await moveDocuments(getSession(vault), { target: "vault", documentIds: [id] }, JOB_CONTEXT);
+		await moveDocuments(getSession(vault), { target: "library", documentIds: [id] }, JOB_CONTEXT);
+		await unlockDocument(library, id, password);
+		expect(await readAnnotationDraft(library, id)).toEqual(draftFixture.annotations);
+	});
+
 	test("opens in format version 1", async () => {
 		const { services, documentId } = await createProtectedDraft();
 		await commitAnnotationDraftFile(services.platform.files, documentId, encryptedDraftFixture);
@@ -101,6 +116,21 @@ describe("the draft of a PDF with two passwords", () => {
 		const { services, documentId } = await openWithUserPassword();
 		await commitAnnotationDraftFile(services.platform.files, documentId, version2Fixture);
 		expect(await readAnnotationDraft(services, documentId)).toMatchObject([{ payload: { text: "Xem lại" } }]);
+	});
+
+	test("makes its backup version 2, which a release without its format refuses as too new", async () => {
+		const { services, documentId } = await openWithUserPassword();
+		await commitAnnotationDraftFile(services.platform.files, documentId, version2Fixture);
+		const backupBytes = await createBackupBytes(services);
+		expect(JSON.parse(strFromU8(unzipSync(backupBytes)["trang-backup.json"])).formatVersion).toBe(2);
+	});
+
+	test("opens after the restore of a version 2 backup", async () => {
+		const services = await createTestServices();
+		await restoreBytes(services, readFileSync("test/fixtures/backup-v2.zip"));
+		const [{ id }] = services.documents.store.getState().documents;
+		await unlockDocument(services, id, "owner");
+		expect(await readAnnotationDraft(services, id)).toMatchObject([{ payload: { text: "Xem lại" } }]);
 	});
 
 	describe("in format version 1", () => {

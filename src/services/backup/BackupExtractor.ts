@@ -4,6 +4,11 @@ import type { ByteProgress } from "./ByteProgress";
 import type { BackupFile } from "./backupItems";
 import type { ZipFileReader } from "./ZipFileReader";
 
+/** A write that a power cut interrupts leaves a file truncated or partly zero-filled. */
+function isPartialCopy(bytes: Uint8Array, originalBytes: Uint8Array): boolean {
+	return bytes.every((byte, index) => byte === 0 || byte === originalBytes[index]);
+}
+
 /** Copies the entries of a verified archive to the same paths in the app's storage. */
 export class BackupExtractor {
 	constructor(
@@ -12,7 +17,7 @@ export class BackupExtractor {
 		private readonly progress: ByteProgress,
 	) {}
 
-	async extractFiles(backupFiles: readonly BackupFile[]): Promise<void> {
+	async extractFiles(backupFiles: readonly Pick<BackupFile, "path">[]): Promise<void> {
 		const { files } = this.platform;
 		for (const { path } of backupFiles) {
 			let isFirstChunk = true;
@@ -24,29 +29,38 @@ export class BackupExtractor {
 		}
 	}
 
-	/** Extracts the files whose stored copy is damaged, and returns true if there was one. */
+	/** Extracts the files whose stored copy is missing or incomplete, and returns true if there was one. */
 	async repairFiles(backupFiles: readonly BackupFile[]): Promise<boolean> {
 		const damagedFiles: BackupFile[] = [];
 		for (const file of backupFiles) {
-			if (await this.isStoredCopyDamaged(file)) damagedFiles.push(file);
+			if (await this.isStoredCopyIncomplete(file)) damagedFiles.push(file);
 		}
 		await this.extractFiles(damagedFiles);
 		return damagedFiles.length > 0;
 	}
 
-	/** Content that changes gets a new path, so a difference is damage. Of two sizes, the smaller is the truncated one. */
-	private async isStoredCopyDamaged({ path, sizeBytes }: BackupFile): Promise<boolean> {
+	/**
+	 * Content that changes gets a new path, so a difference is damage, but either copy can be the damaged one.
+	 * Returns true only if replacing the stored copy adds bytes and loses none.
+	 */
+	private async isStoredCopyIncomplete({ path, sizeBytes }: BackupFile): Promise<boolean> {
 		const { crypto, files } = this.platform;
-		const storedBytes = await files.getFileSize(path);
-		if (storedBytes !== sizeBytes) return storedBytes === null || storedBytes < sizeBytes;
+		const storedSizeBytes = await files.getFileSize(path);
+		if (storedSizeBytes === null) return true;
+		if (storedSizeBytes > sizeBytes) return false;
 		let offset = 0;
-		let isDamaged = false;
+		let hasDifference = false;
+		let hasConflict = false;
 		await this.archive.readChunks(path, async (chunk) => {
-			const storedChunk = await files.readRange(path, offset, chunk.length);
-			isDamaged ||= computeDigest(crypto, storedChunk) !== computeDigest(crypto, chunk);
+			const storedChunk =
+				offset < storedSizeBytes ? await files.readRange(path, offset, chunk.length) : new Uint8Array();
+			if (computeDigest(crypto, storedChunk) !== computeDigest(crypto, chunk)) {
+				hasDifference = true;
+				hasConflict ||= !isPartialCopy(storedChunk, chunk);
+			}
 			offset += chunk.length;
 			await this.progress.addBytes(chunk.length);
 		});
-		return isDamaged;
+		return hasDifference && !hasConflict;
 	}
 }

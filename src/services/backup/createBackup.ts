@@ -1,7 +1,7 @@
 import { format } from "date-fns/format";
 import { strToU8 } from "fflate";
 import { AppError } from "@/domain/AppError";
-import { type ArchiveManifest, BACKUP_FORMAT_VERSION, MANIFEST_ENTRY_NAME } from "@/domain/backup/ArchiveManifest";
+import { type ArchiveManifest, getManifestVersion, MANIFEST_ENTRY_NAME } from "@/domain/backup/ArchiveManifest";
 import type { DocumentRecord } from "@/domain/document";
 import type { JobContext } from "@/domain/job";
 import { throwIfCancelled } from "@/lib/cancellation";
@@ -62,13 +62,14 @@ async function planBackup(services: AppServices, signal: AbortSignal): Promise<B
 	const documentItems = await collectItems(documents, (document) => readDocumentItem(files, document), signal);
 	const signatureItems = await collectItems(signatures, (signature) => readSignatureItem(files, signature), signal);
 	const items = [...documentItems, ...signatureItems];
+	const annotationDrafts = await collectAnnotationDrafts(files, documentItems);
 	const manifest: ArchiveManifest = {
-		formatVersion: BACKUP_FORMAT_VERSION,
+		formatVersion: getManifestVersion(annotationDrafts),
 		createdAt: new Date().toISOString(),
 		categories: [...services.categories.store.getState()],
 		documents: documentItems.map(({ record }) => record),
 		signatures: signatureItems.map(({ record }) => record),
-		annotationDrafts: await collectAnnotationDrafts(files, documentItems),
+		annotationDrafts,
 	};
 	return {
 		fileName: `Trang-${format(manifest.createdAt, "yyyy-MM-dd-HHmmss")}.zip`,

@@ -1,7 +1,9 @@
 import { createExtraction } from "@test/createExtraction";
 import { createTestServices } from "@test/createTestServices";
+import draftFixture from "@test/fixtures/annotation-draft-v1.json";
 import { forEachStorageFault } from "@test/forEachStorageFault";
 import { createBackupBytes, createTestLibrary, restoreBytes } from "@test/testBackups";
+import { commitAnnotationDraftFile, readAnnotationDraftFile } from "@/services/annotation/annotationDrafts";
 import { createDocumentFilePath, getDocumentDirectory } from "@/services/documents/documentFiles";
 import { listSignatures } from "@/services/signatures/signatureFiles";
 import { getMetadataPath } from "@/services/storage/metadataFiles";
@@ -14,11 +16,11 @@ async function createBackedUpLibrary() {
 }
 
 /** Commits new pages, and with pdfText also a new PDF. */
-function editContent(services, document, pdfText?: string) {
+function editContent(services, document, pdfText?: string, pageChanges = {}) {
 	return services.documents.replaceContent(document.id, async () => {
 		const pdfPath = pdfText ? createDocumentFilePath(document.id, "pdf") : document.pdfPath;
 		if (pdfText) await services.platform.files.writeText(pdfPath, pdfText);
-		const pages = await services.documents.readPages(document.id);
+		const pages = (await services.documents.readPages(document.id)).map((page) => ({ ...page, ...pageChanges }));
 		return { pdfPath, pages, searchable: true, passwordProtected: false };
 	});
 }
@@ -54,11 +56,22 @@ test("an intact library is not written to", async () => {
 	expect(files.changeCount).toBe(changeCount);
 });
 
-test("a truncated copy in the backup does not replace a whole file", async () => {
+test("unparsable pages are replaced by the backup's", async () => {
+	const { services, files, document, backupBytes } = await createBackedUpLibrary();
+	await files.writeBytes(document.pagesPath, (await files.readBytes(document.pagesPath)).with(0, 1));
+	await restoreBytes(services, backupBytes);
+	expect(await services.documents.readPages(document.id)).toHaveLength(document.pageCount);
+});
+
+test.each([
+	["truncated", (bytes) => bytes.slice(0, -1)],
+	["zero-filled", (bytes) => new Uint8Array(bytes.length)],
+	["bit-flipped", (bytes) => bytes.with(0, bytes[0] ^ 1)],
+])("a %s copy in the backup does not replace an intact file", async (_description, damageBytes) => {
 	const { services, document } = await createTestLibrary();
 	const { files } = services.platform;
 	const pdfBytes = await files.readBytes(document.pdfPath);
-	await files.writeBytes(document.pdfPath, pdfBytes.slice(0, -1));
+	await files.writeBytes(document.pdfPath, damageBytes(pdfBytes));
 	const backupBytes = await createBackupBytes(services);
 	await files.writeBytes(document.pdfPath, pdfBytes);
 	await restoreBytes(services, backupBytes);
@@ -79,6 +92,16 @@ test("a document with damaged metadata returns to the library", async () => {
 	await restoreBytes(services, library.backupBytes);
 	expect(services.documents.getDocument(library.document.id).title).toBe("Tờ khai");
 	expect(services.documents.store.getState().unreadableIds).toEqual([]);
+});
+
+test("a document with damaged metadata keeps its newer annotation draft", async () => {
+	const { services, document } = await createTestLibrary();
+	const { files } = services.platform;
+	await commitAnnotationDraftFile(files, document.id, { formatVersion: 1, annotations: [] });
+	const backupBytes = await createBackupBytes(services);
+	await commitAnnotationDraftFile(files, document.id, draftFixture);
+	await restoreBytes(await restartWithMetadata({ services, files, document }, '{"formatVer'), backupBytes);
+	expect(await readAnnotationDraftFile(files, document.id)).toEqual(draftFixture);
 });
 
 test("metadata of a later format is not replaced", async () => {
@@ -110,6 +133,15 @@ describe("after a change since the backup,", () => {
 		await files.deletePath((await editContent(services, document, "%PDF new")).pagesPath);
 		await restoreBytes(services, backupBytes);
 		expect(await files.readText(services.documents.getDocument(document.id).pdfPath)).toBe("%PDF new");
+	});
+
+	test("a newer page image stays although its PDF is lost", async () => {
+		const { services, files, document, backupBytes } = await createBackedUpLibrary();
+		const imagePath = createDocumentFilePath(document.id, "jpg");
+		await files.writeText(imagePath, "new page");
+		await files.deletePath((await editContent(services, document, "%PDF new", { imagePath })).pdfPath);
+		await restoreBytes(services, backupBytes);
+		expect(await files.readText(imagePath)).toBe("new page");
 	});
 
 	test("lost fields go back to the backup's", async () => {

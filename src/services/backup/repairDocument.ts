@@ -1,4 +1,4 @@
-import type { DocumentRecord } from "@/domain/document";
+import type { DocumentRecord, Page } from "@/domain/document";
 import type { FileStorage } from "@/platform/FileStorage";
 import type { AppServices } from "@/services/AppServices";
 import { listContentPaths, readExtractionFile, readPagesFile } from "@/services/documents/documentFiles";
@@ -7,35 +7,54 @@ import { type BackupItem, readDocumentItem } from "./backupItems";
 
 type DocumentItem = BackupItem<DocumentRecord>;
 
+/** Returns no pages if their file is unreadable. */
+function readStoredPages(files: FileStorage, document: DocumentRecord): Promise<Page[]> {
+	return readPagesFile(files, document.pagesPath).catch(() => []);
+}
+
 /** Rewrites the damaged files that the stored revision has in common with the backup. */
-function repairCommonFiles(services: AppServices, item: DocumentItem, extractor: BackupExtractor): Promise<boolean> {
-	return services.documents.runExclusively(async () => {
-		const document = services.documents.getDocument(item.record.id);
-		const pagesSource = document.pagesPath === item.record.pagesPath ? extractor.archive : services.platform.files;
-		const pages = await readPagesFile(pagesSource, document.pagesPath).catch(() => []);
+function repairCommonFiles(
+	{ documents, platform }: AppServices,
+	item: DocumentItem,
+	extractor: BackupExtractor,
+): Promise<boolean> {
+	return documents.runExclusively(async () => {
+		const document = documents.getDocument(item.record.id);
+		let pages = await readStoredPages(platform.files, document);
+		const needsPagesFile = pages.length === 0 && document.pagesPath === item.record.pagesPath;
+		if (needsPagesFile) {
+			await extractor.extractFiles([{ path: document.pagesPath }]);
+			pages = await readStoredPages(platform.files, document);
+		}
 		const storedPaths = new Set(listContentPaths(document, pages));
-		return extractor.repairFiles(item.files.filter(({ path }) => storedPaths.has(path)));
+		const hasRepairedFiles = await extractor.repairFiles(item.files.filter(({ path }) => storedPaths.has(path)));
+		return hasRepairedFiles || needsPagesFile;
 	});
 }
 
-/** An intact PDF that is newer than the backup's is never given up, even if another of its files is damaged. */
+/** A rollback deletes what is newer than the backup, so an intact newer PDF or a newer page image prevents it. */
 async function needsContentRollback(
 	files: FileStorage,
 	document: DocumentRecord,
-	backupRecord: DocumentRecord,
+	item: DocumentItem,
 ): Promise<boolean> {
-	if (document.pagesPath === backupRecord.pagesPath) return false;
-	if (document.pdfPath !== backupRecord.pdfPath)
-		return (await files.getFileSize(document.pdfPath)) !== document.sizeBytes;
-	return (await readDocumentItem(files, { ...document, extractionPath: undefined }).catch(() => null)) === null;
+	if (document.pagesPath === item.record.pagesPath) return false;
+	if (document.pdfPath === item.record.pdfPath) {
+		return (await readDocumentItem(files, { ...document, extractionPath: undefined }).catch(() => null)) === null;
+	}
+	if ((await files.getFileSize(document.pdfPath)) === document.sizeBytes) return false;
+	const backupPaths = new Set(item.files.map(({ path }) => path));
+	const pages = await readStoredPages(files, document);
+	return pages.every(({ imagePath }) => imagePath === null || backupPaths.has(imagePath));
 }
 
 async function rollBackContent(
 	{ documents, platform }: AppServices,
-	{ record, files }: DocumentItem,
+	item: DocumentItem,
 	extractor: BackupExtractor,
 ): Promise<boolean> {
-	if (!(await needsContentRollback(platform.files, documents.getDocument(record.id), record))) return false;
+	const { record, files } = item;
+	if (!(await needsContentRollback(platform.files, documents.getDocument(record.id), item))) return false;
 	const { pdfPath, pagesPath, searchable, passwordProtected } = record;
 	await documents.replaceContent(record.id, async () => {
 		await extractor.repairFiles(files);

@@ -116,7 +116,7 @@ describe("nothing changes for", () => {
 			"fileNotBackup",
 		));
 
-	test("a later format", () => expectRefusal(editManifest('"formatVersion":1', '"formatVersion":2'), "backupTooNew"));
+	test("a later format", () => expectRefusal(editManifest('"formatVersion":1', '"formatVersion":3'), "backupTooNew"));
 
 	test.each(["../a.txt", "/a.txt", "documents/../../a.txt", "..\\a.txt", "C:/a.txt"])("an entry named %s", (name) =>
 		expectRefusal(

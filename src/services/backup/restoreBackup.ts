@@ -4,7 +4,7 @@ import type { JobContext } from "@/domain/job";
 import { BYTES_PER_MEGABYTE, MIN_FREE_BYTES } from "@/domain/limits";
 import type { FileStorage } from "@/platform/FileStorage";
 import type { AppServices } from "@/services/AppServices";
-import { commitAnnotationDraftFile } from "@/services/annotation/annotationDrafts";
+import { commitAnnotationDraftFile, readAnnotationDraftFile } from "@/services/annotation/annotationDrafts";
 import { commitDocumentRecord } from "@/services/documents/documentFiles";
 import { insertSignature } from "@/services/signatures/signatureFiles";
 import { BackupExtractor } from "./BackupExtractor";
@@ -47,6 +47,13 @@ async function addCategories(
 	return deviceIds;
 }
 
+/** A document whose metadata is damaged can still have a draft, which is newer than the backup's. */
+async function addAnnotationDraft(files: FileStorage, backup: Backup, documentId: string): Promise<void> {
+	const draftFile = backup.annotationDrafts[documentId];
+	if (!draftFile || (await readAnnotationDraftFile(files, documentId).catch(() => null))) return;
+	await commitAnnotationDraftFile(files, documentId, draftFile);
+}
+
 /** Commits each item separately, so an interruption leaves only whole documents and signatures. */
 async function addMissingItems(
 	services: AppServices,
@@ -64,8 +71,7 @@ async function addMissingItems(
 		await documents.runExclusively(async () => {
 			for (const { record, files } of missingDocuments) {
 				await extractor.extractFiles(files);
-				const draftFile = backup.annotationDrafts[record.id];
-				if (draftFile) await commitAnnotationDraftFile(platform.files, record.id, draftFile);
+				await addAnnotationDraft(platform.files, backup, record.id);
 				const categoryId = record.categoryId && categoryIds.get(record.categoryId);
 				await commitDocumentRecord(platform.files, { ...record, categoryId });
 			}
