@@ -159,6 +159,18 @@ test("an interrupted vault scan is offered only after an unlock, and saves into 
 	await expect(getButton(page, "Move to Library")).toBeVisible();
 });
 
+test("a gallery photo joins the vault scan during which it was picked", async ({ page }) => {
+	await openSampleVault(page);
+	await getButton(page, "Add to the vault").click();
+	await getButton(page.getByRole("dialog"), /^Scan/).click();
+	await takePhotos(page, ["business-card"]);
+	await openReview(page);
+	await getButton(page, "Add").click();
+	await pickFiles(getButton(page, "Import"), "dev/public/photos/business-card.jpg");
+	await unlockVault(page);
+	await expect(getButton(page, /Unfinished scan.*2 pages/)).toBeVisible();
+});
+
 test("a photo that a lock interrupts is in the unfinished scan after the unlock", async ({ page }) => {
 	await openSampleVault(page);
 	await getButton(page, "Add to the vault").click();

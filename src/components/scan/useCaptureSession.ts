@@ -1,14 +1,17 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useBufferPhoto } from "@/components/vault/useBufferPhoto";
+import { usePickScanPhotos } from "@/components/vault/usePickScanPhotos";
 import type { Capture, CaptureMode } from "@/domain/document";
 import { countPages } from "@/domain/scan/captures";
 import type { ScanDraft } from "@/domain/scan/ScanDraft";
 import { formatDate } from "@/i18n/formatters";
 import { useUiLanguage } from "@/i18n/useUiLanguage";
 import { createSerialQueue } from "@/lib/createSerialQueue";
+import type { ExternalFile } from "@/platform/FilePicker";
 import { addPhoto } from "@/services/scan/addPhoto";
 import { changeDraftMode } from "@/services/scan/changeDraftMode";
+import type { PhotoTarget } from "@/services/vault/PhotoBuffer";
 import { useDraft } from "@/stores/draftHooks";
 import { useServices } from "@/stores/ServicesContext";
 import { useSetting } from "@/stores/settingsStore";
@@ -29,6 +32,7 @@ export type CaptureSession = {
 	offersCardChoice: boolean;
 	cardChoice: CardChoice | null;
 	setCardChoice: (choice: CardChoice) => void;
+	pickPhotos: () => Promise<ExternalFile[]>;
 	/** Reserves the photo's position at once, and processes it after the earlier photos. */
 	queuePhoto: (sourceUri: string | Promise<string>, isBackSide: boolean) => Promise<unknown>;
 	/** Keeps the captured pages and saves them in mode. */
@@ -46,6 +50,7 @@ export function useCaptureSession({ initialDraftId, replacedCaptureId, onDone }:
 	const language = useUiLanguage();
 	const services = useServices();
 	const bufferPhoto = useBufferPhoto();
+	const pickScanPhotos = usePickScanPhotos();
 	const [enqueueTask] = useState(createSerialQueue);
 	const [draftId, setDraftId] = useState(initialDraftId);
 	// Queued tasks outlive the render that created them, so they read the ID from here.
@@ -84,6 +89,10 @@ export function useCaptureSession({ initialDraftId, replacedCaptureId, onDone }:
 		return { mode, title: createTitle(mode, new Date()) };
 	}
 
+	function getPhotoTarget(isBackSide: boolean): PhotoTarget {
+		return { ...describeNewDraft(), draftId: draftIdRef.current, options: { replacedCaptureId, isBackSide } };
+	}
+
 	async function storePhoto(sourceUri: string, isBackSide: boolean): Promise<void> {
 		const { id } = findCurrentDraft() ?? (await services.drafts.createDraft(describeNewDraft()));
 		selectDraft(id);
@@ -99,12 +108,7 @@ export function useCaptureSession({ initialDraftId, replacedCaptureId, onDone }:
 			expectedPageCount: (photoCount > 0 ? expectedPageCount : storedPageCount) + (isBackSide ? 0 : pagesPerPhoto),
 			endsWithBackSide: isBackSide,
 		}));
-		const options = { replacedCaptureId, isBackSide };
-		const runWithPhoto = bufferPhoto(sourceUri, () => ({
-			...describeNewDraft(),
-			draftId: draftIdRef.current,
-			options,
-		}));
+		const runWithPhoto = bufferPhoto(sourceUri, () => getPhotoTarget(isBackSide));
 		const storing = enqueueTask(() => runWithPhoto((photoUri) => storePhoto(photoUri, isBackSide)));
 		// Including sourceUri reports a camera failure without waiting for the earlier photos.
 		return Promise.all([sourceUri, storing]).finally(() =>
@@ -149,6 +153,7 @@ export function useCaptureSession({ initialDraftId, replacedCaptureId, onDone }:
 		offersCardChoice,
 		cardChoice: offersCardChoice ? cardChoice : null,
 		setCardChoice,
+		pickPhotos: () => pickScanPhotos(() => getPhotoTarget(offersCardChoice && cardChoice === "backSide")),
 		queuePhoto,
 		convertDraft: (newMode) => enqueueTask(() => convertDraft(newMode)),
 		startNewDraft,

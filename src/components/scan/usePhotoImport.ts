@@ -16,7 +16,7 @@ export type PhotoImport = {
 	dismissReport: () => void;
 };
 
-type PhotoSession = Partial<Pick<CaptureSession, "isRetake" | "cardChoice" | "finishSession">> & {
+type PhotoSession = Partial<Pick<CaptureSession, "isRetake" | "cardChoice" | "finishSession" | "pickPhotos">> & {
 	pageCount: number;
 	queuePhoto: (sourceUri: string, isBackSide: boolean) => Promise<unknown>;
 };
@@ -24,6 +24,7 @@ type PhotoSession = Partial<Pick<CaptureSession, "isRetake" | "cardChoice" | "fi
 /** Adds photos from the gallery to session, and finishes the session if any was added. */
 export function usePhotoImport(session: PhotoSession): PhotoImport {
 	const { filePicker } = useServices().platform;
+	const pickPhotos = session.pickPhotos ?? (() => filePicker.pickPhotos());
 	const showError = useShowError();
 	const job = useJob(`importPhotos:${useId()}`);
 	const [report, setReport] = useState<PhotoResult[] | null>(null);
@@ -54,6 +55,6 @@ export function usePhotoImport(session: PhotoSession): PhotoImport {
 		report,
 		isSheetOpen: job.isActive || job.state?.status === "failed" || report !== null,
 		dismissReport,
-		pickPhotos: () => filePicker.pickPhotos().then(importFiles).catch(showError),
+		pickPhotos: () => pickPhotos().then(importFiles).catch(showError),
 	};
 }

@@ -21,7 +21,7 @@ async function startScan() {
 		const runWithPhoto = vault.photos.bufferPhoto(uri, () => ({ ...NEW_DRAFT, draftId, options }), isLocked);
 		return () => runWithPhoto((sourceUri) => addPhoto(services, draftId, sourceUri, options));
 	}
-	return { vault, platform, takePhoto };
+	return { vault, platform, draftId, takePhoto };
 }
 
 /** Locks the vault while the front of a card is being processed and its back is queued. */
@@ -59,6 +59,27 @@ test("an interrupted photo joins the photos that were already stored", async () 
 	expect(await resumeScan(vault)).toEqual([[false, true]]);
 });
 
+describe("when the gallery picker locks the vault,", () => {
+	/** Stores the front of a card, then picks its back and another card. */
+	async function pickTwoPhotos(fileChanges = {}) {
+		const { vault, platform, draftId, takePhoto } = await startScan();
+		await takePhoto()();
+		const file = { ...platform.fileTransfer.addExternalFile("a.jpg", createTestPhoto(platform.skia)), ...fileChanges };
+		platform.filePicker.pickPhotos = () => vault.lockVault().then(() => [file, { ...file }]);
+		await vault.pickScanPhotos(() => ({ ...NEW_DRAFT, draftId, options: { isBackSide: true } }));
+		return vault;
+	}
+
+	test("the picked photos join the scan", async () => {
+		expect(await resumeScan(await pickTwoPhotos())).toEqual([[false, true, false]]);
+	});
+
+	test("more than 100 MB of photos wait as files instead of in memory", async () => {
+		const vault = await pickTwoPhotos({ sizeBytes: 60_000_000 });
+		expect(vault.takePendingFiles()).toHaveLength(2);
+	});
+});
+
 test("no file holds a pending photo", async () => {
 	const { platform } = await interruptCardScan();
 	expect(findStoredMarker(platform, "JFIF")).toEqual([]);
@@ -74,6 +95,14 @@ test("a second lock keeps the photos pending", async () => {
 		return adding;
 	};
 	await expect(services.jobs.runJob({ key: "add", documentIds: [], runTask })).rejects.toThrow(CancellationError);
+	expect(await resumeScan(vault)).toEqual([[false, true]]);
+});
+
+test("a full disk keeps the photos pending", async () => {
+	const { vault, platform } = await interruptCardScan();
+	const getFreeBytes = jest.spyOn(platform.files, "getFreeBytes").mockResolvedValue(0);
+	await expect(resumeScan(vault)).rejects.toMatchObject({ code: "lowStorage" });
+	getFreeBytes.mockRestore();
 	expect(await resumeScan(vault)).toEqual([[false, true]]);
 });
 

@@ -1,12 +1,17 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { hasErrorCode } from "@/domain/AppError";
 import type { JobContext } from "@/domain/job";
 import type { ScanDraft } from "@/domain/scan/ScanDraft";
 import { CancellationError, throwIfCancelled } from "@/lib/cancellation";
+import { sumNumbers } from "@/lib/math";
 import type { DevicePlatform } from "@/platform/DevicePlatform";
+import type { ExternalFile } from "@/platform/FilePicker";
 import type { AppServices } from "@/services/AppServices";
 import { addPhoto } from "@/services/scan/addPhoto";
 import { runWithTemporaryFile } from "@/services/storage/temporaryFiles";
 import { runWithPlaintextFile } from "./runWithPlaintextFile";
+
+const MAX_PICKED_BYTES = 100_000_000;
 
 /** Where a photo belongs. mode and title create the draft if draftId names none: an unlock deletes empty drafts. */
 export type PhotoTarget = Pick<ScanDraft, "mode" | "title"> & {
@@ -46,20 +51,43 @@ export class PhotoBuffer {
 		};
 	}
 
-	/** A job task that adds the pending photos to their drafts. A cancellation leaves the rest pending. */
+	/** Makes picked files pending. Returns the others: those that are unreadable, or all if they exceed MAX_PICKED_BYTES. */
+	async bufferPickedFiles(pickedFiles: readonly ExternalFile[], target: PhotoTarget): Promise<readonly ExternalFile[]> {
+		const files = target.options?.replacedCaptureId ? pickedFiles.slice(0, 1) : pickedFiles;
+		if (sumNumbers(files.map(({ sizeBytes }) => sizeBytes ?? 0)) > MAX_PICKED_BYTES) return files;
+		const newPhotos: PendingPhoto[] = [];
+		const unreadableFiles: ExternalFile[] = [];
+		for (const file of files) {
+			const photoBytes = await this.readPhoto(file.uri).catch(() => null);
+			if (photoBytes) newPhotos.push({ ...target, options: file === files[0] ? target.options : {}, photoBytes });
+			else unreadableFiles.push(file);
+		}
+		this.store.setState((photos) => [...photos, ...newPhotos], true);
+		return unreadableFiles;
+	}
+
+	/** A job task that adds the pending photos to their drafts. A cancellation or a full disk leaves the rest pending. */
 	async addPendingPhotos(services: AppServices, { signal }: JobContext): Promise<void> {
 		while (this.store.getState().length > 0) {
 			throwIfCancelled(signal);
 			const [photo] = this.store.getState();
-			const [result] = await Promise.allSettled([this.addPendingPhoto(services, photo)]);
-			if (result.status === "rejected") throwIfCancelled(signal);
-			this.store.setState((photos) => photos.slice(1), true);
-			if (result.status === "rejected") throw result.reason;
+			try {
+				await this.addPendingPhoto(services, photo);
+				this.removeFirstPhoto();
+			} catch (error) {
+				throwIfCancelled(signal);
+				if (!hasErrorCode(error, "lowStorage")) this.removeFirstPhoto();
+				throw error;
+			}
 		}
 	}
 
 	clearPhotos(): void {
 		this.store.setState([], true);
+	}
+
+	private removeFirstPhoto(): void {
+		this.store.setState((photos) => photos.slice(1), true);
 	}
 
 	private async addPendingPhoto(services: AppServices, photo: PendingPhoto): Promise<void> {

@@ -7,7 +7,7 @@ import type { AppServices } from "@/services/AppServices";
 import type { ImportQueue } from "@/services/import/ImportQueue";
 import { startServices } from "@/services/startServices";
 import type { DocumentMove } from "./moveDocuments";
-import { PhotoBuffer } from "./PhotoBuffer";
+import { PhotoBuffer, type PhotoTarget } from "./PhotoBuffer";
 import { recoverMoves } from "./recoverMoves";
 import { SharedCopies } from "./SharedCopies";
 import { VaultKeys } from "./VaultKeys";
@@ -140,6 +140,15 @@ export class Vault {
 		};
 		signal.addEventListener("abort", deferImport);
 		return () => signal.removeEventListener("abort", deferImport);
+	}
+
+	/** Returns the picked photos. If the picker locks the vault, it returns none, and they join the scan after the unlock. */
+	async pickScanPhotos(getTarget: () => PhotoTarget): Promise<ExternalFile[]> {
+		const { signal } = this.lockController;
+		const files = await this.library.platform.filePicker.pickPhotos();
+		if (!signal.aborted) return files;
+		this.addPendingFiles(await this.photos.bufferPickedFiles(files, getTarget()));
+		return [];
 	}
 
 	takePendingFiles(): readonly ExternalFile[] {
