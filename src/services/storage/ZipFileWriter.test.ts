@@ -27,6 +27,17 @@ test("a compressed entry of several chunks is read back unchanged", async () => 
 	expect(bytes.equals(unzipSync(await files.readBytes("archive.zip")).entry)).toBe(true);
 });
 
+test("the local and the central header of each entry have equal flags", async () => {
+	const files = new MemoryFileStorage();
+	const writer = new ZipFileWriter(files, "archive.zip");
+	await writer.addBytes("Ảnh.jpg", Uint8Array.of(1));
+	await writer.addCompressedBytes("text.xml", Uint8Array.of(2));
+	await writer.finishArchive();
+	const hex = Buffer.from(await files.readBytes("archive.zip")).toString("hex");
+	const flags = [...hex.matchAll(/504b(?:0304.{4}|0102.{8})(.{4})/g)].map((match) => match[1]);
+	expect(flags).toEqual(["0808", "0e00", "0808", "0e00"]);
+});
+
 test("entry names keep their order and diacritics", async () => {
 	const entries = await writeAndUnzip({ "Hợp đồng.pdf": Uint8Array.of(1), "Ảnh.jpg": Uint8Array.of(2) });
 	expect(Object.keys(entries)).toEqual(["Hợp đồng.pdf", "Ảnh.jpg"]);

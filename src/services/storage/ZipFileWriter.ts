@@ -9,6 +9,9 @@ const COMPRESSED_CHUNK_BYTES = 64 * 1024;
 const FASTEST_DEFLATE_LEVEL = 1;
 const DEFLATE_METHOD = 8;
 const MAX_BLOCK_BYTES = 0xffff;
+/** A file header of the central directory: APPNOTE.TXT, 4.3.12. The entry's name follows its fixed fields. */
+const CENTRAL_HEADER = { signature: 0x02014b50, flagsOffset: 8, nameLengthOffset: 28, fixedByteCount: 46 };
+const DATA_DESCRIPTOR_FLAG = 0b1000;
 
 function createBlockHeader(byteCount: number, isFinal: boolean): Uint8Array {
 	return Uint8Array.of(isFinal ? 1 : 0, byteCount, byteCount >> 8, ~byteCount, ~byteCount >> 8);
@@ -23,6 +26,17 @@ function createDeflateBlocks(chunk: Uint8Array, isLastChunk: boolean): Uint8Arra
 	}
 	if (isLastChunk) parts.push(createBlockHeader(0, true));
 	return concatBytes(parts);
+}
+
+/** fflate sets this flag only in the local headers. A strict reader requires both headers of an entry to agree. */
+function setDataDescriptorFlags(centralDirectory: Uint8Array): void {
+	const { signature, flagsOffset, nameLengthOffset, fixedByteCount } = CENTRAL_HEADER;
+	const view = new DataView(centralDirectory.buffer, centralDirectory.byteOffset);
+	let offset = 0;
+	while (view.getUint32(offset, true) === signature) {
+		centralDirectory[offset + flagsOffset] |= DATA_DESCRIPTOR_FLAG;
+		offset += fixedByteCount + view.getUint16(offset + nameLengthOffset, true);
+	}
 }
 
 /**
@@ -81,7 +95,9 @@ export class ZipFileWriter {
 	/** Writes the central directory. */
 	async finishArchive(): Promise<void> {
 		this.zip.end();
-		await this.flushChunks();
+		const centralDirectory = concatBytes(this.pendingChunks);
+		setDataDescriptorFlags(centralDirectory);
+		await this.files.appendBytes(this.path, centralDirectory);
 	}
 
 	private async flushChunks(): Promise<void> {
