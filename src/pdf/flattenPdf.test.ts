@@ -102,3 +102,36 @@ test("a field has the font size of its form", async () => {
 	);
 	expect(await dumpPdf(bytes)).toMatch(/Inter\S* 7 Tf/);
 });
+
+describe("a value that is wider in Inter than its field", () => {
+	const ADDRESS = "Số 25 Nguyễn Thị Minh Khai, Bến Nghé, Sài Gòn";
+
+	test.each([
+		["text field", "/FT /Tx"],
+		["drop-down list", "/FT /Ch /Ff 131072"],
+	])("ends inside a %s", async (_, entries) => {
+		const { box } = (await readPdfWords(await flattenField(ADDRESS, entries), 0)).at(-1);
+		expect(box.x + box.w).toBeLessThanOrEqual(300);
+	});
+
+	test("ends inside a rotated field", async () => {
+		const bytes = await flattenField(ADDRESS, "/FT /Tx /MK <</R 90>> /Rect [100 20 130 160]");
+		const { box } = (await readPdfWords(bytes, 0)).find(({ text }) => text === "Gòn");
+		expect(box.y).toBeGreaterThanOrEqual(40);
+	});
+});
+
+describe("a comb field", () => {
+	async function flattenCombField(value, cellCount) {
+		const [text] = await readPdfTexts(await flattenField(value, `/FT /Tx /Ff 16777216 /MaxLen ${cellCount}`));
+		return text;
+	}
+
+	test("has each decomposed letter in one cell", async () => {
+		expect((await flattenCombField("HUẾ".normalize("NFD"), 5)).split(/\s+/)).toEqual(["H", "U", "Ế"]);
+	});
+
+	test("keeps a value that has more characters than cells", async () => {
+		expect(await flattenCombField("0101234567-001", 10)).toBe("0101234567-001");
+	});
+});

@@ -1,4 +1,14 @@
-import { layoutMultilineText, type PDFField, type PDFFont, TextAlignment } from "@cantoo/pdf-lib";
+import {
+	adjustDimsForRotation,
+	layoutMultilineText,
+	type PDFField,
+	type PDFFont,
+	PDFOptionList,
+	PDFTextField,
+	type PDFWidgetAnnotation,
+	TextAlignment,
+} from "@cantoo/pdf-lib";
+import type { Size } from "@/domain/geometry";
 
 const MIN_FONT_SIZE = 4;
 /** The border and the padding of two opposite sides. */
@@ -15,22 +25,31 @@ export function setFieldFontSize({ acroField }: PDFField, fontSize: number): voi
 	}
 }
 
-/** Reduces the font size until every line of text is inside field. pdf-lib spaces lines wider than viewers do. */
+/** The width is along the text, which the widget can rotate. */
+export function getWidgetSize(widget: PDFWidgetAnnotation): Size {
+	return adjustDimsForRotation(widget.getRectangle(), widget.getAppearanceCharacteristics()?.getRotation());
+}
+
+/** Reduces the font size until text is inside field. Inter is wider than most forms' fonts, and has taller lines. */
 export function fitFieldText(field: PDFField, text: string, font: PDFFont): void {
+	const isMultiline = field instanceof PDFOptionList || (field instanceof PDFTextField && field.isMultiline());
+
+	function isOverflowing({ width, height }: Size, fontSize: number): boolean {
+		const bounds = { x: 0, y: 0, width: width - INSET_POINTS, height: height - INSET_POINTS };
+		if (!isMultiline) return font.widthOfTextAtSize(text, fontSize) > bounds.width;
+		const { lines, lineHeight } = layoutMultilineText(text, { alignment: TextAlignment.Left, fontSize, font, bounds });
+		return (
+			lines.length * lineHeight + DESCENT * fontSize > bounds.height || lines.some((line) => line.width > bounds.width)
+		);
+	}
+
 	for (const widget of field.acroField.getWidgets()) {
 		const appearance = widget.getDefaultAppearance() ?? field.acroField.getDefaultAppearance() ?? "";
-		const { width, height } = widget.getRectangle();
-		const bounds = { x: 0, y: 0, width: width - INSET_POINTS, height: height - INSET_POINTS };
+		const widgetSize = getWidgetSize(widget);
 		let fontSize = Number([...appearance.matchAll(FONT_SIZE_PATTERN)].at(-1)?.[1] ?? 0);
-		for (; fontSize > MIN_FONT_SIZE; fontSize = Math.min(fontSize - 1, height)) {
-			const { lines, lineHeight } = layoutMultilineText(text, {
-				alignment: TextAlignment.Left,
-				fontSize,
-				font,
-				bounds,
-			});
-			if (lines.length * lineHeight + DESCENT * fontSize <= bounds.height) break;
+		while (fontSize > MIN_FONT_SIZE && isOverflowing(widgetSize, fontSize)) {
+			fontSize = Math.min(fontSize - 1, widgetSize.height);
+			setFieldFontSize(field, fontSize);
 		}
-		setFieldFontSize(field, fontSize);
 	}
 }

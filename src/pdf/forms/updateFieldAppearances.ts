@@ -4,6 +4,7 @@ import {
 	type PDFDocument,
 	PDFDropdown,
 	type PDFField,
+	PDFHexString,
 	PDFOptionList,
 	PDFSignature,
 	PDFStream,
@@ -15,7 +16,7 @@ import { deleteEntries, getDictionary, getEntry, setEntry } from "@/pdf/objects/
 import { collectTreeNodes } from "@/pdf/objects/nameTrees";
 import { embedInterFont } from "@/pdf/text/embedInterFont";
 import { getRootFields, inheritFormDefaults } from "./fieldTree";
-import { fitFieldText, setFieldFontSize } from "./fitFieldText";
+import { fitFieldText, getWidgetSize, setFieldFontSize } from "./fitFieldText";
 
 /** One line of 12-point text with its padding. */
 const MIN_UNCLIPPED_HEIGHT_POINTS = 18;
@@ -32,11 +33,15 @@ function replaceValueWithLabel(field: PDFDropdown): void {
 	if (option) setEntry(field.acroField.dict, "V", option.display);
 }
 
-/** pdf-lib rejects rich text, and clips a line that is taller than its box. */
+/** pdf-lib rejects rich text and an overfull comb, and clips a line that is taller than its box. */
 function prepareTextField(field: PDFTextField): void {
+	// pdf-lib would draw a combining mark as a character of its own.
+	const text = getDisplayedText(field).normalize("NFC");
+	field.acroField.setValue(PDFHexString.fromText(text));
 	field.disableRichFormatting();
+	if (text.length > (field.getMaxLength() ?? 0)) field.disableCombing();
 	const widgets = field.acroField.getWidgets();
-	if (widgets.every((widget) => widget.getRectangle().height >= MIN_UNCLIPPED_HEIGHT_POINTS)) return;
+	if (widgets.every((widget) => getWidgetSize(widget).height >= MIN_UNCLIPPED_HEIGHT_POINTS)) return;
 	field.disableMultiline();
 	setFieldFontSize(field, 0);
 }
@@ -85,8 +90,7 @@ export async function updateFieldAppearances(
 		// This throws for a character that pdf-lib would draw as a blank.
 		encodeVisibleText(font, getDisplayedText(field).replace(/\s/g, ""));
 		if (field instanceof PDFTextField) prepareTextField(field);
-		const hasSeveralLines = field instanceof PDFOptionList || (field instanceof PDFTextField && field.isMultiline());
-		if (hasSeveralLines) fitFieldText(field, getDisplayedText(field), font.pdfFont);
+		fitFieldText(field, getDisplayedText(field), font.pdfFont);
 		field.defaultUpdateAppearances(font.pdfFont);
 	}
 }
