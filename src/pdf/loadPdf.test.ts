@@ -68,6 +68,7 @@ test("certificate encryption is reported as pdfEncryptionUnsupported", async () 
 test.each([
 	["bytes before the header", `HTTP/1.1 200 OK\r\n\r\n${PLAIN_TEXT}`],
 	["bytes after the end", PLAIN_TEXT + "<html></html>".repeat(500)],
+	["the word trailer after the end", PLAIN_TEXT + '<div class="trailer"></div>'.repeat(100)],
 	["wrong offsets", PLAIN_TEXT.replace("1 0 obj", "% inserted comment\n1 0 obj")],
 	["a wrong stream length", PLAIN_TEXT.replace(/Length \d\d/, "Length 11")],
 	["a bare word as a value", decodeLatin1(writeOnePagePdf({ content, page: "/Dur NaN" }))],

@@ -63,3 +63,12 @@ test.each([
 ])("a page number is not displaced by the content %s", async (content) => {
 	expect(await readPageNumberPosition(writeOnePagePdf({ content }))).toEqual([10, 11]);
 });
+
+test.each(["[]", "<</ExtGState [] /Font [] /XObject []>>"])(
+	"a page with the resources %s is stamped",
+	async (resources) => {
+		const source = writeOnePagePdf({ page: `/Resources ${resources}` });
+		const bytes = await editTestPdf(source, (pdf) => addWatermark(pdf, WATERMARK, FONT_BYTES));
+		expect(await readPdfTexts(bytes)).toEqual(["BẢN SAO"]);
+	},
+);

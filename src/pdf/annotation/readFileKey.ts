@@ -1,8 +1,8 @@
-import { PDFContext, PDFName } from "@cantoo/pdf-lib";
+import { PDFContext } from "@cantoo/pdf-lib";
 import { createTimeSlicer } from "@/lib/createTimeSlicer";
 import { ObjectReader } from "@/pdf/load/ObjectReader";
 import { readCrossReference } from "@/pdf/load/readCrossReference";
-import { readPlaintextObjects } from "@/pdf/load/readObjects";
+import { readEncryptionObjects } from "@/pdf/load/readObjects";
 import { rebuildCrossReference } from "@/pdf/load/rebuildCrossReference";
 import { findFileKey } from "@/pdf/security/createDecryptor";
 import { readEncryptionParameters } from "@/pdf/security/EncryptionParameters";
@@ -14,7 +14,7 @@ export function readFileKey(bytes: Uint8Array, options: PdfSecurityOptions): Pro
 		const reader = new ObjectReader(bytes, PDFContext.create());
 		const { trailer, objectOffsets } = await findObjects(reader, createTimeSlicer(undefined));
 		reader.objectOffsets = objectOffsets;
-		for (const key of ["Encrypt", "ID"]) readPlaintextObjects(reader, trailer.get(PDFName.of(key)));
+		readEncryptionObjects(reader, trailer);
 		return findFileKey(readEncryptionParameters(trailer), options);
 	}
 	return readKey(readCrossReference).catch(() => readKey(rebuildCrossReference));

@@ -1,14 +1,24 @@
 import { PDFDict, type PDFDocument, PDFName, type PDFObject, PDFPageLeaf, PDFRef } from "@cantoo/pdf-lib";
-import { getElements, getEntry, getName, setEntry } from "@/pdf/objects/entries";
+import { deleteEntries, getDictionary, getElements, getEntry, getName, setEntry } from "@/pdf/objects/entries";
 import { setPageTree } from "@/pdf/pages/setPageTree";
 
 type Attribute = [PDFName, PDFObject];
 
 const INHERITABLE_KEYS = PDFPageLeaf.InheritableEntries.map((key) => PDFName.of(key));
+/** The resources to which pdf-lib adds when it draws on a page. */
+const DRAWING_RESOURCE_KEYS = ["ExtGState", "Font", "XObject"];
+
+/** Viewers ignore an entry of another type, such as an empty array for an empty dictionary. pdf-lib throws on it. */
+function deleteNonDictionaries(dictionary: PDFDict | undefined, keys: readonly string[]): void {
+	const invalidKeys = keys.filter((key) => !getDictionary(dictionary, key));
+	deleteEntries(dictionary, invalidKeys);
+}
 
 function createPage(node: PDFDict, attributes: readonly Attribute[]): PDFPageLeaf {
 	const page = PDFPageLeaf.fromMapWithContext(new Map([...node.entries(), ...attributes]), node.context);
 	page.set(PDFName.Type, PDFName.Page);
+	deleteNonDictionaries(page, ["Resources"]);
+	deleteNonDictionaries(getDictionary(page, "Resources"), DRAWING_RESOURCE_KEYS);
 	// Pages can share these arrays, and pdf-lib appends to them in place.
 	for (const key of ["Contents", "Annots"]) if (getEntry(page, key)) setEntry(page, key, getElements(page, key));
 	return page;

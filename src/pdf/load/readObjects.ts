@@ -8,7 +8,7 @@ import { ObjectReader } from "./ObjectReader";
 import type { CrossReference } from "./readCrossReference";
 
 /** Reads the objects that value refers to, without decrypting them. */
-export function readPlaintextObjects(reader: ObjectReader, value: PDFObject | undefined): void {
+function readPlaintextObjects(reader: ObjectReader, value: PDFObject | undefined): void {
 	if (value instanceof PDFDict) for (const child of value.values()) readPlaintextObjects(reader, child);
 	if (!(value instanceof PDFRef) || reader.context.lookup(value)) return;
 	const offset = reader.objectOffsets.get(value.objectNumber);
@@ -16,6 +16,11 @@ export function readPlaintextObjects(reader: ObjectReader, value: PDFObject | un
 	const { object } = reader.readIndirectObject(offset);
 	reader.context.assign(value, object);
 	readPlaintextObjects(reader, object);
+}
+
+/** Reads the objects from which the file key is derived. */
+export function readEncryptionObjects(reader: ObjectReader, trailer: PDFDict): void {
+	for (const key of ["Encrypt", "ID"]) readPlaintextObjects(reader, trailer.get(PDFName.of(key)));
 }
 
 function* readObjectStream(stream: PDFStream): Generator<[objectNumber: number, object: PDFObject]> {
@@ -40,7 +45,7 @@ export async function readObjects(
 ): Promise<void> {
 	reader.objectOffsets = objectOffsets;
 	const isEncrypted = trailer.has(PDFName.of("Encrypt"));
-	if (isEncrypted) for (const key of ["Encrypt", "ID"]) readPlaintextObjects(reader, trailer.get(PDFName.of(key)));
+	if (isEncrypted) readEncryptionObjects(reader, trailer);
 	const decryptObject = isEncrypted ? createDecryptor(trailer, options) : null;
 
 	for (const [objectNumber, offset] of [...objectOffsets].sort((left, right) => left[1] - right[1])) {

@@ -27,7 +27,12 @@ function readTrailerInRange(reader: ObjectReader, startOffset: number, endOffset
 	const offset = reader.findKeyword("trailer", startOffset, endOffset);
 	if (offset < 0) return null;
 	reader.moveTo(offset + "trailer".length);
-	return reader.parseObject();
+	try {
+		return reader.parseObject();
+	} catch {
+		// The word also occurs in HTML that a server appends to a download.
+		return null;
+	}
 }
 
 /** Finds the objects of a file whose offsets are wrong. Of two objects with one number, the later takes precedence. */
