@@ -16,6 +16,7 @@ test.each([
 	["8,5%", { type: "percent", value: 8.5, format: "0.0%" }],
 	["0101234567", { type: "digits", value: "0101234567" }],
 	["3700123456", { type: "digits", value: "3700123456" }],
+	["0101.21", { type: "digits", value: "0101.21" }],
 	["(1)", { type: "text", value: "(1)" }],
 	["3D", { type: "text", value: "3D" }],
 	["$5", { type: "text", value: "$5" }],

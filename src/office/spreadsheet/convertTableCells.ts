@@ -2,8 +2,8 @@ import { inferDecimalSeparators } from "@/domain/export/inferDecimalSeparators";
 import { type DecimalSeparator, parseNumber } from "@/domain/text/parseNumber";
 import type { CellValue, SpreadsheetCell } from "./SpreadsheetCell";
 
-/** A tax code, account or phone number: a leading zero or plus sign, or ten digits without separators. */
-const IDENTIFIER = /^(0\d+|\+\d[\d ]{7,}|\d{10,})$/;
+/** A tax or tariff code, account or phone number: a leading zero or plus sign, or ten digits without separators. */
+const IDENTIFIER = /^(0\d[\d. ]*|\+\d[\d ]{7,}|\d{10,})$/;
 /** Any other unit would be lost in a number. */
 const NUMBER = /^[-−–(]?\d[\d., ]*\)?( ?(%|₫|đ|vn[dđ]|đồng))?$/i;
 /** A column number, footnote mark or year, and no negative amount. */

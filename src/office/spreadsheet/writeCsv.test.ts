@@ -27,3 +27,14 @@ test("a negative number stays a number", () => {
 test("text with a delimiter or a quote is quoted", () => {
 	expect(writeField({ type: "text", value: 'Giấy "Mẫu", Hà Nội' })).toBe('"Giấy ""Mẫu"", Hà Nội"');
 });
+
+test.each(["(1)", "1-2", "3/4", "05/01/2027", "1:500", "12E3"])(
+	"the text %j cannot become a number or date",
+	(value) => {
+		expect(writeField({ type: "text", value })).toBe(`"=""${value}"""`);
+	},
+);
+
+test("a dash that stands for zero gets no apostrophe", () => {
+	expect(writeField({ type: "text", value: "-" })).toBe("-");
+});
