@@ -6,8 +6,7 @@ import { CSV_MIME_TYPE } from "@/office/spreadsheet/writeCsv";
 import { XLSX_MIME_TYPE } from "@/office/spreadsheet/writeXlsx";
 import type { OutgoingFile } from "@/platform/ShareService";
 import type { AppServices } from "@/services/AppServices";
-import { assertFreeSpace } from "@/services/storage/assertFreeSpace";
-import { createTemporaryPath } from "@/services/storage/temporaryFiles";
+import { createTemporaryPath, deleteOnFailure } from "@/services/storage/temporaryFiles";
 import type { ExportInput } from "./ExportInput";
 import { writeImageExport } from "./writeImageExport";
 import { writePdfExport } from "./writePdfExport";
@@ -42,16 +41,12 @@ export async function exportDocument(
 	const name = typedName || title;
 	const keepsPassword = format === "pdf" && !input.removesPassword;
 	const path = createTemporaryPath(createFileName(name, extension), documentId);
-	try {
+	await deleteOnFailure(files, path, async () => {
 		if (format === "pdf") await writePdfExport(services, { ...input, path }, context);
 		else if (isImageFormat(format)) await writeImageExport(services, { ...input, format, name, path }, context);
 		else await writeTextExport(services, { ...input, format, name, path }, context);
 		// A tap on Cancel during a writer's last, synchronous step is handled only now.
 		await yieldToEventLoop(context.signal);
-		return { path, mimeType: MIME_TYPES[extension], isUnprotectedCopy: passwordProtected && !keepsPassword };
-	} catch (error) {
-		// Deleting the partial file first would hide a full disk as the cause.
-		await assertFreeSpace(files).finally(() => files.deletePath(path));
-		throw error;
-	}
+	});
+	return { path, mimeType: MIME_TYPES[extension], isUnprotectedCopy: passwordProtected && !keepsPassword };
 }

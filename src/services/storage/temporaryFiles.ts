@@ -1,5 +1,6 @@
 import { createId } from "@/lib/createId";
 import type { FileStorage } from "@/platform/FileStorage";
+import { assertFreeSpace } from "./assertFreeSpace";
 
 /** Deleted at every launch. */
 export const TEMPORARY_DIRECTORY = "temporary";
@@ -34,5 +35,16 @@ export async function runWithTemporaryFile<Result>(
 	} finally {
 		// A failed deletion must not replace the outcome of operation. The next launch deletes the directory.
 		await Promise.allSettled([files.deletePath(directory)]);
+	}
+}
+
+/** Runs writeFile, and deletes the partial file at path if it rejects. */
+export async function deleteOnFailure(files: FileStorage, path: string, writeFile: () => Promise<void>): Promise<void> {
+	try {
+		await writeFile();
+	} catch (error) {
+		// Deleting the partial file first would hide a full disk as the cause.
+		await assertFreeSpace(files).finally(() => files.deletePath(path));
+		throw error;
 	}
 }

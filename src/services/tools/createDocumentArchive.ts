@@ -3,7 +3,7 @@ import type { JobContext } from "@/domain/job";
 import { createFileName } from "@/domain/text/createFileName";
 import type { OutgoingFile } from "@/platform/ShareService";
 import type { AppServices } from "@/services/AppServices";
-import { createCombinedTemporaryPath } from "@/services/storage/temporaryFiles";
+import { createCombinedTemporaryPath, deleteOnFailure } from "@/services/storage/temporaryFiles";
 import { ZipFileWriter } from "@/services/storage/ZipFileWriter";
 
 /** Writes a temporary ZIP file of the PDFs of documents, numbered in order. archiveTitle defaults to their source's. */
@@ -15,12 +15,14 @@ export async function createDocumentArchive(
 	const { files } = services.platform;
 	const source = services.documents.findDocument(documents[0].sourceDocumentIds[0]) ?? documents[0];
 	const path = createCombinedTemporaryPath(createFileName(archiveTitle ?? source.title, "zip"));
-	const archive = new ZipFileWriter(files, path, context.signal);
-	for (const [index, { title, pdfPath }] of documents.entries()) {
-		context.reportProgress(index, documents.length);
-		const name = createFileName(`${index + 1} - ${title}`, "pdf");
-		await archive.addEntry(name, (offset, byteCount) => files.readRange(pdfPath, offset, byteCount));
-	}
-	await archive.finishArchive();
+	await deleteOnFailure(files, path, async () => {
+		const archive = new ZipFileWriter(files, path, context.signal);
+		for (const [index, { title, pdfPath }] of documents.entries()) {
+			context.reportProgress(index, documents.length);
+			const name = createFileName(`${index + 1} - ${title}`, "pdf");
+			await archive.addEntry(name, (offset, byteCount) => files.readRange(pdfPath, offset, byteCount));
+		}
+		await archive.finishArchive();
+	});
 	return { path, mimeType: "application/zip" };
 }
