@@ -73,6 +73,18 @@ test("a photo is refused where only documents are accepted", async () => {
 	expect(await runQueue(queue)).toEqual(["fileNotPdf"]);
 });
 
+test.each([true, false])("a PDF that is named as a photo is imported if acceptsPhotos is %s", async (acceptsPhotos) => {
+	const { services, queue } = await createQueue([], acceptsPhotos);
+	queue.addFiles([services.platform.fileTransfer.addExternalFile("Sách.jpg", await createTextPdf(), "image/jpeg")]);
+	expect(await runQueue(queue)).toEqual(["imported"]);
+});
+
+test("a photo of an unknown format is reported as unreadable", async () => {
+	const { services, queue } = await createQueue([]);
+	queue.addFiles([services.platform.fileTransfer.addExternalFile("Ảnh.raw", Uint8Array.of(1), "image/x-raw")]);
+	expect(await runQueue(queue)).toEqual(["photoUnreadable"]);
+});
+
 test("an unreadable photo leaves no draft", async () => {
 	const { services, queue } = await createQueue([JPEG_SIGNATURE]);
 	expect(await runQueue(queue)).toEqual(["photoUnreadable"]);

@@ -13,7 +13,8 @@ import { assertFreeSpace } from "@/services/storage/assertFreeSpace";
 import { createTemporaryPath } from "@/services/storage/temporaryFiles";
 import { importPdf } from "./importPdf";
 import { importPdfParts } from "./importPdfParts";
-import { prepareImport } from "./prepareImport";
+import { hasImageMimeType, prepareImport } from "./prepareImport";
+import { assertImportSize } from "./stageFile";
 
 type ImportState =
 	| { status: "queued" | "needsPassword" | "addedToDraft" | "skipped" }
@@ -133,7 +134,21 @@ export class ImportQueue {
 		}
 	}
 
+	/** A photo is decoded from its source, without a staged copy. Its MIME type follows its name, so it can be wrong. */
 	private async importItem(item: ImportItem, context: JobContext): Promise<ImportState> {
+		const { file } = item;
+		if (this.options.acceptsPhotos && hasImageMimeType(file)) {
+			assertImportSize(file.sizeBytes ?? 0);
+			try {
+				return await this.importPhoto(file, file.uri);
+			} catch (error) {
+				if (!hasErrorCode(error, "photoUnreadable")) throw error;
+			}
+		}
+		return this.importByContent(item, context);
+	}
+
+	private async importByContent(item: ImportItem, context: JobContext): Promise<ImportState> {
 		const prepared = await prepareImport(this.services, item, context);
 		if ("photoUri" in prepared) return this.importPhoto(item.file, prepared.photoUri);
 		if (prepared.omissions) this.updateItem(item, { omissions: prepared.omissions });

@@ -35,7 +35,7 @@ export async function importPdfParts(
 			if (password) services.passwords.setPassword(document.id, password);
 		}
 	} catch (error) {
-		for (const document of documents) await services.documents.removeDocument(document.id);
+		await Promise.allSettled([services.documents.removeDocuments(documents.map(({ id }) => id))]);
 		throw error;
 	}
 	void services.pageTexts.storePendingTexts();
