@@ -27,6 +27,7 @@ test.each([
 	["１－３、５", [0, 1, 2, 4]],
 	["1. 3.", [0, 2]],
 	["Trang 2 tới 3 và 5", [1, 2, 4]],
+	["từ trang 2 đến trang 3", [1, 2]],
 	["2 den 3", [1, 2]],
 	["2->3", [1, 2]],
 	["pages 1 and 3", [0, 2]],
@@ -41,6 +42,8 @@ test("blank text has no ranges and no error", () => {
 
 test.each([
 	["1, abc", "pageRangeInvalid", { token: "abc" }],
+	["3 trang", "pageRangeInvalid", { token: "trang" }],
+	["from 3", "pageRangeInvalid", { token: "from" }],
 	["1.3", "pageRangeInvalid", { token: "1.3" }],
 	["1-3-5", "pageRangeInvalid", { token: "1-3-5" }],
 	["-", "pageRangeInvalid", { token: "-" }],

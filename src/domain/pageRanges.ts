@@ -9,8 +9,10 @@ export type PageRange = { firstIndex: number; lastIndex: number };
 type ParsedPageRanges = { ranges: PageRange[]; error: AppError | null };
 
 // The patterns apply to folded text, which is lowercase and has no diacritics.
-/** The word "page" and its abbreviations. */
-const PAGE_WORD_PATTERN = /\b(?:trang|tr\.?|pages?|pp?\.)(?![a-z])/g;
+/** The word "page" or its abbreviation before a number. After a number, as in "3 pages", it denotes a count. */
+const PAGE_WORD_PATTERN = /\b(?:trang|tr\.?|pages?|pp?\.)(?=\s*\d)/g;
+/** The word "from" before a range. */
+const FROM_WORD_PATTERN = /\b(?:tu|from)(?=\s*\d+-)/g;
 const DASH_PATTERN = /\s*(?:[-‐-―−~]+>?|→|\.{2,}|toi?|den)\s*/g;
 /** A keyboard turns two spaces into a full stop and a space. */
 const SEPARATOR_PATTERN = /[\s,;、&]|\.(?=\s|$)|\b(?:va|and)\b/;
@@ -40,7 +42,11 @@ function parseRange(token: string, pageCount: number): PageRange | AppError {
 /** Parses page numbers as people type them, such as "1-3, 5", "2–4" or "7-". Blank text has no ranges and no error. */
 export function parsePageRanges(text: string, pageCount: number): ParsedPageRanges {
 	const foldedText = foldText(text.normalize("NFKC")).replace(PAGE_WORD_PATTERN, "");
-	const tokens = foldedText.replace(DASH_PATTERN, "-").split(SEPARATOR_PATTERN).filter(Boolean);
+	const tokens = foldedText
+		.replace(DASH_PATTERN, "-")
+		.replace(FROM_WORD_PATTERN, "")
+		.split(SEPARATOR_PATTERN)
+		.filter(Boolean);
 	const ranges: PageRange[] = [];
 	for (const token of tokens) {
 		const range = parseRange(token, pageCount);

@@ -16,6 +16,14 @@ test("a Windows device name gets a suffix", () => {
 	expect(createFileName("Con", "pdf")).toBe("Con_.pdf");
 });
 
+test("a Windows device name before a dot gets a suffix", () => {
+	expect(createFileName("Con.2027", "pdf")).toBe("Con_.2027.pdf");
+});
+
+test("a lone surrogate, which no URI can encode, becomes a hyphen", () => {
+	expect(createFileName("📄 Tết \ud83c", "pdf")).toBe("📄 Tết -.pdf");
+});
+
 test("a long title is truncated at a character boundary", () => {
 	expect(createFileName("ế".repeat(120), "pdf")).toBe(`${"ế".repeat(76)}.pdf`);
 });

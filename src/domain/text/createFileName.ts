@@ -1,6 +1,6 @@
-// biome-ignore lint/suspicious/noControlCharactersInRegex: control characters are illegal in file names.
-const ILLEGAL_CHARACTERS = /[\\/:*?"<>|\u0000-\u001f\u007f]/g;
-const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)$/i;
+/** \p{Cs} is a lone surrogate, which remains of a truncated emoji. */
+const ILLEGAL_CHARACTERS = /[\\/:*?"<>|\p{Cc}\p{Cs}]/gu;
+const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(?= *\.|$)/i;
 /** Leaves room for a suffix and an extension within the 255-byte limit of ext4 and APFS. */
 const MAX_STEM_BYTES = 230;
 const DEFAULT_STEM = "Trang";
