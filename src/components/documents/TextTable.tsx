@@ -1,5 +1,6 @@
-import { type ComponentRef, type ReactNode, useRef } from "react";
-import { PixelRatio, ScrollView, View } from "react-native";
+import type { ReactNode } from "react";
+import { PixelRatio, View } from "react-native";
+import { OverflowRow } from "@/components/ui/OverflowRow";
 import { isNumeric } from "@/domain/layout/textPatterns";
 import { sliceRanges } from "@/domain/search/textRanges";
 import { clampNumber, sumNumbers } from "@/lib/math";
@@ -45,55 +46,56 @@ export function TextTable({
 	const styles = useThemedStyles(themedStyles);
 	const columnWidths = getColumnWidths(rows);
 	const cellRows = addCellOffsets(rows);
-	const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
-	function scrollToActiveRange(): void {
+	function getActiveColumnCenterX(): number {
 		const activeRange = ranges.find((range) => range.isActive);
-		if (!activeRange) return;
+		if (!activeRange) return 0;
 		const cellIndex = cellRows.flat().findIndex(({ start, text }) => activeRange.start < start + text.length);
-		const precedingWidths = columnWidths.slice(0, cellIndex % columnWidths.length);
-		scrollRef.current?.scrollTo({ x: sumNumbers(precedingWidths), animated: false });
+		const columnIndex = Math.max(cellIndex, 0) % columnWidths.length;
+		return sumNumbers(columnWidths.slice(0, columnIndex)) + columnWidths[columnIndex] / 2;
+	}
+
+	/** A header is aligned like the cell below it. */
+	function isRightAligned(rowIndex: number, columnIndex: number): boolean {
+		const isHeader = rowIndex === 0 && rows.length > 1;
+		return isNumeric(rows[isHeader ? 1 : rowIndex][columnIndex]);
 	}
 
 	return (
-		<ScrollView
-			ref={scrollRef}
-			horizontal
-			onContentSizeChange={scrollToActiveRange}
-			style={styles.frame}
-			contentContainerStyle={styles.fill}
-		>
-			<View role="table" style={[styles.fill, { width: sumNumbers(columnWidths) }]}>
-				{cellRows.map((cells, rowIndex) => (
-					<View
-						key={cells[0].start}
-						role="row"
-						style={[styles.row, rowIndex === 0 ? styles.firstRow : styles.laterRow]}
-					>
-						{cells.map(({ text, start }, columnIndex) => (
-							<View
-								key={start}
-								role="cell"
-								style={[styles.cell, columnIndex > 0 && styles.laterCell, { width: columnWidths[columnIndex] }]}
-							>
-								<HighlightedText
-									selectable
-									variant={rowIndex === 0 ? "captionStrong" : "caption"}
-									text={text}
-									ranges={sliceRanges(ranges, start, text.length)}
-									style={isNumeric(text) && styles.number}
-								/>
-							</View>
-						))}
-					</View>
-				))}
-			</View>
-		</ScrollView>
+		<View style={styles.frame}>
+			<OverflowRow background="cardBackground" centerX={getActiveColumnCenterX()} contentStyle={styles.fill}>
+				<View role="table" style={[styles.fill, { width: sumNumbers(columnWidths) }]}>
+					{cellRows.map((cells, rowIndex) => (
+						<View
+							key={cells[0].start}
+							role="row"
+							style={[styles.row, rowIndex === 0 ? styles.firstRow : styles.laterRow]}
+						>
+							{cells.map(({ text, start }, columnIndex) => (
+								<View
+									key={start}
+									role="cell"
+									style={[styles.cell, columnIndex > 0 && styles.laterCell, { width: columnWidths[columnIndex] }]}
+								>
+									<HighlightedText
+										selectable
+										variant={rowIndex === 0 ? "captionStrong" : "caption"}
+										text={text}
+										ranges={sliceRanges(ranges, start, text.length)}
+										style={isRightAligned(rowIndex, columnIndex) && styles.number}
+									/>
+								</View>
+							))}
+						</View>
+					))}
+				</View>
+			</OverflowRow>
+		</View>
 	);
 }
 
 const themedStyles = defineStyles(({ colors }) => ({
-	frame: { borderRadius: RADIUS.small, borderWidth: 1, borderColor: colors.outline },
+	frame: { overflow: "hidden", borderRadius: RADIUS.small, borderWidth: 1, borderColor: colors.outline },
 	fill: { flexGrow: 1 },
 	row: { flexDirection: "row" },
 	firstRow: { backgroundColor: colors.iconBackground },

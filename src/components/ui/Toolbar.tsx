@@ -17,7 +17,7 @@ export function Toolbar({ children }: { children: ReactNode }): ReactNode {
 	return (
 		<View role="toolbar" style={styles.bar}>
 			<View style={styles.viewport}>
-				<OverflowRow centerX={selectedCenterX} contentStyle={styles.buttons}>
+				<OverflowRow background="cardBackground" centerX={selectedCenterX} contentStyle={styles.buttons}>
 					<ToolbarContext value={setSelectedCenterX}>{children}</ToolbarContext>
 				</OverflowRow>
 			</View>

@@ -30,7 +30,9 @@ export function ToolPanel({ editor, options, applyButton }: ToolPanelProps): Rea
 				{t(`annotate.hints.${selectionHint ?? tool}`)}
 			</Typography>
 			<View key={tool} style={styles.optionsViewport}>
-				<OverflowRow contentStyle={styles.options}>{options}</OverflowRow>
+				<OverflowRow background="background" contentStyle={styles.options}>
+					{options}
+				</OverflowRow>
 			</View>
 			<Toolbar>
 				{ANNOTATION_TOOLS.map((name) => (
@@ -72,7 +74,7 @@ const themedStyles = defineStyles(({ colors }) => ({
 		backgroundColor: colors.background,
 		boxShadow: `0 -1px 0 ${colors.outline}`,
 	},
-	optionsViewport: { height: 56, marginHorizontal: -SPACING.lg },
+	optionsViewport: { height: 56, marginHorizontal: -SPACING.lg, overflow: "hidden" },
 	options: {
 		flexGrow: 1,
 		alignItems: "center",
