@@ -46,7 +46,7 @@ function PenOptions({ editor }: { editor: EditorState }): ReactNode {
 						key={name}
 						label={t(`annotate.penWidths.${name}`)}
 						color={colors.textPrimary}
-						radius={2 * PEN_WIDTHS[name]}
+						strokeWidth={PEN_WIDTHS[name]}
 						isSelected={pen.strokeWidth === PEN_WIDTHS[name]}
 						onPress={() => editor.changeStyle({ pen: { ...pen, strokeWidth: PEN_WIDTHS[name] } })}
 					/>
