@@ -31,7 +31,7 @@ export function SearchInput(props: SearchInputProps): ReactNode {
 				enterKeyHint="search"
 				placeholderTextColor={colors.textSecondary}
 				cursorColor={colors.primary}
-				style={styles.input}
+				style={[styles.input, props.value !== "" && styles.clearableInput]}
 				{...props}
 			/>
 			{props.value !== "" && (
@@ -57,7 +57,9 @@ const themedStyles = defineStyles(({ colors }) => ({
 		flex: 1,
 		minWidth: 0,
 		minHeight: TOUCH_TARGET_SIZE,
-		paddingHorizontal: SPACING.md,
+		paddingLeft: SPACING.md,
+		paddingRight: SPACING.md,
 		color: colors.textPrimary,
 	},
+	clearableInput: { paddingRight: 0 },
 }));

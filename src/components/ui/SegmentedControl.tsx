@@ -72,6 +72,6 @@ const themedStyles = defineStyles(({ colors, isDark }) => ({
 		minHeight: TOUCH_TARGET_SIZE,
 		alignItems: "center",
 		justifyContent: "center",
-		padding: SPACING.xs,
+		paddingVertical: SPACING.xs,
 	},
 }));
