@@ -49,7 +49,7 @@ test("an invalid value keeps the form open with its error", async ({ page }) => 
 	await getField(page, "Total").fill("4,900,000");
 	await getField(page, "Date").fill("31/11/2026");
 	await getButton(page, "Save and next").click();
-	await expect(page.getByRole("alert")).toHaveText("Enter a date as day/month/year, such as 05/01/2027.");
+	await expect(page.getByRole("alert")).toHaveText("Enter a valid date, such as 25/01/2027.");
 	await captureScreen(page, "extraction-invalid");
 });
 

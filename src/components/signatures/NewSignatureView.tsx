@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useShowError } from "@/components/errors/useShowError";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { DiscardChangesSheet } from "@/components/ui/DiscardChangesSheet";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Screen, ScreenFooter } from "@/components/ui/Screen";
 import { ScreenHeading } from "@/components/ui/ScreenHeading";
@@ -102,11 +102,9 @@ export function NewSignatureView({ onSave, onClose }: NewSignatureViewProps): Re
 				/>
 			</ScreenFooter>
 			{isConfirmingDiscard && (
-				<ConfirmSheet
-					isDestructive
+				<DiscardChangesSheet
 					title={t("signatures.discardTitle")}
 					description={t("signatures.discardDescription")}
-					confirmLabel={t("common.discard")}
 					onConfirm={onClose}
 					onClose={() => setIsConfirmingDiscard(false)}
 				/>

@@ -7,6 +7,7 @@ type ConfirmSheetProps = {
 	title: string;
 	description: string;
 	confirmLabel: string;
+	cancelLabel?: string;
 	isDestructive?: boolean;
 	/** Called after onClose. */
 	onConfirm: () => void;
@@ -15,6 +16,7 @@ type ConfirmSheetProps = {
 
 export function ConfirmSheet({
 	confirmLabel,
+	cancelLabel,
 	isDestructive = false,
 	onConfirm,
 	...sheetProps
@@ -30,7 +32,7 @@ export function ConfirmSheet({
 					onConfirm();
 				}}
 			/>
-			<ActionButton variant="outlined" label={t("common.cancel")} onPress={sheetProps.onClose} />
+			<ActionButton variant="outlined" label={cancelLabel ?? t("common.cancel")} onPress={sheetProps.onClose} />
 		</ModalSheet>
 	);
 }

@@ -43,8 +43,8 @@ export const extractedData = defineMessages({
 		exportConfirm: "Export anyway",
 	},
 	vi: {
-		title: "Dữ liệu trích xuất",
-		types: { invoice: "Hóa đơn", idcard: "Căn cước", bizcard: "Danh thiếp" },
+		title: "Dữ liệu trích\u00a0xuất",
+		types: { invoice: "Hóa đơn", idcard: "Căn cước", bizcard: "Liên hệ" },
 		sumLabel: "Tổng của {{count}} hóa đơn",
 		month: "Tháng lập hóa đơn",
 		allMonths: "Mọi tháng",
@@ -58,11 +58,15 @@ export const extractedData = defineMessages({
 		duplicateCount: "Không cộng {{count}} hóa đơn trùng.",
 		noTotalCount: "{{count}} hóa đơn chưa có tổng tiền.",
 		unreadable: "Không đọc được thông tin của {{count}} tài liệu.",
-		unreviewedCount: "{{count}} mục cần kiểm tra",
+		unreviewedCount: "Kiểm tra {{count}} mục",
 		selectedCount: "Đã chọn {{selectedCount}}/{{count}}",
 		selectAll: "Chọn tất cả",
 		select: "Chọn {{title}}",
-		emptyTitles: { invoice: "Chưa có hóa đơn", idcard: "Chưa có căn cước", bizcard: "Chưa có danh thiếp" },
+		emptyTitles: {
+			invoice: "Chưa có hóa\u00a0đơn",
+			idcard: "Chưa có căn\u00a0cước",
+			bizcard: "Chưa có danh\u00a0thiếp",
+		},
 		emptyDescriptions: {
 			invoice: "Quét ở chế độ Hóa đơn hoặc nhập tệp PDF hóa đơn điện tử. Số liệu sẽ hiện ở đây để xuất ra bảng tính.",
 			idcard: "Quét căn cước ở chế độ Thẻ. Thông tin sẽ hiện ở đây, trừ khi thẻ nằm trong két sắt.",

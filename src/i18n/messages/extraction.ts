@@ -39,7 +39,7 @@ export const extraction = defineMessages({
 		openDocument: "Open the document",
 		invalid: {
 			currency: "Enter a three-letter code, such as VND or USD.",
-			date: "Enter a date as day/month/year, such as 05/01/2027.",
+			date: "Enter a valid date, such as 25/01/2027.",
 			email: "Enter an address such as name@example.com.",
 			idNumber: "Enter 12 digits, or 9 for an old card.",
 			money: "Enter an amount such as 1.250.000 or 1.250,50.",
@@ -109,7 +109,7 @@ export const extraction = defineMessages({
 		openDocument: "Mở tài liệu",
 		invalid: {
 			currency: "Nhập mã ba chữ cái, như VND hoặc USD.",
-			date: "Nhập ngày/tháng/năm, như 05/01/2027.",
+			date: "Nhập ngày hợp lệ, như 25/01/2027.",
 			email: "Nhập địa chỉ như ten@example.com.",
 			idNumber: "Nhập 12 chữ số, hoặc 9 chữ số với CMND cũ.",
 			money: "Nhập số tiền như 1.250.000 hoặc 1.250,50.",

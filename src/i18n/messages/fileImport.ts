@@ -25,7 +25,7 @@ export const fileImport = defineMessages({
 		actionDescription: "Chọn tài liệu hoặc ảnh trong máy",
 		importing: "Đang nhập tệp “{{name}}”",
 		importedCount: "Đã nhập {{count}} tài liệu",
-		failedCount: "Không nhập được {{count}} tệp",
+		failedCount: "Không nhập được {{count}}\u00a0tệp",
 		otherCount: "Đã nhập {{count}} tệp khác.",
 		skipFile: "Bỏ qua tệp này",
 		splitTitle: "Chia thành {{partCount}} phần?",

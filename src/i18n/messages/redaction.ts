@@ -39,7 +39,7 @@ export const redaction = defineMessages({
 		verified: "Checked: the boxes in the new file are solid black, with no text under them.",
 	},
 	vi: {
-		find: "Tìm thông tin cần che",
+		find: "Tìm chỗ cần che",
 		search: "Tìm trong mọi trang",
 		searchPlaceholder: "Tên, số hoặc cụm từ",
 		suggestions: "Gợi ý",
@@ -59,11 +59,11 @@ export const redaction = defineMessages({
 			idNumber: "Số căn cước",
 			taxCode: "Mã số thuế",
 			qrCode: "Mã QR",
-			machineReadableZone: "Dòng mã máy đọc (MRZ)",
+			machineReadableZone: "Dòng mã máy đọc",
 		},
 		reviewTitle: "Tạo bản sao đã che?",
 		reviewDescription:
-			"Phần bị che sẽ bị xóa vĩnh viễn khỏi bản sao. Các trang đó chuyển thành ảnh, chữ còn lại vẫn tìm được. Thông tin tệp và tệp đính kèm cũng bị xóa.",
+			"Phần đã che, thông tin tệp và tệp đính kèm bị xóa hẳn khỏi bản sao. Trang có vùng che chuyển thành ảnh, chữ còn lại vẫn tìm được.",
 		repetitions: "Thông tin này còn có trong",
 		checking: "Đang tìm chỗ lặp lại",
 		checkFailed: "Chưa kiểm tra được các chỗ lặp lại. Hãy tự xem mã QR và các trang khác.",

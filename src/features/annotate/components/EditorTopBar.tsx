@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import type { LoadedDocument } from "@/components/documents/DocumentLoader";
 import { PageStepper } from "@/components/documents/PageStepper";
 import { useAppNavigation } from "@/components/navigation/routes";
-import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { DiscardChangesSheet } from "@/components/ui/DiscardChangesSheet";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { useShowToast } from "@/components/ui/ToastProvider";
 import { TopBar } from "@/components/ui/TopBar";
@@ -57,11 +57,9 @@ export function EditorTopBar({ document, pages, editor, viewport, onPageIndexCha
 				/>
 			</TopBar>
 			{isConfirmingDiscard && (
-				<ConfirmSheet
-					isDestructive
+				<DiscardChangesSheet
 					title={t("annotate.draft.unsavedTitle")}
 					description={t("annotate.draft.unsavedDescription")}
-					confirmLabel={t("common.discard")}
 					onConfirm={navigation.goBack}
 					onClose={() => setIsConfirmingDiscard(false)}
 				/>

@@ -12,7 +12,7 @@ import {
 import { ActionButton } from "@/components/ui/ActionButton";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { RowCard } from "@/components/ui/Card";
-import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { DiscardChangesSheet } from "@/components/ui/DiscardChangesSheet";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Screen, ScreenContent, ScreenFooter } from "@/components/ui/Screen";
@@ -66,6 +66,7 @@ export function ExtractionForm({
 	// Stored fields are readable without the password of a protected PDF.
 	const outputConfirmation = useUnprotectedOutputConfirmation();
 	const [openSheet, setOpenSheet] = useState<"menu" | "split" | null>(null);
+	const title = createExtractionTitle(extraction.fields) || document.title;
 
 	function leaveForm(action: () => void): void {
 		setOpenSheet(null);
@@ -99,7 +100,7 @@ export function ExtractionForm({
 			<TopBar
 				center={
 					<Typography variant="captionStrong" numberOfLines={2} isCentered>
-						{createExtractionTitle(extraction.fields) || document.title}
+						{title}
 					</Typography>
 				}
 			>
@@ -153,6 +154,7 @@ export function ExtractionForm({
 			</ScreenFooter>
 			{openSheet === "menu" && (
 				<ExtractionMenu
+					title={title}
 					document={document}
 					type={extraction.type}
 					batch={batch}
@@ -171,11 +173,9 @@ export function ExtractionForm({
 				/>
 			)}
 			{pendingAction && (
-				<ConfirmSheet
-					isDestructive
+				<DiscardChangesSheet
 					title={t("extraction.discardTitle")}
 					description={t("extraction.discardDescription")}
-					confirmLabel={t("common.discard")}
 					onConfirm={pendingAction}
 					onClose={clearPendingAction}
 				/>

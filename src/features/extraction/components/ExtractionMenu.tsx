@@ -19,6 +19,7 @@ import { useIsInVault } from "@/stores/vaultHooks";
 import type { Batch } from "../hooks/useBatch";
 
 type ExtractionMenuProps = {
+	title: string;
 	document: DocumentRecord;
 	type: ExtractionType;
 	batch: Batch;
@@ -31,6 +32,7 @@ type ExtractionMenuProps = {
 };
 
 export function ExtractionMenu({
+	title,
 	document,
 	type,
 	batch,
@@ -69,7 +71,7 @@ export function ExtractionMenu({
 		);
 	}
 	return (
-		<ModalSheet title={document.title} onClose={onClose}>
+		<ModalSheet title={title} onClose={onClose}>
 			<RowCard>
 				<MenuRow icon={Shapes} label={t("extraction.changeType")} hasChevron onPress={() => setStep("type")} />
 				{canRegroup && previousScan && (
