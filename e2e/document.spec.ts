@@ -5,6 +5,7 @@ import { captureScreen } from "./support/captureScreen";
 import { loadSampleDocuments } from "./support/samples";
 import { expect, test } from "./support/test";
 import { createLinePath, moveFingers } from "./support/touch";
+import { openVaultWithSamples } from "./support/vault";
 
 const OCR_TIMEOUT_MS = 120_000;
 const TOUCH_Y = 400;
@@ -156,6 +157,20 @@ test("deleting the open document returns to the Library", async ({ page }) => {
 	await getButton(page, "Delete").click();
 	await getButton(page.getByRole("dialog", { name: "Delete this document?" }), "Delete").click();
 	await expect(page.getByText("No documents yet")).toBeVisible();
+});
+
+test("a Library document's text is selectable", async ({ page }) => {
+	await openSample(page, "contract");
+	await page.getByRole("radio", { name: "Text" }).click();
+	await expect(page.getByText("HỢP ĐỒNG DỊCH VỤ", { exact: true })).toHaveCSS("user-select", "text");
+});
+
+test("a vault document's paragraphs and table cells are not selectable", async ({ page }) => {
+	await openVaultWithSamples(page, ["table"]);
+	await getButton(page, /^Bảng/).click();
+	await page.getByRole("radio", { name: "Text" }).click();
+	await expect(page.getByText("Đơn vị tính: đồng")).toHaveCSS("user-select", "none");
+	await expect(page.getByText("Thuê văn phòng")).toHaveCSS("user-select", "none");
 });
 
 test("find scrolls a wide table to the matching column", async ({ page }) => {

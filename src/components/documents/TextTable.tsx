@@ -4,6 +4,7 @@ import { OverflowRow } from "@/components/ui/OverflowRow";
 import { isNumeric } from "@/domain/layout/textPatterns";
 import { sliceRanges } from "@/domain/search/textRanges";
 import { clampNumber, sumNumbers } from "@/lib/math";
+import { useIsInVault } from "@/stores/vaultHooks";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
 import { HighlightedText, type TextHighlight } from "./HighlightedText";
@@ -44,6 +45,7 @@ export function TextTable({
 	ranges: readonly TextHighlight[];
 }): ReactNode {
 	const styles = useThemedStyles(themedStyles);
+	const isInVault = useIsInVault();
 	const columnWidths = getColumnWidths(rows);
 	const cellRows = addCellOffsets(rows);
 
@@ -78,7 +80,7 @@ export function TextTable({
 									style={[styles.cell, columnIndex > 0 && styles.laterCell, { width: columnWidths[columnIndex] }]}
 								>
 									<HighlightedText
-										selectable
+										selectable={!isInVault}
 										variant={rowIndex === 0 ? "captionStrong" : "caption"}
 										text={text}
 										ranges={sliceRanges(ranges, start, text.length)}

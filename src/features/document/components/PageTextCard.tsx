@@ -16,6 +16,7 @@ import type { DocumentRecord, Page } from "@/domain/document";
 import type { LayoutElement } from "@/domain/layout/LayoutElement";
 import { sliceRanges } from "@/domain/search/textRanges";
 import { analyzePageText } from "@/services/search/documentText";
+import { useIsInVault } from "@/stores/vaultHooks";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import { needsRecognition } from "../pageTextStates";
 
@@ -33,6 +34,8 @@ function TextElement({
 }: HighlightProps & { element: LayoutElement; text: string }): ReactNode {
 	const { t } = useTranslation();
 	const copyText = useCopyText();
+	// The system's selection menu does not mark the copied text as sensitive.
+	const isSelectable = !useIsInVault();
 	const activeStart = ranges.find((range) => range.isActive)?.start;
 
 	function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -49,7 +52,7 @@ function TextElement({
 				</>
 			) : (
 				<HighlightedText
-					selectable
+					selectable={isSelectable}
 					variant={element.isHeading ? "button" : "body"}
 					isCentered={element.alignment === "center"}
 					text={text}
