@@ -6,14 +6,26 @@ import { Typography } from "@/components/ui/Typography";
 import { useLayoutSize } from "@/components/ui/useLayoutSize";
 import { type ThemeSetting, themeSettingSchema } from "@/domain/settings";
 import { useSetting } from "@/stores/settingsStore";
-import { THEME_COLORS, type ThemeName } from "@/theme/colors";
+import type { ThemeName } from "@/theme/colors";
 import { RADIUS, SPACING } from "@/theme/metrics";
+import { ThemeProvider } from "@/theme/ThemeProvider";
 import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
 
 /** At a font scale of 1, four columns fit the longest label from this width on. */
 const MIN_FOUR_COLUMN_WIDTH = 288;
 
-/** Draws a miniature screen. The system setting shows the light and dark themes side by side. */
+function MiniatureScreen(): ReactNode {
+	const styles = useThemedStyles(themedStyles);
+	return (
+		<View style={styles.previewScreen}>
+			<View style={[styles.previewLine, styles.previewTitle]} />
+			<View style={styles.previewLine} />
+			<View style={[styles.previewLine, { width: "80%" }]} />
+		</View>
+	);
+}
+
+/** The system setting shows the light and dark themes side by side. */
 function ThemePreview({ setting, isSelected }: { setting: ThemeSetting; isSelected: boolean }): ReactNode {
 	const styles = useThemedStyles(themedStyles);
 	const themeNames: ThemeName[] = setting === "system" ? ["light", "dark"] : [setting];
@@ -21,11 +33,9 @@ function ThemePreview({ setting, isSelected }: { setting: ThemeSetting; isSelect
 		<View style={[styles.frame, isSelected && styles.selectedFrame]}>
 			<View style={styles.preview}>
 				{themeNames.map((themeName) => (
-					<View key={themeName} style={[styles.previewScreen, { backgroundColor: THEME_COLORS[themeName].background }]}>
-						<View style={[styles.previewLine, { width: "55%", backgroundColor: THEME_COLORS[themeName].primary }]} />
-						<View style={[styles.previewLine, { backgroundColor: THEME_COLORS[themeName].disabled }]} />
-						<View style={[styles.previewLine, { width: "80%", backgroundColor: THEME_COLORS[themeName].disabled }]} />
-					</View>
+					<ThemeProvider key={themeName} name={themeName}>
+						<MiniatureScreen />
+					</ThemeProvider>
 				))}
 			</View>
 		</View>
@@ -72,6 +82,13 @@ const themedStyles = defineStyles(({ colors }) => ({
 		borderWidth: 1,
 		borderColor: colors.outline,
 	},
-	previewScreen: { flex: 1, justifyContent: "center", gap: SPACING.xs, padding: SPACING.sm },
-	previewLine: { height: 5, borderRadius: RADIUS.full },
+	previewScreen: {
+		flex: 1,
+		justifyContent: "center",
+		gap: SPACING.xs,
+		padding: SPACING.sm,
+		backgroundColor: colors.background,
+	},
+	previewLine: { height: 5, borderRadius: RADIUS.full, backgroundColor: colors.disabled },
+	previewTitle: { width: "55%", backgroundColor: colors.primary },
 }));
