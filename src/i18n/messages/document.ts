@@ -65,7 +65,7 @@ export const document = defineMessages({
 		pageNumberHint: "Nhập một số từ 1 đến {{pageCount}}.",
 		find: "Tìm trong văn bản",
 		findHint: "Nhập từ cần tìm",
-		noMatches: "Không thấy",
+		noMatches: "Không có kết quả",
 		unrecognizedPages: "Có trang chưa tìm kiếm được.",
 		matchPosition: "Kết quả {{matchNumber}}/{{matchCount}}",
 		previousMatch: "Kết quả trước",

@@ -90,7 +90,7 @@ export const fileExport = defineMessages({
 			confirm: "Chọn ứng dụng",
 		},
 		recognition: {
-			title: "{{count}} trang chưa có văn\u00a0bản",
+			title: "{{count}} trang chưa có văn bản",
 			description: "Bạn có thể nhận dạng chữ trong ảnh trước, ngay trên máy.",
 			keepPictures: "Giữ dạng ảnh",
 			skipPages: "Chỉ xuất trang có văn bản",

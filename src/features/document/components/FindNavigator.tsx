@@ -62,18 +62,22 @@ export function FindNavigator({ find, viewMode, onViewModeChange, onRecognize }:
 				>
 					{getStatusLabel()}
 				</Typography>
-				<RoundButton
-					icon={ChevronUp}
-					label={t("document.previousMatch")}
-					isDisabled={matchCount < 2}
-					onPress={() => find.moveActiveMatch(-1)}
-				/>
-				<RoundButton
-					icon={ChevronDown}
-					label={t("document.nextMatch")}
-					isDisabled={matchCount < 2}
-					onPress={() => find.moveActiveMatch(1)}
-				/>
+				{matchCount > 0 && (
+					<>
+						<RoundButton
+							icon={ChevronUp}
+							label={t("document.previousMatch")}
+							isDisabled={matchCount < 2}
+							onPress={() => find.moveActiveMatch(-1)}
+						/>
+						<RoundButton
+							icon={ChevronDown}
+							label={t("document.nextMatch")}
+							isDisabled={matchCount < 2}
+							onPress={() => find.moveActiveMatch(1)}
+						/>
+					</>
+				)}
 			</Card>
 		</>
 	);
