@@ -34,7 +34,7 @@ test("an invalid date is not saved", async () => {
 	await openInvoices([createInvoiceText()]);
 	await fireEvent.changeText(screen.getByLabelText("Date"), "31/02/2026");
 	await fireEvent.press(screen.getByText("Save"));
-	expect(await screen.findByText(/Enter a date as day\/month\/year/)).toBeOnTheScreen();
+	expect(await screen.findByText(/Enter a valid date/)).toBeOnTheScreen();
 });
 
 test("leaving with typed changes asks first", async () => {
