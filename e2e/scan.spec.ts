@@ -107,6 +107,7 @@ test("Back side adds to the same card and Next card starts another", async ({ pa
 	await page.getByRole("radio", { name: "Next card" }).click();
 	await takePhotos(page, ["id-card-front"]);
 	await expect(getButton(page, "Review 2 pages")).toHaveAttribute("aria-busy", "false");
+	await expect(page.getByRole("status")).toHaveText("Choose what to scan next");
 	await captureScreen(page, "scan-cardChoice");
 	await page.getByRole("radio", { name: "Back side" }).click();
 	await takePhotos(page, ["id-card-back"]);

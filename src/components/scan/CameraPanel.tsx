@@ -96,7 +96,7 @@ export function CameraPanel(props: CameraPanelProps): ReactNode {
 			>
 				<ViewfinderControls isTorchOn={isTorchOn} onTorchChange={setIsTorchOn} onClose={onClose} />
 				<View style={styles.messages}>
-					{!awaitsCardChoice && <StatusCapsule hint={hint} mode={session.mode} />}
+					<StatusCapsule hint={awaitsCardChoice ? "cardChoice" : hint} mode={session.mode} />
 					{session.offersCardChoice && <CardSideChoice choice={session.cardChoice} onChange={session.setCardChoice} />}
 					{notice}
 				</View>

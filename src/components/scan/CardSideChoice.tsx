@@ -1,5 +1,3 @@
-import Plus from "lucide-react-native/icons/plus";
-import Repeat from "lucide-react-native/icons/repeat";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -15,20 +13,8 @@ export function CardSideChoice({ choice, onChange }: CardSideChoiceProps): React
 	const { t } = useTranslation();
 	return (
 		<Animated.View role="radiogroup" entering={FADE_IN} style={styles.row}>
-			<FilterChip
-				icon={Repeat}
-				iconColor="primary"
-				label={t("scan.backSide")}
-				isSelected={choice === "backSide"}
-				onPress={() => onChange("backSide")}
-			/>
-			<FilterChip
-				icon={Plus}
-				iconColor="primary"
-				label={t("scan.nextCard")}
-				isSelected={choice === "nextCard"}
-				onPress={() => onChange("nextCard")}
-			/>
+			<FilterChip label={t("scan.backSide")} isSelected={choice === "backSide"} onPress={() => onChange("backSide")} />
+			<FilterChip label={t("scan.nextCard")} isSelected={choice === "nextCard"} onPress={() => onChange("nextCard")} />
 		</Animated.View>
 	);
 }

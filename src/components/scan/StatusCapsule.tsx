@@ -10,16 +10,19 @@ import { RADIUS, SPACING } from "@/theme/metrics";
 import { useAppTheme } from "@/theme/ThemeProvider";
 import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
 
-const DOT_COLORS: Record<CaptureHint, ColorName> = {
+type StatusHint = CaptureHint | "cardChoice";
+
+const DOT_COLORS: Record<StatusHint, ColorName> = {
 	searching: "textSecondary",
 	moveCloser: "warning",
 	holdSteady: "primary",
 	ready: "success",
 	captured: "success",
 	duplicate: "warning",
+	cardChoice: "warning",
 };
 
-export function StatusCapsule({ hint, mode }: { hint: CaptureHint; mode: CaptureMode }): ReactNode {
+export function StatusCapsule({ hint, mode }: { hint: StatusHint; mode: CaptureMode }): ReactNode {
 	const { t } = useTranslation();
 	const { colors } = useAppTheme();
 	const styles = useThemedStyles(themedStyles);

@@ -13,6 +13,7 @@ export const scan = defineMessages({
 		reviewPages_one: "Review {{count}} page",
 		addingPages: "Adding pages",
 		retaking: "The new photo replaces the old one",
+		cardChoice: "Choose what to scan next",
 		backSide: "Back side",
 		nextCard: "Next card",
 		searching: {
@@ -73,6 +74,7 @@ export const scan = defineMessages({
 		reviewPages: "Xem lại {{count}} trang",
 		addingPages: "Đang thêm trang",
 		retaking: "Ảnh mới sẽ thay ảnh cũ",
+		cardChoice: "Chụp gì tiếp theo?",
 		backSide: "Mặt sau",
 		nextCard: "Thẻ khác",
 		searching: {
@@ -104,7 +106,7 @@ export const scan = defineMessages({
 		cameraFailedDescription:
 			"Có thể ứng dụng khác đang dùng máy ảnh. Hãy đóng ứng dụng đó rồi thử lại, hoặc nhập ảnh có sẵn.",
 		importing: "Đang nhập ảnh",
-		skippedTitle: "Không thêm được {{count}} ảnh",
+		skippedTitle: "Không thêm được {{count}}\u00a0ảnh",
 		skippedDescription: "Các ảnh còn lại đã có trong bản quét.",
 		skipReasons: { unreadable: "Tệp bị hỏng hoặc không được hỗ trợ", tooLarge: "Lớn hơn 100 MB" },
 		switchModeTitle: "Chuyển sang chế độ {{mode}}?",
