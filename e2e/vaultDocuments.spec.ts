@@ -159,6 +159,19 @@ test("an interrupted vault scan is offered only after an unlock, and saves into 
 	await expect(getButton(page, "Move to Library")).toBeVisible();
 });
 
+test("saving several cards in the vault lists each of them", async ({ page }) => {
+	await openSampleVault(page);
+	await getButton(page, "Add to the vault").click();
+	await getButton(page.getByRole("dialog"), /^Scan/).click();
+	await page.getByRole("radio", { name: "Card" }).click();
+	await takePhotos(page, ["business-card"]);
+	await page.getByRole("radio", { name: "Next card" }).click();
+	await takePhotos(page, ["id-card-front"]);
+	await openReview(page);
+	await saveReview(page);
+	await expect(getButton(page, /1 page · Today$/)).toHaveCount(2);
+});
+
 test("a gallery photo joins the vault scan during which it was picked", async ({ page }) => {
 	await openSampleVault(page);
 	await getButton(page, "Add to the vault").click();

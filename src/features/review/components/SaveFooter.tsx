@@ -40,8 +40,9 @@ export function SaveFooter({ draft }: { draft: ScanDraft }): ReactNode {
 			runTask: (context) => saveScan(services, draft.id, context),
 			onSuccess: (documents) => {
 				services.platform.haptics.playEffect("success");
-				if (isInVault) navigation.popTo("Document", { documentId: documents[0].id });
-				else openSavedScan(navigation, draft, documents);
+				if (!isInVault) openSavedScan(navigation, draft, documents);
+				else if (documents.length > 1) navigation.popToTop();
+				else navigation.popTo("Document", { documentId: documents[0].id });
 			},
 		});
 	}
@@ -93,12 +94,12 @@ const themedStyles = defineStyles(({ colors }) => ({
 		flex: 1,
 		flexDirection: "row",
 		alignItems: "center",
-		gap: SPACING.sm,
-		paddingHorizontal: SPACING.md,
+		gap: SPACING.xs,
+		paddingHorizontal: SPACING.sm,
 		borderRadius: RADIUS.control,
 		borderWidth: 1,
 		borderColor: colors.outline,
 	},
-	title: { flex: 1 },
+	title: { flex: 1, minWidth: 0 },
 	saveButton: { minWidth: "52%", maxWidth: "75%" },
 }));
