@@ -39,7 +39,7 @@ export const categories = defineMessages({
 		remove: "Bỏ khỏi thư mục",
 		removed: "Đã bỏ khỏi thư mục",
 		emptyTitle: "Thư mục trống",
-		emptyDescription: "Chọn tài liệu rồi chạm “Chuyển” để đưa vào thư mục này.",
+		emptyDescription: "Chọn tài liệu rồi chạm “Chuyển” để đưa vào đây.",
 		selectDocuments: "Chọn tài liệu",
 		searchAll: "Tìm trong mọi tài liệu",
 	},

@@ -47,7 +47,7 @@ export const library = defineMessages({
 	},
 	vi: {
 		emptyTitle: "Chưa có tài liệu",
-		emptyDescription: "Quét giấy tờ hoặc nhập tệp có sẵn. Mọi thứ chỉ lưu trên máy này.",
+		emptyDescription: "Quét giấy tờ hoặc nhập tệp. Mọi thứ chỉ lưu trên máy.",
 		addDocument: "Thêm tài liệu",
 		scan: "Quét",
 		scanDescription: "Chụp các trang bằng máy ảnh",
@@ -66,7 +66,7 @@ export const library = defineMessages({
 			move: "Chuyển",
 			archiving: "Đang tạo tệp ZIP",
 			deleteTitle: "Xóa {{count}} tài liệu?",
-			deleteDescription: "Đã xóa thì không thể khôi phục.",
+			deleteDescription: "Không thể khôi phục sau khi xóa.",
 			otherCount: "và {{count}} tài liệu khác",
 			deleted: "Đã xóa {{count}} tài liệu",
 		},
@@ -74,7 +74,7 @@ export const library = defineMessages({
 		searching: "Đang tìm",
 		resultCount: "{{count}} kết quả",
 		noResultsTitle: "Không có kết quả",
-		noResultsDescription: "Hãy kiểm tra chính tả hoặc bớt từ khóa. Bạn không cần gõ dấu.",
+		noResultsDescription: "Hãy thử từ khóa ngắn hơn. Bạn không cần gõ dấu.",
 		clearSearch: "Xóa từ khóa",
 		unreadable:
 			"Không đọc được {{count}} tài liệu. Tệp vẫn được giữ nguyên. Hãy cập nhật ứng dụng hoặc khôi phục từ bản sao lưu.",

@@ -50,6 +50,7 @@ export function DocumentBrowser({ documents, titleBar }: DocumentBrowserProps): 
 	const search = useDocumentSearch(sortedDocuments, searchInput);
 	const unrecognizedDocuments = search?.unrecognizedDocuments ?? [];
 	const { recognitionJob, startRecognition } = useLibraryRecognition(unrecognizedDocuments);
+	const notices = <LibraryNotices search={search} showsLinks={!search && !category && !selection.isActive} />;
 	const recognitionNotice = (
 		<RecognitionNotice documentCount={unrecognizedDocuments.length} onPress={startRecognition} />
 	);
@@ -91,7 +92,7 @@ export function DocumentBrowser({ documents, titleBar }: DocumentBrowserProps): 
 		if (search?.results.length === 0 && !search.isLoading) {
 			return (
 				<>
-					<LibraryNotices search={search} />
+					{notices}
 					{recognitionNotice}
 					<NoResults onClear={() => setSearchInput("")} onSearchAll={category && (() => setCategoryId(undefined))} />
 				</>
@@ -102,6 +103,7 @@ export function DocumentBrowser({ documents, titleBar }: DocumentBrowserProps): 
 				sections={createSections()}
 				search={search}
 				selection={selection}
+				header={notices}
 				footer={recognitionNotice}
 				dataKey={`${sortOrder}:${category?.id}:${search?.query.phrase}`}
 			/>

@@ -9,7 +9,6 @@ import { SPACING } from "@/theme/metrics";
 import { createListItems, type DocumentSection } from "../listItems";
 import type { Selection } from "../useSelection";
 import { BULK_ACTION_BAR_CLEARANCE } from "./BulkActionBar";
-import { LibraryNotices } from "./LibraryNotices";
 import { LibraryRow } from "./LibraryRow";
 import { LibraryRowMenu } from "./LibraryRowMenu";
 
@@ -19,12 +18,13 @@ type DocumentListProps = {
 	sections: readonly DocumentSection[];
 	search: DocumentSearch | null;
 	selection: Selection;
+	header: ReactElement;
 	footer: ReactElement;
 	/** Identifies the order and filter. The list returns to the top when it changes. */
 	dataKey: string;
 };
 
-export function DocumentList({ sections, search, selection, footer, dataKey }: DocumentListProps): ReactNode {
+export function DocumentList({ sections, search, selection, header, footer, dataKey }: DocumentListProps): ReactNode {
 	const [menuDocument, setMenuDocument] = useState<DocumentRecord | null>(null);
 	const listRef = useRef<LegendListRef>(null);
 
@@ -42,7 +42,7 @@ export function DocumentList({ sections, search, selection, footer, dataKey }: D
 				getItemType={(item) => item.type}
 				estimatedItemSize={ESTIMATED_ROW_HEIGHT}
 				renderScrollComponent={renderSearchScrollView}
-				ListHeaderComponent={<LibraryNotices search={search} />}
+				ListHeaderComponent={header}
 				ListFooterComponent={footer}
 				renderItem={({ item }) =>
 					item.type === "heading" ? (

@@ -9,14 +9,20 @@ import { useDocumentStore } from "@/stores/documentHooks";
 import { useIsInVault } from "@/stores/vaultHooks";
 import { SPACING } from "@/theme/metrics";
 
-export function LibraryNotices({ search }: { search?: DocumentSearch | null }): ReactNode {
+type LibraryNoticesProps = {
+	search?: DocumentSearch | null;
+	/** False hides the links to an unfinished scan and to the extracted data. */
+	showsLinks?: boolean;
+};
+
+export function LibraryNotices({ search, showsLinks = true }: LibraryNoticesProps): ReactNode {
 	const { t } = useTranslation();
 	const isInVault = useIsInVault();
 	const unreadableCount = useDocumentStore((state) => state.unreadableIds.length);
 	return (
 		<View style={styles.notices}>
-			{!search && <DraftBanner />}
-			{!search && !isInVault && <ExtractedDataLink />}
+			{showsLinks && <DraftBanner />}
+			{showsLinks && !isInVault && <ExtractedDataLink />}
 			{unreadableCount > 0 && <Banner tone="warning" message={t("library.unreadable", { count: unreadableCount })} />}
 			{search && search.failedCount > 0 && (
 				<Banner tone="warning" message={t("library.unsearched", { count: search.failedCount })} />
