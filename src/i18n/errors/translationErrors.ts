@@ -1,6 +1,6 @@
 export const modelOffline = {
 	en: "Connect to download the model once",
-	vi: "Hãy kết nối mạng để tải ngôn ngữ, chỉ một lần",
+	vi: "Cần kết nối mạng một lần để tải ngôn ngữ.",
 };
 
 export const modelDownloadFailed = {

@@ -74,7 +74,7 @@ export const tools = defineMessages({
 		signatureNotice: "“{{title}}” có chữ ký số. Chữ ký sẽ không còn hợp lệ trong bản sao.",
 		picker: {
 			chooseOne: "Chọn tài liệu",
-			chooseSeveral: "Chọn các tài liệu",
+			chooseSeveral: "Chọn tài liệu",
 			search: "Tìm tài liệu",
 			importFile: "Nhập tệp",
 			scan: "Quét tài liệu",
