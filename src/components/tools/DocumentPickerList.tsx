@@ -9,7 +9,7 @@ import { SearchInput } from "@/components/ui/SearchInput";
 import { Touchable } from "@/components/ui/Touchable";
 import { Typography } from "@/components/ui/Typography";
 import type { DocumentRecord } from "@/domain/document";
-import { RADIUS, SPACING } from "@/theme/metrics";
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import { defineStyles, useThemedStyles } from "@/theme/themedStyles";
 import { SelectionMark } from "./SelectionMark";
 
@@ -90,6 +90,6 @@ const themedStyles = defineStyles(({ colors }) => ({
 		borderColor: colors.outline,
 		backgroundColor: colors.cardBackground,
 	},
-	mark: { alignSelf: "stretch", justifyContent: "center", paddingHorizontal: SPACING.lg },
+	mark: { width: TOUCH_TARGET_SIZE, alignSelf: "stretch", alignItems: "center", justifyContent: "center" },
 	emptyMessage: { padding: SPACING.xxl },
 }));

@@ -7,13 +7,14 @@ import { useShowError } from "@/components/errors/useShowError";
 import { JobSheet } from "@/components/jobs/JobSheet";
 import type { StackScreenProps } from "@/components/navigation/routes";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { Screen, ScreenContent, ScreenFooter } from "@/components/ui/Screen";
+import { Screen, ScreenFooter } from "@/components/ui/Screen";
 import { TopBar } from "@/components/ui/TopBar";
 import { shareDocument } from "@/services/documents/shareDocument";
 import { useServices } from "@/stores/ServicesContext";
 import { NextToolButtons } from "./components/NextToolButtons";
 import { ResultList } from "./components/ResultList";
 import { ResultSummary } from "./components/ResultSummary";
+import { SingleResult } from "./components/SingleResult";
 import { useDocuments } from "./useDocuments";
 
 export function ToolResultScreen({ route: { params }, navigation }: StackScreenProps<"ToolResult">): ReactNode {
@@ -35,17 +36,11 @@ export function ToolResultScreen({ route: { params }, navigation }: StackScreenP
 		<Screen>
 			<TopBar navigationAction="close">{documents.length === 1 && <NextToolButtons document={documents[0]} />}</TopBar>
 			{documents.length === 1 && (
-				<>
-					<ScreenContent>{summary}</ScreenContent>
-					<ScreenFooter>
-						<ActionButton icon={Share} label={t("common.share")} onPress={() => shareResult(documents[0].id)} />
-						<ActionButton
-							variant="outlined"
-							label={t("tools.result.open")}
-							onPress={() => navigation.replace("Document", { documentId: documents[0].id })}
-						/>
-					</ScreenFooter>
-				</>
+				<SingleResult
+					summary={summary}
+					onShare={() => shareResult(documents[0].id)}
+					onOpen={() => navigation.replace("Document", { documentId: documents[0].id })}
+				/>
 			)}
 			{documents.length > 1 && (
 				<>

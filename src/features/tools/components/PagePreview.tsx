@@ -62,7 +62,7 @@ export function PagePreview({ pages, getStamps, magnifiedEdge }: PagePreviewProp
 const themedStyles = defineStyles(({ colors }) => ({
 	stage: {
 		flexGrow: 1,
-		minHeight: 240,
+		minHeight: 200,
 		padding: SPACING.lg,
 		borderRadius: RADIUS.card,
 		backgroundColor: colors.recessedBackground,

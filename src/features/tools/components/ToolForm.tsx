@@ -22,6 +22,8 @@ type ToolFormProps = {
 	tool: ToolDefinition;
 	/** The sources, which must be unlocked. */
 	documents: readonly DocumentRecord[];
+	/** Defaults to the title of the first source. */
+	subtitle?: string;
 	/** Defaults to the tool's title, which is also shown while the options are not valid. */
 	actionLabel?: string;
 	isValid?: boolean;
@@ -82,7 +84,7 @@ export function ToolForm(props: ToolFormProps): ReactNode {
 							{title}
 						</Typography>
 						<Typography variant="caption" color="textSecondary" numberOfLines={1}>
-							{documents.map((document) => document.title).join(", ")}
+							{props.subtitle ?? documents[0]?.title}
 						</Typography>
 					</>
 				}

@@ -45,6 +45,7 @@ function MergeFlow({ tool, documentId, selectedIds }: StandaloneToolProps): Reac
 			<ToolForm
 				tool={tool}
 				documents={documents}
+				subtitle={t("library.documentCount", { count: documents.length })}
 				actionLabel={t("organizeTools.merge.action", { count: documents.length })}
 				resultPageCount={sumNumbers(documents.map(({ pageCount }) => pageCount))}
 				runTool={(context) => mergeDocuments(services, { documentIds, title }, context)}

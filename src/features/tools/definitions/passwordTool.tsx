@@ -48,8 +48,8 @@ function PasswordOptions({ tool, document }: ToolOptionsProps): ReactNode {
 		>
 			<OptionsContent>
 				<View style={styles.heading}>
-					<IconBadge icon={Lock} tone="primary" size="display" />
-					<Typography color="textSecondary" isCentered>
+					<IconBadge icon={Lock} tone="primary" size="large" />
+					<Typography color="textSecondary" style={styles.description}>
 						{t("protectTools.password.description")}
 					</Typography>
 				</View>
@@ -71,7 +71,10 @@ function PasswordOptions({ tool, document }: ToolOptionsProps): ReactNode {
 	);
 }
 
-const styles = StyleSheet.create({ heading: { alignItems: "center", gap: SPACING.md, padding: SPACING.lg } });
+const styles = StyleSheet.create({
+	heading: { flexDirection: "row", alignItems: "center", gap: SPACING.md, paddingVertical: SPACING.sm },
+	description: { flex: 1 },
+});
 
 export const passwordTool: ToolDefinition = {
 	id: "password",
