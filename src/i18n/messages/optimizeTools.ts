@@ -44,7 +44,7 @@ export const optimizeTools = defineMessages({
 			title: "Nén PDF",
 			description: "Giảm dung lượng tệp mà vẫn chọn được văn bản.",
 			keywords: "giảm dung lượng thu nhỏ",
-			previewHint: "Phóng to trang 1. Gốc: {{size}}.",
+			previewHint: "Trang 1 phóng to. Dung lượng gốc: {{size}}.",
 			levels: {
 				high: { label: "Chất lượng cao", description: "Nhỏ hơn một chút, để in" },
 				medium: { label: "Chất lượng vừa", description: "Nhỏ hơn nhiều, để gửi email" },
