@@ -41,7 +41,6 @@ export type FieldName<Type extends ExtractionType = ExtractionType> = (typeof FI
 
 /** box uses the coordinate space of the page's size. */
 const pageRegionSchema = z.object({ pageIndex: z.int().nonnegative(), box: rectSchema });
-export type PageRegion = z.infer<typeof pageRegionSchema>;
 
 const fieldSchema = z.object({
 	/** Dates are dd/mm/yyyy and amounts are plain decimal numbers. Empty if the document has no such value. */
