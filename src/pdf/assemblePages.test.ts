@@ -8,8 +8,9 @@ import {
 	saveTestPdf,
 	writeOnePagePdf,
 } from "@test/pdfDocuments";
-import { assemblePages, assembleSanitizedPages } from "./assemblePages";
-import { Destinations, getLinkDestination } from "./assembly/Destinations";
+import { assemblePages, assemblePart, assembleSanitizedPages } from "./assemblePages";
+import { getLinkDestination } from "./assembly/linkDestinations";
+import { SourceIndex } from "./assembly/SourceIndex";
 import { getAnnotations } from "./forms/fieldTree";
 import { getDictionary, getName, getText } from "./objects/entries";
 
@@ -19,7 +20,7 @@ async function assembleLinkedPdf(pageIndexes) {
 }
 
 function getTargetPageIndex(pdf, destination) {
-	const pageRef = new Destinations(pdf, pdf.getPages()).resolveDestination(destination).get(0);
+	const pageRef = new SourceIndex(pdf).resolveDestination(destination).get(0);
 	return pdf.getPages().findIndex((page) => page.ref === pageRef);
 }
 
@@ -52,6 +53,13 @@ test("pages of several documents appear in the given order", async () => {
 	const inserted = await loadTestPdf(writeOnePagePdf({ content: formatTextContent("Inserted") }));
 	const bytes = await saveTestPdf(await assemblePages([third, inserted.getPage(0), first]));
 	expect(await readPdfTexts(bytes)).toEqual(["Third", "Inserted", "First"]);
+});
+
+test("a part has no trace of an earlier part that shared its index", async () => {
+	const sourceIndex = new SourceIndex(await loadTestPdf(LINKED_PDF));
+	await assemblePart(sourceIndex, { firstIndex: 1, lastIndex: 2 });
+	const bytes = await saveTestPdf(await assemblePart(sourceIndex, { firstIndex: 0, lastIndex: 0 }));
+	expect((await dumpPdf(bytes)).match(/secret\w+/g)).toBeNull();
 });
 
 test("a dropped page leaves no trace", async () => {

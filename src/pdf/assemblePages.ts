@@ -1,10 +1,12 @@
 import { PDFDocument, PDFName, type PDFPage } from "@cantoo/pdf-lib";
+import type { PageRange } from "@/domain/pageRanges";
 import { createTimeSlicer } from "@/lib/createTimeSlicer";
 import { copyForm } from "./assembly/copyForm";
 import { copyLayers } from "./assembly/copyLayers";
 import { copyNameTrees } from "./assembly/copyNameTrees";
 import { copyOutlines } from "./assembly/copyOutlines";
 import { PageCopier } from "./assembly/PageCopier";
+import { SourceIndex } from "./assembly/SourceIndex";
 import { pruneResources } from "./content/pruneResources";
 import { setEntry } from "./objects/entries";
 import { setPageTree } from "./pages/setPageTree";
@@ -33,7 +35,7 @@ function copyDocumentSettings(target: PDFDocument, copier: PageCopier): void {
 
 async function copyPages(
 	pages: readonly PDFPage[],
-	{ hasRemovedContent }: { hasRemovedContent: boolean },
+	{ hasRemovedContent, sourceIndex }: { hasRemovedContent: boolean; sourceIndex?: SourceIndex },
 	signal: AbortSignal | undefined,
 ): Promise<PDFDocument> {
 	if (pages.length === 0) throw new RangeError("pages must not be empty");
@@ -41,7 +43,9 @@ async function copyPages(
 	const target = await PDFDocument.create({ updateMetadata: false });
 	const pageGroups = assignGroups(pages);
 	const groups = [...new Set(pageGroups)];
-	const copiers = groups.map((group) => new PageCopier(group[0].doc, group, target, hasRemovedContent));
+	const copiers = groups.map(
+		(group) => new PageCopier(sourceIndex ?? new SourceIndex(group[0].doc), group, target, hasRemovedContent),
+	);
 	const pageRefs = pages.map((page, index) => copiers[groups.indexOf(pageGroups[index])].copyIndirectObject(page.node));
 	for (const copier of copiers) {
 		await copier.source.flush();
@@ -66,6 +70,16 @@ async function copyPages(
  */
 export function assemblePages(pages: readonly PDFPage[], signal?: AbortSignal): Promise<PDFDocument> {
 	return copyPages(pages, { hasRemovedContent: false }, signal);
+}
+
+/** Like assemblePages, for one of several parts of the document of sourceIndex. */
+export function assemblePart(
+	sourceIndex: SourceIndex,
+	{ firstIndex, lastIndex }: PageRange,
+	signal?: AbortSignal,
+): Promise<PDFDocument> {
+	const pages = sourceIndex.pdf.getPages().slice(firstIndex, lastIndex + 1);
+	return copyPages(pages, { hasRemovedContent: false, sourceIndex }, signal);
 }
 
 /** Like assemblePages, for pages from which content was removed: it omits what they do not use even if none is dropped. */

@@ -1,8 +1,16 @@
-import { type PDFDict, type PDFDocument, type PDFPage, PDFPageLeaf } from "@cantoo/pdf-lib";
-import { getAllFields, getAnnotations, getFieldsOfPages } from "@/pdf/forms/fieldTree";
+import {
+	type PDFArray,
+	type PDFDict,
+	type PDFDocument,
+	type PDFObject,
+	type PDFPage,
+	PDFPageLeaf,
+} from "@cantoo/pdf-lib";
+import { getAnnotations, getFieldsOfPages } from "@/pdf/forms/fieldTree";
 import { deleteEntries, getEntry, getName, setEntry } from "@/pdf/objects/entries";
-import { Destinations, getActionDestination } from "./Destinations";
+import { getActionDestination } from "./linkDestinations";
 import { ObjectCopier } from "./ObjectCopier";
+import type { SourceIndex } from "./SourceIndex";
 
 /** Objects of these types refer to the whole source document. */
 const DOCUMENT_LEVEL_TYPES = new Set(["Catalog", "Pages", "Page", "StructTreeRoot", "StructElem"]);
@@ -11,27 +19,34 @@ const CROSS_PAGE_KEYS = ["Parent", "B", "DPart", "PieceInfo"];
 
 /** Copies some pages of one document, and omits every object that belongs only to its other pages. */
 export class PageCopier extends ObjectCopier {
-	readonly destinations: Destinations;
+	readonly source: PDFDocument;
 	/** True if all content of source is kept, so that nothing has to be withheld. */
 	readonly isComplete: boolean;
 	private readonly keptPageNodes: Set<PDFDict>;
+	private readonly keptPageRefs: Set<PDFObject>;
+	private readonly keptAnnotationsAndFields: Set<PDFDict>;
 	private readonly omittedDictionaries = new Set<PDFDict>();
 
 	constructor(
-		readonly source: PDFDocument,
+		readonly sourceIndex: SourceIndex,
 		readonly pages: readonly PDFPage[],
 		target: PDFDocument,
 		hasRemovedContent: boolean,
 	) {
-		super(source.context, target.context);
-		this.destinations = new Destinations(source, pages);
-		this.isComplete = !hasRemovedContent && pages.length === source.getPageCount();
+		super(sourceIndex.pdf.context, target.context);
+		this.source = sourceIndex.pdf;
+		this.isComplete = !hasRemovedContent && pages.length === this.source.getPageCount();
 		this.keptPageNodes = new Set(pages.map((page) => page.node));
-		if (this.isComplete) return;
-		const keptDictionaries = new Set([...getAnnotations(pages), ...getFieldsOfPages(pages)]);
-		for (const dictionary of [...getAnnotations(source.getPages()), ...getAllFields(source)]) {
-			if (!keptDictionaries.has(dictionary)) this.omittedDictionaries.add(dictionary);
-		}
+		this.keptPageRefs = new Set(pages.map((page) => page.ref));
+		this.keptAnnotationsAndFields = this.isComplete
+			? sourceIndex.annotationsAndFields
+			: new Set([...getAnnotations(pages), ...getFieldsOfPages(pages)]);
+	}
+
+	/** Returns the explicit form of destination, or undefined if it is not on a kept page. */
+	resolveDestination(destination: PDFObject | undefined): PDFArray | undefined {
+		const explicitDestination = this.sourceIndex.resolveDestination(destination);
+		return explicitDestination && this.keptPageRefs.has(explicitDestination.get(0)) ? explicitDestination : undefined;
 	}
 
 	/** Omits those of dictionaries that nothing copied so far refers to. */
@@ -43,9 +58,11 @@ export class PageCopier extends ObjectCopier {
 	override isOmitted(dictionary: PDFDict): boolean {
 		if (this.keptPageNodes.has(dictionary)) return false;
 		if (this.omittedDictionaries.has(dictionary)) return true;
+		const isAnnotationOrField = this.sourceIndex.annotationsAndFields.has(dictionary);
+		if (isAnnotationOrField && !this.keptAnnotationsAndFields.has(dictionary)) return true;
 		if (DOCUMENT_LEVEL_TYPES.has(getName(dictionary, "Type") ?? "")) return true;
 		const destination = getActionDestination(dictionary);
-		return destination !== undefined && !this.destinations.resolveDestination(destination);
+		return destination !== undefined && !this.resolveDestination(destination);
 	}
 
 	protected override copyDictionary(dictionary: PDFDict): PDFDict {
@@ -61,7 +78,7 @@ export class PageCopier extends ObjectCopier {
 		// A link to a dropped page loses its destination but keeps its border, so the page looks the same.
 		const link = dictionary.clone();
 		deleteEntries(link, [destinationKey, "SD"]);
-		const destination = this.destinations.resolveDestination(sourceDestination);
+		const destination = this.resolveDestination(sourceDestination);
 		if (destination) setEntry(link, destinationKey, destination);
 		return super.copyDictionary(link);
 	}

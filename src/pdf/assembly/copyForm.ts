@@ -9,7 +9,7 @@ import {
 } from "@cantoo/pdf-lib";
 import type { YieldIfDue } from "@/lib/createTimeSlicer";
 import { NAME_PATTERN } from "@/pdf/content/readContent";
-import { getAcroForm, getRootFields, inheritFormDefaults } from "@/pdf/forms/fieldTree";
+import { getAcroForm, inheritFormDefaults } from "@/pdf/forms/fieldTree";
 import { getDictionary, getElements, getEntry, getText, setEntry } from "@/pdf/objects/entries";
 import { collectTreeNodes } from "@/pdf/objects/nameTrees";
 import type { PageCopier } from "./PageCopier";
@@ -48,7 +48,7 @@ export async function copyForm(
 	let needsAppearances = false;
 	for (const copier of copiers) {
 		const sourceForm = getAcroForm(copier.source);
-		const keptFields = getRootFields(copier.source).filter((field) => !copier.isOmitted(field));
+		const keptFields = copier.sourceIndex.rootFields.filter((field) => !copier.isOmitted(field));
 		if (keptFields.length === 0) continue;
 		const rootRefs = keptFields.map((field) => copier.copyIndirectObject(field));
 		await copier.copyPendingObjects(yieldIfDue);

@@ -7,14 +7,11 @@ import { createUniqueName } from "./uniqueNames";
 
 const TREE_NAMES = ["Dests", "EmbeddedFiles", "JavaScript"];
 
-function* getKeptEntries(copier: PageCopier, treeName: string): Generator<[string, PDFObject | undefined]> {
-	const { destinations, source, isComplete } = copier;
-	if (treeName === "Dests") {
-		for (const [name, value] of destinations.namedDestinations) yield [name, destinations.resolveDestination(value)];
-	} else if (isComplete) {
-		// An attachment or a script belongs to no page, and can repeat the content of a dropped one.
-		yield* readNameTree(getDictionary(getDictionary(source.catalog, "Names"), treeName));
-	}
+function getKeptEntries(copier: PageCopier, treeName: string): Iterable<[string, PDFObject]> {
+	const { sourceIndex, source, pages, isComplete } = copier;
+	if (treeName === "Dests") return sourceIndex.listNamedDestinations(pages);
+	// An attachment or a script belongs to no page, and can repeat the content of a dropped one.
+	return isComplete ? readNameTree(getDictionary(getDictionary(source.catalog, "Names"), treeName)) : [];
 }
 
 /** Copies named destinations, attachments, and the scripts that form fields call. */

@@ -1,7 +1,7 @@
 import { type PDFDict, type PDFDocument, PDFName, type PDFRef } from "@cantoo/pdf-lib";
 import { sumNumbers } from "@/lib/math";
 import { getDictionary, getNumber, setEntry } from "@/pdf/objects/entries";
-import { getLinkDestination } from "./Destinations";
+import { getLinkDestination } from "./linkDestinations";
 import type { PageCopier } from "./PageCopier";
 
 type OutlineItem = { dictionary: PDFDict; isOpen: boolean; children: OutlineItem[] };
@@ -18,7 +18,7 @@ function copyChildItems(
 		visitedItems.add(item);
 		const children = copyChildItems(target, copier, item, visitedItems);
 		const sourceDestination = getLinkDestination(item);
-		const destination = copier.destinations.resolveDestination(sourceDestination);
+		const destination = copier.resolveDestination(sourceDestination);
 		const action = sourceDestination ? undefined : getDictionary(item, "A");
 		const isGroup = !sourceDestination && children.length > 0;
 		if (copier.isComplete || destination || action || isGroup) {

@@ -1,8 +1,12 @@
 import type { DocumentRecord } from "@/domain/document";
 import type { JobContext } from "@/domain/job";
 import type { PageRange } from "@/domain/pageRanges";
+import { assemblePart } from "@/pdf/assemblePages";
+import { SourceIndex } from "@/pdf/assembly/SourceIndex";
 import type { AppServices } from "@/services/AppServices";
-import { assembleDocument, loadSourcePages } from "./assembleDocument";
+import { createDerivedDocument } from "@/services/pdf/createDerivedDocument";
+import { loadDocumentPdf } from "@/services/pdf/loadDocumentPdf";
+import { readKnownTexts } from "./readKnownTexts";
 
 type SplitInput = { documentId: string; parts: readonly (PageRange & { title: string })[] };
 
@@ -12,17 +16,18 @@ export async function splitDocument(
 	{ documentId, parts }: SplitInput,
 	{ signal, reportProgress }: JobContext,
 ): Promise<DocumentRecord[]> {
-	const sourcePages = await loadSourcePages(services, documentId, signal);
+	const sourceIndex = new SourceIndex(await loadDocumentPdf(services, documentId, signal));
+	const sourceTexts = await readKnownTexts(services, documentId);
 	const documents: DocumentRecord[] = [];
 	const partContext = { signal, reportProgress: () => {} };
 	try {
 		await services.documents.runBatch(async () => {
-			for (const { title, firstIndex, lastIndex } of parts) {
+			for (const { title, ...range } of parts) {
 				reportProgress(documents.length, parts.length);
-				const pages = sourcePages.slice(firstIndex, lastIndex + 1);
-				documents.push(
-					await assembleDocument(services, { title, sourceDocumentIds: [documentId], pages }, partContext),
-				);
+				const pdf = await assemblePart(sourceIndex, range, signal);
+				const pageTexts = sourceTexts.slice(range.firstIndex, range.lastIndex + 1);
+				const input = { title, sourceDocumentIds: [documentId], pdf, pageTexts };
+				documents.push(await createDerivedDocument(services, input, partContext));
 			}
 		});
 		return documents;
