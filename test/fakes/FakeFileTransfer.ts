@@ -4,6 +4,8 @@ import type { ExternalFile } from "@/platform/FilePicker";
 import type { FileStorage } from "@/platform/FileStorage";
 import type { DownloadOptions, FileTransfer } from "@/platform/FileTransfer";
 
+const CACHE_URI = "file:///cache/";
+
 export class FakeFileTransfer implements FileTransfer {
 	/** External files and downloadable URLs. */
 	readonly bytesByUri = new Map<string, Uint8Array>();
@@ -22,6 +24,7 @@ export class FakeFileTransfer implements FileTransfer {
 
 	async importFile(sourceUri: string, targetPath: string): Promise<void> {
 		await this.files.writeBytes(targetPath, this.getBytes(sourceUri));
+		if (sourceUri.startsWith(CACHE_URI)) this.bytesByUri.delete(sourceUri);
 	}
 
 	/** Copies the image unchanged, so tests must supply small upright JPEGs. */
@@ -50,7 +53,7 @@ export class FakeFileTransfer implements FileTransfer {
 
 	async clearSystemCache(): Promise<void> {
 		for (const uri of this.bytesByUri.keys()) {
-			if (uri.startsWith("file:///cache/")) this.bytesByUri.delete(uri);
+			if (uri.startsWith(CACHE_URI)) this.bytesByUri.delete(uri);
 		}
 	}
 
