@@ -30,7 +30,7 @@ const SAMPLE_ACCENT_COLORS = {
 };
 
 const TESSERACT_OPTIONS = {
-	workerPath: "/vendor/tesseract/worker.min.js",
+	workerPath: "/tesseractWorker.js",
 	corePath: "/vendor/tesseract",
 	langPath: "/vendor/tesseract",
 };
