@@ -71,7 +71,8 @@ const OPERATIONS = {
 // exportDocument.faults.test.ts covers the exports.
 const OPERATION_NAMES = Object.keys(OPERATIONS).filter((name) => !name.startsWith("export"));
 
-async function verifyDocuments(services, source) {
+/** inputDraftId names the one draft whose files may remain. */
+async function verifyDocuments(services, source, inputDraftId = null) {
 	const { crypto, files } = services.platform;
 	await services.pageTexts.storePendingTexts();
 	expect(Buffer.compare(await files.readBytes(services.documents.getDocument(source.id).pdfPath), sourceBytes)).toBe(0);
@@ -82,9 +83,9 @@ async function verifyDocuments(services, source) {
 		expect(pdf.getPageCount()).toBe(pages.length);
 		expect(await files.listPaths()).toEqual(expect.arrayContaining(listContentPaths(document, pages)));
 	}
-	const draftIds = services.drafts.store.getState().drafts.map(({ id }) => id);
+	const inputDraft = services.drafts.findDraft(inputDraftId);
 	const unreferencedPaths = await listUnreferencedPaths(services);
-	expect(unreferencedPaths.filter((path) => !draftIds.some((id) => path.includes(id)))).toEqual([]);
+	expect(unreferencedPaths.filter((path) => !(inputDraft && path.includes(inputDraft.id)))).toEqual([]);
 }
 
 describe.each(["crash", "fullDisk"])("a %s at any write", (fault) => {
@@ -108,7 +109,7 @@ describe.each(["crash", "fullDisk"])("a %s at any write", (fault) => {
 			runOperation: (services, { source, draftId }) =>
 				insertPages(services, { ...createRunnerInput(source), source: { draftId }, pageIndex: 0 }, JOB_CONTEXT),
 			verifyState: async (services, { source, draftId, photoPath }) => {
-				await verifyDocuments(services, source);
+				await verifyDocuments(services, source, draftId);
 				if (services.drafts.findDraft(draftId)) expect(await services.platform.files.listPaths()).toContain(photoPath);
 				else expect(services.documents.store.getState().documents.map(({ pageCount }) => pageCount)).toContain(3);
 			},
